@@ -1,0 +1,58 @@
+import type { Aisle, Category } from '../lexicon/aisles';
+
+/** What a person can change on an item, its store aside. */
+export interface ItemDetails {
+  name: string;
+  amount: string | null;
+  category: Category;
+  /** A plain string, since a newer phone may send a picture that this one lacks. */
+  iconKey: string;
+}
+
+/** A page to put things on: a store, or with no store, a notebook's own part of All. */
+export interface Place {
+  notebookId: string;
+  storeId: string | null;
+}
+
+/** An open row. Rows of one place and name show as one line. */
+export interface Item extends ItemDetails, Place {
+  id: string;
+  createdAt: number;
+  /** When the amount was last set, so that a line can show the newest. */
+  amountAt: number;
+}
+
+export interface Store {
+  id: string;
+  notebookId: string;
+  name: string;
+  /** Tab order within its notebook; may be fractional. */
+  position: number;
+  aisleOrder: readonly Aisle[];
+  createdAt: number;
+}
+
+export interface Notebook {
+  id: string;
+  /** A `copy` is what is left, read-only, of one share that has ended. */
+  kind: 'own' | 'joined' | 'copy';
+  ownerName: string | null;
+}
+
+export interface Member {
+  id: string;
+  /** The name they gave, or "Member 2". */
+  name: string;
+  role: 'owner' | 'member';
+  joinedAt: number;
+  isMe: boolean;
+}
+
+/** A grant on one store, or with no store, on the whole notebook. */
+export interface Share extends Place {
+  id: string;
+  role: Member['role'];
+  inviteLink: string;
+  members: readonly Member[];
+}

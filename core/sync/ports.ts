@@ -1,0 +1,36 @@
+/** What the replica is handed, so that it runs the same on a phone, in a browser and in the simulation. */
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. The caller serialises its use and writes its own BEGIN and COMMIT. */
+export interface Sql {
+  /** Runs one or more statements that take no parameters. */
+  exec(script: string): Promise<void>;
+  run(statement: string, params: readonly SqlValue[]): Promise<void>;
+  all<Row>(query: string, params: readonly SqlValue[]): Promise<Row[]>;
+}
+
+export interface HttpRequest {
+  method: 'GET' | 'POST' | 'DELETE';
+  /** With its query string, such as `/shares/abc/changes?wait=5`. */
+  path: string;
+  body?: unknown;
+  signal?: AbortSignal;
+}
+
+export interface HttpReply {
+  status: number;
+  /** Parsed JSON, or whatever else came back, such as a captive portal's page. */
+  body: unknown;
+}
+
+/** Adds the bearer token. Resolves for any status, and rejects when no reply came in time. */
+export type Http = (request: HttpRequest) => Promise<HttpReply>;
+
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the timer. */
+  after(ms: number, run: () => void): () => void;
+}
+
+export type RandomBytes = (count: number) => Uint8Array;
