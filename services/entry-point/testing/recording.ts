@@ -1,0 +1,26 @@
+import { createMailbox } from '../../mailbox';
+import type { EntryCommand, EntryPoint } from '../types';
+
+export interface RecordingEntryPoint extends EntryPoint {
+  /** The commands that a handler has taken without rejecting. */
+  handled: EntryCommand[];
+  /** Resolves when a handler has settled. Before there is one, the command waits for it. */
+  deliver(command: EntryCommand): Promise<void>;
+  /** Delivers again what the handler rejected, as a return to the app does. */
+  retry(): Promise<void>;
+}
+
+export function createRecordingEntryPoint(): RecordingEntryPoint {
+  const commands = createMailbox<EntryCommand>();
+  const handled: EntryCommand[] = [];
+  return {
+    handled,
+    deliver: commands.post,
+    retry: commands.retry,
+    onCommand: (handler) =>
+      commands.subscribe(async (command) => {
+        await handler(command);
+        handled.push(command);
+      }),
+  };
+}
