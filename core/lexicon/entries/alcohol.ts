@@ -1,0 +1,4 @@
+export const ALCOHOL = `
+beer: beer
+wine: wine, red wine, white wine
+`;

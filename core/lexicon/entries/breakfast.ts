@@ -1,0 +1,4 @@
+export const BREAKFAST = `
+cereal: cereal, granola
+oats: oats, oatmeal
+`;

@@ -1,0 +1,5 @@
+export const DELI = `
+ham: ham
+salami: salami
+dip: hummus
+`;

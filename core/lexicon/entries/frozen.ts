@@ -1,0 +1,4 @@
+export const FROZEN = `
+ice-cream: ice cream
+pizza: pizza
+`;

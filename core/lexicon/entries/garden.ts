@@ -1,0 +1,3 @@
+export const GARDEN = `
+soil: potting soil
+`;

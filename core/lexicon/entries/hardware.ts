@@ -1,0 +1,3 @@
+export const HARDWARE = `
+screw: screws, nails
+`;

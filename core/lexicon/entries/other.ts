@@ -1,0 +1,3 @@
+export const OTHER = `
+clothes: socks
+`;

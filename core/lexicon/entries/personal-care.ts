@@ -1,0 +1,5 @@
+export const PERSONAL_CARE = `
+shampoo: shampoo, conditioner
+soap: soap
+toothpaste: toothpaste
+`;

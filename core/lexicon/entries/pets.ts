@@ -1,0 +1,4 @@
+export const PETS = `
+dog-bone: dog food
+cat: cat food, cat litter
+`;

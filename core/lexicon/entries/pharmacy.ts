@@ -1,0 +1,3 @@
+export const PHARMACY = `
+pills: ibuprofen, aspirin
+`;

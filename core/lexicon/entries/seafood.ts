@@ -1,0 +1,5 @@
+export const SEAFOOD = `
+fish: fish
+fish-fillet: salmon, cod
+shrimp: shrimp
+`;

@@ -1,0 +1,4 @@
+export const STATIONERY = `
+tape: tape
+glue: glue
+`;

@@ -1,0 +1,3 @@
+export { nameKey, wordKey } from './keys';
+export { phraseTree, type PhraseNode } from './phrase-tree';
+export { placeName } from './place-name';
