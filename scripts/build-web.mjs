@@ -1,0 +1,69 @@
+// Builds the web app, speech model included: node scripts/build-web.mjs [--out DIR]
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { compressFolder } from './web/compress.mjs';
+import { CACHE, ROOT } from './web/files.mjs';
+import { buildServiceWorker, SERVICE_WORKER } from './web/service-worker.mjs';
+import { buildSpeech } from './web/speech.mjs';
+
+const ICONS = ['favicon.png', 'web-icon-192.png', 'web-icon-512.png'];
+
+async function exportApp(folder) {
+  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const expo = spawn(process.execPath, [cli, 'export', '--platform', 'web', '--output-dir', folder], {
+    cwd: ROOT,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const output = [];
+  for (const stream of [expo.stdout, expo.stderr]) stream.on('data', (chunk) => output.push(chunk));
+  const [code] = await once(expo, 'close');
+  if (code !== 0) throw new Error(`expo export failed.\n${Buffer.concat(output)}`);
+  await rm(path.join(folder, 'metadata.json'), { force: true });
+}
+
+/** The folder is replaced whole, so it must not be one that holds anything else. */
+async function checkReplaceable(out) {
+  if (!existsSync(out) || existsSync(path.join(out, SERVICE_WORKER))) return;
+  if ((await readdir(out)).length > 0) throw new Error(`${out} is not empty and is not an earlier web build.`);
+}
+
+async function build(out) {
+  await checkReplaceable(out);
+  await mkdir(CACHE, { recursive: true });
+  const staging = await mkdtemp(path.join(CACHE, 'web-'));
+  const app = path.join(staging, 'app');
+  const speech = path.join(staging, 'speech');
+  try {
+    const results = await Promise.allSettled([buildSpeech(speech), exportApp(app)]);
+    const failure = results.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
+    const { headTags, onDemand } = results[0].value;
+
+    const page = path.join(app, 'index.html');
+    await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${headTags}</head>`));
+    for (const icon of ICONS) await cp(path.join(ROOT, 'assets', icon), path.join(app, icon));
+    await cp(speech, app, { recursive: true });
+    await buildServiceWorker(app, onDemand);
+    await compressFolder(app);
+
+    await rm(out, { recursive: true, force: true });
+    await cp(app, out, { recursive: true });
+  } finally {
+    await rm(staging, { recursive: true, force: true });
+  }
+}
+
+try {
+  const { values } = parseArgs({ options: { out: { type: 'string', default: path.join(ROOT, 'dist', 'web') } } });
+  await build(path.resolve(values.out));
+  console.log(`Built the web app in ${path.resolve(values.out)}`);
+} catch (error) {
+  console.error(`Could not build the web app: ${error.message}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,28 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { cached, contentHash, listFiles } from './files.mjs';
+
+const COMPRESSIBLE = /\.(html|m?js|css|json|webmanifest|svg|txt|ttf|wasm|onnx)$/;
+/** Only the speech files are this large. They need a secure page, where every browser takes Brotli. */
+const LARGE = 7_000_000;
+
+const brotli = (bytes, quality) =>
+  promisify(zlib.brotliCompress)(bytes, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: quality } });
+const gzip = promisify(zlib.gzip);
+
+async function compressFile(file) {
+  const bytes = await readFile(file);
+  if (bytes.length > LARGE) {
+    await writeFile(`${file}.br`, await cached(`compressed/${contentHash(bytes)}.br`, () => brotli(bytes, 5)));
+    return;
+  }
+  await writeFile(`${file}.br`, await brotli(bytes, 9));
+  await writeFile(`${file}.gz`, await gzip(bytes));
+}
+
+/** Puts .br and .gz copies beside the files, for the server to send as they are. */
+export async function compressFolder(folder) {
+  const files = await listFiles(folder);
+  await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(compressFile));
+}

@@ -1,0 +1,41 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { bundle, contentHash } from './files.mjs';
+import { fetchModel } from './model.mjs';
+
+const readInstalled = (name) => readFile(createRequire(import.meta.url).resolve(name));
+
+async function licenceNotice(modelLicence) {
+  const tokenizer = String(await readInstalled('llama-tokenizer-js/LICENSE.md'));
+  // onnxruntime-web ships no licence file. Its terms are the same MIT text under another name.
+  const runtime = tokenizer.replace(/^Copyright.*$/m, 'Copyright (c) Microsoft Corporation');
+  return Object.entries({ Moonshine: modelLicence, 'ONNX Runtime': runtime, 'llama-tokenizer-js': tokenizer })
+    .map(([name, text]) => `===== ${name} =====\n\n${text}`)
+    .join('\n\n');
+}
+
+/**
+ * Writes speech/ into `site`. Returns the tags by which the page finds the scripts, and the addresses of the large
+ * files, which the speech worker fetches and keeps by itself.
+ */
+export async function buildSpeech(site) {
+  const folder = path.join(site, 'speech');
+  await mkdir(folder, { recursive: true });
+  const emit = async (file, bytes) => {
+    const { name, ext } = path.parse(file);
+    const hashed = `${name}-${contentHash(bytes)}${ext}`;
+    await writeFile(path.join(folder, hashed), bytes);
+    return `/speech/${hashed}`;
+  };
+
+  const model = await fetchModel();
+  await writeFile(path.join(folder, 'LICENSES.txt'), await licenceNotice(model.licence));
+  const files = {
+    encoder: await emit('encoder.onnx', model.encoder),
+    decoder: await emit('decoder.onnx', model.decoder),
+    runtime: await emit('runtime.wasm', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.wasm')),
+  };
+  //SCRIPTS
+  return { headTags: '', onDemand: Object.values(files) };
+}
