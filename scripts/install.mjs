@@ -1,0 +1,39 @@
+// Installs the packages if they are missing or differ from the lockfile. Prints nothing on standard output.
+import { spawnSync } from 'node:child_process';
+
+import { exclusively } from './support/exclusively.mjs';
+import { inRoot, readIfThere, root, runNpm } from './support/project.mjs';
+
+// The app's libraries are development dependencies, which NODE_ENV=production would leave out.
+// The last two undo what an enclosing `npm install --global` or `npm pack --dry-run` passes down.
+const FLAGS = ['--include=dev', '--no-audit', '--loglevel=error', '--global=false', '--dry-run=false'];
+
+const packagesIn = (lockfile) => JSON.parse(readIfThere(inRoot(lockfile)))?.packages;
+
+function matchesLockfile(installed) {
+  return Object.entries(packagesIn('package-lock.json')).every(([folder, wanted]) => {
+    if (folder in installed) return installed[folder].version === wanted.version;
+    return folder === '' || wanted.optional;
+  });
+}
+
+/** False after a change of Node version, since the addon is compiled for one. */
+function sqliteLoads() {
+  return spawnSync(process.execPath, ['-e', 'require("better-sqlite3")(":memory:")'], { cwd: root }).status === 0;
+}
+
+await exclusively('install', () => {
+  // npm's own record of what it put in node_modules.
+  const installed = packagesIn('node_modules/.package-lock.json');
+  if (!installed) {
+    console.error('Installing packages. This takes a few minutes, once.');
+    runNpm('ci', ...FLAGS);
+  } else if (!matchesLockfile(installed)) {
+    console.error('Updating packages.');
+    runNpm('install', '--no-save', ...FLAGS);
+  }
+  if (!sqliteLoads()) {
+    console.error(`Compiling SQLite for Node ${process.version}.`);
+    runNpm('rebuild', 'better-sqlite3', '--ignore-scripts=false', ...FLAGS);
+  }
+});

@@ -1,0 +1,83 @@
+import { isIP } from 'node:net';
+import { homedir } from 'node:os';
+import path from 'node:path';
+
+import { StartupError } from './startup-error';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  webDir: string;
+  /** An origin, with no trailing slash. */
+  publicUrl: string | null;
+  databaseUrl: string | null;
+  /** Addresses and ranges whose `X-Forwarded-*` headers are believed. */
+  trustedProxies: string[];
+  /** Requests a minute from one device. */
+  rateLimit: number;
+  logLevel: (typeof LOG_LEVELS)[number];
+}
+
+/** Each reader gives null for text that it cannot accept. */
+type Reader<Value> = (text: string) => Value | null;
+
+function wholeNumber(min: number, max: number): Reader<number> {
+  return (text) => (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max ? Number(text) : null);
+}
+
+function hostName(text: string): string | null {
+  const bare = text.replace(/^\[(.*)\]$/, '$1');
+  return isIP(bare) || /^[a-z\d]([a-z\d.-]*[a-z\d])?$/i.test(bare) ? bare : null;
+}
+
+/** The origin of an http or https address that has nothing after its host. */
+export function bareOrigin(text: string): string | null {
+  const url = URL.parse(text);
+  return url && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/` ? url.origin : null;
+}
+
+function postgresUrl(text: string): string | null {
+  return /^postgres(ql)?:\/\//.test(text) ? text : null;
+}
+
+function addressRanges(text: string): string[] | null {
+  const ranges = text.split(/[\s,]+/).filter(Boolean);
+  const isRange = (range: string): boolean => {
+    const [address = '', bits, ...rest] = range.split('/');
+    const maxBits = isIP(address) === 4 ? 32 : 128;
+    return isIP(address) !== 0 && rest.length === 0 && (bits === undefined || wholeNumber(1, maxBits)(bits) !== null);
+  };
+  return ranges.every((range) => range === 'loopback' || isRange(range)) ? ranges : null;
+}
+
+function logLevel(text: string): Settings['logLevel'] | null {
+  return LOG_LEVELS.find((level) => level === text.toLowerCase()) ?? null;
+}
+
+/** An empty variable counts as unset. Messages never repeat a value, since one may hold a password. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  function read<Value>(name: string, reader: Reader<Value>, expected: string): Value | null {
+    const text = env[name]?.trim();
+    if (!text) return null;
+    const value = reader(text);
+    if (value === null) throw new StartupError(`${name} must be ${expected}.`);
+    return value;
+  }
+
+  return {
+    port: read('PORT', wholeNumber(0, 65535), 'a whole number from 0 to 65535') ?? 8080,
+    host: read('HOST', hostName, 'an address or name of this machine, such as 127.0.0.1 or 0.0.0.0') ?? '127.0.0.1',
+    dataDir: read('DATA_DIR', path.resolve, 'a folder') ?? path.join(homedir(), '.voice-shopping-list'),
+    // The bundle runs from dist/server.
+    webDir: read('WEB_DIR', path.resolve, 'a folder') ?? path.resolve(__dirname, '../web'),
+    publicUrl: read('PUBLIC_URL', bareOrigin, 'an address with no path, such as https://list.example.com'),
+    databaseUrl: read('DATABASE_URL', postgresUrl, 'a PostgreSQL address, such as postgres://user:password@host/name'),
+    trustedProxies:
+      read('TRUST_PROXY', addressRanges, '"loopback", or addresses and ranges such as 10.0.0.0/8, with commas') ?? [],
+    rateLimit: read('RATE_LIMIT', wholeNumber(1, 1e9), 'a number of requests a minute, 1 or more') ?? 6000,
+    logLevel: read('LOG_LEVEL', logLevel, `one of ${LOG_LEVELS.join(', ')}`) ?? 'info',
+  };
+}
