@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { name, version } from '../package.json';
 import { createApp } from './app';
@@ -30,7 +30,7 @@ async function serve(): Promise<void> {
 
   let closing: Promise<void> | undefined;
   const shutDown = (): void => {
-    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    void sleep(GRACE_MS, null, { ref: false }).then(() => app.server.closeAllConnections());
     // Ctrl-C under npm arrives twice: from the terminal, and passed on by npm.
     closing ??= app.close();
   };
