@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -33,6 +33,16 @@ async function checkReplaceable(out) {
   if ((await readdir(out)).length > 0) throw new Error(`${out} is not empty and is not an earlier web build.`);
 }
 
+/** Swaps by renaming, since a server may be sending the old build. */
+async function replaceFolder(out, source) {
+  await mkdir(path.dirname(out), { recursive: true });
+  const beside = await mkdtemp(`${out}-`);
+  await cp(source, path.join(beside, 'new'), { recursive: true });
+  if (existsSync(out)) await rename(out, path.join(beside, 'old'));
+  await rename(path.join(beside, 'new'), out);
+  await rm(beside, { recursive: true });
+}
+
 async function build(out) {
   await checkReplaceable(out);
   await mkdir(CACHE, { recursive: true });
@@ -52,8 +62,7 @@ async function build(out) {
     await buildServiceWorker(app, onDemand);
     await compressFolder(app);
 
-    await rm(out, { recursive: true, force: true });
-    await cp(app, out, { recursive: true });
+    await replaceFolder(out, app);
   } finally {
     await rm(staging, { recursive: true, force: true });
   }

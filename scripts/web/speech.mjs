@@ -36,6 +36,14 @@ export async function buildSpeech(site) {
     decoder: await emit('decoder.onnx', model.decoder),
     runtime: await emit('runtime.wasm', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.wasm')),
   };
-  //SCRIPTS
-  return { headTags: '', onDemand: Object.values(files) };
+  const worker = await bundle('services/recognizer/web/worker.ts', {
+    format: 'esm',
+    constants: { SPEECH_FILES: files },
+  });
+  const scripts = {
+    worker: await emit('worker.js', worker),
+    worklet: await emit('worklet.js', await bundle('services/recognizer/web/worklet.ts')),
+  };
+  const tags = Object.entries(scripts).map(([name, url]) => `<meta name="speech-${name}" content="${url}" />`);
+  return { headTags: tags.join(''), onDemand: Object.values(files) };
 }

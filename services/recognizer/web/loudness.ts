@@ -1,0 +1,51 @@
+import { framesIn } from './audio';
+
+/** Nothing softer than this is a voice, in decibels below full scale. */
+const SOFTEST_VOICE = -60;
+/** How far a voice stands above the room, in decibels. */
+const VOICE_MARGIN = 6;
+/** Decibels above the margin that fill the level meter. */
+const METER_RANGE = 28;
+/** The room is the quietest moment this near: even fast speech has a dip that often. */
+const ROOM_WINDOW = framesIn(1.5);
+const SMOOTHING = 3;
+/** Cuts rumble below about 250 Hz, where most of a shop's or a car's noise is. */
+const HIGH_PASS = 0.9;
+
+function powerOf(frame: Float32Array): number {
+  let filtered = 0;
+  let sum = 0;
+  for (let index = 1; index < frame.length; index++) {
+    filtered = HIGH_PASS * (filtered + frame[index]! - frame[index - 1]!);
+    sum += filtered * filtered;
+  }
+  return sum / frame.length;
+}
+
+/** How far each frame stands out from the room around it, so that a loud shop reads as quiet as a kitchen. */
+export class Loudness {
+  private readonly powers: number[] = [];
+  private readonly decibels: number[] = [];
+  private readonly room: number[] = [];
+
+  push(frame: Float32Array): void {
+    this.powers.push(powerOf(frame));
+    if (this.powers.length > SMOOTHING) this.powers.shift();
+    const decibels = 10 * Math.log10(this.powers.reduce((sum, power) => sum + power) / this.powers.length);
+    const from = Math.max(0, this.decibels.length - ROOM_WINDOW);
+    this.decibels.push(decibels);
+    // Looking back as well finds the words of someone who spoke before the room was ever heard.
+    for (let index = from; index < this.room.length; index++) this.room[index] = Math.min(this.room[index]!, decibels);
+    this.room.push(Math.min(...this.decibels.slice(from)));
+  }
+
+  /** Decibels above the least that counts as a voice: negative in a pause. */
+  at(index: number): number {
+    return this.decibels[index]! - Math.max(this.room[index]! + VOICE_MARGIN, SOFTEST_VOICE);
+  }
+
+  /** The latest frame, from 0 to 1. */
+  get level(): number {
+    return Math.min(1, Math.max(0, this.at(this.decibels.length - 1) / METER_RANGE));
+  }
+}
