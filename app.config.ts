@@ -1,25 +1,65 @@
-import type { ExpoConfig } from 'expo/config';
+// Lets this file import the project's TypeScript.
+import 'tsx/cjs';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withPlugins } from 'expo/config-plugins';
+import { version } from './package.json';
+import { BLOCKED_PERMISSIONS } from './plugins/blocked-permissions';
+import { withCaptureShortcut } from './plugins/with-capture-shortcut';
+import { withFreshLinks } from './plugins/with-fresh-links';
+import { withListBackup } from './plugins/with-list-backup';
+import { withLockScreenRelay } from './plugins/with-lock-screen-relay';
+import { withSiriParser } from './plugins/with-siri-parser';
+import { withoutBackgroundFetch } from './plugins/without-background-fetch';
+import { color } from './styles/theme';
 
-const LIME = '#C1E300';
-const PLUM = '#4E2E53';
-const GROUND = '#F6F8FA';
+/** The iOS bundle identifier and Android package. A publisher changes it to one under their own domain. */
 const APP_ID = 'app.voiceshoppinglist';
+const SCHEME = 'voiceshoppinglist';
 
-const config: ExpoConfig = {
+const app: ExpoConfig = {
   name: 'Voice Shopping List',
   slug: 'voice-shopping-list',
-  version: '0.1.0',
-  scheme: 'voiceshoppinglist',
+  version,
+  scheme: SCHEME,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  backgroundColor: color.ground,
   icon: './assets/icon.png',
+  updates: { enabled: false },
+  experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: LIME },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: color.lime },
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
-  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: PLUM },
-  plugins: [['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: GROUND }]],
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: color.plum },
+  plugins: [
+    'expo-app-intents',
+    ['expo-dev-client', { addGeneratedScheme: false }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: color.plum, enableRemoteNotifications: false },
+    ],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: 'To hear your list while you speak it. The sound never leaves this phone.',
+        // Never shown. The App Store wants it because the library links the call that would ask.
+        speechRecognitionPermission: 'To turn what you say into items, on this phone only.',
+      },
+    ],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: color.ground }],
+    ['expo-widgets', { bundleIdentifier: `${APP_ID}.lockscreen`, groupIdentifier: `group.${APP_ID}` }],
+  ],
 };
 
-export default config;
+export default ({ config }: ConfigContext): ExpoConfig =>
+  withPlugins({ ...config, ...app }, [
+    [withCaptureShortcut, { link: `${SCHEME}://capture` }],
+    withFreshLinks,
+    withListBackup,
+    withLockScreenRelay,
+    withSiriParser,
+    withoutBackgroundFetch,
+  ]);

@@ -1,44 +1,57 @@
 type Handler<Message> = (message: Message) => Promise<void>;
 
 export interface Mailbox<Message> {
-  /** Resolves once a handler has had its first try at the message, so a background task can wait on it. */
-  post(message: Message): Promise<void>;
+  /**
+   * Resolves once a handler has had its first try at the message, so a background task can wait on it.
+   * `onHandled` runs when a try has succeeded.
+   */
+  post(message: Message, onHandled?: () => void): Promise<void>;
   subscribe(handler: Handler<Message>): () => void;
   /** Offers again what a handler rejected. Posting and subscribing do so too. */
   retry(): Promise<void>;
 }
 
-/** Holds messages from the system until a handler has taken them, and hands them over one at a time, oldest first. */
-export function createMailbox<Message>(): Mailbox<Message> {
-  const waiting = new Set<{ message: Message; tried: () => void }>();
-  let current: Handler<Message> | null = null;
-  let turn = Promise.resolve();
+interface Letter<Message> {
+  message: Message;
+  onTried: () => void;
+  onHandled?: () => void;
+}
 
-  async function offerWaiting(): Promise<void> {
-    for (const letter of [...waiting]) {
-      if (!current) return;
-      try {
-        await current(letter.message);
-        waiting.delete(letter);
-      } catch {
-        // The handler reports its own failure. The message stays for the next turn, without blocking later ones.
-      }
-      letter.tried();
+/**
+ * Holds messages from the system until a handler has taken them. They are offered oldest first, and none waits for
+ * the one before: a handler may be stuck on a shop's poor signal when the next tap comes.
+ */
+export function createMailbox<Message>(): Mailbox<Message> {
+  const waiting: Letter<Message>[] = [];
+  let current: Handler<Message> | null = null;
+
+  async function offer(letter: Letter<Message>, handler: Handler<Message>): Promise<void> {
+    try {
+      await handler(letter.message);
+      letter.onHandled?.();
+    } catch {
+      // The handler reports its own failure.
+      waiting.push(letter);
     }
+    letter.onTried();
   }
 
-  const retry = (): Promise<void> => (turn = turn.then(offerWaiting));
+  async function retry(): Promise<void> {
+    const handler = current;
+    if (handler) await Promise.all(waiting.splice(0).map((letter) => offer(letter, handler)));
+  }
 
   return {
     retry,
-    post: (message) =>
-      new Promise((tried) => {
-        waiting.add({ message, tried });
+    post: (message, onHandled) =>
+      new Promise((onTried) => {
+        waiting.push({ message, onTried, onHandled });
         void retry();
       }),
     subscribe(handler) {
       current = handler;
-      void retry();
+      // Not at once, so that a subscriber which is still being built is whole before its handler runs.
+      void Promise.resolve().then(retry);
       return () => {
         if (current === handler) current = null;
       };

@@ -1,0 +1,11 @@
+import { siriReply } from './siri-reply';
+
+test.each([
+  ['Milk the two percent one eggs and shampoo from the pharmacy', 'Added 3 items.'],
+  ['Mac and cheese', 'Added 1 item.'],
+  [' ', "I didn't hear any items, so nothing was added."],
+])('%j', (text, reply) => expect(siriReply(text)).toBe(reply));
+
+test('says when the end of a long list was left out', () => {
+  expect(siriReply('milk, eggs, '.repeat(60))).toBe('Added 2 items. The list was too long, so the rest was left out.');
+});

@@ -1,0 +1,85 @@
+import { settle } from '../mailbox/testing/phone';
+import { eggs, milk } from './testing/cards';
+import { createNotificationPhone } from './testing/notifications';
+
+let phone;
+beforeEach(() => {
+  phone = createNotificationPhone();
+});
+
+test('shows one quiet, sticky card whose button leaves the app closed', async () => {
+  const activity = phone.launch();
+  expect(await activity.show(milk)).toBe(true);
+  expect(phone.cards()).toMatchObject([
+    {
+      request: { content: { title: 'milk (2%)', body: milk.caption, sticky: true, autoDismiss: false, sound: false } },
+      actions: [{ buttonTitle: 'Got it', options: { opensAppToForeground: false } }],
+    },
+  ]);
+  expect(await phone.inFrontBehaviour()).toMatchObject({ shouldShowList: true, shouldPlaySound: false });
+  await activity.show(eggs);
+  expect(phone.cards()).toMatchObject([{ request: { content: { title: 'eggs' } } }]);
+});
+
+test('ending straight after showing leaves no card', async () => {
+  const activity = phone.launch();
+  await Promise.all([activity.show(milk), activity.show(eggs), activity.end()]);
+  expect(phone.cards()).toEqual([]);
+});
+
+test('after a kill, the task holds the tap until the app has subscribed and finished with it', async () => {
+  await phone.launch().show(milk);
+  const activity = phone.launch('background');
+  const asleep = jest.fn();
+  phone.tap(phone.cards()[0], { to: ['task'] }).then(asleep);
+  await settle();
+  let finish;
+  const handler = jest.fn(() => new Promise((resolve) => (finish = resolve)));
+  activity.onGotIt(handler);
+  await settle();
+  expect(handler.mock.calls).toEqual([[milk.token]]);
+  expect(asleep).not.toHaveBeenCalled();
+  finish();
+  await settle();
+  expect(asleep).toHaveBeenCalled();
+});
+
+test.each([[['listener']], [['listener', 'task']]])('a tap that reaches %j is delivered once', async (to) => {
+  const activity = phone.launch();
+  const handler = jest.fn(settle);
+  activity.onGotIt(handler);
+  await activity.show(milk);
+  await phone.tap(phone.cards()[0], { to });
+  expect(handler.mock.calls).toEqual([[milk.token]]);
+});
+
+test('a late tap names the item that was on the card, and a tap on the card itself ticks nothing', async () => {
+  const activity = phone.launch();
+  const handler = jest.fn(async () => {});
+  activity.onGotIt(handler);
+  await activity.show(milk);
+  const [old] = phone.cards();
+  await activity.show(eggs);
+  const [current] = phone.cards();
+  await phone.tap({ ...current, actions: old.actions }, { to: ['task'] });
+  await phone.tap(current, { to: ['listener'], actionIdentifier: 'expo.modules.notifications.actions.DEFAULT' });
+  expect(handler.mock.calls).toEqual([[milk.token]]);
+});
+
+test('refused permission gives false, and is asked for once a trip and never from the background', async () => {
+  phone.permission = 'denied';
+  expect(await phone.launch('background').show(milk)).toBe(false);
+  expect(phone.prompts).toBe(0);
+  const activity = phone.launch();
+  expect([await activity.show(milk), await activity.show(eggs)]).toEqual([false, false]);
+  expect(phone.prompts).toBe(1);
+  await activity.end();
+  await activity.show(milk);
+  expect(phone.prompts).toBe(2);
+  expect(phone.cards()).toEqual([]);
+});
+
+test('a blocked channel gives false', async () => {
+  phone.channelBlocked = true;
+  expect(await phone.launch().show(milk)).toBe(false);
+});

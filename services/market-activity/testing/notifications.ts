@@ -1,0 +1,66 @@
+import { launchRuntime } from '../../mailbox/testing/phone';
+
+const AndroidImportance = { NONE: 2, DEFAULT: 5 };
+
+/** Stands in for expo-notifications and expo-task-manager. Cards, categories and registered tasks outlive the app. */
+export function createNotificationPhone() {
+  const categories = new Map();
+  const registered = new Set();
+  const posted = new Map();
+  const posting = [];
+  let tasks, listeners;
+
+  const notifications = {
+    AndroidImportance,
+    setNotificationHandler: ({ handleNotification }) => (phone.inFrontBehaviour = handleNotification),
+    addNotificationResponseReceivedListener: (listener) => listeners.push(listener),
+    registerTaskAsync: async (name) => registered.add(name),
+    setNotificationChannelAsync: async (_id, channel) =>
+      phone.channelBlocked ? { ...channel, importance: AndroidImportance.NONE } : channel,
+    getPermissionsAsync: async () => ({ status: phone.permission }),
+    async requestPermissionsAsync() {
+      phone.prompts++;
+      return { status: phone.permission };
+    },
+    setNotificationCategoryAsync: async (id, actions) => categories.set(id, actions),
+    // As on Android, the card goes up only some time after this resolves.
+    scheduleNotificationAsync: async (request) => posting.push(request),
+    async getPresentedNotificationsAsync() {
+      const now = [...posted.values()];
+      finishPosting();
+      return now;
+    },
+    dismissNotificationAsync: async (id) => posted.delete(id),
+  };
+
+  function finishPosting() {
+    for (const request of posting.splice(0)) {
+      posted.set(request.identifier, { request, actions: categories.get(request.content.categoryIdentifier) });
+    }
+  }
+
+  const phone = {
+    permission: 'granted',
+    channelBlocked: false,
+    prompts: 0,
+    cards() {
+      finishPosting();
+      return [...posted.values()];
+    },
+    launch(state) {
+      tasks = new Map();
+      listeners = [];
+      launchRuntime(state);
+      jest.doMock('expo-notifications', () => notifications);
+      jest.doMock('expo-task-manager', () => ({ defineTask: (name, task) => tasks.set(name, task) }));
+      return require('..').marketActivity;
+    },
+    /** Resolves when Android would let the app sleep. */
+    async tap({ request, actions }, { to, actionIdentifier = actions[0].identifier }) {
+      const response = { actionIdentifier, notification: { request } };
+      if (to.includes('listener')) listeners.forEach((listener) => listener(response));
+      if (to.includes('task')) await Promise.all([...registered].map((name) => tasks.get(name)({ data: response })));
+    },
+  };
+  return phone;
+}
