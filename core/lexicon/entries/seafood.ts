@@ -1,5 +1,7 @@
 export const SEAFOOD = `
-fish: fish
-fish-fillet: salmon, cod
-shrimp: shrimp
+fish: fish, seafood, fresh fish, whole fish, trout, rainbow trout, sea trout, sea bass, seabass, bass, striped bass, branzino, sea bream, bream, dorade, snapper, red snapper, mackerel, herring, pickled herring, rollmops, kippers, fresh sardines, fresh anchovies, whitebait, sprats, smelt, mullet, red mullet, perch, pike, walleye, zander, carp, catfish, pomfret, milkfish, bluefish, john dory, eel, unagi, smoked mackerel, smoked trout
+fish-fillet: salmon, salmon fillets, salmon filets, salmon steaks, atlantic salmon, sockeye, sockeye salmon, coho salmon, king salmon, wild salmon, smoked salmon, lox, gravlax, cod, cod fillets, cod loin, black cod, salt cod, saltfish, bacalao, haddock, haddock fillets, smoked haddock, halibut, halibut fillets, hake, pollock, coley, whiting, plaice, sole, dover sole, lemon sole, flounder, turbot, tilapia, tilapia fillets, basa, swai, barramundi, mahi mahi, grouper, monkfish, swordfish, swordfish steaks, rockfish, sablefish, arctic char, orange roughy, yellowtail, hamachi, skate, ahi, ahi tuna, tuna steaks, fresh tuna, yellowfin tuna, white fish, whitefish, fish fillets, fish pie mix, fish cakes, fishcakes, fish balls, caviar, roe, salmon roe, tobiko, masago
+shrimp: shrimp, jumbo shrimp, raw shrimp, cooked shrimp, shrimp cocktail, prawns, king prawns, tiger prawns, prawn cocktail, langoustines, crawfish, crayfish, squid, calamari, octopus, cuttlefish, seafood mix
+crab: crab, crab meat, crabmeat, lump crabmeat, lump crab meat, crab legs, crab claws, crab cakes, crab sticks, imitation crab, king crab, snow crab, blue crab, dungeness crab, soft-shell crabs, surimi, lobster, lobster tails
+shellfish: shellfish, clams, littleneck clams, manila clams, razor clams, mussels, oysters, scallops, sea scallops, bay scallops, cockles, whelks, abalone, conch, sea urchin, escargots
 `;
