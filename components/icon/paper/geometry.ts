@@ -87,7 +87,7 @@ export function samplePoints(shape: Shape): Point[] {
 /** The shape and its reflection in the upright line at `axis`. Each contour is joined to its own reflection. */
 export function withReflection(half: Shape, axis: number): Shape {
   const reflected = mapPoints(half, ([x, y]) => [2 * axis - x, y]);
-  return half.map((contour, index) => joined([...contour, ...backwards(reflected[index]!)]));
+  return half.map((contour, index) => clockwise(joined([...contour, ...backwards(reflected[index]!)])));
 }
 
 export function withHoles(solid: Outline, ...holes: Outline[]): Shape {

@@ -63,11 +63,14 @@ export function band(outline: Outline, top: number, bottom: number): Shape {
   );
 }
 
-/** A pointed leaf from one tip to the other. */
+/** One side of a pointed leaf, from tip to tip. */
+export function halfLeaf(x1: number, y1: number, x2: number, y2: number, width: number): string {
+  const radius = ((x2 - x1) ** 2 + (y2 - y1) ** 2 + width ** 2) / (4 * width);
+  return `M${x1} ${y1}A${radius} ${radius} 0 0 0 ${x2} ${y2}`;
+}
+
 export function leaf(x1: number, y1: number, x2: number, y2: number, width: number): string {
-  const length = Math.hypot(x2 - x1, y2 - y1);
-  const radius = (length * length + width * width) / (4 * width);
-  return `M${x1} ${y1}A${radius} ${radius} 0 0 1 ${x2} ${y2}A${radius} ${radius} 0 0 1 ${x1} ${y1}`;
+  return halfLeaf(x1, y1, x2, y2, width) + halfLeaf(x2, y2, x1, y1, width).replace('M', 'L');
 }
 
 function around(x: number, y: number, count: number, radiusAt: (index: number) => Point): string[] {
