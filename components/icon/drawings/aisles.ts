@@ -1,12 +1,11 @@
 import { withHoles } from '../paper/geometry';
 import { cut, fold, line, place, turn } from '../paper/pieces';
-import { bar, box, cross, disc, dots, grains, mirror, oval, star } from '../paper/shapes';
+import { bar, box, cross, disc, dots, grains, heart, mirror, oval, star } from '../paper/shapes';
 import { BAKERY } from './bakery';
 import { CHILLED } from './chilled';
 import { MEAT_AND_FISH } from './meat-and-fish';
 import { PANTRY } from './pantry';
-import { balls, bowl, jar, labelled, leaves, paw, snowflake, sparkles, type Drawings } from './parts';
-import { SHED } from './shed';
+import { balls, bowl, jar, labelled, leaves, paw, pump, snowflake, sparkles, type Drawings } from './parts';
 
 const TOAST = 'M9 21C1 17 4 5 24 5C44 5 47 17 39 21V40Q39 43 36 43H12Q9 43 9 40';
 
@@ -26,12 +25,19 @@ export const AISLE_DRAWINGS = {
     line('kraft', 1.3, 'M8 33H40M10 39H38M16 29V42M24 29V42M32 29V42'),
   ],
   'aisle-deli': () => [
-    fold('china', mirror('M42 17L38 41')),
-    fold('sprout', mirror('M39.5 22L36.7 38.5')),
-    cut('red', dots(2, '13,26 35,33')),
-    fold('teal', bar(12, 42, 5.5, 2)),
-    cut('white', oval(24, 29, 8, 6)),
-    leaves('forest', 4, [20, 32, 28, 26]),
+    place(
+      16,
+      19,
+      1,
+      0,
+      cut('berryDark', disc(24, 24, 12)),
+      fold('red', disc(24, 24, 10.5)),
+      cut('cream', dots(1.3, '20,19 27,18 23,24 18,26 29,24')),
+    ),
+    place(32, 25, 0.62, 0, CHILLED.cheese()),
+    balls('green', 4, '9,31 16,32'),
+    cut('red', dots(1.2, '8,30 15,31')),
+    fold('brown', bar(35, 46, 5, 2.5)),
   ],
   'aisle-meat': () => [
     fold(
@@ -57,7 +63,7 @@ export const AISLE_DRAWINGS = {
     place(32, 36, 0.6, 0, CHILLED.cheese()),
   ],
   'aisle-pantry': () => [
-    place(16, 22, 1, 0, jar('yellow', 'forest'), fold('white', bar(20, 30, 13))),
+    place(16, 22, 1, 0, jar('yellow', 'forest'), cut('white', bar(20, 22, 13, 2))),
     place(35, 32, 0.68, 0, PANTRY.can()),
   ],
   'aisle-baking': () => [
@@ -88,7 +94,7 @@ export const AISLE_DRAWINGS = {
   },
   'aisle-drinks': () => [
     line('red', 2.6, 'M25 14L27 4L35 2'),
-    labelled('teal', mirror('M36 16L33 46'), 'white', 25, 36),
+    labelled('teal', mirror('M36 16L33 46'), 'cream', 25, 36),
     fold('china', bar(13, 28, 4, 1.5) + bar(10, 21, 4, 1.5)),
     cut('orange', disc(24, 30.5, 3.5)),
   ],
@@ -107,14 +113,9 @@ export const AISLE_DRAWINGS = {
     cut('skyDark', disc(24, 20.5, 3.2)),
   ],
   'aisle-personal-care': () => [
-    turn(
-      25,
-      fold('purple', bar(28, 6, 20, 3)),
-      fold('purple', oval(24, 16, 13.5, 15)),
-      fold('sky', oval(24, 16, 10.3, 11.8)),
-      line('white', 1.6, 'M18 16L24 9M21 20L27 13'),
-    ),
-    sparkles('yellowDark', 5, '38,37'),
+    place(17, 24, 1, 0, pump('slate'), fold('pink', bar(15, 22, 31, 5)), cut('white', heart(24, 29, 5))),
+    place(35, 24, 1, 0, fold('teal', bar(36, 19, 10, 3)), fold('china', bar(31, 20, 5.5, 1.5))),
+    sparkles('yellowDark', 5, '37,21'),
   ],
   'aisle-pharmacy': () => [
     line('slate', 2.6, 'M17 13V9Q17 7 19 7H29Q31 7 31 9V13'),
@@ -142,12 +143,18 @@ export const AISLE_DRAWINGS = {
     cut('yellow', disc(11, 37, 2.3)),
   ],
   'aisle-stationery': () => [
-    place(17, 19, 0.62, 123, SHED.pencil()),
+    turn(
+      -14,
+      cut('cream', 'M17 9L20.5 0L24 9'),
+      cut('slateDark', 'M19.2 3.4L20.5 0L21.8 3.4'),
+      fold('yellow', box(17, 8, 7, 20), 20.5),
+    ),
     place(30, 18, 1, 12, fold('kraft', bar(8, 8, 30, 1)), line('brown', 1, 'M20.5 12h3M20.5 16h2M20.5 20h3M20.5 24h2')),
-    labelled('purple', bar(24, 25, 22, 2.5), 'lilac', 30, 35),
+    fold('purple', bar(24, 25, 22, 2.5)),
+    cut('lilac', bar(30, 25, 4)),
   ],
   'aisle-other': () => [
-    line('plum', 2.6, 'M12 21L19 6M36 21L29 6'),
+    line('plum', 2.6, 'M12 21L16 9Q17 6 20 6H28Q31 6 32 9L36 21'),
     fold('lime', mirror('M42 22L38 41Q37.6 43 35 43')),
     fold('plum', bar(19, 43, 5.5, 2.5)),
     line('forest', 2, 'M14.5 29L15.5 38M21 29L21.3 38M27 29L26.7 38M33.5 29L32.5 38'),

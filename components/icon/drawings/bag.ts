@@ -1,5 +1,5 @@
-import { withHoles } from '../paper/geometry';
-import { toPicture } from '../paper/picture';
+import { toPathData, withHoles } from '../paper/geometry';
+import { toPicture, type Picture } from '../paper/picture';
 import { cut, line } from '../paper/pieces';
 import { box, disc, dots } from '../paper/shapes';
 
@@ -27,9 +27,12 @@ export const BAG = toPicture(
   100,
 );
 
-/** The bag in one colour with the microphone cut out, for Android's status bar. */
-export const BAG_STENCIL = toPicture(
-  [line('white', 5, HANDLE), cut('white', withHoles(FRONT, ...MICROPHONE))],
-  80,
-  100,
-);
+/** The bag in pure white with the microphone cut out, for Android's status bar. */
+export const BAG_STENCIL: Picture = {
+  ...BAG,
+  layers: [
+    { d: HANDLE, fill: 'none', stroke: 'white', strokeWidth: 5 },
+    { d: toPathData(withHoles(FRONT, ...MICROPHONE)), fill: 'white' },
+    { d: 'M66 27L72 21L77.5 92L67.5 96Z', fill: 'white' },
+  ],
+};

@@ -1,6 +1,6 @@
 import { withHoles } from '../paper/geometry';
-import { cut, fold, foldAcross, line, turn } from '../paper/pieces';
-import { band, bar, box, cloud, disc, dots, grains, leaf, mirror, oval } from '../paper/shapes';
+import { cut, fold, foldAcross, line, place, turn } from '../paper/pieces';
+import { bar, cloud, disc, dots, grains, leaf, mirror, oval } from '../paper/shapes';
 import { labelled, steam, type Drawings } from './parts';
 
 export const BAKERY = {
@@ -21,8 +21,9 @@ export const BAKERY = {
     cut('white', grains(3.2, 1.6, '13,19 19,14 21,21 27,14 30,21 35,17')),
   ],
   bagel: () => [
-    fold('cream', withHoles(oval(24, 27, 21, 16), oval(24, 24, 6, 3))),
-    fold('crust', band(oval(24, 29, 21, 15), 36, 50)),
+    fold('crust', withHoles(oval(24, 29.5, 21, 15), oval(24, 22, 6.5, 4.5))),
+    fold('cream', withHoles(oval(24, 26, 21, 15), oval(24, 22, 6.5, 4.5))),
+
     fold('crust', withHoles(oval(24, 22, 21, 15), oval(24, 22, 6.5, 4.5))),
     cut('white', grains(2.8, 1.4, '10,20 17,13 28,11.5 37,18 35,28 24,32 13,28')),
     cut('cocoa', dots(0.7, '13,16 23,13 33,14 39,23 30,31 18,30 9,25 14,23 34,22')),
@@ -32,15 +33,24 @@ export const BAKERY = {
       -20,
       cut('crustDark', 'M11 19C3 23 1 32 5 38Q10 37 15 30M37 19C45 23 47 32 43 38Q38 37 33 30'),
       cut('crust', 'M19 13Q10 13 7 22Q10 31 18 32L22 28M29 13Q38 13 41 22Q38 31 30 32L26 28'),
-      cut('brown', mirror('M24 11Q31 11 34 14Q33 25 29.5 31.5')),
-      fold('kraft', mirror('M24 9.5Q30 9.5 32.5 12.5Q32 25 28 32Q26 33 24 33')),
+      cut('brownDark', mirror('M24 11Q31 11 34 14Q33 25 29.5 31.5')),
+      fold('crust', mirror('M24 9.5Q30 9.5 32.5 12.5Q32 25 28 32Q26 33 24 33')),
       line('cream', 1.5, 'M19 14Q21 13 23 13M11.5 20Q12.5 18 14 17.5'),
     ),
   flatbread: () => [
-    cut('kraftDark', oval(25, 29, 21, 14)),
-    cut('kraft', oval(23, 26, 21, 14)),
-    fold('cream', oval(24, 22, 21, 14)),
-    cut('crust', grains(5, 3, '13,19 23,14 33,18 21,23 31,27 15,28'), dots(0.9, '28,21 38,23 23,31 17,14 8,24')),
+    cut('kraftDark', disc(19, 22, 18)),
+    cut('cream', disc(19, 22, 17)),
+    cut('crust', grains(4.4, 2.6, '9,18 16,10 18,20 11,28 26,12'), dots(0.8, '13,22 21,15 17,28')),
+    place(
+      33,
+      29,
+      1,
+      32,
+      cut('green', cloud(24, 9, 5, 4, 6)),
+      cut('red', dots(2, '22,9 27,10')),
+      fold('kraft', 'M16 9Q24 16 32 9V37Q32 42 27 42H21Q16 42 16 37'),
+      line('brown', 1, 'M16.5 16Q22 26 31.5 29M16.5 33L23 24.5'),
+    ),
   ],
   cake: () => [
     fold('china', bar(40, 44, 3.5, 1.7)),
@@ -81,12 +91,12 @@ export const BAKERY = {
     fold('yellow', bar(11, 11, 6, 1.2)),
   ],
   sandwich: () => [
-    cut('crust', 'M3 31H45V36Q45 38 43 38H5Q3 38 3 36'),
-    cut('red', box(4, 27, 19, 4.5, 2), box(25, 27, 19, 4.5, 2)),
-    cut('yellow', 'M5 25H43V28H32L26 34L19 28H5'),
-    cut('green', dots(3.2, '5,24 10.4,24.5 15.8,24 21.2,24.5 26.6,24 32,24.5 37.4,24 43,24.5')),
-    cut('crust', 'M3 18H45V22Q45 24 43 24H5Q3 24 3 22'),
-    fold('cream', 'M3 18L26 3L45 18', 26),
+    cut('crust', 'M3 27L24 35L45 25V30L24 41L3 32'),
+    cut('red', oval(12, 28, 8, 3, 22), oval(35, 27, 9, 3, -26)),
+    cut('yellow', 'M15 27H33L24 37'),
+    cut('green', dots(3, '4.5,22 9.3,24 14,26 19,27.5 24,29 29,27 34,24.7 39,22.3 43.5,20')),
+    fold('crust', 'M3 16L24 7L45 14V19L24 29L3 21'),
+    cut('cream', 'M5.5 16L24 8.3L42.5 14.3L24 23'),
   ],
   pizza: () =>
     turn(

@@ -45,10 +45,11 @@ export const CARE = {
       line('china', 1.5, 'M13.5 5.7H34.5M13.5 9.3H34.5M22.5 31h3M22.5 35h3M22.5 39h3'),
     ),
   deodorant: () => [
-    fold('china', mirror('M24 4C31 4 34 8 34 15')),
-    fold('navy', mirror('M35.5 14V30Q35.5 38 33 42')),
-    fold('steel', bar(41.5, 14, 4, 1.2)),
-    cut('lime', 'M17 22L24 26L31 22V26L24 30L17 26M17 30L24 34L31 30V33L24 37L17 33'),
+    fold('sky', mirror('M24 4Q32 4 33 8V14')),
+    fold('china', bar(11, 22, 6, 1.5)),
+    fold('navy', mirror('M36 16V37Q36 41 32 41')),
+    fold('steel', bar(41, 15, 4.5, 1.2)),
+    line('white', 1.6, 'M17 25H26a2.5 2.5 0 1 0-2.5-2.5M17 29H30M17 33H27a2.5 2.5 0 1 1-2.5 2.5'),
   ],
   lotion: () => [
     fold('pink', mirror('M36 5C36 18 33 30 30.5 38')),
@@ -83,7 +84,8 @@ export const CARE = {
     place(35, 35, 1, 35, fold('sky', disc(24, 24, 9)), line('blue', 1.3, 'M24 17V31')),
   ],
   'medicine-bottle': () => [
-    labelled('brown', mirror('M29 9V13Q36 14 36 20V42Q36 45 33 45'), 'white', 22, 39),
+    fold('brown', mirror('M29 9V13Q36 14 36 20V42Q36 45 33 45')),
+    fold('white', bar(22, 19, 17, 2)),
     fold('china', bar(3, 15, 7.5, 1.5)),
     cut('green', cross(24, 30.5, 6)),
   ],
@@ -95,7 +97,8 @@ export const CARE = {
       cut('brown', dots(0.9, '6,21.5 6,26.5 11,21.5 11,26.5 37,21.5 37,26.5 42,21.5 42,26.5')),
     ),
   vitamins: () => [
-    labelled('orange', bar(11, 27, 34, 5), 'white', 19, 38),
+    fold('orange', bar(11, 27, 34, 5)),
+    fold('white', bar(19, 21, 19, 3)),
     fold('green', bar(3, 23, 9, 2)),
     place(24, 28.5, 1, 45, cut('yellowDark', bar(16, 7.5, 16, 3.7)), cut('red', band(bar(16, 7.5, 16, 3.7), 0, 24))),
   ],

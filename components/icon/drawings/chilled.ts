@@ -1,6 +1,6 @@
-import { cut, fold, line, place, turn, type Collage } from '../paper/pieces';
+import { cut, fold, foldAcross, line, place, turn, type Collage } from '../paper/pieces';
 import { band, bar, box, disc, dots, drop, heart, mirror, oval, star } from '../paper/shapes';
-import { balls, bowl, labelled, leaves, packet, snowflake, type Drawings } from './parts';
+import { balls, bowl, labelled, leaves, snowflake, type Drawings } from './parts';
 
 const EGG = 'M24 7C32 7 37 20 37 28C37 36 31 41 24 41C17 41 11 36 11 28C11 20 16 7 24 7';
 const POP = 'M13 12A11 11 0 0 1 35 12V33Q35 36 32 36H16Q13 36 13 33';
@@ -19,7 +19,7 @@ export const CHILLED = {
   ],
   cheese: () => [
     cut('butter', 'M3 22L30 7Q41 10 45 19Z'),
-    cut('yellow', 'M3 22L45 19V37L3 41V35a3 3 0 0 0 0-6'),
+    cut('yellow', 'M3 22L45 19V37L3 41'),
     cut(
       'yellowDark',
       'M39 19.4L45 19V37L39 37.6',
@@ -31,13 +31,18 @@ export const CHILLED = {
     ),
   ],
   butter: () => [
-    fold('sky', mirror('M47 33Q45 40 37 40'), 33),
-    cut('butter', 'M7 20L15 12H41L33 20'),
-    cut('yellow', box(7, 20, 26, 13)),
-    cut('yellowDark', 'M33 20L41 12V27L33 33'),
-    cut('blue', 'M7 20H21V33H7'),
-    cut('skyDark', 'M7 20L15 12H29L21 20'),
-    cut('white', oval(14, 26.5, 4, 3)),
+    fold('blue', mirror('M47 32Q45 39 37 39'), 35),
+    cut('butter', 'M5 21L12 14H42L35 21'),
+    cut('yellow', box(5, 21, 30, 11)),
+    cut('yellowDark', 'M35 21L42 14V28L38 32H35'),
+    place(
+      24,
+      12,
+      1,
+      -14,
+      foldAcross('yellow', bar(20, 14, 7, 3.5), 24.5),
+      line('crust', 1, 'M21 21.5v4M24 21.5v4M27 21.5v4'),
+    ),
   ],
   yogurt: () => [
     line('steelDark', 3, 'M27 16L35 4'),
@@ -50,7 +55,7 @@ export const CHILLED = {
   cream: () => [
     line('skyDark', 3.2, 'M33 16C47 13 46 33 35 35'),
     cut('cream', oval(23, 9.5, 10, 3.5)),
-    labelled('sky', 'M6 8Q18 12 34 9C31 18 38 24 38 34Q38 45 29 45H19Q10 45 10 34C10 24 17 18 6 8', 'white', 27, 37),
+    labelled('sky', 'M6 8Q18 12 34 9C31 18 38 24 38 34Q38 45 29 45H19Q10 45 10 34C10 24 17 18 6 8', 'cream', 27, 37),
     cut('blue', dots(1.6, '15,32 21,32 27,32 33,32')),
   ],
   tofu: () => [
@@ -88,11 +93,12 @@ export const CHILLED = {
     line('yellowDark', 4, 'M16 27L14 9M26 27L27 6M33 29L38 13'),
     line('yellow', 4, 'M14 29L9 14M21 29L20 4M29 29L33 8M24 30V13'),
     fold('red', mirror('M24 27Q34 27 39 20L35 45')),
-    cut('white', band(mirror('M39 20L35 45'), 34, 38)),
+    cut('butter', star(24, 36, 5, 2.4, 5)),
   ],
   ice: () => [place(24, 14, 1, 8, cube()), place(13.5, 33, 1, -8, cube()), place(35, 33, 1, 10, cube())],
   'frozen-bag': () => [
-    packet('blue', 'sky'),
+    fold('blue', mirror('M39 7Q36.5 11 38.5 18Q40 24 38.5 30Q36.5 37 39 41')),
+    fold('sky', bar(3, 32, 4.5, 1) + bar(40.5, 32, 4.5, 1)),
     place(24, 19, 0.38, 0, snowflake('white', 4.5)),
     balls('sprout', 3, '17,34 31,34'),
     balls('orange', 3, '24,34'),

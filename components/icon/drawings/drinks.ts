@@ -1,5 +1,5 @@
 import { cut, fold, line, place, turn } from '../paper/pieces';
-import { bar, box, cloud, disc, dots, drop, mirror, oval, star } from '../paper/shapes';
+import { bar, box, disc, dots, drop, mirror, oval, star } from '../paper/shapes';
 import { labelled, sparkles, steam, type Drawings } from './parts';
 
 export const DRINKS = {
@@ -19,8 +19,9 @@ export const DRINKS = {
   soda: () => [
     fold('steel', bar(3, 19, 42, 2)),
     fold('red', mirror('M33 6L35.5 10V39L33 42.5')),
-    cut('white', 'M12.5 27C20 17 27 29 35.5 19V25C27 35 20 23 12.5 33'),
-    cut('pink', dots(1.3, '18,15 23,18 28,13')),
+    cut('white', disc(24, 28, 7.5), dots(1.7, '19,16 29,13'), dots(1, '25,17 23,11.5')),
+    cut('orange', disc(24, 28, 6)),
+    line('white', 1, 'M24 22V34M18.8 25L29.2 31M29.2 25L18.8 31'),
   ],
   coffee: () => [
     steam('kraft', '19,13 28,13'),
@@ -42,9 +43,10 @@ export const DRINKS = {
   ],
   beer: () => [
     line('chinaDark', 3.6, 'M33 19H38Q42 19 42 23V32Q42 36 38 36H33'),
-    fold('orange', box(9, 13, 26, 32, 3), 24),
-    line('yellow', 2.2, 'M15 24V39M22 24V39M29 24V39'),
-    fold('cream', cloud(22, 11, 13.5, 5, 8) + box(12, 12, 5, 10, 2.5)),
+    fold('china', box(8, 13, 28, 33, 3), 22),
+    fold('yellow', box(10, 13, 24, 29, 2), 22),
+    line('orangeDark', 2, 'M15.5 26V37M22 23V37M28.5 23V37'),
+    fold('cream', 'M8 17C2 13 7 5 13 7C15 1 23 1 25 5C30 2 35 5 35 8C41 9 40 17 35 17H18V21a2.5 2.5 0 0 1-5 0V17', 22),
   ],
   wine: () => [
     place(
@@ -75,10 +77,24 @@ export const DRINKS = {
     sparkles('yellowDark', 4.5, '16,9 41,18'),
   ],
   spirits: () => [
-    fold('china', mirror('M28 7V13L36 15Q38 16 38 19V42Q38 46 34 46')),
-    fold('crust', bar(19, 24, 25, 2)),
-    fold('cocoa', bar(2, 11, 6.5, 1.5)),
-    fold('slate', bar(25, 17, 13, 1.5)),
-    cut('yellow', star(24, 31.7, 4.5, 2, 5)),
+    place(
+      18,
+      24,
+      1,
+      0,
+      fold('crust', mirror('M27.5 6V10Q29.5 13 28 16L33 18Q35 19 35 22V43Q35 46 32 46')),
+      fold('slate', bar(1, 8.5, 7, 1)),
+      fold('cocoa', bar(25, 17, 15, 1.5)),
+      cut('yellow', star(24, 32.5, 5, 2.2, 5)),
+    ),
+    place(
+      36,
+      24,
+      1,
+      0,
+      fold('china', mirror('M33 29L31.5 46')),
+      fold('orange', mirror('M30.7 35L30 43')),
+      cut('white', box(20.5, 33, 6, 6, 1.2)),
+    ),
   ],
 } satisfies Drawings;

@@ -82,7 +82,7 @@ export const FRUIT = {
   peach: () => [
     cut('coral', mirror('M24 13C34 7 43 15 43 26C43 37 32 43 24 46')),
     cut('coralDark', 'M24 13C34 7 43 15 43 26C43 37 32 43 24 46C33 36 33 22 24 13'),
-    cut('butterDark', oval(13, 25, 3, 5.5, 12)),
+    line('cream', 2.2, 'M10.5 26Q10.5 20.5 14.5 18'),
     leaves('green', 6, [24, 12, 37, 3], [24, 12, 12, 5]),
   ],
   plum: () =>

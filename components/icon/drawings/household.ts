@@ -1,15 +1,16 @@
 import { withHoles } from '../paper/geometry';
 import { cut, fold, foldAcross, line, place, turn } from '../paper/pieces';
-import { bar, box, cloud, disc, dots, drop, mirror, oval, scatter, star } from '../paper/shapes';
+import { bar, box, cloud, disc, dots, drop, heart, mirror, oval, scatter, star } from '../paper/shapes';
 import { balls, labelled, paw, sparkles, type Drawings } from './parts';
 
 export const HOUSEHOLD = {
   'toilet-paper': () => [
-    cut('sky', 'M16 7H33C39 7 42 14 42 22V43L38.5 41L35 43L31.5 41L28 43L24.5 41L22 43V35H16'),
-    cut('skyDark', 'M16 35V22H24V35'),
-    line('white', 1.1, 'M27 29h2M32 29h2M37 29h2'),
-    cut('china', oval(15, 21, 10, 14)),
-    cut('kraftDark', oval(15, 21, 3.8, 5.6)),
+    cut('chinaDark', 'M30 20H45L43.5 23L45 26L43.5 29L45 32L43.5 35L45 38L43.5 41H24'),
+    fold('china', 'M6 12H36V38A15 6 0 0 1 6 38', 27),
+    cut('skyDark', oval(21, 12, 15, 6.5)),
+    cut('white', oval(21, 12, 13.7, 5.4)),
+    cut('kraftDark', oval(21, 12, 5.5, 2.5)),
+    line('blue', 1.1, 'M27 21v2M27 26.5v2M27 32v2M27 37.5v2'),
   ],
   'paper-towel': () => [
     fold('brown', bar(1, 4, 10, 2) + bar(42, 28, 4, 2)),
@@ -26,12 +27,12 @@ export const HOUSEHOLD = {
     cut('forestDark', bar(23, 18, 2.2, 1)),
     cut(
       'white',
-      scatter('11,34 20,36 29,33', (x, y) => cloud(x, y, 2, 2, 5)),
+      scatter('11,34 20,36 29,33', (x, y) => heart(x, y, 3)),
     ),
   ],
   'spray-bottle': () => [
     line('slate', 2.2, 'M20 9Q19 15 15 17'),
-    labelled('teal', 'M22 14H30C30 22 36 25 36 33V43Q36 46 33 46H17Q14 46 14 43V35C14 28 22 24 22 14', 'white', 32, 41),
+    labelled('teal', 'M22 14H30C30 22 36 25 36 33V43Q36 46 33 46H17Q14 46 14 43V35C14 28 22 24 22 14', 'cream', 32, 41),
     cut('orange', 'M14 3H30Q35 4 36 10H30.5V15H21.5V10H14'),
     cut('slate', box(11, 4, 3.5, 5, 1)),
     cut('skyDark', dots(1.2, '7,6.5 3,3 2,7 3,11')),
@@ -66,11 +67,13 @@ export const HOUSEHOLD = {
   ],
   foil: () =>
     turn(
-      -15,
-      cut('steel', 'M7 18H41V37L38 35L35 38L32 35L28 38L24 35L20 38L16 35L13 38L10 35L7 37'),
-      cut('china', 'M18 22H25L14 34H8M29 22H32L22 33H19'),
-      foldAcross('blue', bar(10, 44, 12, 1.5), 18),
-      cut('white', box(8, 13, 17, 3, 1.5)),
+      -18,
+      cut('steel', 'M6 18H40L43 39L39 37L36 39.5L32 37L28 39.5L24 37L20 39.5L16 37L12 39.5L9 37'),
+      cut('china', 'M21 23H28L17 35H10M32 23H35L24 35H21'),
+      foldAcross('steel', 'M6 8H41V22H6A3.5 7 0 0 1 6 8', 18),
+      line('white', 1.8, 'M8 12H33'),
+      cut('slate', oval(41, 15, 3.8, 7)),
+      cut('kraft', oval(41, 15, 2.2, 4.4)),
     ),
   broom: () =>
     turn(
@@ -92,8 +95,8 @@ export const HOUSEHOLD = {
     turn(
       22,
       fold('steel', bar(2, 8, 5, 1)),
-      labelled('slate', bar(5.5, 20, 40, 2.5), 'orange', 0, 18),
-      cut('yellow', 'M26 22L18.5 33H23L22 41L29.5 30H25'),
+      labelled('green', bar(5.5, 20, 40, 2.5), 'slate', 0, 18),
+      cut('white', 'M26 22L18.5 33H23L22 41L29.5 30H25'),
     ),
   'light-bulb': () => [
     cut('slate', oval(24, 43, 4, 3)),

@@ -10,6 +10,7 @@ import { HOUSEHOLD } from './household';
 import { MEAT_AND_FISH } from './meat-and-fish';
 import { PANTRY } from './pantry';
 import { SHED } from './shed';
+import { SNACKS } from './snacks';
 import { VEGETABLES } from './vegetables';
 
 /** `npm run images` shows them all in docs/icons.png. */
@@ -20,6 +21,7 @@ export const DRAWINGS: Record<IconKey, Drawing> = {
   ...MEAT_AND_FISH,
   ...CHILLED,
   ...PANTRY,
+  ...SNACKS,
   ...DRINKS,
   ...HOUSEHOLD,
   ...CARE,

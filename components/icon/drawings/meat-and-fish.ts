@@ -1,5 +1,5 @@
 import { cut, fold, foldAcross, line, place, turn, type Collage } from '../paper/pieces';
-import { band, bar, box, cloud, disc, dots, leaf, mirror, oval } from '../paper/shapes';
+import { band, bar, box, disc, dots, mirror, oval } from '../paper/shapes';
 import { leaves, type Drawings } from './parts';
 
 const STEAK = 'M5 20C5 9 19 6 29 8C41 10 47 20 42 29C38 37 29 33 23 35C12 39 5 31 5 20';
@@ -53,17 +53,13 @@ export const MEAT_AND_FISH = {
       cut('brown', dots(0.9, '19,38 22,42 17.5,34')),
     ),
   sausage: () => [place(20, 18, 1, -25, link()), place(26, 31, 1, -25, link())],
-  bacon: () => [place(17, 20, 1, 35, rasher()), place(31, 28, 1, 35, rasher())],
+  bacon: () => [place(15.5, 18, 1, 40, rasher()), place(32.5, 30, 1, 40, rasher())],
   mince: () => [
-    fold('slate', mirror('M46 31L42 40')),
-    fold('red', cloud(24, 23, 17, 10, 13)),
-    line(
-      'pink',
-      1.4,
-      ...['M14 18', 'M10 23', 'M14 28'].map((start, row) => `${start}q2-3 4 0${'t4 0'.repeat(row === 1 ? 6 : 4)}`),
-    ),
-    fold('china', bar(30.5, 46, 3.5, 1.5)),
-    leaves('green', 3.5, [25, 13, 20, 7], [25, 13, 31, 7]),
+    fold('slate', bar(9, 46, 31, 5)),
+    fold('china', bar(11.5, 41, 26, 3)),
+    fold('red', bar(14, 35, 21, 4)),
+    line('pink', 1.3, ...[17.5, 22, 26.5, 31].map((y) => `M9 ${y}q1.9-2.4 3.75 0${'t3.75 0'.repeat(7)}`)),
+    leaves('green', 4.5, [35, 15, 29, 6], [35, 15, 44, 8]),
   ],
   fish: () =>
     turn(
@@ -73,7 +69,8 @@ export const MEAT_AND_FISH = {
       cut('sky', band(FISH, 25, 40)),
       line('blueDark', 1.3, 'M14 17.5Q18 24 14 31'),
       cut('white', disc(9.5, 22, 2.2)),
-      cut('slateDark', disc(9.3, 22, 1.2), leaf(20, 24.5, 27, 27.5, 3)),
+      cut('slateDark', disc(9.3, 22, 1.2)),
+      cut('blueDark', 'M19 24L27 23Q27 28 24 30'),
     ),
   'fish-fillet': () =>
     turn(
@@ -113,8 +110,8 @@ export const MEAT_AND_FISH = {
 function link(): Collage {
   return [
     cut('brownDark', 'M7 21L1 20L3 15ZM41 21L47 20L45 15Z'),
-    foldAcross('red', 'M5 23C3 18 9 15 13 18Q24 24 35 18C39 15 45 18 43 23C39 34 9 34 5 23', 27),
-    line('berryDark', 1.3, 'M15 22l-2 4M22 23.5l-2 4M29 23.5l-2 4M36 21l-2 4'),
+    foldAcross('brown', 'M5 23C3 18 9 15 13 18Q24 24 35 18C39 15 45 18 43 23C39 34 9 34 5 23', 27),
+    line('coral', 1.3, 'M15 22l-2 4M22 23.5l-2 4M29 23.5l-2 4M36 21l-2 4'),
   ];
 }
 

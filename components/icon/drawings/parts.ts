@@ -39,19 +39,6 @@ export function bowl(paper: Paper): Collage {
   return fold(paper, mirror('M45 25C45 34 40 39.5 33 42V45'));
 }
 
-/** A foil packet, crimped at both ends. */
-export function packet(paper: Paper, crimp: Paper): Collage {
-  return [
-    fold(paper, mirror('M39 7Q36.5 11 38.5 18Q40 24 38.5 30Q36.5 37 39 41')),
-    fold(crimp, bar(3, 32, 4.5, 1) + bar(40.5, 32, 4.5, 1)),
-  ];
-}
-
-/** A box with one side showing. Its face is centred on x = 21. */
-export function carton(paper: Paper, top: number): Collage {
-  return fold(paper, `M7 ${top}H35L41 ${top + 2}V43L35 45H7Z`, 35);
-}
-
 export function pump(colour: Colour): Piece {
   return cut(colour, bar(5, 3.5, 8), bar(11, 11, 5, 1), 'M18 2H30Q34 2 35.5 6L33 7Q32 5.5 30 5.5H18Q17 3.75 18 2');
 }
@@ -92,3 +79,10 @@ export function snowflake(colour: Colour, width: number): Piece {
 
 /** A file of drawings. A key that the lexicon lacks fails to compile. */
 export type Drawings = Partial<Record<IconKey, Drawing>>;
+
+export function peanut(): Collage {
+  return [
+    fold('kraft', mirror('M24 4C33 4 34 14 31 20Q29.5 23 31.5 27C35 35 33 44 24 44')),
+    cut('brown', dots(0.9, '21,11 27,11 21,17 27,17 24,23 21,30 27,30 21,37 27,37')),
+  ];
+}

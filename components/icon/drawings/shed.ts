@@ -26,7 +26,7 @@ export const SHED = {
     ),
   paint: () => [
     line('slate', 1.6, 'M9 20C7-2 41-2 39 20'),
-    labelled('steel', bar(15, 30, 30, 2.5), 'white', 26, 39),
+    labelled('steel', bar(15, 30, 30, 2.5), 'cream', 26, 39),
     fold('china', bar(13, 33, 4, 1.5)),
     fold(
       'teal',
@@ -41,7 +41,7 @@ export const SHED = {
   plug: () =>
     turn(
       25,
-      line('slate', 3, 'M24 31V37C24 47 38 47 39 37'),
+      line('slate', 3, 'M24 31V35C24 44 34 43 35 37S44 30 46 36'),
       cut('yellowDark', box(17, 1, 3.6, 11, 1.5), box(27.4, 1, 3.6, 11, 1.5)),
       fold('slate', mirror('M37 10V14H35V20Q35 27 28 29V33')),
       cut('yellow', 'M25.5 14L20 21H23.5L22.5 26L28 19H24.5'),
