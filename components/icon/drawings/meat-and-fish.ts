@@ -109,8 +109,8 @@ export const MEAT_AND_FISH = {
 
 function link(): Collage {
   return [
-    cut('brownDark', 'M7 21L1 20L3 15ZM41 21L47 20L45 15Z'),
-    foldAcross('brown', 'M5 23C3 18 9 15 13 18Q24 24 35 18C39 15 45 18 43 23C39 34 9 34 5 23', 27),
+    cut('redDark', 'M7 21L1 20L3 15ZM41 21L47 20L45 15Z'),
+    foldAcross('red', 'M5 23C3 18 9 15 13 18Q24 24 35 18C39 15 45 18 43 23C39 34 9 34 5 23', 27),
     line('coral', 1.3, 'M15 22l-2 4M22 23.5l-2 4M29 23.5l-2 4M36 21l-2 4'),
   ];
 }
