@@ -7,7 +7,20 @@ const SPECIAL_LETTERS = /[ßæœøłđı]/g;
 const SPELLED_OUT: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
 
 /** Words that only look plural, or whose singular means something else. */
-const NOT_PLURAL = ['molasses', 'sweets', 'bitters', 'shorts', 'tights', 'news', 'lens', 'canvas', 'mars', 'always'];
+const NOT_PLURAL = [
+  'molasses',
+  'sweets',
+  'bitters',
+  'shorts',
+  'tights',
+  'news',
+  'lens',
+  'canvas',
+  'mars',
+  'always',
+  'mints',
+  'roses',
+];
 /** Singulars whose plural the rules below would cut too short, or not at all. */
 const PLURAL_IN_S = ['quiche', 'brioche', 'ganache', 'ceviche', 'cloche', 'mousse', 'axe', 'tofu', 'tiramisu', 'yuzu'];
 const PLURAL_IN_ES = ['chili', 'chilli', 'octopus', 'cactus', 'citrus', 'crocus', 'lens', 'canvas', 'thermos', 'gas'];
@@ -75,5 +88,13 @@ export function wordKeys(name: string): string[] {
 
 /** Two names with the same key are the same item, whatever their case, spacing and plural. */
 export function nameKey(name: string): string {
-  return wordKeys(name).join(' ') || name.replace(/\s+/g, '');
+  const key = wordKeys(name).join(' ');
+  // Pepper is a spice and peppers are vegetables: adding one must not swallow the other.
+  if (key === 'pepper' && /peppers/i.test(name)) return 'peppers';
+  return key || name.replace(/\s+/g, '');
+}
+
+/** The keys of some space-separated words, for matching against the keys of a name. */
+export function keySet(words: string): ReadonlySet<string> {
+  return new Set(wordKeys(words));
 }

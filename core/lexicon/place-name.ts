@@ -1,14 +1,40 @@
-import { wordKeys } from './keys';
-import { phraseTree, type PhraseNode, type Placement } from './phrase-tree';
+import { chooseHead } from './head';
+import { clauseKeys, covers, findMentions, longestAt } from './mentions';
+import { applyModifiers } from './modifiers';
+import { phraseTree, type Entry, type Placement } from './phrase-tree';
+import { respell } from './spelling';
 
-export function placeName(name: string): Placement {
-  const keys = wordKeys(name);
-  for (let end = keys.length; end > 0; end--) {
-    for (let start = 0; start < end; start++) {
-      let node: PhraseNode | undefined = phraseTree();
-      for (let at = start; node && at < end; at++) node = node.next?.get(keys[at]!);
-      if (node?.entry) return { category: node.entry.category, iconKey: node.entry.iconKey };
-    }
+/** No real name runs longer, and what follows wouldn't change the aisle. */
+const MAX_CHARACTERS = 200;
+const UNKNOWN: Placement = { category: 'other', iconKey: 'aisle-other' };
+const PEPPER: Placement = { category: 'baking', iconKey: 'spice' };
+
+/** The entry for the whole name, even when a word of it was split in two ("pop corn"). */
+function exactEntry(keys: string[]): Entry | undefined {
+  const whole = longestAt(phraseTree(), keys, 0, 'product');
+  return whole?.end === keys.length ? whole.entry : phraseTree().next?.get(keys.join(''))?.entry;
+}
+
+function place(keys: string[]): Placement | Entry {
+  const exact = exactEntry(keys);
+  if (exact) return exact;
+
+  let words = keys;
+  let mentions = findMentions(words);
+  // Guessing at spellings is slow and can be wrong, so it waits until nothing else names a product.
+  if (mentions.every(({ kind }) => kind === 'clue')) {
+    const clues = mentions;
+    words = keys.flatMap((key, at) => (clues.some((clue) => covers(clue, at)) ? [key] : respell(key)));
+    mentions = findMentions(words);
   }
-  return { category: 'other', iconKey: 'aisle-other' };
+  return applyModifiers(chooseHead(mentions, words) ?? UNKNOWN, words, mentions);
+}
+
+/** The aisle and picture for any name: its own entry, or else that of its head word, moved by its modifiers. */
+export function placeName(name: string): Placement {
+  const placed = place(clauseKeys(name.slice(0, MAX_CHARACTERS)));
+  // The one product whose plural, which keys fold away, is sold in another aisle.
+  const isSpice = 'phrase' in placed && placed.phrase === 'peppers' && !/peppers|fresh/i.test(name);
+  const { category, iconKey } = isSpice ? PEPPER : placed;
+  return { category, iconKey };
 }
