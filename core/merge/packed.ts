@@ -1,0 +1,49 @@
+import { isStub, itemStamps, stubOf, type ItemRow, type Stamp, type Tick } from './rows';
+
+type FieldStamps = readonly [storeId: Stamp, name: Stamp, amount: Stamp, category: Stamp, iconKey: Stamp];
+
+type PackedWhole = readonly [
+  id: string,
+  storeId: string | null,
+  name: string,
+  amount: string | null,
+  category: string,
+  iconKey: string,
+  createdAt: number,
+  /** Only the author, for an item that was never edited. */
+  stamps: string | FieldStamps,
+  ticks: readonly Tick[],
+  deleted: boolean,
+];
+
+type PackedStub = readonly [id: string, moved: Stamp, ticks: readonly Tick[], deleted: boolean];
+
+/** An item as it travels and as it is stored: about a third of the size of its JSON with names. */
+export type PackedItem = PackedWhole | PackedStub;
+
+export function packItem(row: ItemRow): PackedItem {
+  const { id, createdAt, fields, stamps, ticks, deleted } = row;
+  if (isStub(row)) return [id, stamps.storeId, ticks, deleted];
+  const each: FieldStamps = [stamps.storeId, stamps.name, stamps.amount, stamps.category, stamps.iconKey];
+  const author = stamps.name[1];
+  const unedited = each.every((stamp) => stamp[0] === createdAt && stamp[1] === author);
+  const { storeId, name, amount, category, iconKey } = fields;
+  return [id, storeId, name, amount, category, iconKey, createdAt, unedited ? author : each, ticks, deleted];
+}
+
+export function unpackItem(packed: PackedItem): ItemRow {
+  if (packed.length === 4) return stubOf({ id: packed[0], ticks: packed[2], deleted: packed[3] }, packed[1]);
+  // Indexed, because destructuring an array goes through its iterator, and a join does this thousands of times.
+  const each = packed[7];
+  return {
+    id: packed[0],
+    createdAt: packed[6],
+    fields: { storeId: packed[1], name: packed[2], amount: packed[3], category: packed[4], iconKey: packed[5] },
+    stamps:
+      typeof each === 'string'
+        ? itemStamps([packed[6], each])
+        : { storeId: each[0], name: each[1], amount: each[2], category: each[3], iconKey: each[4] },
+    ticks: packed[8],
+    deleted: packed[9],
+  };
+}

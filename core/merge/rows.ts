@@ -1,0 +1,88 @@
+/** When a field was set, and by which member. The later time wins, and the member id breaks a tie. */
+export type Stamp = readonly [at: number, by: string];
+
+/** A member's latest tick on an item. Its time is its id, and only that member replaces or withdraws it. */
+export type Tick = readonly [by: string, at: number, withdrawn: boolean];
+
+export interface Stamped<Fields> {
+  fields: Fields;
+  stamps: Record<keyof Fields, Stamp>;
+}
+
+/** Aisles and pictures are plain strings here, since a newer phone may know more of them. */
+export interface ItemFields {
+  storeId: string | null;
+  name: string;
+  amount: string | null;
+  category: string;
+  iconKey: string;
+}
+
+export interface ItemRow extends Stamped<ItemFields> {
+  id: string;
+  createdAt: number;
+  ticks: readonly Tick[];
+  deleted: boolean;
+}
+
+export interface StoreFields {
+  name: string;
+  position: number;
+  /** Aisles that it leaves out follow in the default order. */
+  aisleOrder: readonly string[];
+}
+
+export interface StoreRow extends Stamped<StoreFields> {
+  id: string;
+  createdAt: number;
+  deleted: boolean;
+  /** Set by the server when this id became an alias of an earlier store with the same name. */
+  mergedInto: string | null;
+}
+
+/** Loses to every real stamp. */
+const NEVER: Stamp = [0, ''];
+
+/** The store of a row that is somewhere its holder may not see. No real id looks like this. */
+const AWAY = '-';
+
+export function itemStamps(stamp: Stamp): ItemRow['stamps'] {
+  return { storeId: stamp, name: stamp, amount: stamp, category: stamp, iconKey: stamp };
+}
+
+export function newItemRow(id: string, fields: ItemFields, stamp: Stamp): ItemRow {
+  return { id, createdAt: stamp[0], fields, stamps: itemStamps(stamp), ticks: [], deleted: false };
+}
+
+export function newStoreRow(id: string, fields: StoreFields, stamp: Stamp): StoreRow {
+  const stamps = { name: stamp, position: stamp, aisleOrder: stamp };
+  return { id, createdAt: stamp[0], fields, stamps, deleted: false, mergedInto: null };
+}
+
+/** A row with no text and no place: all that may be known of an item outside one's shares. */
+export function stubOf(row: Pick<ItemRow, 'id'> & Partial<ItemRow>, moved: Stamp = NEVER): ItemRow {
+  return {
+    id: row.id,
+    createdAt: 0,
+    fields: { storeId: AWAY, name: '', amount: null, category: '', iconKey: '' },
+    stamps: { ...itemStamps(NEVER), storeId: moved },
+    ticks: row.ticks ?? [],
+    deleted: row.deleted ?? false,
+  };
+}
+
+export function isStub(row: ItemRow): boolean {
+  return row.fields.storeId === AWAY;
+}
+
+export function standingTick(row: ItemRow): Tick | undefined {
+  return row.ticks.find(([, , withdrawn]) => !withdrawn);
+}
+
+export function isOpen(row: ItemRow): boolean {
+  return !row.deleted && !isStub(row) && !standingTick(row);
+}
+
+export function isLive(store: StoreRow): boolean {
+  return !store.deleted && store.mergedInto === null;
+}
