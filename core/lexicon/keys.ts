@@ -1,4 +1,4 @@
-const PLAIN = /^[a-z0-9]*$/;
+const NEEDS_FOLDING = /[^a-zA-Z0-9]/;
 const APOSTROPHES = /['`´‘’ʼ′]/g;
 const INVISIBLE = /[\u00ad\u200b\u2060\ufe0f\ufeff]/g;
 // Only on Latin letters: in other scripts a mark makes a different letter.
@@ -75,7 +75,7 @@ function foldLetters(word: string): string {
 
 /** One word with case, accents, apostrophes and plural folded away. A key is for comparing, not for showing. */
 export function wordKey(word: string): string {
-  return singular(PLAIN.test(word) ? word : foldLetters(word));
+  return singular(NEEDS_FOLDING.test(word) ? foldLetters(word) : word.toLowerCase());
 }
 
 // A full stop or a comma before a digit is part of a number, and 1.5 must not become 1 5.

@@ -52,19 +52,36 @@ export function clauseKeys(name: string): string[] {
   return wordKeys(first).concat(...rest.map((clause) => [CLAUSE_BREAK, ...wordKeys(clause)]));
 }
 
-function openingMention(keys: string[]): Mention | undefined {
+const SHORT_NAME_WORDS = 3;
+
+/** A name as someone would say it, and not as a label would print it. */
+export function isShort(keys: string[]): boolean {
+  return keys.length <= SHORT_NAME_WORDS && !keys.some((key) => /\d/.test(key));
+}
+
+function openingBrand(name: string, keys: string[]): Mention | undefined {
+  const brand = longestAt(clueTrees().brand, keys, 0, 'brand');
+  if (brand?.end !== 1) return brand;
+  // Keys fold "Young's" and "young" together, and "young spinach" is no frozen fish.
+  if (brand.entry.phrase.endsWith('s') && !/^\s*\S+s\b/i.test(name)) return undefined;
+  // Without a label's capitals, the word may have its plain meaning: "native oysters".
+  return isShort(keys) && !/\s[A-Z]/.test(name) ? { ...brand, kind: 'clue' } : brand;
+}
+
+function openingMention(name: string, keys: string[]): Mention | undefined {
   const product = longestAt(phraseTree(), keys, 0, 'product');
   if (product && /^[A-Z]/.test(product.entry.phrase)) product.kind = 'brand';
-  return longer(longestAt(clueTrees().brand, keys, 0, 'brand'), product);
+  const brand = openingBrand(name, keys);
+  return brand?.kind === 'brand' ? longer(brand, product) : longer(product, brand);
 }
 
 /** The known phrases of a name, left to right, taking the longest at each word. */
-export function findMentions(keys: string[]): Mention[] {
+export function findMentions(name: string, keys: string[]): Mention[] {
   const { general, telling, clue } = clueTrees();
   const mentions: Mention[] = [];
   let at = longestAt(general, keys, 0, 'brand')?.end ?? 0;
   while (at < keys.length) {
-    const known = at === 0 ? openingMention(keys) : longestAt(phraseTree(), keys, at, 'product');
+    const known = at === 0 ? openingMention(name, keys) : longestAt(phraseTree(), keys, at, 'product');
     const mention = longer(known, longer(longestAt(telling, keys, at, 'telling'), longestAt(clue, keys, at, 'clue')));
     if (mention) mentions.push(mention);
     at = mention?.end ?? at + 1;

@@ -1,9 +1,9 @@
 import type { Category } from './aisles';
-import { isFood } from './head';
 import type { IconKey } from './icon-keys';
 import { keySet } from './keys';
 import { covers, type Mention } from './mentions';
 import type { Placement } from './phrase-tree';
+import { isFood } from './weights';
 
 /** A word that moves a product to another aisle. `move` gives nothing for a product that the word leaves in place. */
 interface Modifier {
@@ -134,6 +134,17 @@ function looseKeys(keys: string[], mentions: Mention[]): string[] {
   return keys.filter((key, at) => key === 'frozen' || !bound.some((mention) => covers(mention, at)));
 }
 
+const STARCHES: ReadonlySet<IconKey> = new Set(['rice', 'pasta', 'noodles']);
+
+/** Meat with rice or pasta, or pasta with meat, is a ready meal. */
+function isReadyMeal(head: Placement, keys: string[], mentions: Mention[]): boolean {
+  const isMeat = ({ category }: Placement) => category === 'meat' || category === 'seafood';
+  const isStarch = ({ iconKey }: Placement) => STARCHES.has(iconKey);
+  const served = keys.indexOf('with');
+  const sides = mentions.filter(({ start }) => served >= 0 && start > served).map(({ entry }) => entry);
+  return isMeat(head) ? sides.some(isStarch) : head.category === 'pantry' && isStarch(head) && sides.some(isMeat);
+}
+
 /** Moves a product by the words around it: frozen peas, dog shampoo, peaches in syrup. */
 export function applyModifiers(head: Placement, keys: string[], mentions: Mention[]): Placement {
   const loose = looseKeys(keys, mentions);
@@ -141,6 +152,7 @@ export function applyModifiers(head: Placement, keys: string[], mentions: Mentio
     const moved = loose.some((key) => words.has(key)) && move(head);
     if (moved) return moved;
   }
+  if (isReadyMeal(head, keys, mentions)) return to('frozen', 'frozen-bag');
   const cannable = head.category === 'produce' || head.category === 'seafood';
   return cannable && CANNED.test(keys.join(' ')) ? to('pantry', 'can') : head;
 }

@@ -35,22 +35,45 @@ export function readEntries(lists: PhraseLists): Entry[] {
   return entries;
 }
 
-const NEEDS_FULL_SPLIT = /[-&.!]/;
+const FIRST_BREAK = /[ \-&.!]/;
+
+/** A phrase's first word and all that can follow it. Most are never asked for, so each grows only when it is. */
+class Branch implements PhraseNode {
+  entry: Entry | undefined;
+  waiting: Entry[] | undefined;
+  private grown: PhraseNode | undefined;
+
+  get next(): Map<string, PhraseNode> | undefined {
+    if (!this.grown) {
+      this.grown = {};
+      for (const entry of this.waiting ?? []) insert(this.grown, wordKeys(entry.phrase).slice(1), entry);
+    }
+    return this.grown.next;
+  }
+}
+
+function insert(root: PhraseNode, keys: string[], entry: Entry): void {
+  let node = root;
+  for (const key of keys) {
+    node.next ??= new Map();
+    let child = node.next.get(key);
+    if (!child) node.next.set(key, (child = {}));
+    node = child;
+  }
+  node.entry = entry;
+}
 
 export function buildTree(lists: PhraseLists): PhraseNode {
-  const root: PhraseNode = {};
+  const branches = new Map<string, Branch>();
   for (const entry of readEntries(lists)) {
-    const keys = NEEDS_FULL_SPLIT.test(entry.phrase) ? wordKeys(entry.phrase) : entry.phrase.split(' ').map(wordKey);
-    let node = root;
-    for (const key of keys) {
-      node.next ??= new Map();
-      let child = node.next.get(key);
-      if (!child) node.next.set(key, (child = { next: undefined, entry: undefined }));
-      node = child;
-    }
-    node.entry = entry;
+    const end = entry.phrase.search(FIRST_BREAK);
+    const key = wordKey(end < 0 ? entry.phrase : entry.phrase.slice(0, end));
+    let branch = branches.get(key);
+    if (!branch) branches.set(key, (branch = new Branch()));
+    if (end < 0) branch.entry = entry;
+    else (branch.waiting ??= []).push(entry);
   }
-  return root;
+  return { next: branches };
 }
 
 let tree: PhraseNode | undefined;

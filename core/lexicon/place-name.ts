@@ -1,5 +1,5 @@
 import { chooseHead } from './head';
-import { clauseKeys, covers, findMentions, longestAt } from './mentions';
+import { clauseKeys, covers, findMentions, isShort, longestAt } from './mentions';
 import { applyModifiers } from './modifiers';
 import { phraseTree, type Entry, type Placement } from './phrase-tree';
 import { respell } from './spelling';
@@ -15,24 +15,25 @@ function exactEntry(keys: string[]): Entry | undefined {
   return whole?.end === keys.length ? whole.entry : phraseTree().next?.get(keys.join(''))?.entry;
 }
 
-function place(keys: string[]): Placement | Entry {
+function place(name: string): Placement | Entry {
+  const keys = clauseKeys(name);
   const exact = exactEntry(keys);
   if (exact) return exact;
 
   let words = keys;
-  let mentions = findMentions(words);
-  // Guessing at spellings is slow and can be wrong, so it waits until nothing else names a product.
-  if (mentions.every(({ kind }) => kind === 'clue')) {
+  let mentions = findMentions(name, words);
+  // Guessing at spellings is slow and can be wrong, so it is kept for short names with no known product.
+  if (isShort(keys) && mentions.every(({ kind }) => kind === 'clue')) {
     const clues = mentions;
     words = keys.flatMap((key, at) => (clues.some((clue) => covers(clue, at)) ? [key] : respell(key)));
-    mentions = findMentions(words);
+    mentions = findMentions(name, words);
   }
   return applyModifiers(chooseHead(mentions, words) ?? UNKNOWN, words, mentions);
 }
 
 /** The aisle and picture for any name: its own entry, or else that of its head word, moved by its modifiers. */
 export function placeName(name: string): Placement {
-  const placed = place(clauseKeys(name.slice(0, MAX_CHARACTERS)));
+  const placed = place(name.slice(0, MAX_CHARACTERS));
   // The one product whose plural, which keys fold away, is sold in another aisle.
   const isSpice = 'phrase' in placed && placed.phrase === 'peppers' && !/peppers|fresh/i.test(name);
   const { category, iconKey } = isSpice ? PEPPER : placed;

@@ -4,36 +4,47 @@ import { phraseTree } from './phrase-tree';
 const SHORTEST_TYPO = 5;
 /** One changed letter turns too many short words into other real ones. */
 const SHORTEST_WRONG_LETTER = 7;
-const LONGEST_WORD = 24;
+const SHORTEST_START = 3;
 const SHORTEST_ENDING = 4;
-const LETTERS = 'aeiouybcdfghjklmnpqrstvwxz';
+
+const shelves = new Map<string, string[]>();
+
+/** The one-word products that start with a letter. People seldom get the first letter wrong. */
+function shelf(letter: string): string[] {
+  let keys = shelves.get(letter);
+  if (!keys) {
+    keys = Array.from(phraseTree().next?.keys() ?? []).filter((key) => key[0] === letter && isProduct(key));
+    shelves.set(letter, keys);
+  }
+  return keys;
+}
+
+/** Whether one letter was left out, added, swapped with the next or mistyped. */
+function isOneSlipFrom(typed: string, known: string): boolean {
+  if (Math.abs(typed.length - known.length) > 1) return false;
+  let start = 0;
+  while (start < typed.length && typed[start] === known[start]) start++;
+  let typedEnd = typed.length;
+  let knownEnd = known.length;
+  while (typedEnd > start && knownEnd > start && typed[typedEnd - 1] === known[knownEnd - 1]) {
+    typedEnd--;
+    knownEnd--;
+  }
+  if (typed.length !== known.length) return Math.min(typedEnd, knownEnd) === start;
+  if (typedEnd - start === 1) return typed.length >= SHORTEST_WRONG_LETTER;
+  return typedEnd - start === 2 && typed[start] === known[start + 1] && typed[start + 1] === known[start];
+}
 
 function isProduct(key: string): boolean {
   return phraseTree().next?.get(key)?.entry !== undefined;
 }
 
-/** Every spelling one slip away, likeliest first. People seldom get the first letter wrong, so it stays. */
-function* nearSpellings(key: string): Generator<string> {
-  for (let at = 1; at < key.length; at++) {
-    yield key.slice(0, at + 1) + key.slice(at);
-    yield key.slice(0, at) + key.slice(at + 1);
-    yield key.slice(0, at) + key.charAt(at + 1) + key.charAt(at) + key.slice(at + 2);
-  }
-  for (const letter of LETTERS) {
-    for (let at = 1; at <= key.length; at++) {
-      yield key.slice(0, at) + letter + key.slice(at);
-      if (key.length >= SHORTEST_WRONG_LETTER) yield key.slice(0, at) + letter + key.slice(at + 1);
-    }
-  }
-}
-
 /** The known words that an unknown one stands for: a typo (brocoli), or words run together (peanutbutter). */
 export function respell(key: string): string[] {
-  if (key.length < SHORTEST_TYPO || key.length > LONGEST_WORD || isProduct(key)) return [key];
-  for (const spelling of nearSpellings(key)) {
-    if (isProduct(spelling)) return [spelling];
-  }
-  for (let at = 3; at <= key.length - SHORTEST_ENDING; at++) {
+  if (key.length < SHORTEST_TYPO || isProduct(key)) return [key];
+  const meant = shelf(key.charAt(0)).find((known) => isOneSlipFrom(key, known));
+  if (meant) return [meant];
+  for (let at = SHORTEST_START; at <= key.length - SHORTEST_ENDING; at++) {
     if (isProduct(key.slice(at))) return [wordKey(key.slice(0, at)), key.slice(at)];
   }
   return [key];

@@ -34,7 +34,7 @@ eggs: Eggland's Best, Vital Farms, Pete and Gerry's, Happy Egg`,
   pantry: `
 can: Bush's, Hunt's, Muir Glen, Cento, Mutti, Napolina, Contadina, Libby's, StarKist, Bumble Bee, Chicken of the Sea, Wild Planet, John West, Princes, Rosarita, Dinty Moore, Van Camp's, La Costeña, S&W, Eden, Westbrae, Red Gold, Tuttorosso, Pomì, Cirio, King Oscar, Armour, Wolf Brand, Hormel Chili, Le Sueur, Glory Foods, La Preferida, Native Forest, Fray Bentos
 soup: Swanson, Pacific Foods, College Inn, Baxters, Knorr, Batchelors, Oxo Stock, Imagine, Kitchen Basics, Kettle & Fire, Wyler's, Herb-Ox, Kallo, Maggi
-pasta: De Cecco, Ronzoni, Mueller's, Banza, Creamette, Pasta Roni, Annie's, Prince, San Giorgio, Garofalo, Tinkyada, Ancient Harvest, Suddenly Salad, Tuna Helper
+pasta: De Cecco, Ronzoni, Mueller's, Banza, Creamette, Pasta Roni, Annie's, San Giorgio, Garofalo, Tinkyada, Ancient Harvest, Suddenly Salad, Tuna Helper
 noodles: Nissin, Nongshim, Samyang, Thai Kitchen, Annie Chun's
 rice: Ben's Original, Tilda, Mahatma, Lundberg, Zatarain's, Near East, Nishiki, Idahoan
 jar: Classico, Bertolli, Best Foods, Duke's, Vlasic, Mt Olive, Claussen, Mezzetta, Pace, Herdez, Old El Paso, Ortega, Patak's, Sharwood's, Loyd Grossman, Branston, Sacla, Tasty Bite, Frontera, La Victoria, Chi-Chi's, Bubbies, Grillo's, Lindsay, Homepride, Maya Kaimal
@@ -43,7 +43,7 @@ oil: Filippo Berio, Pompeian, Colavita, Mazola, Wesson, Bragg
 jam: Bonne Maman, Hartley's, Peter Pan
 nut-butter: Justin's, MaraNatha, Sun-Pat, Whole Earth`,
   baking: `
-spice: McCormick, Schwartz, Simply Organic, Badia, Spice Islands, Tony Chachere's, Morton, Diamond Crystal, Frontier Co-op, Morton & Bassett, Tone's, Penzeys, Kinder's, Saxa, Nielsen-Massey
+spice: McCormick, Schwartz, Simply Organic, Badia, Spice Islands, Tony Chachere's, Morton, Diamond Crystal, Frontier Co-op, Morton & Bassett, Tone's, Penzeys, Saxa, Nielsen-Massey
 flour: King Arthur, Gold Medal, Argo, Clabber Girl, Fleischmann's, Red Star, Maseca, McDougalls, Pillsbury, Rumford, White Lily, Martha White, Doves Farm, Hodgson Mill, Arrowhead Mills
 sugar: Domino, C&H, Tate & Lyle, Silver Spoon, Billington's
 cake: Betty Crocker, Duncan Hines, Wilton, Jiffy, Toll House, Nestlé Toll House, Baker's, Eagle Brand
@@ -101,7 +101,7 @@ comb: Conair, Goody, Scünci
 pads: Always, Stayfree, Carefree, Playtex, Bodyform, Lil-Lets, Poise, Depend, Tena, Summer's Eve`,
   pharmacy: `
 vitamins: Nature Made, Nature's Bounty, Spring Valley, Vitafusion, Olly, Natrol, Solgar, Garden of Life, Nordic Naturals, Vitabiotics, Seven Seas, Culturelle, Flintstones, Optimum Nutrition, Vital Proteins, Ensure, Nature's Way, NOW Foods, Gaia Herbs, Jarrow, New Chapter, Rainbow Light, MegaFood, SmartyPants, Sundown, Schiff, Osteo Bi-Flex, Citracal, Caltrate, Align, Benefiber, Sambucol, Haliborange, Wellwoman, Wellman, Vega, Glucerna, SlimFast
-pills: Bayer, Zicam, Xyzal, Coricidin, Cepacol, Senokot, Colace, Azo, Zarbee's, Boiron, Hyland's, Cold-Eeze, Luden's, Chloraseptic, Zantac, Prevacid, Phillips', Ex-Lax, Goody's Powder, Solpadeine, Covonia
+pills: Bayer, Zicam, Xyzal, Coricidin, Cepacol, Senokot, Colace, Azo, Zarbee's, Boiron, Hyland's, Cold-Eeze, Luden's, Chloraseptic, Zantac, Prevacid, Ex-Lax, Goody's Powder, Solpadeine, Covonia
 medicine-bottle: Systane, Opti-Free, Biotrue, Bausch + Lomb, Clear Eyes, Cortizone, Lotrimin, Aspercreme, Salonpas
 bandage: Nexcare, Curad, Dr Scholl's, Trojan, Clearblue, First Response`,
   baby: `

@@ -10,7 +10,7 @@ leafy-greens: greens, leaves, shoots, produce
 carrot: roots, stir fry, florets
 herbs: sprigs`,
   bakery: `
-bread: bakery, batch, cob, thins, toastie
+bread: bakery, batch, cob, thins, toastie, rye, multigrain
 cake: bakes, traybake, loaf cake, sponge pudding, mini rolls`,
   deli: `
 ham: deli
@@ -23,7 +23,7 @@ sausage: links, wurst`,
 fish: wild caught, sushi grade`,
   dairy: `
 aisle: dairy
-cheese: swiss, singles, shreds, curd, soft cheese, hard cheese, processed cheese
+cheese: swiss, singles, shreds, curd
 cream: creme
 milk: shakes`,
   pantry: `
@@ -39,7 +39,7 @@ spice: rub, grinder, ground spice
 extract: essence, coloring, colouring
 cake: topping, filling`,
   breakfast: `
-cereal: flakes, clusters, loops, hoops, krispies, breakfast, hot cereal, oat cereal`,
+cereal: flakes, clusters, loops, hoops, krispies, breakfast, hot cereal, oat cereal, o's`,
   snacks: `
 snack-bar: bars, bites, fruit bars
 chips: puffs, twists, curls
@@ -60,7 +60,6 @@ ice-cream: cones`,
   household: `
 spray-bottle: spray, cleaning, remover, repellent, household
 detergent: loads, fabric
-dish-soap: dish
 trash-bag: bags, sacks, liners, drawstring
 sponge: cloths, brushes, scrubs
 cup: cups, glasses, containers, jars, bottles, lids, trays, baskets, boxes, holders, racks, jugs, pitcher, mats, filters
@@ -68,9 +67,9 @@ pan: pots, press, mold, mould, kitchen
 broom: traps, sweeper, refills
 clothes: sheets
 battery: alkaline, volt
-light-bulb: lights, led`,
+light-bulb: led`,
   'personal-care': `
-shampoo: wash, gel, bath, shower
+shampoo: wash, gel, bath, shower, rinse, tea tree
 lotion: skin, face, body, balm, mask, mist, beauty, hygiene
 lipstick: palette
 toothpaste: dental, teeth, tooth
@@ -90,7 +89,7 @@ pet-bowl: pet, tick, cage, feed
 dog-bone: dog, puppy
 cat: cat, kitten`,
   hardware: `
-hammer: saw, wood, boards, steel, hardware, grit
+hammer: saw, wood, boards, steel, hardware
 screwdriver: bits, cordless, phillips
 screw: pipe, fittings, locks, keys, chain, knobs, handles, tacks, springs
 paint: stain, enamel, satin, rollers
@@ -101,7 +100,7 @@ spray-bottle: car, auto, tires, tyres`,
 plant: garden, trees, bushes, grass, patio, outdoor, potted, stakes, pond
 flower: blooms, blossoms
 watering-can: weeds, watering, pool
-soil: pellets, bark`,
+soil: pellets`,
   stationery: `
 notebook: ruled, notes, files, dividers, office, school
 pencil: cartridges, art, craft
@@ -109,7 +108,7 @@ scissors: clips, pins
 envelope: mailers, postage
 gift: bows`,
   other: `
-clothes: dress, vest, caps, tops, tees, suit, men's, women's, watch
+clothes: dress, vest, tops, tees, suit, men's, women's, watch
 toy: balls, figures, plush, party
 plug: cables, adapter, phone, tv, machine, fan, heater, clock
 aisle: tickets`,
