@@ -33,7 +33,7 @@ function refuse(listener: RecognizerListener): Listening {
   return { stop: () => {}, cancel: () => clearTimeout(timer) };
 }
 
-function listen(_hints: readonly string[], listener: RecognizerListener): Listening {
+function listen(hints: readonly string[], listener: RecognizerListener): Listening {
   const scripts = findScripts();
   if (!scripts) return refuse(listener);
 
@@ -97,7 +97,7 @@ function listen(_hints: readonly string[], listener: RecognizerListener): Listen
     else fail();
   };
   transcriber.addEventListener('error', fail);
-  transcriber.postMessage(null, [workerPort]);
+  transcriber.postMessage(hints, [workerPort]);
   return { stop, cancel };
 }
 

@@ -1,10 +1,16 @@
 import { framesIn } from './audio';
 
-/** Nothing softer than this is a voice, in decibels below full scale. */
-const SOFTEST_VOICE = -60;
-/** How far a voice stands above the room, in decibels. */
-const VOICE_MARGIN = 6;
-/** Decibels above the margin that fill the level meter. */
+/** In decibels: how far a sound must stand above the room, and the softest that counts, below full scale. */
+interface Threshold {
+  margin: number;
+  softest: number;
+}
+
+/** Eager, since a word that is missed is lost, while the model makes nothing of a noise. */
+const VOICE: Threshold = { margin: 4, softest: -70 };
+/** Wary, since hands-free capture ends only when the meter falls. */
+const METER: Threshold = { margin: 7, softest: -62 };
+/** Decibels above its threshold that fill the level meter. */
 const METER_RANGE = 28;
 /** The room is the quietest moment this near: even fast speech has a dip that often. */
 const ROOM_WINDOW = framesIn(1.5);
@@ -41,11 +47,15 @@ export class Loudness {
 
   /** Decibels above the least that counts as a voice: negative in a pause. */
   at(index: number): number {
-    return this.decibels[index]! - Math.max(this.room[index]! + VOICE_MARGIN, SOFTEST_VOICE);
+    return this.above(VOICE, index);
   }
 
   /** The latest frame, from 0 to 1. */
   get level(): number {
-    return Math.min(1, Math.max(0, this.at(this.decibels.length - 1) / METER_RANGE));
+    return Math.min(1, Math.max(0, this.above(METER, this.decibels.length - 1) / METER_RANGE));
+  }
+
+  private above({ margin, softest }: Threshold, index: number): number {
+    return this.decibels[index]! - Math.max(this.room[index]! + margin, softest);
   }
 }

@@ -1,4 +1,4 @@
-/** The page sends the worker a port for each capture. These pass over it. */
+/** For each capture the page sends the worker its hints and a port. These pass over the port. */
 export type ToWorker = Float32Array | 'stop' | 'cancel';
 
 export interface FromWorker {

@@ -15,6 +15,8 @@ const SHORTEST_PAUSE = framesIn(0.1);
 const EDGE = framesIn(0.3);
 /** Quiet kept on each side of a pause: enough for a comma. */
 const PAUSE_EDGE = framesIn(0.2);
+/** Soft speech is misheard twice as often unless it is brought up to this. */
+const PEAK = 0.5;
 
 /** The spans with their edges of quiet, which is what the model hears. */
 function withEdges(spans: readonly Span[]): Span[] {
@@ -75,6 +77,7 @@ export class Recording {
         if (index >= bounds.start && index < bounds.end) samples.set(this.frames[index]!, offset);
       }
     }
-    return samples;
+    const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+    return samples.map((sample) => (sample * PEAK) / peak);
   }
 }

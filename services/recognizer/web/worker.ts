@@ -5,6 +5,7 @@ import type { FromWorker, ToWorker } from './messages';
 import { loadModelFiles } from './model-files';
 import { loadMoonshine, type Moonshine } from './moonshine';
 import { Transcription, type Transcribe } from './transcription';
+import { biasTowards } from './vocabulary';
 
 declare const SPEECH_FILES: { runtime: string; encoder: string; decoder: string };
 
@@ -18,7 +19,7 @@ async function load(): Promise<Moonshine> {
   env.wasm.numThreads = 1;
   const moonshine = await loadMoonshine(encoder!, decoder!);
   // The first run is twice as slow as the rest, so it is spent on silence.
-  await moonshine(new Float32Array(SAMPLE_RATE), async () => true);
+  await moonshine(new Float32Array(SAMPLE_RATE), biasTowards([]), async () => true);
   return moonshine;
 }
 
@@ -35,16 +36,19 @@ const model = load();
 model.catch(reportError);
 let lastClip: Promise<unknown> = model;
 
-const transcribe: Transcribe = (clip, isWanted) => {
-  const heard = lastClip.then(async () => (await model)(clip, () => readMessages().then(isWanted)));
-  lastClip = heard.catch(() => {});
-  return heard;
-};
+function transcriber(hints: readonly string[]): Transcribe {
+  const bias = biasTowards(hints);
+  return (clip, isWanted) => {
+    const heard = lastClip.then(async () => (await model)(clip, bias, () => readMessages().then(isWanted)));
+    lastClip = heard.catch(() => {});
+    return heard;
+  };
+}
 
-self.onmessage = ({ ports }) => {
+self.onmessage = ({ data: hints, ports }: MessageEvent<readonly string[]>) => {
   const port = ports[0]!;
   const reply = (message: FromWorker): void => port.postMessage(message);
-  const transcription = new Transcription(transcribe, {
+  const transcription = new Transcription(transcriber(hints), {
     onPartial: (transcript) => reply({ kind: 'partial', transcript }),
     onFinal: (transcript, failed) => reply({ kind: failed ? 'failed' : 'final', transcript }),
   });

@@ -1,0 +1,17 @@
+import { Loudness } from './loudness';
+import { inRoom, quiet, word } from './testing/sound';
+
+test.each([
+  ['a silent room', 0, 0.01],
+  ['a kitchen', 0.002, 0.03],
+  ['a loud shop', 0.05, 0.4],
+])('in %s, the meter is low until someone speaks and falls after', (_, hiss, volume) => {
+  const loudness = new Loudness();
+  const levels = inRoom([quiet(1), word(1, 0.4, volume), quiet(1)], hiss).map((frame) => {
+    loudness.push(frame);
+    return loudness.level;
+  });
+  expect(Math.max(...levels.slice(0, 50), ...levels.slice(75))).toBeLessThan(0.1);
+  expect(levels[60]).toBeGreaterThan(0.25);
+  expect(levels[60]).toBeLessThanOrEqual(1);
+});
