@@ -30,7 +30,7 @@ const app: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: color.lime },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: color.plum },
     blockedPermissions: BLOCKED_PERMISSIONS,
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: color.plum },
