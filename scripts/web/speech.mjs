@@ -36,9 +36,11 @@ export async function buildSpeech(site) {
     decoder: await emit('decoder.onnx', model.decoder),
     runtime: await emit('runtime.wasm', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.wasm')),
   };
+  const threads = await emit('runtime.mjs', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.mjs'));
   const worker = await bundle('services/recognizer/web/worker.ts', {
     format: 'esm',
-    constants: { SPEECH_FILES: files },
+    conditions: ['onnxruntime-web-use-extern-wasm'],
+    constants: { SPEECH_FILES: { ...files, threads } },
   });
   const scripts = {
     worker: await emit('worker.js', worker),

@@ -15,14 +15,18 @@ function findScripts(): { worker: string; worklet: string } | null {
   return worker && worklet && navigator.mediaDevices && 'AudioWorklet' in window ? { worker, worklet } : null;
 }
 
+/** The model could not be fetched, or ran out of memory. The next capture starts afresh. */
+function discard(broken: Worker): void {
+  broken.terminate();
+  if (worker === broken) worker = null;
+}
+
 function startWorker(url: string): Worker {
   if (worker) return worker;
   const started = new Worker(url, { type: 'module' });
   started.addEventListener('error', (event) => {
-    // Usually the model could not be fetched, which the next capture tries again.
     event.preventDefault();
-    started.terminate();
-    if (worker === started) worker = null;
+    discard(started);
   });
   worker = started;
   return started;
@@ -86,6 +90,7 @@ function listen(hints: readonly string[], listener: RecognizerListener): Listeni
   }
 
   function fail(): void {
+    discard(transcriber);
     fault ??= 'failed';
     finish();
   }

@@ -15,3 +15,13 @@ test.each([
   expect(levels[60]).toBeGreaterThan(0.25);
   expect(levels[60]).toBeLessThanOrEqual(1);
 });
+
+test('the zeros with which a microphone starts do not make the room seem loud', () => {
+  const loudness = new Loudness();
+  const frames = inRoom([quiet(1)], 0.01);
+  frames[0].fill(0, 0, 300);
+  for (const frame of [...inRoom([quiet(0.1)], 0), ...frames]) {
+    loudness.push(frame);
+    expect(loudness.level).toBeLessThan(0.1);
+  }
+});

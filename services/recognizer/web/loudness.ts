@@ -33,16 +33,24 @@ export class Loudness {
   private readonly powers: number[] = [];
   private readonly decibels: number[] = [];
   private readonly room: number[] = [];
+  private liveFrames = 0;
 
   push(frame: Float32Array): void {
     this.powers.push(powerOf(frame));
     if (this.powers.length > SMOOTHING) this.powers.shift();
     const decibels = 10 * Math.log10(this.powers.reduce((sum, power) => sum + power) / this.powers.length);
-    const from = Math.max(0, this.decibels.length - ROOM_WINDOW);
     this.decibels.push(decibels);
+    // A microphone starts with zeros, next to which the room itself would pass for a voice.
+    if (this.liveFrames > 0 || decibels > -Infinity) this.liveFrames++;
+    this.room.push(Infinity);
+    if (this.liveFrames <= SMOOTHING) return;
+
+    const now = this.room.length - 1;
+    this.room[now] = Math.min(...this.decibels.slice(-Math.min(ROOM_WINDOW, this.liveFrames - SMOOTHING)));
     // Looking back as well finds the words of someone who spoke before the room was ever heard.
-    for (let index = from; index < this.room.length; index++) this.room[index] = Math.min(this.room[index]!, decibels);
-    this.room.push(Math.min(...this.decibels.slice(from)));
+    for (let index = Math.max(0, now - ROOM_WINDOW); index < now; index++) {
+      this.room[index] = Math.min(this.room[index]!, decibels);
+    }
   }
 
   /** Decibels above the least that counts as a voice: negative in a pause. */

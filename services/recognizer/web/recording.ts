@@ -42,8 +42,6 @@ export class Recording {
   }
 
   push(frame: Float32Array): void {
-    // A microphone starts with zeros, next to which the room itself would pass for a voice.
-    if (this.length === 0 && frame.filter((sample) => sample === 0).length > FRAME_LENGTH / 2) return;
     this.frames.push(frame);
     this.loudness.push(frame);
   }

@@ -7,7 +7,7 @@ import { loadMoonshine, type Moonshine } from './moonshine';
 import { Transcription, type Transcribe } from './transcription';
 import { biasTowards } from './vocabulary';
 
-declare const SPEECH_FILES: { runtime: string; encoder: string; decoder: string };
+declare const SPEECH_FILES: { threads: string; runtime: string; encoder: string; decoder: string };
 
 async function load(): Promise<Moonshine> {
   const [runtime, encoder, decoder] = await loadModelFiles([
@@ -16,7 +16,8 @@ async function load(): Promise<Moonshine> {
     SPEECH_FILES.decoder,
   ]);
   env.wasm.wasmBinary = runtime;
-  env.wasm.numThreads = 1;
+  // The runtime starts its threads from this script. Left to itself, it would start them from the whole worker.
+  env.wasm.wasmPaths = { mjs: SPEECH_FILES.threads };
   const moonshine = await loadMoonshine(encoder!, decoder!);
   // The first run is twice as slow as the rest, so it is spent on silence.
   await moonshine(new Float32Array(SAMPLE_RATE), biasTowards([]), async () => true);
