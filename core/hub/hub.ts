@@ -1,0 +1,164 @@
+import { isChange } from '../wire/change-schema';
+import { ApiError } from '../wire/errors';
+import { randomId } from '../wire/ids';
+import { inviteLink } from '../wire/invite';
+import { isId, readAccept, readCreate, readPull, readPush, readStop, readToken } from '../wire/requests';
+import type { AcceptReply, Changes, CreateReply, DoneReply, PreviewReply, PushReply } from '../wire/types';
+import { accessTo, isOwner, memberOf, requireShare, unknownShare, type Caller, type ExistingHead } from './access';
+import { readChanges } from './changes';
+import { longPoll } from './long-poll';
+import { eraseShare, previewShare, saveShare, saveSharedStore, withMember, withoutMember } from './membership';
+import { applyPush } from './push';
+import type { Head, Hub, HubParts, NotebookWriter, ShareRecord } from './types';
+
+// Short, because every cursor carries them. Neither grants anything.
+const EPOCH_LENGTH = 8;
+const SHARE_ID_LENGTH = 12;
+
+const DONE: DoneReply = { ok: true };
+
+function invalidInvite(): ApiError {
+  return new ApiError('invite-invalid', 'This invite is wrong, or its list is no longer shared.');
+}
+
+class Routes implements Hub {
+  constructor(private readonly parts: HubParts) {}
+
+  async create(token: string | undefined, body: unknown, origin: string): Promise<CreateReply> {
+    const { hash, clock, randomBytes } = this.parts;
+    const caller = this.identify(token);
+    const { store, name = null, since, ...request } = readCreate(body);
+    const storeId = store?.id ?? null;
+    // Derived from the owner's token, so nobody else can name this notebook or this secret, and neither is stored.
+    const notebookId = hash(`notebook:${token}:${request.notebookId}`).slice(0, 32);
+    const secretOf = (shareId: string): string => hash(`invite:${token}:${shareId}`).slice(0, 32);
+
+    return this.write(notebookId, async (writer, before) => {
+      const existing = before.shares.find((share) => share.storeId === storeId && !share.stopped);
+      const shareId = existing?.id ?? randomId(randomBytes, SHARE_ID_LENGTH);
+      const secret = secretOf(shareId);
+      const empty = { id: shareId, storeId, secretHash: hash(secret), stopped: false, members: [] };
+      const head = await this.admit(writer, before, existing ?? empty, caller, name);
+      if (store) await saveSharedStore(writer, head.notebook.version, store, clock.now());
+      const access = accessTo(head.shares, before.notebook, { caller, shareId, since });
+      const changes = await readChanges(writer, head, access, clock.now());
+      return {
+        ...changes,
+        shareId,
+        notebookId,
+        memberId: caller.memberId,
+        inviteLink: inviteLink({ origin, shareId, secret }),
+      };
+    });
+  }
+
+  async accept(token: string | undefined, shareId: string, body: unknown): Promise<AcceptReply | PreviewReply> {
+    const { repository, hash, clock } = this.parts;
+    const caller = this.identify(token);
+    const { secret, preview, name = null, since } = readAccept(body);
+    const notebookId = await this.notebookOf(shareId, invalidInvite);
+    const invitedTo = (head: Head): ShareRecord => {
+      const share = head.shares.find(({ id }) => id === shareId);
+      if (!share || share.stopped || share.secretHash !== hash(secret)) throw invalidInvite();
+      return share;
+    };
+
+    if (preview)
+      return repository.read(notebookId, async (reader) => previewShare(reader, invitedTo(await reader.head())));
+    return this.write(notebookId, async (writer, before) => {
+      const head = await this.admit(writer, before, invitedTo(before), caller, name);
+      const access = accessTo(head.shares, before.notebook, { caller, shareId, since });
+      const changes = await readChanges(writer, head, access, clock.now());
+      return { ...changes, shareId, notebookId, memberId: caller.memberId };
+    });
+  }
+
+  async leave(token: string | undefined, shareId: string): Promise<DoneReply> {
+    const caller = this.identify(token);
+    await this.write(await this.notebookOf(shareId), async (writer, before) => {
+      const { head, share } = requireShare(before, shareId, caller);
+      await saveShare(writer, head, withoutMember(share, caller));
+    });
+    return DONE;
+  }
+
+  async stop(token: string | undefined, shareId: string, query: unknown): Promise<Changes | DoneReply> {
+    const caller = this.identify(token);
+    const { since, erase } = readStop(query);
+    return this.write(await this.notebookOf(shareId), async (writer, stored) => {
+      const { head: before, share } = requireShare(stored, shareId, caller);
+      if (!isOwner(memberOf(share, caller))) throw new ApiError('forbidden', 'Only the owner stops sharing.');
+      if (erase) return eraseShare(writer, before, shareId).then(() => DONE);
+      const head = share.stopped ? before : await saveShare(writer, before, { ...share, stopped: true });
+      const access = accessTo(head.shares, before.notebook, { caller, shareId, since });
+      return readChanges(writer, head, access, this.parts.clock.now());
+    });
+  }
+
+  async pull(token: string | undefined, shareId: string, query: unknown, signal?: AbortSignal): Promise<Changes> {
+    const { repository, clock } = this.parts;
+    const caller = this.identify(token);
+    const { since, wait = 0 } = readPull(query);
+    const notebookId = await this.notebookOf(shareId);
+    return longPoll(this.parts, { notebookId, seconds: wait, signal }, () =>
+      repository.read(notebookId, async (reader) => {
+        const { head } = requireShare(await reader.head(), shareId, caller);
+        const access = accessTo(head.shares, head.notebook, { caller, shareId, since, allHeld: true });
+        return readChanges(reader, head, access, clock.now());
+      }),
+    );
+  }
+
+  async push(token: string | undefined, shareId: string, body: unknown): Promise<PushReply> {
+    const { repository, wakeups, clock } = this.parts;
+    const caller = this.identify(token);
+    const { since, changes } = readPush(body);
+    const notebookId = await this.notebookOf(shareId);
+    const checked = changes.map((change) => (isChange(change) ? change : null));
+    const { reply, changed } = await repository.write(notebookId, async (writer) => {
+      const { head } = requireShare(await writer.head(), shareId, caller);
+      const access = accessTo(head.shares, head.notebook, { caller, shareId, since, allHeld: true });
+      return applyPush(writer, head, access, checked, clock.now());
+    });
+    if (changed) wakeups.notify(notebookId);
+    return reply;
+  }
+
+  private identify(token: string | undefined): Caller {
+    const tokenHash = this.parts.hash(readToken(token));
+    return { tokenHash, memberId: this.parts.hash(`member:${tokenHash}`).slice(0, 16) };
+  }
+
+  private async notebookOf(shareId: string, refusal = unknownShare): Promise<string> {
+    const notebookId = isId(shareId) ? await this.parts.repository.notebookIdOf(shareId) : null;
+    if (!notebookId) throw refusal();
+    return notebookId;
+  }
+
+  private async write<Result>(
+    notebookId: string,
+    work: (writer: NotebookWriter, head: Head) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await this.parts.repository.write(notebookId, async (writer) => work(writer, await writer.head()));
+    this.parts.wakeups.notify(notebookId);
+    return result;
+  }
+
+  /** Adds the caller to a share, unless it is in it already. */
+  private async admit(
+    writer: NotebookWriter,
+    head: Head,
+    share: ShareRecord,
+    caller: Caller,
+    name: string | null,
+  ): Promise<ExistingHead> {
+    if (memberOf(share, caller)) return requireShare(head, share.id, caller).head;
+    return saveShare(writer, head, withMember(share, caller, name, this.parts.clock.now()));
+  }
+}
+
+/** Starts a new epoch, by which phones notice a database that was restored from a backup. */
+export async function openHub(parts: HubParts): Promise<Hub> {
+  await parts.repository.startEpoch(randomId(parts.randomBytes, EPOCH_LENGTH));
+  return new Routes(parts);
+}

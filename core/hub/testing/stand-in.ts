@@ -1,0 +1,84 @@
+import { createHash, randomBytes as systemRandomBytes } from 'node:crypto';
+import { LIMITS } from '../../limits';
+import type { Clock, Http, HttpReply, HttpRequest, RandomBytes } from '../../sync/ports';
+import { systemClock } from '../../sync/testing/system-clock';
+import { ApiError } from '../../wire/errors';
+import { openHub } from '../hub';
+import type { Hub } from '../types';
+import { localWakeups } from '../wakeups';
+import { MemoryRepository, type Backup } from './memory-repository';
+
+export const STAND_IN_ORIGIN = 'https://lists.example';
+
+export interface Faults {
+  /** How long each request waits before it is handled. */
+  delayMs?: number;
+  /** Rejects each request, as an unreachable server does. */
+  fail?: boolean;
+  /** Answers each request with this, and does nothing else. */
+  refuse?: HttpReply;
+}
+
+/** The server's routes and rules in memory. */
+export interface StandIn {
+  faults: Faults;
+  repository: MemoryRepository;
+  http(token: string | undefined): Http;
+  /** Starts the server again, from a backup if one is given. */
+  restart(backup?: Backup): Promise<void>;
+}
+
+function route(hub: Hub, token: string | undefined, { method, path, body, signal }: HttpRequest): Promise<unknown> {
+  const json = JSON.stringify(body);
+  if (json && Buffer.byteLength(json) > LIMITS.pushBytes) throw new ApiError('too-large', 'The body is too large.');
+  const received: unknown = json && JSON.parse(json);
+  const url = new URL(path, STAND_IN_ORIGIN);
+  const query = Object.fromEntries(url.searchParams);
+  const shareId = url.pathname.split('/')[2] ?? '';
+  switch (`${method} ${url.pathname.replace(/^\/shares\/[^/]+/, '/shares/:id')}`) {
+    case 'POST /shares':
+      return hub.create(token, received, STAND_IN_ORIGIN);
+    case 'POST /shares/:id/accept':
+      return hub.accept(token, shareId, received);
+    case 'POST /shares/:id/leave':
+      return hub.leave(token, shareId);
+    case 'DELETE /shares/:id':
+      return hub.stop(token, shareId, query);
+    case 'GET /shares/:id/changes':
+      return hub.pull(token, shareId, query, signal);
+    case 'POST /shares/:id/changes':
+      return hub.push(token, shareId, received);
+    default:
+      throw new ApiError('not-found', 'There is no such route.');
+  }
+}
+
+export async function openStandIn(options: { clock?: Clock; randomBytes?: RandomBytes } = {}): Promise<StandIn> {
+  const { clock = systemClock, randomBytes = systemRandomBytes } = options;
+  const repository = new MemoryRepository();
+  const hash = (text: string) => createHash('sha256').update(text).digest('hex');
+  const parts = { repository, wakeups: localWakeups(), hash, clock, randomBytes };
+  let hub = await openHub(parts);
+
+  const standIn: StandIn = {
+    faults: {},
+    repository,
+    http: (token) => async (request) => {
+      const { delayMs, fail, refuse } = standIn.faults;
+      if (delayMs) await new Promise<void>((resolve) => clock.after(delayMs, resolve));
+      if (fail) throw new Error('The server cannot be reached.');
+      if (refuse) return refuse;
+      try {
+        return { status: 200, body: JSON.parse(JSON.stringify(await route(hub, token, request))) };
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        return { status: error.status, body: error.body };
+      }
+    },
+    async restart(backup) {
+      if (backup) repository.restore(backup);
+      hub = await openHub(parts);
+    },
+  };
+  return standIn;
+}
