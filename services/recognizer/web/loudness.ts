@@ -15,6 +15,8 @@ const METER_RANGE = 28;
 /** The room is the quietest moment this near: even fast speech has a dip that often. */
 const ROOM_WINDOW = framesIn(1.5);
 const SMOOTHING = 3;
+/** Zeros that last longer than this come from a noise gate, and are the room. */
+const START_UP = framesIn(0.3);
 /** Cuts rumble below about 250 Hz, where most of a shop's or a car's noise is. */
 const HIGH_PASS = 0.9;
 
@@ -41,7 +43,7 @@ export class Loudness {
     const decibels = 10 * Math.log10(this.powers.reduce((sum, power) => sum + power) / this.powers.length);
     this.decibels.push(decibels);
     // A microphone starts with zeros, next to which the room itself would pass for a voice.
-    if (this.liveFrames > 0 || decibels > -Infinity) this.liveFrames++;
+    if (this.liveFrames > 0 || decibels > -Infinity || this.room.length >= START_UP) this.liveFrames++;
     this.room.push(Infinity);
     if (this.liveFrames <= SMOOTHING) return;
 
