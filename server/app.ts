@@ -1,6 +1,10 @@
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { LIMITS } from '../core/limits';
+import { ApiError } from '../core/wire/errors';
+import { serveApi } from './api';
+import { openPostgres } from './database/postgres';
+import { openSqlite } from './database/sqlite';
 import { answerError } from './failures';
 import { loggerOptions, logRequests } from './log';
 import type { Settings } from './settings';
@@ -13,6 +17,8 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: LIMITS.pushBytes,
     requestTimeout: 60_000,
+    // Requests that arrive during a shutdown are still answered, and their connections closed.
+    return503OnClosing: false,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);
@@ -25,7 +31,21 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     done();
   });
 
-  app.get('/health', (_request, reply) => reply.header('cache-control', 'no-store').send({ status: 'ok' }));
+  const { databaseUrl, dataDir } = settings;
+  const engine = await (databaseUrl ? openPostgres(databaseUrl, app.log) : openSqlite(dataDir));
+  app.addHook('onClose', engine.close);
+
+  app.get('/health', async (_request, reply) => {
+    await engine.db
+      .selectFrom('current_epoch')
+      .select('epoch')
+      .execute()
+      .catch(() => {
+        throw new ApiError('unavailable', 'The database cannot be reached.');
+      });
+    return reply.header('cache-control', 'no-store').send({ status: 'ok' });
+  });
+  await serveApi(app, engine, settings);
   await serveWeb(app, settings);
   return app;
 }

@@ -2,13 +2,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { name, version } from '../package.json';
 import { createApp } from './app';
+import { backUpSqlite } from './database/sqlite';
 import { listen } from './listen';
 import { readSettings } from './settings';
 import { StartupError } from './startup-error';
 
-const HELP = `Usage: ${name} [--help] [--version]
+const HELP = `Usage: ${name} [--backup FILE | --help | --version]
 
-Serves the Voice Shopping List web app and its API. Settings are environment variables:
+Serves the Voice Shopping List web app and its API. With --backup, it copies the SQLite
+database to FILE instead, which is safe while a server is running.
+
+Settings are environment variables:
 
   PORT          Port to listen on (8080)
   HOST          Address to listen on (127.0.0.1)
@@ -40,8 +44,18 @@ async function serve(): Promise<void> {
   console.log(`Voice Shopping List is at ${address}${publicNote}`);
 }
 
-async function run([option]: string[]): Promise<void> {
+async function backUp(target: string | undefined): Promise<void> {
+  const { databaseUrl, dataDir } = readSettings(process.env);
+  if (!target) throw new StartupError('--backup needs the name of a new file.');
+  if (databaseUrl) throw new StartupError('DATABASE_URL is set. Back up PostgreSQL with pg_dump.');
+  await backUpSqlite(dataDir, target);
+}
+
+async function run([option, value]: string[]): Promise<void> {
+  // Lists are for this user's eyes only, in the database and in its backups.
+  process.umask(0o077);
   if (option === undefined) return serve();
+  if (option === '--backup') return backUp(value);
   if (option === '--help' || option === '-h') return console.log(HELP);
   if (option === '--version' || option === '-v') return console.log(version);
   throw new StartupError(`Unknown option ${JSON.stringify(option)}. Try --help.`);

@@ -4,7 +4,8 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { fail } from './failures';
+import { ApiError } from '../core/wire/errors';
+import { refuse } from './failures';
 import type { Settings } from './settings';
 
 /** The member token lives in the origin's storage, so no script but our own may run there. */
@@ -59,6 +60,8 @@ export async function serveWeb(app: FastifyInstance, { webDir }: Settings): Prom
   const hasPage = (): boolean => existsSync(path.join(webDir, 'index.html'));
   if (!hasPage()) app.log.warn(`There is no web build in ${webDir}, so only the API is served.`);
   app.setNotFoundHandler((request, reply) =>
-    wantsPage(request) && hasPage() ? reply.sendFile('index.html') : fail(reply, 'not-found'),
+    wantsPage(request) && hasPage()
+      ? reply.sendFile('index.html')
+      : refuse(reply, new ApiError('not-found', 'There is nothing at this address.')),
   );
 }

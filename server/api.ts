@@ -1,0 +1,40 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import fastifyCompress from '@fastify/compress';
+import type { FastifyInstance } from 'fastify';
+
+import { openHub } from '../core/hub/hub';
+import type { Clock } from '../core/sync/ports';
+import type { Engine } from './database/engine';
+import { createRepository } from './database/repository';
+import { recordInstalls } from './installs';
+import { readBodiesAsJson } from './json-body';
+import { limitRates } from './rate-limits';
+import type { Settings } from './settings';
+import { routeShares } from './share-routes';
+import { explained } from './startup-error';
+
+const clock: Clock = {
+  now: Date.now,
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+/** The routes under /shares, in a scope of their own so that the web app's files are not limited or recompressed. */
+export async function serveApi(app: FastifyInstance, engine: Engine, settings: Settings): Promise<void> {
+  const repository = createRepository(engine);
+  const hub = await explained('Cannot write to the database', () =>
+    openHub({ repository, wakeups: engine.wakeups, hash: (text) => hash('sha256', text), clock, randomBytes }),
+  );
+
+  await app.register(async (api) => {
+    // A tick's reply is below the plugin's 1 KB threshold, so only lists are compressed.
+    await api.register(fastifyCompress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+    await limitRates(api, settings);
+    readBodiesAsJson(api);
+    recordInstalls(api, engine.db);
+    routeShares(api, hub, settings);
+  });
+}

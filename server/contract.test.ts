@@ -1,0 +1,242 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { openStandIn } from '../core/hub/testing/stand-in';
+import { LIMITS } from '../core/limits';
+import { unpackItem } from '../core/merge/packed';
+import { isOpen } from '../core/merge/rows';
+import { ENGINES, startBackend } from './testing/backends';
+import { add, Device, newId, newStore, newToken, secretOf, tick } from './testing/device';
+import { httpTo } from './testing/raw-request';
+
+jest.setTimeout(25_000);
+/** Longer than a test may take, so a poll that is not woken fails it. */
+const LONG = 30;
+
+const names = ({ items }) => items.map((item) => unpackItem(item).fields.name).sort();
+const refusal = ({ status, body }) => [status, body.error?.code, Object.keys(body)];
+const refused = (status, code) => [status, code, ['error']];
+const stateOf = async (device) => ({ ...(await device.list()), now: 0 });
+
+const memberRoutes = (id, changes = []) => [
+  { method: 'GET', path: `/shares/${id}/changes` },
+  { method: 'POST', path: `/shares/${id}/changes`, body: { changes } },
+  { method: 'POST', path: `/shares/${id}/leave` },
+  { method: 'DELETE', path: `/shares/${id}` },
+  { method: 'DELETE', path: `/shares/${id}?erase=true` },
+];
+
+describe.each(['the stand-in', ...ENGINES])('the API on %s', (target) => {
+  let backend;
+  let connect;
+  const device = () => new Device(connect(newToken()));
+
+  beforeAll(async () => {
+    if (target === 'the stand-in') return void (connect = (await openStandIn()).http);
+    backend = await startBackend(target);
+    connect = (token) => httpTo(backend.nextUrl(), token);
+  });
+  afterAll(() => backend?.stop());
+
+  /** A grocer's list with milk on it, shared between two. */
+  async function household() {
+    const [owner, member, store, milk] = [device(), device(), newStore('grocer'), newId()];
+    const share = await owner.create(store, 'Ann');
+    await owner.push(add(milk, 'milk', store.id));
+    await member.accept(share);
+    await owner.pull();
+    return { owner, member, store, milk, share };
+  }
+
+  test('creating a share twice gives the same invite', async () => {
+    const { owner, store, share } = await household();
+    expect(share.inviteLink).toMatch(new RegExp(`/join/${share.shareId}#[\\da-f]{32}$`));
+    expect((await owner.create(store)).inviteLink).toBe(share.inviteLink);
+  });
+
+  test('a preview joins nothing, and accepting twice joins once', async () => {
+    const { owner, member, share } = await household();
+    const body = { secret: secretOf(share), preview: true };
+    const preview = await device().ok('POST', `/shares/${share.shareId}/accept`, body);
+    expect(preview).toMatchObject({ storeName: 'grocer', ownerName: 'Ann', itemCount: 1 });
+    expect(names(await member.accept(share))).toEqual(['milk']);
+    expect((await owner.list()).shares[0].members.map(({ name }) => name)).toEqual(['Ann', 'Member 2']);
+  });
+
+  test('a tick wakes the other poll with that row alone, and beats a later edit', async () => {
+    const { owner, member, milk } = await household();
+    const waiting = member.pull(LONG);
+    await sleep(50);
+    await owner.push(tick(milk));
+    const news = await waiting;
+    expect(news).toMatchObject({ reset: false, shares: null, stores: [] });
+    expect(news.items.map(unpackItem).map(isOpen)).toEqual([false]);
+
+    await member.push({ op: 'edit-item', id: milk, fields: { name: 'oat milk' }, at: Date.now() + 1000 });
+    expect((await owner.list()).items).toEqual([]);
+  });
+
+  test('a poll with no news answers empty when its time is up', async () => {
+    const { member } = await household();
+    const { cursor } = member;
+    expect(await member.pull(0.05)).toMatchObject({ cursor, items: [], stores: [], shares: null });
+  });
+
+  test('a repeated push does nothing, and one bad change blocks no other', async () => {
+    const { owner, store } = await household();
+    const changes = [add(newId(), 'eggs', store.id), { op: 'tick' }, add(newId(), 'x'.repeat(61), store.id)];
+    const first = await owner.push(...changes);
+    expect(first.results).toEqual(['ok', 'invalid', 'invalid']);
+    expect((await owner.push(...changes)).cursor).toBe(first.cursor);
+    expect(names(await owner.list())).toEqual(['eggs', 'milk']);
+  });
+
+  test('pushes made at the same moment are all kept, and a follower misses none', async () => {
+    const { owner, member, store, share } = await household();
+    const follower = device();
+    await follower.accept(share);
+    const added = Array.from({ length: 30 }, (_, index) => `item ${index}`);
+    const pushes = added.map((name, index) => [owner, member][index % 2].push(add(newId(), name, store.id)));
+    const seen = [];
+    while (seen.length < added.length) seen.push(...names(await follower.pull(LONG)));
+    await Promise.all(pushes);
+    expect(seen.sort()).toEqual(added.sort());
+  });
+
+  test('text comes back as it was sent', async () => {
+    const { owner, member, store } = await household();
+    const texts = ["'); drop table items; --", '<img src=x onerror=alert(1)>', '$1 \\u0000 ?', '🥛 חלב 牛乳', '\ud83e'];
+    await owner.push(...texts.map((text) => add(newId(), text, store.id)));
+    expect(names(await member.pull())).toEqual(texts.sort());
+  });
+
+  test('a cursor that the server never made applies nothing and gets the open list', async () => {
+    const { owner, milk, share } = await household();
+    owner.cursor = `unknown.1.${share.shareId}`;
+    const reply = await owner.push(tick(milk));
+    expect([reply.reset, reply.results, names(reply)]).toEqual([true, [], ['milk']]);
+  });
+
+  test('stopping ends a waiting poll, gives the owner the last adds, and erases only what no share covers', async () => {
+    const { owner, member: neighbour, store } = await household();
+    const partner = device();
+    const all = await owner.create(null);
+    await partner.accept(all);
+    await partner.push(add(newId(), 'present'), { op: 'add-store', store: newStore('jeweller') });
+    const ended = expect(partner.pull(LONG)).rejects.toThrow(/^403/);
+    await sleep(50);
+
+    const stop = () => owner.ok('DELETE', `/shares/${all.shareId}?since=${all.cursor}`);
+    expect([names(await stop()), names(await stop())]).toEqual([['present'], ['present']]);
+    await ended;
+    await owner.ok('DELETE', `/shares/${all.shareId}?erase=true`);
+    await expect(owner.list()).rejects.toThrow(/unknown-share/);
+    expect(names(await neighbour.list())).toEqual(['milk']);
+
+    const again = await owner.create(null);
+    expect(secretOf(again)).not.toBe(secretOf(all));
+    expect([names(again), again.stores.map(({ id }) => id)]).toEqual([['milk'], [store.id]]);
+  });
+
+  test('erasing the last share leaves nothing', async () => {
+    const { owner, share } = await household();
+    await owner.ok('DELETE', `/shares/${share.shareId}?erase=true`);
+    expect(await owner.create(null)).toMatchObject({ items: [], stores: [] });
+  });
+
+  test('limits are refused clearly', async () => {
+    const { owner, store, share } = await household();
+    const adds = (count) => Array.from({ length: count }, () => add(newId(), 'rice', store.id));
+    await expect(owner.push(...adds(LIMITS.pushChanges + 1))).rejects.toThrow(/^413.*too-large/);
+    expect((await owner.push(...adds(LIMITS.pushChanges))).items).toHaveLength(LIMITS.pushChanges);
+    await Promise.all(Array.from({ length: LIMITS.members - 2 }, () => device().accept(share)));
+    await expect(device().accept(share)).rejects.toThrow(/^409.*too-many-members/);
+  });
+
+  test.each([undefined, 'short'])('every route refuses the token %s', async (token) => {
+    const { owner, milk, share } = await household();
+    const before = await stateOf(owner);
+    const routes = [
+      { method: 'POST', path: '/shares', body: { notebookId: newId(), store: null } },
+      { method: 'POST', path: `/shares/${share.shareId}/accept`, body: { secret: secretOf(share) } },
+      ...memberRoutes(share.shareId, [tick(milk)]),
+    ];
+    for (const route of routes) expect(refusal(await connect(token)(route))).toEqual(refused(401, 'unauthorized'));
+    expect(await stateOf(owner)).toEqual(before);
+  });
+
+  test.each([false, true])("accept needs that share's own secret (preview: %s)", async (preview) => {
+    const [{ owner, share }, other] = [await household(), await household()];
+    const before = await stateOf(owner);
+    const accept = (id, secret) =>
+      device().http({ method: 'POST', path: `/shares/${id}/accept`, body: { secret, preview } });
+    expect(refusal(await accept(share.shareId, undefined))).toEqual(refused(400, 'invalid'));
+    expect(refusal(await accept(share.shareId, ''))).toEqual(refused(403, 'invite-invalid'));
+    expect(refusal(await accept(share.shareId, secretOf(other.share)))).toEqual(refused(403, 'invite-invalid'));
+    expect(refusal(await accept(newId(), secretOf(share)))).toEqual(refused(403, 'invite-invalid'));
+    expect(await stateOf(owner)).toEqual(before);
+  });
+
+  test("a stranger, a former member and another share's members get nothing and change nothing", async () => {
+    const [{ owner, member: former, milk, share }, other] = [await household(), await household()];
+    await former.ok('POST', `/shares/${share.shareId}/leave`);
+    const neighbour = device();
+    await neighbour.accept(await owner.create(newStore('pharmacy')));
+    const before = await stateOf(owner);
+    for (const caller of [device(), former, other.owner, neighbour]) {
+      for (const route of memberRoutes(share.shareId, [tick(milk)])) {
+        expect(refusal(await caller.http(route))).toEqual(refused(403, 'forbidden'));
+      }
+    }
+    expect(await stateOf(owner)).toEqual(before);
+  });
+
+  test("another share's ids and cursor get nothing and change nothing through one's own share", async () => {
+    const [{ owner, member, store, milk }, other] = [await household(), await household()];
+    const [neighbour, pharmacy] = [device(), newStore('pharmacy')];
+    await neighbour.accept(await owner.create(pharmacy));
+    const before = await stateOf(member);
+    const at = Date.now() + 1000;
+    const callers = [
+      [neighbour, pharmacy.id],
+      [other.owner, other.store.id],
+    ];
+    for (const [caller, storeId] of callers) {
+      const pushed = await caller.push(
+        tick(milk),
+        { op: 'edit-item', id: milk, fields: { storeId }, at },
+        { ...add(milk, 'mine', storeId), op: 'restore-item' },
+        { op: 'delete-item', id: milk },
+        add(newId(), 'planted', store.id),
+        { op: 'edit-store', id: store.id, fields: { name: 'renamed' }, at },
+        { op: 'delete-store', id: store.id },
+      );
+      caller.cursor = member.cursor;
+      const pulled = await caller.pull();
+      expect([pushed, pulled].flatMap((reply) => reply.items).filter(([id]) => id === milk)).not.toContainEqual(
+        expect.arrayContaining(['milk']),
+      );
+      expect([...pushed.stores, ...pulled.stores].map(({ id }) => id)).not.toContain(store.id);
+    }
+    expect(await stateOf(member)).toEqual(before);
+  });
+
+  test("knowing an owner's notebook id opens nothing", async () => {
+    const { owner, share } = await household();
+    for (const notebookId of [owner.notebookId, share.notebookId]) {
+      expect(await device().ok('POST', '/shares', { notebookId, store: null })).toMatchObject({
+        items: [],
+        stores: [],
+      });
+    }
+  });
+
+  test('only the owner stops sharing, and an unknown share is told from an unknown path', async () => {
+    const { member, share } = await household();
+    const stop = { method: 'DELETE', path: `/shares/${share.shareId}` };
+    expect(refusal(await member.http(stop))).toEqual(refused(403, 'forbidden'));
+    for (const route of [...memberRoutes(newId()), ...memberRoutes('a%00b')]) {
+      expect(refusal(await member.http(route))).toEqual(refused(404, 'unknown-share'));
+    }
+    expect(refusal(await member.http({ method: 'GET', path: '/shares' }))).toEqual(refused(404, 'not-found'));
+  });
+});

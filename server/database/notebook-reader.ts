@@ -1,0 +1,71 @@
+import { type Selectable, sql } from 'kysely';
+
+import type { Head, ItemRecord, NotebookReader } from '../../core/hub/types';
+import type { Db, Tables } from './tables';
+
+export const ITEM_COLUMNS = ['id', 'version', 'data', 'notes', 'store_id', 'is_open'] as const;
+
+/** Written out, since a database uses a partial index only when it can see that the condition holds. */
+const IS_OPEN = sql<boolean>`is_open = 1`;
+
+export function toItem(row: Omit<Selectable<Tables['items']>, 'notebook_id'>): ItemRecord {
+  const { id, version, data, notes } = row;
+  return { id, version, data, notes, storeId: row.store_id, isOpen: row.is_open === 1 };
+}
+
+/** One statement, since every request starts with it. */
+async function readHead(db: Db, notebookId: string): Promise<Head> {
+  const rows = await db
+    .selectFrom('current_epoch')
+    .leftJoin('notebooks as n', (join) => join.on('n.id', '=', notebookId))
+    .leftJoin('shares as s', 's.notebook_id', 'n.id')
+    .select(['current_epoch.epoch as current', 'n.version', 'n.roster_version', 'n.epoch', 'n.past_epochs'])
+    .select(['s.id', 's.store_id', 's.secret_hash', 's.stopped', 's.members'])
+    .$narrowType<{ version: number; roster_version: number; epoch: string; secret_hash: string; members: string }>()
+    .execute();
+  const [first] = rows;
+  if (!first) throw new Error('The table current_epoch is empty.');
+
+  const { current, version, roster_version: rosterVersion, epoch, past_epochs: past } = first;
+  return {
+    epoch: current,
+    notebook: past === null ? null : { version, rosterVersion, epoch, pastEpochs: JSON.parse(past) },
+    shares: rows.flatMap(({ id, store_id: storeId, secret_hash: secretHash, stopped, members }) =>
+      id === null ? [] : { id, storeId, secretHash, stopped: stopped === 1, members: JSON.parse(members) },
+    ),
+  };
+}
+
+export function notebookReader(db: Db, notebookId: string): NotebookReader {
+  const items = () => db.selectFrom('items').where('notebook_id', '=', notebookId);
+  const openItems = (storeIds: readonly string[] | null) =>
+    storeIds ? items().where(IS_OPEN).where('store_id', 'in', storeIds) : items().where(IS_OPEN);
+
+  return {
+    head: () => readHead(db, notebookId),
+    storesSince: (version) =>
+      db
+        .selectFrom('stores')
+        .select(['id', 'version', 'data', 'notes'])
+        .where('notebook_id', '=', notebookId)
+        .where('version', '>', version)
+        .execute(),
+    async itemsSince(version) {
+      return (await items().select(ITEM_COLUMNS).where('version', '>', version).execute()).map(toItem);
+    },
+    async itemsById(ids) {
+      if (ids.length === 0) return [];
+      return (await items().select(ITEM_COLUMNS).where('id', 'in', ids).execute()).map(toItem);
+    },
+    async openItemData(storeIds) {
+      if (storeIds?.length === 0) return [];
+      return (await openItems(storeIds).select('data').execute()).map(({ data }) => data);
+    },
+    async countOpenItems(storeId) {
+      const { count } = await openItems(storeId === null ? null : [storeId])
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .executeTakeFirstOrThrow();
+      return count;
+    },
+  };
+}

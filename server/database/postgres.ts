@@ -1,0 +1,59 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+
+import { explained } from '../startup-error';
+import type { Engine } from './engine';
+import { migrate } from './migrations';
+import { postgresWakeups } from './postgres-wakeups';
+import type { Tables } from './tables';
+
+const POOL_SIZE = 10;
+
+async function open(connectionString: string, log: FastifyBaseLogger): Promise<Engine> {
+  const types = new pg.TypeOverrides();
+  // Versions and counts stay far below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const config: pg.ClientConfig = {
+    connectionString,
+    types,
+    application_name: 'voice-shopping-list',
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A process that vanishes must not keep a notebook locked.
+    idle_in_transaction_session_timeout: 15_000,
+  };
+
+  const pool = new pg.Pool({ ...config, max: POOL_SIZE });
+  // A lost connection emits an error, idle or not, and one that nobody hears ends the process. Its query fails anyway.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'lost a database connection')));
+
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const exclusively: Engine['exclusively'] = (key, work) =>
+    db
+      .transaction()
+      // At a stricter level, the snapshot would date from before the wait for the lock.
+      .setIsolationLevel('read committed')
+      .execute(async (transaction) => {
+        await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(transaction);
+        return work(transaction);
+      });
+
+  await exclusively('migrations', migrate);
+  const wakeups = await postgresWakeups(config, pool, log);
+  return {
+    db,
+    exclusively,
+    wakeups,
+    async close() {
+      await wakeups.close();
+      await db.destroy();
+    },
+  };
+}
+
+export function openPostgres(url: string, log: FastifyBaseLogger): Promise<Engine> {
+  return explained('Cannot use the database at DATABASE_URL', () => open(url, log));
+}

@@ -1,0 +1,68 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import type { Hub } from '../core/hub/types';
+import { ApiError } from '../core/wire/errors';
+import { readToken } from '../core/wire/requests';
+import { bareOrigin, type Settings } from './settings';
+
+interface OfShare {
+  Params: { id: string };
+}
+
+function tokenOf(request: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+/**
+ * The address that the caller used. A browser names it in `Origin`, which is right even behind a proxy. The link goes
+ * only to that caller and is never stored, so a false header misleads nobody else.
+ */
+function originOf({ headers, protocol, host }: FastifyRequest): string {
+  const origin = bareOrigin(headers.origin ?? '') ?? bareOrigin(`${protocol}://${host}`);
+  if (!origin) throw new ApiError('invalid', 'The Host header is not a host.');
+  return origin;
+}
+
+/** Gives each poll a signal that ends its wait when the caller leaves or the server shuts down. */
+function pollSignals(api: FastifyInstance): (reply: FastifyReply) => AbortSignal {
+  const waiting = new Set<AbortController>();
+  let isClosing = false;
+  api.addHook('preClose', async () => {
+    isClosing = true;
+    for (const poll of waiting) poll.abort();
+  });
+  api.addHook('onSend', (_request, reply, payload, done) => {
+    // A connection kept alive after its last reply would hold up the shutdown.
+    if (isClosing) reply.header('connection', 'close');
+    done(null, payload);
+  });
+
+  return ({ raw }) => {
+    if (isClosing) return AbortSignal.abort();
+    const poll = new AbortController();
+    waiting.add(poll);
+    raw.once('close', () => {
+      waiting.delete(poll);
+      if (!raw.writableEnded) poll.abort();
+    });
+    return poll.signal;
+  };
+}
+
+export function routeShares(api: FastifyInstance, hub: Hub, { publicUrl }: Settings): void {
+  const signalFor = pollSignals(api);
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    // The hub checks it too, but only after the body has been read.
+    readToken(tokenOf(request));
+  });
+
+  api.post('/shares', (request) => hub.create(tokenOf(request), request.body, publicUrl ?? originOf(request)));
+  api.post<OfShare>('/shares/:id/accept', (request) => hub.accept(tokenOf(request), request.params.id, request.body));
+  api.post<OfShare>('/shares/:id/leave', (request) => hub.leave(tokenOf(request), request.params.id));
+  api.delete<OfShare>('/shares/:id', (request) => hub.stop(tokenOf(request), request.params.id, request.query));
+  api.get<OfShare>('/shares/:id/changes', (request, reply) =>
+    hub.pull(tokenOf(request), request.params.id, request.query, signalFor(reply)),
+  );
+  api.post<OfShare>('/shares/:id/changes', (request) => hub.push(tokenOf(request), request.params.id, request.body));
+}
