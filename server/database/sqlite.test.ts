@@ -1,0 +1,84 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+
+import { add, Device, newId } from '../testing/device';
+import { httpTo } from '../testing/raw-request';
+import { startServer } from '../testing/start-server';
+import { createRepository } from './repository';
+import { openSqlite } from './sqlite';
+
+jest.setTimeout(25_000);
+
+const FIXTURES = path.join(__dirname, '../testing/fixtures');
+const fixture = (name) => readFileSync(path.join(FIXTURES, name), 'utf8');
+
+let dataDir;
+let file;
+beforeEach(() => {
+  dataDir = mkdtempSync(path.join(tmpdir(), 'sqlite-'));
+  file = path.join(dataDir, 'lists.sqlite');
+});
+afterEach(() => rmSync(dataDir, { recursive: true }));
+
+// A fixture is never edited: it is what a released version left on somebody's disk, and what their phone holds.
+test.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sql')))('opens the data of %s', async (name) => {
+  new Sqlite(file).exec(fixture(name)).close();
+  const { token, shareId, secret, cursor, itemsSinceCursor, openList } = JSON.parse(
+    fixture(name.replace(/sql$/, 'json')),
+  );
+  const server = await startServer({ env: { DATA_DIR: dataDir } });
+  try {
+    const member = Object.assign(new Device(httpTo(server.url, token)), { shareId, cursor });
+    expect(await member.list()).toMatchObject(openList);
+    expect(await member.pull()).toMatchObject({ reset: false, items: itemsSinceCursor });
+    expect(await member.ok('POST', `/shares/${shareId}/accept`, { secret })).toMatchObject(openList);
+    expect((await member.push(add(newId(), 'tea'))).results).toEqual(['ok']);
+  } finally {
+    await server.stop();
+  }
+});
+
+test('a database from a newer version is refused untouched', async () => {
+  new Sqlite(file).exec(fixture('schema-1.sql')).exec('insert into schema_version values (1000)').close();
+  const bytes = readFileSync(file);
+  await expect(openSqlite(dataDir)).rejects.toThrow(/^The database is from a newer version/);
+  expect(readFileSync(file).equals(bytes)).toBe(true);
+  expect(readdirSync(dataDir)).toEqual(['lists.sqlite']);
+});
+
+test('a file that is no database is refused untouched', async () => {
+  writeFileSync(file, 'milk, eggs'.repeat(100));
+  await expect(openSqlite(dataDir)).rejects.toThrow(/^Cannot open .*not a database$/);
+  expect(readFileSync(file, 'utf8')).toBe('milk, eggs'.repeat(100));
+});
+
+test('commits wait for the disk, and "disk full" undoes the whole write and spoils no later one', async () => {
+  const engine = await openSqlite(dataDir);
+  const pragma = async (text) => (await sql.raw(`pragma ${text}`).execute(engine.db)).rows[0];
+  const repository = createRepository(engine);
+  const write = (version, count) =>
+    repository.write('notebook', async (writer) => {
+      await writer.putNotebook({ version, rosterVersion: 1, epoch: 'first', pastEpochs: [] });
+      const item = { version, storeId: null, isOpen: true, data: 'x'.repeat(500), notes: null };
+      await writer.putItems(Array.from({ length: count }, () => ({ ...item, id: newId() })));
+    });
+  const state = () =>
+    repository.read('notebook', async (reader) => [
+      (await reader.head()).notebook.version,
+      await reader.countOpenItems(null),
+    ]);
+
+  expect(await pragma('synchronous')).toEqual({ synchronous: 2 });
+  await write(1, 10);
+  await pragma('max_page_count = 60');
+  await expect(write(2, 1000)).rejects.toMatchObject({ code: 'SQLITE_FULL' });
+  expect(await state()).toEqual([1, 10]);
+  await pragma('max_page_count = 100000');
+  await write(2, 1000);
+  expect(await state()).toEqual([2, 1010]);
+  await engine.close();
+});
