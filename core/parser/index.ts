@@ -1,0 +1,52 @@
+import { LIMITS } from '../limits';
+import { markAmounts } from './amounts';
+import { draftItems, type Draft } from './drafts';
+import { markFiller } from './filler';
+import { finishItems } from './items';
+import { repairMishearings } from './mishearings';
+import { fixProducts } from './products';
+import { markStores } from './stores';
+import { tokenize, type Token } from './tokens';
+import type { ParsedList, ParseOptions } from './types';
+import { markVariants } from './variants';
+
+export type { ParsedItem, ParsedList, ParseOptions } from './types';
+
+/** Enough text past the limit to tell whether the item at the limit is whole. */
+const LOOKAHEAD = 80;
+
+/** Where the first `count` characters end. A run of white space is one, so that line ends don't move the cut. */
+function offsetAfter(text: string, count: number): number {
+  if (text.length <= count) return text.length;
+  const character = /\s+|[\ud800-\udbff][\udc00-\udfff]|[^]/y;
+  for (let seen = 0; seen < count; seen++) if (!character.test(text)) return text.length;
+  return character.lastIndex;
+}
+
+function read(text: string, options: ParseOptions): { tokens: Token[]; drafts: Draft[] } {
+  const tokens = tokenize(text);
+  markStores(tokens, options);
+  if (options.spoken) repairMishearings(tokens);
+  fixProducts(tokens);
+  markVariants(tokens);
+  markAmounts(tokens);
+  markFiller(tokens);
+  return { tokens, drafts: draftItems(tokens, options.spoken ?? false) };
+}
+
+/** Turns a spoken, typed or pasted list into items. */
+export function parseList(input: string, options: ParseOptions = {}): ParsedList {
+  const text = input.trim();
+  let cut = offsetAfter(text, LIMITS.transcript);
+  const truncated = cut < text.length;
+  let { tokens, drafts } = read(
+    truncated ? text.slice(0, offsetAfter(text, LIMITS.transcript + LOOKAHEAD)) : text,
+    options,
+  );
+  const over = truncated ? drafts.findIndex(({ end }) => end > cut) : -1;
+  if (over === 0) ({ tokens, drafts } = read(text.slice(0, cut), options));
+  else if (over > 0) [cut, drafts] = [drafts[over]!.start, drafts.slice(0, over)];
+  const clipped: string[] = [];
+  const items = finishItems(tokens, drafts, options.spoken ?? false, clipped);
+  return { items, truncated, leftOut: text.slice(cut).trimStart(), clipped };
+}

@@ -1,0 +1,90 @@
+import { entries } from './phrases';
+import { wordAt, type Token } from './tokens';
+import { SMALL_NUMBERS, TENS } from './words/units';
+
+export interface Quantity {
+  value: number;
+  /** In digits. */
+  text: string;
+  end: number;
+}
+
+const NUMBER_WORDS = new Map([
+  ...entries(SMALL_NUMBERS).map((word, at) => [word, at] as const),
+  ...entries(TENS).map((word, at) => [word, 20 + at * 10] as const),
+]);
+const SCALES = new Map(Object.entries({ hundred: 100, thousand: 1000 }));
+const PARTS = new Map(Object.entries({ half: 2, third: 3, thirds: 3, quarter: 4, quarters: 4 }));
+const DECIMAL = /^(?:0|[1-9]\d*)?(?:[.,]\d+)?$/;
+const FRACTION = /^(\d+)[/⁄](\d+)$/;
+
+export const isArticle = (word: string): boolean => word === 'a' || word === 'an';
+
+const plain = (value: number, end: number): Quantity => ({ value, text: String(value), end });
+
+export function mayStartNumber(word: string): boolean {
+  const code = word.charCodeAt(0);
+  if (code < 97 || code > 122) return (code >= 46 && code <= 57) || /^[¼-¾⅓-⅞]/.test(word);
+  return NUMBER_WORDS.has(word) || PARTS.has(word) || isArticle(word) || word === 'couple';
+}
+
+function readFraction(tokens: readonly Token[], at: number): Quantity | undefined {
+  const word = wordAt(tokens, at);
+  if (!word || (word.length > 1 ? !FRACTION.test(word) : word < '¼')) return undefined;
+  const [, top, bottom] = FRACTION.exec(word.normalize('NFKC')) ?? [];
+  // "80/20" is a kind of beef.
+  if (!(Number(top) < Number(bottom))) return undefined;
+  return { value: Number(top) / Number(bottom), text: `${top}/${bottom}`, end: at + 1 };
+}
+
+function readDigits(tokens: readonly Token[], at: number): Quantity | undefined {
+  const word = wordAt(tokens, at);
+  const text = word.includes(',') ? word.replace(/,(?=\d{3}(?!\d))/g, '').replace(',', '.') : word;
+  if (!text || !DECIMAL.test(text)) return readFraction(tokens, at);
+  const part = readFraction(tokens, wordAt(tokens, at + 1) === 'and' ? at + 2 : at + 1);
+  if (part) return { value: Number(text) + part.value, text: `${text} ${part.text}`, end: part.end };
+  return { value: Number(text), text: text[0] === '.' ? `0${text}` : text, end: at + 1 };
+}
+
+function readWords(tokens: readonly Token[], at: number): Quantity | undefined {
+  const first = wordAt(tokens, at);
+  let value = isArticle(first) && SCALES.has(wordAt(tokens, at + 1)) ? 1 : NUMBER_WORDS.get(first);
+  if (value === undefined) return undefined;
+  let end = at + 1;
+  const ones = NUMBER_WORDS.get(wordAt(tokens, end)) ?? 10;
+  if (value >= 20 && ones < 10) [value, end] = [value + ones, end + 1];
+  const scale = SCALES.get(wordAt(tokens, end));
+  if (scale) {
+    const rest = readWords(tokens, wordAt(tokens, end + 1) === 'and' ? end + 2 : end + 1);
+    return rest && rest.value < scale ? plain(value * scale + rest.value, rest.end) : plain(value * scale, end + 1);
+  }
+  const tenths = wordAt(tokens, end) === 'point' ? readWords(tokens, end + 1) : undefined;
+  return tenths ? plain(Number(`${value}.${tenths.text}`), tenths.end) : plain(value, end);
+}
+
+/** Adds "and a half" or "and a quarter", if it comes next. */
+export function withPart(tokens: readonly Token[], whole: Quantity, at: number): Quantity | undefined {
+  const part = wordAt(tokens, at) === 'and' && wordAt(tokens, at + 1) === 'a' && PARTS.get(wordAt(tokens, at + 2));
+  return part && part !== 3 ? plain(whole.value + 1 / part, at + 3) : undefined;
+}
+
+function readOne(tokens: readonly Token[], at: number): Quantity | undefined {
+  const whole = readDigits(tokens, at) ?? readWords(tokens, at);
+  const next = whole?.end ?? (isArticle(wordAt(tokens, at)) ? at + 1 : at);
+  const word = wordAt(tokens, next);
+  const part = PARTS.get(word);
+  const top = whole?.value ?? 1;
+  if (part && top < part) return { value: top / part, text: `${top}/${part}`, end: next + 1 };
+  if (whole) return withPart(tokens, whole, next) ?? whole;
+  return word === 'couple' ? plain(2, next + 1) : undefined;
+}
+
+/** A number or a range of two, in digits or in words. */
+export function readNumber(tokens: readonly Token[], at: number): Quantity | undefined {
+  const low = readOne(tokens, at);
+  const link = low && tokens[low.end];
+  if (!low || !link) return low;
+  const linked = link.lower === 'to' || link.lower === 'or' || link.lower === '-';
+  const high = linked || link.lead === '-' ? readOne(tokens, linked ? low.end + 1 : low.end) : undefined;
+  return high && high.value > low.value ? { ...high, text: `${low.text}-${high.text}` } : low;
+}

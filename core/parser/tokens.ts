@@ -1,0 +1,150 @@
+import { wordKey } from '../lexicon';
+import { entries, remembered } from './phrases';
+import { ABBREVIATED_TITLES, UNIT_SPELLINGS } from './words/units';
+
+/**
+ * What a token turned out to be. Each starts as a `word` or a `break`, and the stages claim words for other roles.
+ * A claimed phrase has its role on its first token, and `rest` on the others. `fixed` words belong to a name.
+ */
+export type Role =
+  | 'word'
+  | 'fixed'
+  | 'break'
+  | 'talk'
+  | 'rest'
+  | 'amount'
+  | 'variant'
+  | 'store'
+  | 'list'
+  | 'doubt'
+  | 'correction'
+  | 'cancel';
+
+export interface Token {
+  text: string;
+  lower: string;
+  key: string;
+  /** What joins it to the token before: a space, a hyphen or nothing. */
+  lead: string;
+  start: number;
+  end: number;
+  role: Role;
+  /** The amount, variant or store that a claimed phrase stands for. */
+  value: string;
+}
+
+const LIST_MARKER = /(?:[^\S\n]*(?:[-*+>#•◦▪‣·–—☐☑☒□✓✔✅]\ufe0f?|\[[ xX✓]?\]|\(?\d{1,3}\)|\d{1,3}\.(?!\d)))+/y;
+const LETTER = String.raw`[^\s,;:!?.…()[\]{}"“”„«»|•*&×%/⁄\-‐‑–—、，。；¼-¾⅓-⅞\u0000-\u001f\u200b\u200e\u200f\u2060]`;
+const TOKEN = new RegExp(
+  String.raw`https?://\S+|(?:\d+(?:,\d{3}(?!\d))+|\d*\.\d+|\d+[,/⁄]\d+|\d+)${LETTER}*|${LETTER}+(?:\.com\b)?|[^ ]`,
+  'gi',
+);
+const SEPARATOR = /^[,;:!?.…|•\n\r\v\f\t\u2028\u2029、，。；]$/;
+const IGNORED = /^[\s"“”„«»*{}[\]\u0000-\u001f\u200b\u200e\u200f\u2060'‘’]$/;
+const DASH = /^[-‐‑–—]$/;
+const LINE_END = /^[\n\r\v\f\u2028\u2029]$/;
+const NUMBER_AND_REST = /^([\d.,/]*\d)(\D.*)$/;
+const TIMES = /^x(?=\d)/i;
+const TITLES = new Set(entries(ABBREVIATED_TITLES));
+
+/** "500g", "x4" and "2x500g" are several tokens, while "7up" and "B12" are one. */
+function splitNumber(text: string): string[] {
+  if (TIMES.test(text)) return [text[0]!, ...splitNumber(text.slice(1))];
+  const [, number, rest] = NUMBER_AND_REST.exec(text) ?? [];
+  if (!number || !rest) return [text];
+  return /^x(?:\d|$)/i.test(rest) || UNIT_SPELLINGS.has(rest.toLowerCase()) ? [number, ...splitNumber(rest)] : [text];
+}
+
+type Piece = Pick<Token, 'text' | 'lower' | 'key'> & { kind: 'word' | 'separator' | 'line' | 'dash' | 'ignored' };
+
+function kindOf(text: string): Piece['kind'] {
+  if (LINE_END.test(text)) return 'line';
+  if (SEPARATOR.test(text) && text !== '\t') return 'separator';
+  if (DASH.test(text)) return 'dash';
+  return IGNORED.test(text) ? 'ignored' : 'word';
+}
+
+const piecesOf = remembered((written): Piece[] =>
+  splitNumber(written).map((part) => {
+    const text = part.replace(/^['‘](.{2,})['’]$/, '$1');
+    const lower = text.toLowerCase().replace(/’/g, "'");
+    return { text, lower, key: text === '&' ? 'and' : wordKey(text) || lower, kind: kindOf(text) };
+  }),
+);
+
+/** A token that stands in the place of others, with other words. */
+export function rewritten(token: Token, text: string, end: number): Token {
+  return { ...token, text, lower: text.toLowerCase(), key: wordKey(text), end };
+}
+
+function afterMarker(text: string, at: number): number {
+  LIST_MARKER.lastIndex = at;
+  return LIST_MARKER.test(text) ? LIST_MARKER.lastIndex : at;
+}
+
+/** Whether a full stop closes an abbreviation ("Dr. Pepper", "5-lb. bag") rather than a sentence. */
+function absorbStop(tokens: Token[]): boolean {
+  const last = tokens[tokens.length - 1];
+  if (last?.role !== 'word') return false;
+  if (!TITLES.has(last.lower)) return UNIT_SPELLINGS.get(last.lower)?.abbreviated === true;
+  last.text += '.';
+  return true;
+}
+
+/** Words and breaks, without bullets, numbering, checkboxes and quotation marks. */
+export function tokenize(text: string): Token[] {
+  const tokens: Token[] = [];
+  let from = afterMarker(text, 0);
+  let hyphen = false;
+  TOKEN.lastIndex = from;
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+    let start = match.index;
+    for (const { text: written, lower, key, kind } of piecesOf(match[0])) {
+      if (kind === 'ignored') continue;
+      const end = start + written.length;
+      const touches = start === from && tokens[tokens.length - 1]?.role === 'word';
+      from = end;
+      if (kind === 'dash' && touches && /\w|[^\0-\x7f\s]/.test(text[end] ?? '')) {
+        hyphen = true;
+        continue;
+      }
+      if (written === '.' && touches && absorbStop(tokens)) continue;
+      const lead = hyphen ? '-' : touches ? '' : ' ';
+      const role = kind === 'word' ? 'word' : 'break';
+      const mark = kind === 'line' ? '\n' : kind === 'dash' ? '-' : lower;
+      tokens.push({ text: written, lower: mark, key, lead, start, end, role, value: '' });
+      hyphen = false;
+      start = end;
+      if (kind === 'line') TOKEN.lastIndex = afterMarker(text, end);
+    }
+  }
+  return tokens;
+}
+
+export function claim(tokens: readonly Token[], from: number, to: number, role: Role, value = ''): void {
+  const span = role === 'fixed' || role === 'talk' ? role : 'rest';
+  for (let at = from + 1; at < to; at++) tokens[at]!.role = span;
+  tokens[from]!.role = role;
+  tokens[from]!.value = value;
+}
+
+/** The lower-case word at `at`, or nothing when there is none or a stage has claimed it. */
+export function wordAt(tokens: readonly Token[], at: number): string {
+  const token = at >= 0 && at < tokens.length ? tokens[at] : undefined;
+  return token?.role === 'word' ? token.lower : '';
+}
+
+export function isNamePart(token: Token | undefined): token is Token {
+  return token?.role === 'word' || token?.role === 'fixed';
+}
+
+export function textOf(
+  tokens: readonly Token[],
+  from: number,
+  to: number,
+  write = (token: Token) => token.text,
+): string {
+  let text = write(tokens[from]!);
+  for (let at = from + 1; at < to; at++) text += tokens[at]!.lead + write(tokens[at]!);
+  return text;
+}

@@ -1,0 +1,97 @@
+import { entries } from '../phrases';
+
+/** A line is `how it is shown: other spellings`. `one/many` is for a unit that has a plural. */
+const MEASURES = `
+lb: lbs pound pounds
+oz: ozs ounce ounces
+g: gr gm gms gram grams gramme grammes
+kg: kgs kilo kilos kilogram kilograms
+mg: milligram milligrams
+l: ltr ltrs liter liters litre litres
+ml: mls milliliter milliliters millilitre millilitres
+cl: centilitre centilitres
+dl: decilitre decilitres
+tsp: tsps teaspoon teaspoons
+tbsp: tbsps tbs tablespoon tablespoons
+gallon/gallons: gal gals
+quart/quarts: qt qts
+pint/pints: pt pts
+cup/cups: c
+count: ct
+dozen: doz dozens`;
+
+/** A length is more often part of a name ("9 inch pie crust") than an amount ("2 m of rope"). */
+const LENGTHS = `
+inch/inches:
+cm: centimeter centimeters centimetre centimetres
+mm:
+m: meter meters metre metres
+ft: foot feet
+yard/yards: yd yds`;
+
+const CONTAINERS = `
+package/packages: pkg pkgs
+packet/packets: pkt pkts
+pack/packs: pk pks
+piece/pieces: pc pcs
+loaf/loaves:
+box/boxes:
+bunch/bunches:
+pinch/pinches:
+dash/dashes:
+pouch/pouches:
+splash/splashes:
+${`bag ball bar basket block bottle bucket bulb bundle can canister carton case clove container crate cube drop ear
+envelope handful head jar jug keg knob link log multipack pair pot punnet rack rasher ream rib roll sachet sack scoop
+set sheet slab sleeve slice sprig stalk stem stick strip tin tray tub tube wedge wheel`
+  .split(/\s+/)
+  .map((word) => `${word}/${word}s:`)
+  .join('\n')}`;
+
+export interface Unit {
+  kind: 'measure' | 'length' | 'container';
+  one: string;
+  many: string;
+  /** A full stop after this spelling ends no sentence. */
+  abbreviated: boolean;
+}
+
+function spellings(lines: string, kind: Unit['kind']): [string, Unit][] {
+  return entries(lines).flatMap((line) => {
+    const [shown = '', others = ''] = line.split(':');
+    const [one = '', many = one] = shown.split('/');
+    return [one, many, ...others.split(' ').filter(Boolean)].map((word): [string, Unit] => {
+      const abbreviated = /^(?:[^aeiou]+|ozs?|gals?|doz)$/.test(word);
+      return [word, { kind, one, many, abbreviated }];
+    });
+  });
+}
+
+export const UNIT_SPELLINGS: ReadonlyMap<string, Unit> = new Map([
+  ...spellings(MEASURES, 'measure'),
+  ...spellings(LENGTHS, 'length'),
+  ...spellings(CONTAINERS, 'container'),
+]);
+
+export const ABBREVIATED_TITLES = 'dr, mr, mrs, st, approx, fl, jr, lg, sm, med';
+
+/** Words between a number and its unit: "1 large tub". */
+export const UNIT_SIZES = `large, small, medium, big, little, heaped, heaping, level, rounded, generous, scant, thin, thick,
+whole, full, extra, family, size, sized, jumbo, mini, fat, good, huge, tiny, fl, fl., fluid, lg., sm., med.`;
+
+export const APPROXIMATIONS = `about, around, roughly, approx, approximately, at least, at most, up to, another, maybe,
+like, just, only, ~`;
+
+/** The number after one of these is part of a name: "size 4 diapers". */
+export const NUMBER_LABELS = 'size, number, spf, factor, stage, step, type, omega, grade, formula, iphone, #';
+
+/** So is the number before one of these: "9 volt battery". */
+export const NUMBER_SUBJECTS = `volt, v, watt, w, amp, ply, grain, spice, seed, layer, hour, day, minute, year, month, way,
+ring, hole, grit, gauge, proof, in, star, blade, prong, tier, pm, am, o'clock, degree`;
+
+/** A percentage straight after one of these describes it, not the next item. */
+export const TAKES_PERCENT = 'milk, yogurt, yoghurt, cream, beef, mince, chocolate';
+
+export const SMALL_NUMBERS = `zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen,
+fourteen, fifteen, sixteen, seventeen, eighteen, nineteen`;
+export const TENS = 'twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety';
