@@ -1,4 +1,5 @@
 import { ENTRIES } from '../../../core/lexicon/entries';
+import { CHAINS, SHOP_WORDS } from '../../../core/parser/words/stores';
 
 /** What people say around the products. */
 const LIST_TALK = `a an the and then also plus or but some more another of from at to for on in with without my our
@@ -10,8 +11,7 @@ const LIST_TALK = `a an the and then also plus or but some more another of from 
   nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred dozen half third quarter couple few percent
   pound lb ounce oz gallon quart pint liter litre milliliter ml kilo kilogram kg gram cup teaspoon tablespoon inch
   tin jar bag box boxes bottle pack packet package carton bunch bunches head loaf loaves roll tub tube case slice piece
-  big small little large medium extra organic fresh ripe store shop market supermarket grocer pharmacy butcher bakery
-  hardware`;
+  big small little large medium extra organic fresh ripe hardware`;
 
 /** An unknown word is chosen only if the model finds it about twenty (e³) times as likely as a known one. */
 const UNKNOWN_WORD = 3;
@@ -39,7 +39,7 @@ function learn(text: string): Known {
 }
 
 const products = Object.values(ENTRIES).map((lines) => lines.replace(/^[\w-]+:/gm, ''));
-const everyday = learn([...products, LIST_TALK].join(' '));
+const everyday = learn([...products, CHAINS, SHOP_WORDS, LIST_TALK].join(' '));
 
 /** What to add to the log probability of a transcript. Until it is complete, its last word may still grow. */
 export type Bias = (text: string, isComplete: boolean) => number;
