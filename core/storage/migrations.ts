@@ -1,0 +1,42 @@
+import type { Sql } from '../sync/ports';
+import { Problem } from '../sync/problem';
+import { inTransaction } from './transaction';
+
+/** The first makes version 1, and so on. One that was released is never changed. */
+const MIGRATIONS = [
+  `
+  CREATE TABLE device (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE notebooks (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE stores (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE pending_changes (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE undo_entries (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE farewells (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE memos (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE items (
+    id TEXT NOT NULL PRIMARY KEY,
+    notebook_id TEXT NOT NULL,
+    is_shared INTEGER NOT NULL,
+    is_open INTEGER NOT NULL,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX open_items ON items (is_open) WHERE is_open = 1;
+  `,
+];
+
+async function versionOf(sql: Sql): Promise<number> {
+  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version', []);
+  return row?.user_version ?? 0;
+}
+
+/** False for a database that no version of the app has opened, as after a reinstall. */
+export async function hasLists(sql: Sql): Promise<boolean> {
+  return (await versionOf(sql)) > 0;
+}
+
+export async function migrate(sql: Sql): Promise<void> {
+  const version = await versionOf(sql);
+  if (version > MIGRATIONS.length) throw new Problem('newer-database');
+  if (version === MIGRATIONS.length) return;
+  const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
+  await inTransaction(sql, () => sql.exec(script));
+}

@@ -1,0 +1,84 @@
+import {
+  isItemChange,
+  isStoreChange,
+  targetOf,
+  type Change,
+  type ItemChange,
+  type StoreChange,
+} from '../merge/changes';
+import { mergeMarks } from '../merge/merge';
+import { packItem, unpackItem, type PackedItem } from '../merge/packed';
+import { reduceItem, reduceStore } from '../merge/reducer';
+import { isLive, stubOf, type StoreRow } from '../merge/rows';
+import type { Draft } from './draft';
+
+// Replies are taken only in order, so the server's fields can simply replace the phone's, with the queue replayed on
+// top. An id that another notebook on this phone has is ignored: no member of one can reach into another.
+
+function queuedByRow<Kind extends ItemChange | StoreChange>(
+  draft: Draft,
+  notebookId: string,
+  isKind: (change: Change) => change is Kind,
+): Map<string, Kind[]> {
+  const byRow = new Map<string, Kind[]>();
+  for (const { change } of draft.queued(notebookId)) {
+    if (isKind(change)) byRow.set(targetOf(change), [...(byRow.get(targetOf(change)) ?? []), change]);
+  }
+  return byRow;
+}
+
+export function absorbStores(
+  draft: Draft,
+  notebookId: string,
+  stores: readonly StoreRow[],
+  pushed: readonly Change[],
+): void {
+  // A store that was sent and did not come back was refused.
+  const returned = new Set(stores.map(({ id }) => id));
+  for (const change of pushed) {
+    const isRefused = 'store' in change && !returned.has(change.store.id);
+    if (isRefused && notebookId !== draft.device.ownId) draft.stores.delete(change.store.id);
+  }
+  if (stores.length === 0) return;
+
+  const queued = queuedByRow(draft, notebookId, isStoreChange);
+  const { memberId } = draft.device;
+  for (const incoming of stores) {
+    const held = draft.stores.get(incoming.id);
+    if (held && held.notebookId !== notebookId) continue;
+    const changes = queued.get(incoming.id) ?? [];
+    const row = changes.reduce((store, change) => reduceStore(store, change, memberId) ?? store, incoming);
+    draft.stores.set(row.id, { notebookId, row });
+    if (held && isLive(held.row) && row.mergedInto) {
+      draft.notices.push({ kind: 'store-merged', fromId: row.id, intoId: row.mergedInto });
+    }
+  }
+}
+
+export async function absorbItems(
+  draft: Draft,
+  notebookId: string,
+  items: readonly PackedItem[],
+  pushed: readonly Change[],
+): Promise<void> {
+  if (items.length === 0) return;
+  await draft.recall(items.map((item) => item[0]));
+  const queued = queuedByRow(draft, notebookId, isItemChange);
+  const justRestored = new Set(pushed.flatMap((change) => (change.op === 'restore-item' ? targetOf(change) : [])));
+  const { memberId } = draft.device;
+
+  for (const packed of items) {
+    const incoming = unpackItem(packed);
+    const held = draft.items.get(incoming.id);
+    if (held && (held.notebookId !== notebookId || !held.isShared)) continue;
+    const replayed =
+      queued.get(incoming.id)?.reduce((item, change) => reduceItem(item, change, memberId) ?? item, incoming) ??
+      incoming;
+    // Ticks and deletes never go back, whatever the server says. If it has lost some, it is told again.
+    const row = held ? mergeMarks(replayed, held.row) : replayed;
+    draft.items.set(row.id, { notebookId, isShared: true, row });
+    if (row !== replayed && !justRestored.has(row.id)) {
+      draft.enqueue(notebookId, { op: 'restore-item', item: packItem(stubOf(row)) });
+    }
+  }
+}

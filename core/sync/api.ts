@@ -1,0 +1,104 @@
+import type { Change } from '../merge/changes';
+import type { Farewell } from '../storage/records';
+import type { ErrorCode } from '../wire/errors';
+import { errorCodeOf, isReply, type ReplyKind } from '../wire/replies';
+import type {
+  AcceptReply,
+  AcceptRequest,
+  Changes,
+  CreateReply,
+  CreateRequest,
+  PreviewReply,
+  PushReply,
+  PushRequest,
+} from '../wire/types';
+import type { Http, HttpRequest } from './ports';
+import { Problem } from './problem';
+import type { Invite, ProblemCode } from './types';
+
+/** Anything else, a 429 and a 5xx included, is tried again later, like no reply at all. */
+const PROBLEMS: Partial<Record<ErrorCode, ProblemCode>> = {
+  invalid: 'invalid',
+  unauthorized: 'unauthorized',
+  'invite-invalid': 'invite-invalid',
+  'not-allowed': 'not-allowed',
+  'too-many-members': 'too-many-members',
+  'too-many-stores': 'too-many-stores',
+};
+
+const MEANS_GONE: readonly unknown[] = ['unauthorized', 'forbidden', 'unknown-share'] satisfies ErrorCode[];
+
+/** Resolves to null if the API itself says that the caller has no such share. */
+function unlessGone<Reply>(call: Promise<Reply>): Promise<Reply | null> {
+  return call.catch((error: unknown) => {
+    if (error instanceof Problem && MEANS_GONE.includes(error.cause)) return null;
+    throw error;
+  });
+}
+
+/** The server's routes. Each rejects with a `Problem`. */
+export class Api {
+  private readonly inFlight = new Set<AbortController>();
+  private isClosed = false;
+
+  constructor(private readonly http: Http) {}
+
+  create(body: CreateRequest): Promise<CreateReply> {
+    return this.call('create', { method: 'POST', path: '/shares', body });
+  }
+
+  preview({ shareId, secret }: Invite): Promise<PreviewReply> {
+    const body: AcceptRequest = { secret, preview: true };
+    return this.call('preview', { method: 'POST', path: `/shares/${shareId}/accept`, body });
+  }
+
+  accept(shareId: string, body: AcceptRequest): Promise<AcceptReply> {
+    return this.call('accept', { method: 'POST', path: `/shares/${shareId}/accept`, body });
+  }
+
+  pull(shareId: string, since: string, wait: number, signal?: AbortSignal): Promise<Changes | null> {
+    const path = `/shares/${shareId}/changes?since=${since}&wait=${wait}`;
+    return unlessGone(this.call<Changes>('changes', { method: 'GET', path, signal }));
+  }
+
+  push(shareId: string, since: string, changes: readonly Change[]): Promise<PushReply | null> {
+    const body: PushRequest = { since, changes };
+    return unlessGone(this.call<PushReply>('push', { method: 'POST', path: `/shares/${shareId}/changes`, body }));
+  }
+
+  stop(shareId: string, since: string): Promise<Changes | null> {
+    return unlessGone(this.call<Changes>('changes', { method: 'DELETE', path: `/shares/${shareId}?since=${since}` }));
+  }
+
+  async sayFarewell({ shareId, kind }: Farewell): Promise<void> {
+    const request: HttpRequest =
+      kind === 'leave'
+        ? { method: 'POST', path: `/shares/${shareId}/leave`, body: {} }
+        : { method: 'DELETE', path: `/shares/${shareId}?erase=true` };
+    await unlessGone(this.call('done', request));
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const controller of this.inFlight) controller.abort();
+  }
+
+  private async call<Reply>(kind: ReplyKind, request: HttpRequest): Promise<Reply> {
+    if (this.isClosed || request.signal?.aborted) throw new Problem('offline');
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    request.signal?.addEventListener('abort', abort);
+    this.inFlight.add(controller);
+    try {
+      const { status, body } = await this.http({ ...request, signal: controller.signal });
+      if (status === 200 && isReply(kind, body)) return body as Reply;
+      const code = errorCodeOf(status, body);
+      throw new Problem((code && PROBLEMS[code]) ?? 'offline', { cause: code });
+    } catch (error) {
+      throw error instanceof Problem ? error : new Problem('offline', { cause: error });
+    } finally {
+      this.inFlight.delete(controller);
+      request.signal?.removeEventListener('abort', abort);
+    }
+  }
+}

@@ -1,0 +1,154 @@
+import type { Change } from '../merge/changes';
+import { isOpen, type Stamp } from '../merge/rows';
+import { readItemsById, readSharedItems } from '../storage/read';
+import type { DeviceRecord, ItemRecord, PendingChange, Records, Tables, Writes } from '../storage/records';
+import { randomId } from '../wire/ids';
+import type { Clock, RandomBytes, Sql } from './ports';
+import { Table } from './table';
+import type { Notice } from './types';
+
+const DEVICE = 'device';
+
+/** What outlives a transaction. The two counters only rise, even if it fails. */
+export interface Session {
+  sql: Sql;
+  clock: Clock;
+  randomBytes: RandomBytes;
+  tables: Tables;
+  lastSeq: number;
+  lastCreatedAt: number;
+}
+
+/** One transaction's view of the phone's data, and its writes. */
+export class Draft {
+  readonly notebooks: Table<Records['notebooks']>;
+  readonly stores: Table<Records['stores']>;
+  /** Holds the open ones. Others must be recalled first. */
+  readonly items: Table<ItemRecord>;
+  readonly queue: Table<PendingChange>;
+  readonly undos: Table<Records['undo_entries']>;
+  readonly farewells: Table<Records['farewells']>;
+  readonly memos: Table<unknown>;
+  readonly notices: Notice[] = [];
+
+  private readonly devices: Table<DeviceRecord>;
+  private readonly erasedNotebookIds: string[] = [];
+
+  constructor(private readonly session: Session) {
+    const { tables } = session;
+    this.devices = new Table(tables.device);
+    this.notebooks = new Table(tables.notebooks);
+    this.stores = new Table(tables.stores);
+    this.items = new Table(tables.items);
+    this.queue = new Table(tables.pending_changes);
+    this.undos = new Table(tables.undo_entries);
+    this.farewells = new Table(tables.farewells);
+    this.memos = new Table(tables.memos);
+  }
+
+  get isBlank(): boolean {
+    return !this.devices.get(DEVICE);
+  }
+
+  get device(): DeviceRecord {
+    const device = this.devices.get(DEVICE);
+    if (!device) throw new Error('The database has not been set up.');
+    return device;
+  }
+
+  set device(device: DeviceRecord) {
+    this.devices.set(DEVICE, device);
+  }
+
+  /** The server's time, as far as the phone knows it. */
+  now(): number {
+    return Math.max(1, Math.round(this.session.clock.now() + this.device.clockOffset));
+  }
+
+  /** For a new row. No two are alike, so rows keep the order in which they were made. */
+  newStamp(): Stamp {
+    this.session.lastCreatedAt = Math.max(this.now(), this.session.lastCreatedAt + 1);
+    return [this.session.lastCreatedAt, this.device.memberId];
+  }
+
+  setServerTime(now: number): void {
+    this.device = { ...this.device, clockOffset: Math.round(now - this.session.clock.now()) };
+    this.session.lastCreatedAt = 0;
+  }
+
+  newId(): string {
+    return randomId(this.session.randomBytes);
+  }
+
+  enqueue(notebookId: string, change: Change, move?: Pick<PendingChange, 'from'>): void {
+    const seq = ++this.session.lastSeq;
+    this.queue.set(String(seq), { seq, notebookId, change, ...move });
+  }
+
+  dequeue({ seq }: PendingChange): void {
+    this.queue.delete(String(seq));
+  }
+
+  /** First in, first out, except that rows which the server may lack go ahead of changes to them. */
+  queued(notebookId: string): PendingChange[] {
+    const rank = ({ change }: PendingChange): number => (change.op.startsWith('restore') ? 0 : 1);
+    const entries = this.queue.values().filter((entry) => entry.notebookId === notebookId);
+    return entries.sort((a, b) => rank(a) - rank(b) || a.seq - b.seq);
+  }
+
+  async recall(ids: readonly string[]): Promise<void> {
+    const absent = ids.filter((id) => !this.items.get(id));
+    if (absent.length > 0) this.remember(await readItemsById(this.session.sql, absent));
+  }
+
+  /** Resolves to the ids of all of a notebook's shared items. */
+  async recallShared(notebookId: string): Promise<string[]> {
+    return this.remember(await readSharedItems(this.session.sql, notebookId));
+  }
+
+  /** With its stores, its queue and all its items. */
+  eraseNotebook(notebookId: string): void {
+    this.erasedNotebookIds.push(notebookId);
+    this.notebooks.delete(notebookId);
+    for (const entry of this.queued(notebookId)) this.dequeue(entry);
+    for (const table of [this.stores, this.items]) {
+      for (const record of table.values()) if (record.notebookId === notebookId) table.delete(record.row.id);
+    }
+  }
+
+  writes(): Writes {
+    return {
+      erasedNotebookIds: this.erasedNotebookIds,
+      tables: {
+        device: this.devices.writes,
+        notebooks: this.notebooks.writes,
+        stores: this.stores.writes,
+        items: this.items.writes,
+        pending_changes: this.queue.writes,
+        undo_entries: this.undos.writes,
+        farewells: this.farewells.writes,
+        memos: this.memos.writes,
+      },
+    };
+  }
+
+  commit(): void {
+    this.items.commit((item) => isOpen(item.row));
+    for (const table of [
+      this.devices,
+      this.notebooks,
+      this.stores,
+      this.queue,
+      this.undos,
+      this.farewells,
+      this.memos,
+    ]) {
+      table.commit();
+    }
+  }
+
+  private remember(records: readonly ItemRecord[]): string[] {
+    for (const record of records) this.items.recalled.set(record.row.id, record);
+    return records.map((record) => record.row.id);
+  }
+}

@@ -1,0 +1,166 @@
+import { randomBytes } from 'node:crypto';
+import { openStandIn, type StandIn } from '../../hub/testing/stand-in';
+import type { Item, Place, Share } from '../../list/types';
+import { openNodeSql } from '../../storage/testing/node-sql';
+import { parseInvite } from '../../wire/invite';
+import type { Http, HttpReply, HttpRequest } from '../ports';
+import { openReplica } from '../replica';
+import type { Destination, NewItem, Notice, Replica, Update } from '../types';
+import { VirtualTime } from './virtual-time';
+
+export function newItem(name: string, destination: Destination, amount: string | null = null): NewItem {
+  return { name, amount, category: 'other', iconKey: 'bag', destination };
+}
+
+/** A real replica on real SQLite, with short ways to do what a person does. */
+export class TestPhone {
+  replica!: Replica;
+  token = randomBytes(32).toString('hex');
+  clockError = 0;
+  offline = false;
+  /** Stands between the phone and the server, to hold, drop or change a request or its reply. */
+  intercept: ((request: HttpRequest, send: () => Promise<HttpReply>) => Promise<HttpReply>) | null = null;
+  readonly requests: HttpRequest[] = [];
+  readonly replies: HttpReply[] = [];
+  readonly updates: Update[] = [];
+
+  constructor(
+    private readonly home: Household,
+    readonly sql = openNodeSql(),
+  ) {}
+
+  /** Also after a kill: nothing is saved or sent on the way out. */
+  async start(fingerprint: string | null = this.token.slice(0, 8)): Promise<this> {
+    await this.replica?.close();
+    const { time, server } = this.home;
+    const http: Http = async (request) => {
+      this.requests.push(request);
+      if (this.offline) throw new Error('offline');
+      const send = () => server.http(this.token)(request);
+      const reply = await (this.intercept ? this.intercept(request, send) : send());
+      this.replies.push(reply);
+      return reply;
+    };
+    const clock = { now: () => time.now() + this.clockError, after: time.after.bind(time) };
+    this.replica = await openReplica({ sql: this.sql, http, clock, randomBytes, identity: { fingerprint } });
+    this.replica.subscribe((update) => this.updates.push(update));
+    return this;
+  }
+
+  get outline() {
+    return this.replica.snapshot().outline;
+  }
+
+  get status() {
+    return this.replica.snapshot().status;
+  }
+
+  get ownId(): string {
+    return this.outline.notebooks[0]!.id;
+  }
+
+  get notices(): Notice[] {
+    return this.updates.flatMap((update) => update.notices);
+  }
+
+  /** Tab names in order, a read-only copy's marked as such. */
+  get tabs(): string[] {
+    return this.outline.stores.map((store) => this.marked(store, store.name));
+  }
+
+  /** Sorted lines such as "grocer: milk". */
+  get list(): string[] {
+    const { items, outline } = this.replica.snapshot();
+    const storeName = (item: Item) => outline.stores.find(({ id }) => id === item.storeId)?.name ?? 'All';
+    return items.map((item) => this.marked(item, `${storeName(item)}: ${item.name}`)).sort();
+  }
+
+  ids(...names: string[]): string[] {
+    return this.replica
+      .snapshot()
+      .items.filter(({ name }) => names.includes(name))
+      .map(({ id }) => id);
+  }
+
+  item(name: string): Item {
+    return this.replica.snapshot().items.find((item) => item.name === name)!;
+  }
+
+  place(storeName: string): Place & { storeId: string } {
+    const store = this.outline.stores.find(({ name }) => name === storeName)!;
+    return { notebookId: store.notebookId, storeId: store.id };
+  }
+
+  /** To a tab, which is made in the intake notebook if there is none, or with null, to the intake's All. */
+  add(storeName: string | null, ...names: string[]): Promise<void> {
+    const notebookId = this.outline.intakeId;
+    const elsewhere = storeName === null ? { notebookId, storeId: null } : { notebookId, newStore: storeName };
+    const destination = storeName !== null && this.tabs.includes(storeName) ? this.place(storeName) : elsewhere;
+    return this.replica.addItems(names.map((name) => newItem(name, destination)));
+  }
+
+  tick(...names: string[]): Promise<void> {
+    return this.replica.tick(this.ids(...names));
+  }
+
+  async share(storeName: string | null, memberName: string | null = null): Promise<Share> {
+    const share = await this.replica.share(storeName && this.place(storeName).storeId, memberName);
+    await this.replica.flush();
+    return share;
+  }
+
+  join(share: Share, options: { memberName?: string; bringOwn?: boolean } = {}): Promise<Place> {
+    return this.replica.accept(parseInvite(share.inviteLink)!, { memberName: null, bringOwn: false, ...options });
+  }
+
+  async pull(): Promise<void> {
+    for (const { id } of this.outline.notebooks) await this.replica.pull(id, { wait: 0 });
+  }
+
+  private marked({ notebookId }: { notebookId: string }, text: string): string {
+    return this.outline.notebooks.find(({ id }) => id === notebookId)?.kind === 'copy' ? `(copy) ${text}` : text;
+  }
+}
+
+/** Phones around one stand-in server, on a clock that moves only when told to. */
+export class Household {
+  private readonly phones: TestPhone[] = [];
+
+  private constructor(
+    readonly time: VirtualTime,
+    readonly server: StandIn,
+  ) {}
+
+  static async open(): Promise<Household> {
+    const time = new VirtualTime();
+    return new Household(time, await openStandIn({ clock: time }));
+  }
+
+  async phone(sql?: TestPhone['sql']): Promise<TestPhone> {
+    const phone = await new TestPhone(this, sql).start();
+    this.phones.push(phone);
+    return phone;
+  }
+
+  /** Lets every phone that is online push and pull until nothing is left to say. */
+  async sync(): Promise<void> {
+    for (let round = 0; round < 3; round += 1) {
+      for (const phone of this.phones.filter(({ offline }) => !offline)) {
+        await phone.pull();
+        await phone.replica.flush();
+      }
+    }
+  }
+}
+
+/** Ann shares "grocer", which has these items, and Bob has joined. */
+export async function sharedGrocer(...names: string[]) {
+  const home = await Household.open();
+  const [ann, bob] = [await home.phone(), await home.phone()];
+  await ann.replica.addStore(ann.ownId, 'grocer');
+  await ann.add('grocer', ...names);
+  const share = await ann.share('grocer', 'Ann');
+  await bob.join(share, { memberName: 'Bob' });
+  await home.sync();
+  return { home, ann, bob, share };
+}
