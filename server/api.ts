@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { constants } from 'node:zlib';
 
 import fastifyCompress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
@@ -31,7 +32,13 @@ export async function serveApi(app: FastifyInstance, engine: Engine, settings: S
 
   await app.register(async (api) => {
     // A tick's reply is below the plugin's 1 KB threshold, so only lists are compressed.
-    await api.register(fastifyCompress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+    await api.register(fastifyCompress, {
+      globalDecompression: false,
+      encodings: ['br', 'gzip'],
+      // Ids are random, so trying harder saves few bytes and keeps a joiner waiting.
+      brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+      zlibOptions: { level: 1 },
+    });
     await limitRates(api, settings);
     readBodiesAsJson(api);
     recordInstalls(api, engine.db);

@@ -1,7 +1,8 @@
 import { type Selectable, sql } from 'kysely';
 
 import type { Head, ItemRecord, NotebookReader } from '../../core/hub/types';
-import type { Db, Tables } from './tables';
+import type { Session } from './session';
+import type { Tables } from './tables';
 
 export const ITEM_COLUMNS = ['id', 'version', 'data', 'notes', 'store_id', 'is_open'] as const;
 
@@ -14,15 +15,16 @@ export function toItem(row: Omit<Selectable<Tables['items']>, 'notebook_id'>): I
 }
 
 /** One statement, since every request starts with it. */
-async function readHead(db: Db, notebookId: string): Promise<Head> {
-  const rows = await db
-    .selectFrom('current_epoch')
-    .leftJoin('notebooks as n', (join) => join.on('n.id', '=', notebookId))
-    .leftJoin('shares as s', 's.notebook_id', 'n.id')
-    .select(['current_epoch.epoch as current', 'n.version', 'n.roster_version', 'n.epoch', 'n.past_epochs'])
-    .select(['s.id', 's.store_id', 's.secret_hash', 's.stopped', 's.members'])
-    .$narrowType<{ version: number; roster_version: number; epoch: string; secret_hash: string; members: string }>()
-    .execute();
+async function readHead({ db, cached }: Session, notebookId: string): Promise<Head> {
+  const rows = await cached('head', [notebookId], ([notebook]) =>
+    db
+      .selectFrom('current_epoch')
+      .leftJoin('notebooks as n', (join) => join.on('n.id', '=', notebook))
+      .leftJoin('shares as s', 's.notebook_id', 'n.id')
+      .select(['current_epoch.epoch as current', 'n.version', 'n.roster_version', 'n.epoch', 'n.past_epochs'])
+      .select(['s.id', 's.store_id', 's.secret_hash', 's.stopped', 's.members'])
+      .$narrowType<{ version: number; roster_version: number; epoch: string; secret_hash: string; members: string }>(),
+  );
   const [first] = rows;
   if (!first) throw new Error('The table current_epoch is empty.');
 
@@ -36,26 +38,36 @@ async function readHead(db: Db, notebookId: string): Promise<Head> {
   };
 }
 
-export function notebookReader(db: Db, notebookId: string): NotebookReader {
-  const items = () => db.selectFrom('items').where('notebook_id', '=', notebookId);
-  const openItems = (storeIds: readonly string[] | null) =>
-    storeIds ? items().where(IS_OPEN).where('store_id', 'in', storeIds) : items().where(IS_OPEN);
+export function notebookReader(session: Session, notebookId: string): NotebookReader {
+  const { db, cached } = session;
+  const items = (notebook: string) => db.selectFrom('items').where('notebook_id', '=', notebook);
+  const openItems = (storeIds: readonly string[] | null) => {
+    const open = items(notebookId).where(IS_OPEN);
+    return storeIds ? open.where('store_id', 'in', storeIds) : open;
+  };
 
   return {
-    head: () => readHead(db, notebookId),
+    head: () => readHead(session, notebookId),
     storesSince: (version) =>
-      db
-        .selectFrom('stores')
-        .select(['id', 'version', 'data', 'notes'])
-        .where('notebook_id', '=', notebookId)
-        .where('version', '>', version)
-        .execute(),
+      cached('stores since', [notebookId, version], ([notebook, since]) =>
+        db
+          .selectFrom('stores')
+          .select(['id', 'version', 'data', 'notes'])
+          .where('notebook_id', '=', notebook)
+          .where('version', '>', since),
+      ),
     async itemsSince(version) {
-      return (await items().select(ITEM_COLUMNS).where('version', '>', version).execute()).map(toItem);
+      const rows = await cached('items since', [notebookId, version], ([notebook, since]) =>
+        items(notebook).select(ITEM_COLUMNS).where('version', '>', since),
+      );
+      return rows.map(toItem);
     },
     async itemsById(ids) {
       if (ids.length === 0) return [];
-      return (await items().select(ITEM_COLUMNS).where('id', 'in', ids).execute()).map(toItem);
+      const rows = await cached('items by id', [notebookId, ...ids], ([notebook, ...wanted]) =>
+        items(notebook).select(ITEM_COLUMNS).where('id', 'in', wanted),
+      );
+      return rows.map(toItem);
     },
     async openItemData(storeIds) {
       if (storeIds?.length === 0) return [];

@@ -2,7 +2,8 @@ import { type Insertable, sql } from 'kysely';
 
 import type { NotebookWriter } from '../../core/hub/types';
 import { ITEM_COLUMNS, notebookReader, toItem } from './notebook-reader';
-import type { Db, Tables } from './tables';
+import type { Session } from './session';
+import type { Tables } from './tables';
 
 const ROWS_A_STATEMENT = 100;
 
@@ -13,36 +14,46 @@ const KEYS = {
   items: ['notebook_id', 'id'],
 } as const;
 
+function chunks<Entry>(list: readonly Entry[], size: number): Entry[][] {
+  return Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
+    list.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** Inserts or replaces. Each table's rows must always list their columns in the same order. */
 async function put<Table extends keyof typeof KEYS>(
-  db: Db,
+  { db, cached }: Session,
   table: Table,
   rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
   const key: readonly string[] = KEYS[table];
-  const columns = Object.keys(rows[0] ?? {}).filter((column) => !key.includes(column));
-  const replacements = Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
-  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
-    await db
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_A_STATEMENT))
-      .onConflict((conflict) => conflict.columns(key as never).doUpdateSet(replacements as never))
-      .execute();
-  }
+  const columns = Object.keys(rows[0] ?? {});
+  const names = (list: readonly string[]) => sql.join(list.map((column) => sql.id(column)));
+  const upsert = (values: unknown[]) => {
+    const tuples = chunks(values, columns.length).map((row) => sql`(${sql.join(row)})`);
+    const replaced = columns.filter((column) => !key.includes(column));
+    const updates = replaced.map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
+    const statement = sql`insert into ${sql.id(table)} (${names(columns)}) values ${sql.join(tuples)}
+      on conflict (${names(key)}) do update set ${sql.join(updates)}`;
+    return { compile: () => statement.compile(db) };
+  };
+  for (const some of chunks(rows, ROWS_A_STATEMENT)) await cached(`put ${table}`, some.flatMap(Object.values), upsert);
 }
 
-export function notebookWriter(db: Db, notebookId: string): NotebookWriter {
+export function notebookWriter(session: Session, notebookId: string): NotebookWriter {
+  const { db } = session;
   const owned = { notebook_id: notebookId };
   const deleteFrom = (table: 'shares' | 'stores' | 'items') =>
     db.deleteFrom(table).where('notebook_id', '=', notebookId);
 
   return {
-    ...notebookReader(db, notebookId),
+    ...notebookReader(session, notebookId),
     putNotebook: ({ version, rosterVersion, epoch, pastEpochs }) =>
-      put(db, 'notebooks', [
+      put(session, 'notebooks', [
         { id: notebookId, version, roster_version: rosterVersion, epoch, past_epochs: JSON.stringify(pastEpochs) },
       ]),
     putShare: ({ id, storeId, secretHash, stopped, members }) =>
-      put(db, 'shares', [
+      put(session, 'shares', [
         {
           ...owned,
           id,
@@ -54,13 +65,13 @@ export function notebookWriter(db: Db, notebookId: string): NotebookWriter {
       ]),
     putStores: (stores) =>
       put(
-        db,
+        session,
         'stores',
         stores.map(({ id, version, data, notes }) => ({ ...owned, id, version, data, notes })),
       ),
     putItems: (items) =>
       put(
-        db,
+        session,
         'items',
         items.map(({ id, version, data, notes, storeId, isOpen }) => {
           return { ...owned, id, version, data, notes, store_id: storeId, is_open: isOpen ? 1 : 0 } as const;

@@ -2,20 +2,33 @@ import type { Repository } from '../../core/hub/types';
 import type { Engine } from './engine';
 import { notebookReader } from './notebook-reader';
 import { notebookWriter } from './notebook-writer';
+import { sessionMaker } from './session';
+
+const REMEMBERED_SHARES = 50_000;
 
 export function createRepository({ db, exclusively }: Engine): Repository {
+  const sessionOn = sessionMaker();
   // SQLite ignores the level: its transactions always see one state.
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
+  // A share never changes notebook, and one that has been erased is found missing when its notebook is read.
+  const notebookIds = new Map<string, string>();
+
   return {
     async startEpoch(epoch) {
       await db.updateTable('current_epoch').set({ epoch }).execute();
     },
     async notebookIdOf(shareId) {
+      const known = notebookIds.get(shareId);
+      if (known) return known;
       const share = await db.selectFrom('shares').select('notebook_id').where('id', '=', shareId).executeTakeFirst();
-      return share?.notebook_id ?? null;
+      if (!share) return null;
+      if (notebookIds.size >= REMEMBERED_SHARES) notebookIds.clear();
+      notebookIds.set(shareId, share.notebook_id);
+      return share.notebook_id;
     },
-    read: (notebookId, work) => snapshot.execute((transaction) => work(notebookReader(transaction, notebookId))),
+    read: (notebookId, work) =>
+      snapshot.execute((transaction) => work(notebookReader(sessionOn(transaction), notebookId))),
     write: (notebookId, work) =>
-      exclusively(notebookId, (transaction) => work(notebookWriter(transaction, notebookId))),
+      exclusively(notebookId, (transaction) => work(notebookWriter(sessionOn(transaction), notebookId))),
   };
 }

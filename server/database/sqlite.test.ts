@@ -82,3 +82,23 @@ test('commits wait for the disk, and "disk full" undoes the whole write and spoi
   expect(await state()).toEqual([2, 1010]);
   await engine.close();
 });
+
+test('of writes that share a commit, one that fails is undone alone', async () => {
+  const engine = await openSqlite(dataDir);
+  const repository = createRepository(engine);
+  const ids = ['first', 'failing', 'last'];
+  const writes = ids.map((id) =>
+    repository.write(id, async (writer) => {
+      await writer.putNotebook({ version: 1, rosterVersion: 1, epoch: id, pastEpochs: [] });
+      if (id === 'failing') throw new Error('refused');
+    }),
+  );
+  expect((await Promise.allSettled(writes)).map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+  const heads = await Promise.all(ids.map((id) => repository.read(id, (reader) => reader.head())));
+  expect(heads.map(({ notebook }) => notebook?.epoch)).toEqual(['first', undefined, 'last']);
+  await engine.close();
+});

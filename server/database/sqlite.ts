@@ -2,11 +2,12 @@ import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 
 import { localWakeups } from '../../core/hub/wakeups';
 import { explained, StartupError } from '../startup-error';
 import type { Engine } from './engine';
+import { groupCommit } from './group-commit';
 import { migrate } from './migrations';
 import type { Tables } from './tables';
 
@@ -48,12 +49,7 @@ async function open(file: string): Promise<Engine> {
 
   return {
     db,
-    exclusively: (_key, work) =>
-      db.transaction().execute(async (transaction) => {
-        // Writing nothing takes the file's write lock, in case another process has it open too.
-        await sql`delete from current_epoch where 0`.execute(transaction);
-        return work(transaction);
-      }),
+    exclusively: groupCommit(db),
     wakeups: localWakeups(),
     close: async () => void connection.close(),
   };
