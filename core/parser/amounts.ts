@@ -1,8 +1,17 @@
 import { isArticle, mayStartNumber, readNumber, withPart, type Quantity } from './numbers';
 import { entries, matchPhrase, phrasesOf } from './phrases';
 import { isPlural, productAt } from './products';
+import { isTalkWord, talkAt } from './talk';
 import { claim, isNamePart, textOf, wordAt, type Token } from './tokens';
-import { APPROXIMATIONS, NUMBER_LABELS, NUMBER_SUBJECTS, UNIT_SIZES, UNIT_SPELLINGS, type Unit } from './words/units';
+import {
+  APPROXIMATIONS,
+  NUMBER_LABELS,
+  NUMBER_SUBJECTS,
+  UNIT_SIZES,
+  UNITS_THAT_ARE_PRODUCTS,
+  UNIT_SPELLINGS,
+  type Unit,
+} from './words/units';
 
 interface Amount {
   text: string;
@@ -12,6 +21,7 @@ interface Amount {
 const SIZES = new Set(entries(UNIT_SIZES));
 const LABELS = new Set(entries(NUMBER_LABELS));
 const SUBJECTS = new Set(entries(NUMBER_SUBJECTS));
+const COUNTED_IN = new Map(Object.entries(UNITS_THAT_ARE_PRODUCTS));
 const APPROXIMATE = phrasesOf({ approximate: APPROXIMATIONS });
 
 const isTimes = (word: string): boolean => word === 'x' || word === '×' || word === 'times';
@@ -63,7 +73,7 @@ function readPacks(tokens: readonly Token[], count: Quantity): Amount | undefine
   const from = isTimes(wordAt(tokens, count.end)) ? count.end + 1 : count.end;
   const size = readNumber(tokens, skip(tokens, from, '('));
   const packs = size && readMeasured(tokens, size);
-  return packs && { text: `${count.text} × ${packs.text}`, end: packs.end };
+  return packs && count.text !== '1' ? { text: `${count.text} × ${packs.text}`, end: packs.end } : packs;
 }
 
 function readPercent(tokens: readonly Token[], number: Quantity): Amount | undefined {
@@ -78,6 +88,7 @@ function readUncounted(tokens: readonly Token[], at: number): Amount | undefined
   const from = isArticle(wordAt(tokens, at)) ? at + 1 : at;
   const word = wordAt(tokens, from);
   if (word === 'few' || word === 'several') {
+    if (/^(?:things|items|more)$/.test(wordAt(tokens, from + 1))) return undefined;
     const unit = readUnit(tokens, from + 1, 2);
     const end = unit?.end ?? from + 1;
     return { text: textOf(tokens, at, end, ({ lower }) => lower), end };
@@ -99,7 +110,8 @@ export function readAmount(tokens: readonly Token[], at: number): Amount | undef
   if (amount) return amount;
   const next = wordAt(tokens, number.end);
   if (isTimes(next)) return { text: number.text, end: number.end + 1 };
-  const describes = SUBJECTS.has(next) || UNIT_SPELLINGS.get(next)?.kind === 'length';
+  const describes =
+    (SUBJECTS.has(next) && !productAt(tokens, number.end)) || UNIT_SPELLINGS.get(next)?.kind === 'length';
   return describes || (next && tokens[number.end]!.lead === '-') ? undefined : number;
 }
 
@@ -107,20 +119,36 @@ function mayStartAmount(word: string): boolean {
   return mayStartNumber(word) || UNIT_SPELLINGS.has(word) || SIZES.has(word) || word === 'few' || word === 'several';
 }
 
+/** "6 rolls" is an item after "milk", and an amount after "toilet paper". */
+function isOwnItem(tokens: readonly Token[], from: number, end: number): boolean {
+  const unit = tokens[end - 1]!;
+  if (isNamePart(tokens[end]) && !isTalkWord(tokens[end]!.key)) return false;
+  if (wordAt(tokens, end) === 'of' || !UNIT_SPELLINGS.has(unit.lower)) return false;
+  const before = tokens.slice(Math.max(0, from - 3), from);
+  const counted = COUNTED_IN.get(unit.key);
+  if (counted) return !before.some(({ key }) => counted.includes(key));
+  return UNIT_SPELLINGS.get(unit.lower)?.kind === 'container' && !isNamePart(tokens[end]) && from === 0;
+}
+
 /** Claims every amount, with the brackets and the "about" or "x" around it. */
 export function markAmounts(tokens: Token[]): void {
   for (let from = 0; from < tokens.length; from++) {
     const first = wordAt(tokens, from);
     if (!first || tokens[from]!.lead === '-') continue;
+    // "One more thing" counts nothing.
+    const talk = talkAt(tokens, from);
+    if (talk && talk.end > from + 2) {
+      from = talk.end - 1;
+      continue;
+    }
     let at = first === '(' || first === '/' || isTimes(first) ? from + 1 : from;
     at = matchPhrase(APPROXIMATE, tokens, at)?.end ?? at;
     if (!mayStartAmount(wordAt(tokens, at)) || LABELS.has(wordAt(tokens, from - 1))) continue;
     const amount = readAmount(tokens, at);
     if (!amount) continue;
     const end = skip(tokens, skip(tokens, amount.end, 'each'), ')');
-    // With no name anywhere, "3 cloves" and "6 rolls" are themselves the item.
-    const bare = from === 0 && !isNamePart(tokens[end]) && end - at === 2 && productAt(tokens, at + 1);
-    if (bare) claim(tokens, from, at + 1, 'amount', readNumber(tokens, at)?.text ?? '1');
+    const count = isOwnItem(tokens, from, end) ? readNumber(tokens, at) : undefined;
+    if (count) claim(tokens, from, count.end, 'amount', count.text);
     else claim(tokens, from, end, 'amount', amount.text);
     from = end - 1;
   }

@@ -31,7 +31,7 @@ function termsAt(tokens: readonly Token[], from: number, limit: number): Term[] 
   const terms = productsAt(tokens, from, limit).map(({ entry, end }) => term('product', end, entry));
   const isProduct = terms[0]?.to === from + 1;
   if (isGlue(token.key) || token.key === 'and' || /^[(/]$/.test(token.key)) return [...terms, term('glue', from + 1)];
-  const describes = modifies(token.key) && (!isProduct || !isPlural(token));
+  const describes = modifies(token.key) && !(isPlural(token) && (isProduct || isForm(token.key)));
   if (describes || /^\d/.test(token.key)) terms.push(term('modifier', from + 1));
   else if (isForm(token.key)) terms.push(term('form', from + 1));
   else if (!isProduct) terms.push(term('unknown', from + 1));
@@ -54,7 +54,7 @@ function productsJoinCost(tokens: readonly Token[], left: Term, right: Term): nu
   const bond = bondOf(first, tokens[right.to - 1]!.key);
   const everyday = isEveryday(keyOf(tokens, left));
   if (bond === 'likely' && single) return 0.5;
-  if (isBrand(first) && first.iconKey === second.iconKey) return 0.7;
+  if (single && isBrand(first) && first.iconKey === second.iconKey) return 0.7;
   if (single && !everyday && first.iconKey === second.iconKey && isEveryday(keyOf(tokens, right))) return 1.3;
   if (bond) return single ? 1.4 : 2;
   if (isBrand(first)) return 2;
@@ -67,7 +67,8 @@ function joinCost(tokens: readonly Token[], left: Term, right: Term): number {
   if (left.kind === 'modifier') return 0;
   const plural = isPlural(tokens[left.to - 1]!);
   if (left.kind === 'unknown') return plural ? 2 : right.kind === 'modifier' ? 1.1 : 0.3;
-  if (plural && !(left.entry && isBrand(left.entry))) return right.kind === 'unknown' ? 3 : 6;
+  if (plural && !(left.entry && isBrand(left.entry) && left.to - left.from === 1))
+    return right.kind === 'unknown' ? 3 : 6;
   if (right.kind === 'form') return 0.3;
   if (right.kind === 'unknown') return 1.2;
   return left.entry && right.entry ? productsJoinCost(tokens, left, right) : 3;

@@ -53,112 +53,153 @@ function onlyDescribes(tokens: readonly Token[], from: number, to: number): bool
   return productAt(tokens, from)?.end !== to;
 }
 
-/** Gathers names, and gives each the amounts, variants and stores that were said about it. */
-export function draftItems(tokens: Token[], spoken: boolean): Draft[] {
-  const drafts: Draft[] = [];
-  const doubt = doubtOf(tokens, spoken);
-  let amounts: string[] = [];
-  let store = '';
-  let listStore = '';
-  let listFrom = 0;
-  let start = -1;
-  let cue: Token['role'] | undefined;
+/** "Red and green peppers" and "boneless, skinless thighs" are one name each, so their "and" or comma becomes a word. */
+function nameEnd(tokens: Token[], from: number): number {
+  let to = from + 1;
+  while (isNamePart(tokens[to])) to++;
+  const [link, next] = [tokens[to], tokens[to + 1]];
+  if (!link || (link.key !== 'and' && link.key !== ',')) return to;
+  if (!isNamePart(next) || !modifies(next.key) || !onlyDescribes(tokens, from, to)) return to;
+  if (link.key === ',') link.lead = '';
+  link.role = 'word';
+  return nameEnd(tokens, to + 1);
+}
 
-  const settleAmounts = (at: number): void => {
-    const previous = drafts[drafts.length - 1];
-    if (!previous || amounts.length === 0) return;
-    previous.amounts = cue ? amounts : [...previous.amounts, ...amounts];
-    previous.end = tokens[at - 1]!.end;
-    [amounts, start, cue] = [[], -1, undefined];
-  };
+/** Reads claimed tokens from left to right, holding what has been said until the item that it is about turns up. */
+class Drafter {
+  private readonly drafts: Draft[] = [];
+  private amounts: string[] = [];
+  private store = '';
+  private start: number | undefined;
+  private cue: 'correction' | 'doubt' | undefined;
+  /** The store of a list that was named before its items, and the first of those items. */
+  private list = { store: '', from: 0 };
 
-  for (let at = 0; at < tokens.length; at++) {
-    const token = tokens[at]!;
-    const previous = drafts[drafts.length - 1];
-    switch (token.role) {
+  constructor(
+    private readonly tokens: Token[],
+    private readonly doubt: number,
+  ) {}
+
+  read(): Draft[] {
+    const { tokens } = this;
+    for (let from = 0, to = 0; from < tokens.length; from = to) {
+      to = isNamePart(tokens[from]) ? nameEnd(tokens, from) : endOf(tokens, from);
+      this.take(tokens[from]!, from, to);
+    }
+    this.settleAmounts(tokens.length);
+    this.fillList(this.list.store);
+    return this.drafts;
+  }
+
+  private get previous(): Draft | undefined {
+    return this.drafts.length > 0 ? this.drafts[this.drafts.length - 1] : undefined;
+  }
+
+  private take({ role, key, value, start }: Token, from: number, to: number): void {
+    switch (role) {
       case 'word':
-      case 'fixed': {
-        let to = at + 1;
-        while (isNamePart(tokens[to])) to++;
-        // "Red and green peppers" and "boneless, skinless thighs" are one name each.
-        while (
-          /^(?:and|,)$/.test(tokens[to]?.key ?? '') &&
-          isNamePart(tokens[to + 1]) &&
-          modifies(tokens[to + 1]!.key) &&
-          onlyDescribes(tokens, at, to)
-        ) {
-          if (tokens[to]!.key === ',') tokens[to]!.lead = '';
-          tokens[to++]!.role = 'word';
-          while (isNamePart(tokens[to])) to++;
-        }
-        if (previous && amounts.length === 0 && /^[,-]$/.test(tokens[at - 1]!.lower) && onlyDescribes(tokens, at, to)) {
-          previous.amounts.push(textOf(tokens, at, to));
-          previous.end = tokens[to - 1]!.end;
-          at = to - 1;
-          break;
-        }
-        const starts = itemStarts(tokens, at, to, doubt);
-        starts.forEach((first, index) => {
-          const end = starts[index + 1] ?? to;
-          const from = index > 0 && first < end - 1 && isGlue(tokens[first]!.key) ? first + 1 : first;
-          const draft = {
-            from,
-            to: end,
-            amounts,
-            store,
-            start: start < 0 ? tokens[first]!.start : start,
-            end: tokens[end - 1]!.end,
-          };
-          const same = previous && tokens[previous.to - 1]!.key === tokens[end - 1]!.key;
-          if (previous && (cue === 'correction' || (cue && same))) {
-            drafts.pop();
-            draft.store ||= previous.store;
-            if (same && amounts.length === 0) draft.amounts = previous.amounts;
-          }
-          drafts.push(draft);
-          [amounts, store, start, cue] = [[], '', -1, undefined];
-        });
-        at = to - 1;
-        break;
-      }
+      case 'fixed':
+        return this.takeWords(from, to);
       case 'amount':
-        if (start < 0) start = token.start;
-        amounts.push(token.value);
-        if (previous?.to === at && trails(tokens, at, previous)) settleAmounts(endOf(tokens, at));
-        break;
       case 'variant':
-        amounts.push(token.value);
-        settleAmounts(endOf(tokens, at));
-        break;
+        this.start ??= start;
+        this.amounts.push(value);
+        if (role === 'variant' || (this.previous?.to === from && trails(this.tokens, from, this.previous)))
+          this.settleAmounts(to);
+        return;
       case 'store':
-        settleAmounts(at);
-        if (previous && (!previous.store || cue)) {
-          [previous.store, previous.end, cue] = [token.value, tokens[endOf(tokens, at) - 1]!.end, undefined];
-        } else store = token.value;
-        break;
-      case 'list': {
-        const leads = listFrom === drafts.length || tokens[endOf(tokens, at) - 1]!.lower === ':';
-        for (const draft of drafts.slice(listFrom)) draft.store ||= leads ? listStore : token.value || listStore;
-        [listStore, listFrom] = [leads ? token.value : '', drafts.length];
-        break;
-      }
+        return this.takeStore(value, from, to);
+      case 'list':
+        return this.takeList(value, to);
       case 'correction':
       case 'doubt':
-        if (drafts.length === 0) amounts = [];
-        settleAmounts(at);
-        if (previous && cue !== 'correction') cue = token.role;
-        break;
+        this.settleAmounts(from);
+        this.amounts = [];
+        if (this.previous && this.cue !== 'correction') this.cue = role;
+        return;
       case 'cancel':
-        drafts.pop();
-        cue = undefined;
-        break;
+        this.drafts.pop();
+        this.cue = undefined;
+        return;
       default:
-        if (token.role === 'break' || token.key === 'and') settleAmounts(at);
-        // After "no, and…" or "sorry, also…" nothing is being taken back.
-        if (/^(?:and|also|plus)$/.test(token.key) && token.role === 'talk') cue = undefined;
+        if (role === 'break' || key === 'and') this.settleAmounts(from);
+        // After "sorry, also…" nothing is being taken back.
+        if (key === 'and' || key === 'also' || key === 'plus') this.cue = undefined;
     }
   }
-  settleAmounts(tokens.length);
-  for (const draft of drafts.slice(listFrom)) draft.store ||= listStore;
-  return drafts;
+
+  private takeWords(from: number, to: number): void {
+    const { tokens, previous } = this;
+    if (
+      previous &&
+      this.amounts.length === 0 &&
+      /^[,-]$/.test(tokens[from - 1]!.lower) &&
+      onlyDescribes(tokens, from, to)
+    ) {
+      this.amounts.push(textOf(tokens, from, to));
+      return this.settleAmounts(to);
+    }
+    const starts = itemStarts(tokens, from, to, this.doubt);
+    starts.forEach((first, index) => {
+      const end = starts[index + 1] ?? to;
+      const hasArticle = index > 0 && first < end - 1 && isGlue(tokens[first]!.key);
+      this.addItem(hasArticle ? first + 1 : first, end);
+    });
+  }
+
+  private addItem(from: number, to: number): void {
+    const { tokens, previous, amounts, store, cue } = this;
+    const draft = { from, to, amounts, store, start: this.start ?? tokens[from]!.start, end: tokens[to - 1]!.end };
+    const same = previous && tokens[previous.to - 1]!.key === tokens[to - 1]!.key;
+    if (previous && (cue === 'correction' || (cue && same))) {
+      this.drafts.pop();
+      draft.store ||= previous.store;
+      if (same && amounts.length === 0) draft.amounts = previous.amounts;
+    }
+    this.drafts.push(draft);
+    this.store = '';
+    this.release();
+  }
+
+  private takeStore(name: string, from: number, to: number): void {
+    this.settleAmounts(from);
+    const { previous } = this;
+    if (!previous || (previous.store && !this.cue)) {
+      this.store = name;
+      return;
+    }
+    previous.store = name;
+    previous.end = this.tokens[to - 1]!.end;
+    this.cue = undefined;
+  }
+
+  private takeList(store: string, to: number): void {
+    const leads = this.list.from === this.drafts.length || this.tokens[to - 1]!.lower === ':';
+    this.fillList(leads ? this.list.store : store || this.list.store);
+    this.list = { store: leads ? store : '', from: this.drafts.length };
+  }
+
+  private fillList(store: string): void {
+    if (store) for (const draft of this.drafts.slice(this.list.from)) draft.store ||= store;
+  }
+
+  /** Gives the amounts that no name followed to the item before them. */
+  private settleAmounts(to: number): void {
+    const { previous, amounts } = this;
+    if (!previous || amounts.length === 0) return;
+    previous.amounts = this.cue ? amounts : [...previous.amounts, ...amounts];
+    previous.end = this.tokens[to - 1]!.end;
+    this.release();
+  }
+
+  private release(): void {
+    this.amounts = [];
+    this.start = undefined;
+    this.cue = undefined;
+  }
+}
+
+/** Gathers names, and gives each the amounts, variants and stores that were said about it. */
+export function draftItems(tokens: Token[], spoken: boolean): Draft[] {
+  return new Drafter(tokens, doubtOf(tokens, spoken)).read();
 }

@@ -1,10 +1,14 @@
 import { entries } from './phrases';
+import { modifies } from './kinship';
 import { productAt } from './products';
 import { isGlue, isGrammarWord, isLoose, talkAt, type TalkKind } from './talk';
 import { claim, isNamePart, wordAt, type Token } from './tokens';
-import { HEADINGS, LIST_VERBS } from './words/talk';
+import { HEADINGS, LIST_VERBS, NOT_VERBS } from './words/talk';
 
 const VERBS = new Set(entries(LIST_VERBS));
+const SUBJECT = /^(?:i|we|you|he|she|they|someone|somebody)(?:'|$)/;
+const PLURAL_NOUNS = new Set(entries(NOT_VERBS));
+const CLOCK = /^(?:pm|o'clock)$/;
 const HEADING_WORDS = new Set(entries(HEADINGS));
 
 function markPhrases(tokens: Token[]): void {
@@ -13,6 +17,8 @@ function markPhrases(tokens: Token[]): void {
     if (!match || tokens[at]!.lead === '-' || (isNamePart(tokens[match.end]) && tokens[match.end]!.lead === '-'))
       continue;
     const { value, end } = match;
+    // Keys fold plurals, but "gel inserts" ends in a noun.
+    if (PLURAL_NOUNS.has(tokens[at]!.lower)) continue;
     claim(tokens, at, end, value === 'correction' || value === 'doubt' || value === 'cancel' ? value : 'talk', value);
     at = end - 1;
   }
@@ -50,8 +56,8 @@ function trim(tokens: Token[], from: number, to: number, chatty: boolean): [numb
   const isSpare = (token: Token): boolean =>
     token.role === 'word' && (isGlue(token.key) || (chatty && isLoose(token.key)));
   let [start, end] = [from, to];
-  // A lone letter can end a name: "vitamin A".
   while (end > start && isSpare(tokens[end - 1]!) && tokens[end - 1]!.lead !== '-') end--;
+  // Outside a sentence, a small word can end a name: "vitamin A".
   if (end > start && end < to && !chatty && tokens[to]?.role !== 'amount') end = to;
   for (let at = start; at < end - 1 && isSpare(tokens[at]!); at++) {
     if (isGlue(tokens[at]!.key) && tokens[at + 1]!.lead !== '-') start = at + 1;
@@ -60,9 +66,33 @@ function trim(tokens: Token[], from: number, to: number, chatty: boolean): [numb
   return [start, end];
 }
 
+const isChat = (token: Token | undefined): boolean =>
+  token?.role === 'list' || (token?.role === 'talk' && token.key !== 'and');
+
+/** The first token of the phrase that `at` is in. */
+function openerOf(tokens: Token[], at: number): Token | undefined {
+  return at < 0 ? undefined : tokens[at]!.role === 'rest' ? openerOf(tokens, at - 1) : tokens[at];
+}
+
 function hasProduct(tokens: Token[], from: number, to: number): boolean {
   for (let at = from; at < to; at++) if (productAt(tokens, at)) return true;
   return false;
+}
+
+const isSubject = (token: Token | undefined): boolean => token?.role === 'talk' && SUBJECT.test(token.lower);
+
+/** "Edit my list to include rice": the words before the list are how the command starts. */
+function leadsToCommand(tokens: Token[], at: number): boolean {
+  const owned = tokens[at]?.role === 'list' && /^(?:my|the|our)$/.test(tokens[at]!.lower);
+  return owned && tokens.slice(at).some(({ value }) => value === 'ask');
+}
+
+/** Drops the verb before a product, as in "somebody ate all the cookies". */
+function dropVerb(tokens: Token[], from: number, to: number): void {
+  if (productAt(tokens, from) || modifies(tokens[from]!.key)) return;
+  let end = from + 1;
+  while (end < to && isGrammarWord(tokens[end]!.key)) end++;
+  if (end < to && (end > from + 1 || isSubject(tokens[from - 1]))) claim(tokens, from, end, 'talk');
 }
 
 /** Drops what a sentence says besides its items: the verb in "may I suggest", the cake in "because I'm baking a cake". */
@@ -78,15 +108,16 @@ function dropChatter(tokens: Token[]): void {
     if (!isNamePart(tokens[at])) continue;
     let to = at + 1;
     while (isNamePart(tokens[to])) to++;
-    const beside = [tokens[at - 1], tokens[to]];
-    const chatty =
-      beside.some((token) => token?.role === 'list' || (token?.role === 'talk' && token.key !== 'and')) ||
-      (at > 0 && tokens[at - 1]!.role === 'rest' && to - at === 1 && tokens.some((token) => token.role === 'list'));
+    const chatty = isChat(tokens[to]) || isChat(openerOf(tokens, at - 1));
     const [start, end] = trim(tokens, at, to, chatty);
     at = to - 1;
     if (start === end) continue;
-    if (mood === 'reason' || (mood === 'clause' && !hasProduct(tokens, start, end))) chatter.push([start, end]);
-    else wanted = true;
+    const inClause = mood === 'clause' || (mood !== 'ask' && (isSubject(tokens[to]) || leadsToCommand(tokens, to)));
+    if (mood === 'reason' || (inClause && !hasProduct(tokens, start, end))) chatter.push([start, end]);
+    else {
+      wanted = true;
+      if (mood === 'clause') dropVerb(tokens, start, end);
+    }
     if (mood === 'clause') mood = 'aside';
   }
   if (wanted) for (const [start, end] of chatter) claim(tokens, start, end, 'talk');
@@ -98,6 +129,7 @@ export function markFiller(tokens: Token[]): void {
   for (let at = 0; at < tokens.length; at++) {
     const word = wordAt(tokens, at);
     if (word === 'no' || word === 'nope') markNo(tokens, at);
+    else if (CLOCK.test(word) && /^(?:at|by)$/.test(wordAt(tokens, at - 2))) claim(tokens, at - 2, at + 1, 'talk');
     else if (VERBS.has(word)) markListVerb(tokens, at);
     else if (tokens[at + 1]?.lower === ':' && HEADING_WORDS.has(word) && !isNamePart(tokens[at - 1])) {
       if (tokens[at + 2]?.role !== 'amount' || isNamePart(tokens[at + 3])) claim(tokens, at, at + 1, 'talk');

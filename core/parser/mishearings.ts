@@ -15,10 +15,12 @@ const NUMBERS = pairs(NUMBER_ALIKES);
 const everyday = lazy(() => entries(EVERYDAY));
 
 /** How far, per sound, a repair may go: further when a word of the phrase was heard right. */
-const NEAR = 0.16;
-const NEAR_WITH_A_WORD = 0.27;
+const SAME = 0.07;
+const NEAR_BEFORE_A_WORD = 0.11;
+const NEAR = 0.2;
+const NEAR_WITH_A_WORD = 0.5;
 
-const closest = remembered((text) => closestSound(soundOf(text), everyday(), NEAR_WITH_A_WORD) ?? null);
+const closest = remembered((text) => closestSound(soundOf(text), everyday(), 0.27) ?? null);
 
 function replace(tokens: Token[], from: number, to: number, phrase: string): void {
   const { end } = tokens[to - 1]!;
@@ -34,17 +36,25 @@ function repairAlike(tokens: Token[], at: number): void {
   const next = wordAt(tokens, at + 1);
   const number = NUMBERS.get(word);
   if (number && opensItem(tokens, at)) {
-    const product =
+    const counted =
       productAt(tokens, modifies(tokens[at + 1]?.key ?? '') ? at + 2 : at + 1) ?? productAt(tokens, at + 1);
-    if (UNIT_SPELLINGS.has(next) || (product && isPlural(tokens[product.end - 1]!)))
+    if (UNIT_SPELLINGS.has(next) || (counted && isPlural(tokens[counted.end - 1]!)))
       replace(tokens, at, at + 1, number);
   }
-  const meant = word === 'flower' && wordAt(tokens, at - 1) === 'of' ? 'flour' : ALIKES.get(word);
   const before = wordAt(tokens, at - 1);
+  const product = productAt(tokens, at);
+  if (/^persons?$/.test(word) && mayStartNumber(before) && /^(?:one|1|milk)$/.test(next))
+    replace(tokens, at, at + 1, 'percent');
+  // People buy flowers, but hardly one flower.
+  const isFlour = word === 'flower' && product?.end === at + 1 && (before === 'of' || opensItem(tokens, at));
+  if (isFlour) replace(tokens, at, at + 1, 'flour');
+  if (word.endsWith("'s") && product?.end === at + 1 && everyday().includes(product.entry.phrase))
+    replace(tokens, at, at + 1, product.entry.phrase);
+  const meant = ALIKES.get(word);
   const alone =
     (opensItem(tokens, at) || mayStartNumber(before) || before === 'of') &&
     (!next || next === 'and' || next === 'from');
-  if (meant && alone && (word === 'flower' || !productAt(tokens, at))) replace(tokens, at, at + 1, meant);
+  if (meant && alone && !product) replace(tokens, at, at + 1, meant);
 }
 
 /** Which tokens are neither a product, a modifier, a number nor grammar. */
@@ -82,7 +92,11 @@ function repairStranger(tokens: Token[], at: number): void {
         (token) =>
           !kept.includes(token) && (isTalkWord(token.key) ? !isGlue(token.key) : productsAt([token], 0).length > 0),
       );
-      const limit = swallows ? 0.07 : kept.length > 0 ? NEAR_WITH_A_WORD : NEAR;
+      // The words that were heard right must not pay for the one that wasn't: "foam milk" is no "oat milk".
+      const changed = 1 - soundOf(kept.map(({ lower }) => lower).join(' ')).length / soundOf(close.phrase).length;
+      // A stranger before another word is more often a variety that the lexicon lacks.
+      const near = isNamePart(tokens[to]) && !isTalkWord(tokens[to]!.key) ? NEAR_BEFORE_A_WORD : NEAR;
+      const limit = swallows ? SAME : kept.length > 0 ? NEAR_WITH_A_WORD * changed : near;
       if (close.distance <= limit) best = { from, to, ...close };
     }
   }
@@ -98,6 +112,15 @@ function rejoin(tokens: Token[], at: number): void {
     if (everyday().includes(joined)) return replace(tokens, at, at + 2, joined);
   }
   if (!third) return;
+  const parted = second.lower === ',' && !everyday().includes(first.lower) && opensItem(tokens, at);
+  if (
+    parted &&
+    everyday().includes(`${first.lower} ${third.lower}`) &&
+    !productAt(tokens, at + 2)?.entry.phrase.includes(' ')
+  ) {
+    if (isPlural(third) || !productAt([first], 0)) tokens.splice(at + 1, 1);
+    return;
+  }
   const link = /^(?:in|n|'n'|an)$/.test(second.lower)
     ? [rewritten(second, 'and', second.end)]
     : second.lower === ',' && third.key === 'and'

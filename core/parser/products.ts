@@ -1,7 +1,7 @@
 import { phraseTree, type PhraseNode } from '../lexicon';
 import type { Entry } from '../lexicon/phrase-tree';
 import { mayStartNumber } from './numbers';
-import { isTalkWord } from './talk';
+import { isGrammarWord } from './talk';
 import { claim, isNamePart, type Token } from './tokens';
 
 export interface Product {
@@ -40,9 +40,9 @@ export function fixProducts(tokens: Token[]): void {
   for (let at = 0; at < tokens.length - 1; at++) {
     const end = productAt(tokens, at)?.end ?? at;
     if (end - at < 2) continue;
-    // In "mac and cheese sauce" the product wins; in "chips and salsa verde" the two sides do.
     const inner = tokens.slice(at, end);
-    if (!inner.some(({ lower, key }) => mayStartNumber(lower) || isTalkWord(key))) continue;
+    if (!inner.some(({ lower, key }) => mayStartNumber(lower) || isGrammarWord(key))) continue;
+    // In "chips and salsa verde", the two sides win over the product.
     if (tokens[end - 2]!.key === 'and' && isPlural(tokens[at]!) && (productAt(tokens, end - 1)?.end ?? 0) > end)
       continue;
     claim(tokens, at, end, 'fixed');

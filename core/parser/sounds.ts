@@ -37,7 +37,7 @@ GROUPS.forEach((group, at) => [...group].forEach((sound) => (GROUP[sound.charCod
 const dropCost = (code: number): number => (GROUP[code] === 1 || code === 104 ? 0.6 : 1);
 
 /** An edit distance for each sound of the longer word, or Infinity once it is past `limit`. */
-export function soundDistance(a: string, b: string, limit: number): number {
+function soundDistance(a: string, b: string, limit: number): number {
   const length = Math.max(a.length, b.length);
   const budget = limit * length;
   if (Math.abs(a.length - b.length) * 0.6 > budget) return Infinity;
@@ -59,7 +59,20 @@ export function soundDistance(a: string, b: string, limit: number): number {
   return row[b.length]! > budget ? Infinity : row[b.length]! / length;
 }
 
-export interface Likeness {
+/** Which groups of consonants a sound has, as bits. */
+const groupsOf = (sound: string): number =>
+  [...sound].reduce((bits, letter) => bits | (1 << GROUP[letter.charCodeAt(0)]!), 3);
+
+/** Each group that `a` has and `b` lacks takes a whole edit, which rules out most pairs at once. */
+function missing(a: number, b: number): number {
+  let count = 0;
+  for (let bits = a & ~b; bits; bits &= bits - 1) count++;
+  return count;
+}
+
+const voiced = remembered((phrase) => ({ sound: soundOf(phrase), groups: groupsOf(soundOf(phrase)) }));
+
+interface Likeness {
   phrase: string;
   distance: number;
 }
@@ -67,8 +80,12 @@ export interface Likeness {
 export function closestSound(sound: string, phrases: readonly string[], limit: number): Likeness | undefined {
   let best: Likeness | undefined;
   if (!sound) return best;
+  const groups = groupsOf(sound);
   for (const phrase of phrases) {
-    const distance = soundDistance(sound, soundOf(phrase), best?.distance ?? limit);
+    const other = voiced(phrase);
+    const edits = Math.max(missing(groups, other.groups), missing(other.groups, groups));
+    if (edits > limit * Math.max(sound.length, other.sound.length)) continue;
+    const distance = soundDistance(sound, other.sound, best?.distance ?? limit);
     if (distance < (best?.distance ?? Infinity)) best = { phrase, distance };
   }
   return best;

@@ -1,7 +1,7 @@
 import { keySet, wordKeys } from '../lexicon/keys';
 import { mayStartNumber } from './numbers';
 import { entries, lazy, remembered, type Match } from './phrases';
-import { productAt } from './products';
+import { isPlural, productAt } from './products';
 import { closestSound, soundOf } from './sounds';
 import { isGlue, isGrammarWord, talkAt } from './talk';
 import { claim, isNamePart, textOf, wordAt, type Token } from './tokens';
@@ -30,7 +30,7 @@ const chainsByKey = lazy(() => new Map(chains().map((name) => [storeKey(name), n
 /** An existing store or a chain, by the longest name that fits. */
 function knownStore(tokens: readonly Token[], at: number, { stores = [] }: ParseOptions): Match<string> | undefined {
   let match: Match<string> | undefined;
-  for (let end = at + 1; end <= at + MAX_WORDS && isNamePart(tokens[end - 1]); end++) {
+  for (let end = at + 1; end <= at + MAX_WORDS && isNamePart(tokens[end - 1]) && tokens[end - 1]!.key !== ')'; end++) {
     const key = storeKey(textOf(tokens, at, end));
     const value = key && (stores.find((name) => storeKey(name) === key) ?? chainsByKey().get(key));
     if (value) match = { value, end };
@@ -61,6 +61,9 @@ function newStore(
     end++;
   }
   if (end === at) return undefined;
+  // "Juice from lemons" names a product, and so does "at toothpaste", a misheard "add".
+  const isProduct = productAt(tokens, at)?.end === end && !shopWords().has(tokens[end - 1]!.key);
+  if (isProduct && (at === 1 || isPlural(tokens[end - 1]!))) return undefined;
   let shop = at;
   while (shop < end && !shopWords().has(tokens[shop]!.key)) shop++;
   const isShop = shop < end && shop < at + 4;

@@ -36,10 +36,10 @@ export interface Token {
 const LIST_MARKER = /(?:[^\S\n]*(?:[-*+>#•◦▪‣·–—☐☑☒□✓✔✅]\ufe0f?|\[[ xX✓]?\]|\(?\d{1,3}\)|\d{1,3}\.(?!\d)))+/y;
 const LETTER = String.raw`[^\s,;:!?.…()[\]{}"“”„«»|•*&×%/⁄\-‐‑–—、，。；¼-¾⅓-⅞\u0000-\u001f\u200b\u200e\u200f\u2060]`;
 const TOKEN = new RegExp(
-  String.raw`https?://\S+|(?:\d+(?:,\d{3}(?!\d))+|\d*\.\d+|\d+[,/⁄]\d+|\d+)${LETTER}*|${LETTER}+(?:\.com\b)?|[^ ]`,
+  String.raw`https?://\S+|[a-z]\.(?:[a-z\d]\.)+|(?:\d+(?:,\d{3}(?!\d))+|\d*\.\d+|\d+[,/⁄]\d+|\d+)${LETTER}*|${LETTER}+(?:\.com\b)?|[^ ]`,
   'gi',
 );
-const SEPARATOR = /^[,;:!?.…|•\n\r\v\f\t\u2028\u2029、，。；]$/;
+const SEPARATOR = /^[,;:!?.…|•、，。；]$/;
 const IGNORED = /^[\s"“”„«»*{}[\]\u0000-\u001f\u200b\u200e\u200f\u2060'‘’]$/;
 const DASH = /^[-‐‑–—]$/;
 const LINE_END = /^[\n\r\v\f\u2028\u2029]$/;
@@ -52,14 +52,16 @@ function splitNumber(text: string): string[] {
   if (TIMES.test(text)) return [text[0]!, ...splitNumber(text.slice(1))];
   const [, number, rest] = NUMBER_AND_REST.exec(text) ?? [];
   if (!number || !rest) return [text];
-  return /^x(?:\d|$)/i.test(rest) || UNIT_SPELLINGS.has(rest.toLowerCase()) ? [number, ...splitNumber(rest)] : [text];
+  // "2x4s" is timber.
+  const isTimes = /^x(?!\ds?$)(?:\d|$)/i.test(rest);
+  return isTimes || UNIT_SPELLINGS.has(rest.toLowerCase()) ? [number, ...splitNumber(rest)] : [text];
 }
 
 type Piece = Pick<Token, 'text' | 'lower' | 'key'> & { kind: 'word' | 'separator' | 'line' | 'dash' | 'ignored' };
 
 function kindOf(text: string): Piece['kind'] {
   if (LINE_END.test(text)) return 'line';
-  if (SEPARATOR.test(text) && text !== '\t') return 'separator';
+  if (SEPARATOR.test(text)) return 'separator';
   if (DASH.test(text)) return 'dash';
   return IGNORED.test(text) ? 'ignored' : 'word';
 }
@@ -134,7 +136,7 @@ export function wordAt(tokens: readonly Token[], at: number): string {
   return token?.role === 'word' ? token.lower : '';
 }
 
-export function isNamePart(token: Token | undefined): token is Token {
+export function isNamePart(token: Token | undefined): token is Token & { role: 'word' | 'fixed' } {
   return token?.role === 'word' || token?.role === 'fixed';
 }
 

@@ -20,4 +20,4 @@ pretzels, popcorn, almonds, chocolate, ice cream, frozen peas, frozen pizza, cof
 sparkling water, beer, wine, red wine, white wine, toilet paper, paper towels, napkins, tissues, trash bags, aluminum foil, dish soap,
 laundry detergent, detergent, bleach, sponges, batteries, light bulbs, shampoo, conditioner, soap, hand soap, body wash, toothpaste,
 toothbrush, deodorant, razors, floss, mouthwash, sunscreen, ibuprofen, aspirin, vitamins, band aids, diapers, baby wipes, dog food,
-cat food, cat litter`;
+cat food, cat litter, chocolate chips, vanilla extract, tea bags, smoked salmon, notebook, pencils, glue sticks, duct tape`;

@@ -10,7 +10,7 @@ still iced mature young ready homemade store bought sun all purpose self rising 
 italian french greek spanish mexican thai chinese japanese korean indian english swiss american asian irish german turkish persian
 scottish danish dutch belgian russian polish cajun sichuan vietnamese moroccan mediterranean hawaiian kids kid's men's women's
 disposable reusable liquid electric plastic paper wooden metal glass cotton rubber scented unscented sensitive antibacterial spare
-blank family size sized fancy premium deluxe local heirloom unwaxed boiling cooking baking eating runny stale leftover unripe
+blank family size sized fancy premium deluxe local heirloom unwaxed boiling cooking baking eating runny day stale leftover unripe
 loose leaf vine rainbow tender streaky back wholemeal wholegrain wholewheat multigrain aa aaa no low-fat high waxy floury rechargeable`;
 
 /** Heads that say what form the product before them takes. They follow nearly anything, and seldom stand alone. */
@@ -19,7 +19,8 @@ bones livers kidneys mince powder extract essence paste puree purée zest peel r
 rings flakes crumbs sprigs stalks stems spears tips tops hearts florets cloves pods seeds kernels root bulb heads shoots sticks whites
 yolks skin shells mix blend seasoning concentrate flavoring flavouring sheets wrappers spray refills cleaner remover liners filters
 tablets capsules pills drops gel bags holder dispenser kit set supplies products substitute alternative bites balls crumbles shavings
-meal bran starch fat drippings granules nibs curd threads blossoms caps tails claws spread cartridges pads polish food treats`;
+meal bran starch fat drippings granules nibs curd threads blossoms caps tails claws spread cartridges pads polish food treats
+pellets bedding`;
 
 /** What kind of thing a product is, by its picture. */
 export const KINDS = {
@@ -46,7 +47,7 @@ export const HEADS = `
 yogurt yoghurt smoothie sorbet gelato milkshake pudding custard frosting icing: fruit sweet
 jam jelly preserves marmalade compote nectar cordial squash liqueur schnapps lemonade seltzer: fruit
 juice: fruit vegetable
-cake cheesecake muffins cookies biscuits scones tart pie donuts pastries wafers bars loaf crumble: fruit sweet nut
+cake cheesecake muffins cookies biscuits scones tart pie donuts wafers bars loaf crumble: fruit sweet nut
 syrup: fruit sweet
 tea: fruit herb
 soup broth stock bouillon chowder stew curry gravy: vegetable meat fish
@@ -69,9 +70,10 @@ mushrooms: mushroom
 lettuce greens: leaf
 beans berries: ?herb
 wine: ?wine
+water: ?fruit ?pasta
 soap shampoo lotion candles: ?fruit ?herb`;
 
 /** In the lexicon, yet far more often two items when they are said without a comma. */
 export const WEAK_PHRASES = `cheese bread, egg bread, milk bread, butter bread, bread butter, milk tea, milk coffee, coffee milk, rice beans,
-salt pepper, chicken rice, butter chicken, butter cheese, coffee sugar, salt beef, salt pork, beer bread, sugar cookies, soda bread,
-beer cheese, coffee yogurt, butter milk, chicken eggs, butter sugar, garlic cheese, tomato basil, chicken pasta, beef sausage, candy corn`;
+salt pepper, chicken rice, butter chicken, butter cheese, coffee sugar, salt beef, beer bread, brandy butter,
+beer cheese, coffee yogurt, butter milk, chicken eggs, butter sugar, garlic cheese, tomato basil, chicken pasta, beef sausage`;

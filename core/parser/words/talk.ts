@@ -2,7 +2,7 @@
 export const TALK = {
   /** What follows is wanted. */
   ask: `add, added, adding, put, putting, buy, buying, get, getting, got, grab, fetch, purchase, order, ordered, ordering,
-reorder, restock, replenish, refill on, need, needed, needing, want, wanted, require, include, insert, append, write, write down,
+reorder, re order, add item, item for, item called, restock, replenish, refill on, need, needed, needing, want, wanted, require, include, insert, append, write, write down,
 jot, jot down, note down, mark down, put down, pick up, pick me up, pick us up, stock up, bring, bring home, remember, forget,
 remind, reminder, update, have, has, having no, could use, could do with, can use, would like, i'd like, we'd like, would love, i'd love,
 out of, low on, short on, short of, used up, used the last, finished, finished off, ate the last, drank the last, no more, make sure,
@@ -19,7 +19,14 @@ you know, i think, i guess, of course, by the way, while you're at it, for me, f
 go ahead, siri, alexa, hey google, ok google, olly, assistant, etc, lastly, finally, at all, at home, at the moment, at some point,
 on the way home, on my way home, on your way home, at the store, from the store, at the shop, from the shop, to the store,
 go shopping, going shopping, to the groceries, to my groceries, to groceries, if possible, all out, all gone, run out, ran out,
-running out, running low, getting low, new item, one more thing, oh wait, hang on, hold on`,
+running out, running low, getting low, new item, one more thing, oh wait, hang on, hold on, better put, better add,
+better get, better buy, looks like, seems like, here's what, a few things, a few items, a few more, a couple of things, both, a new,
+make room for, sometime, immediately, quickly, actually add, a lot of, a bit of, after work, before work, after school,
+for the house, for the week, for the weekend, for tonight, for tomorrow, for today, for next week, for this week, for later,
+this afternoon, this evening, in the morning, tomorrow morning, on monday, on tuesday, on wednesday, on thursday, on friday,
+on saturday, on sunday, shopping trip, for my next, on my next, for our next, to the top of, to the bottom of, to the end of,
+at the top of, at the bottom of, online, delivered, shipped, for delivery, as soon as possible, urgently, at the grocery store,
+a new item, another item, an item, the item, the following`,
   /** Opens a clause, so that an unknown word after it is a verb and no product. */
   clause: `i, i'm, i've, i'll, i'd, we, we're, we've, we'll, we'd, you, you're, you'll, you'd, he, she, they, they're, it's, that's,
 there's, let's, let me, is, isn't, are, aren't, am, was, wasn't, be, been, do, does, don't, doesn't, did, didn't, haven't, hasn't,
@@ -47,6 +54,8 @@ instead, first, next, here, yet, one, time, try, use, used, running, say, said, 
 /** Verbs before an item that goes on a list, and otherwise ordinary words: "stick butter on the list". */
 export const LIST_VERBS =
   'stick, pop, throw, toss, chuck, place, note, slap, mark, enter, drop, pencil, tack, bung, whack, save, log, record, list, plop, shove';
+
+export const NOT_VERBS = 'inserts, orders, updates, reminders, grabs';
 
 export const VARIANT_ENDS = 'one, ones, 1, kind, type, sort, variety, version';
 

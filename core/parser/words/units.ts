@@ -73,6 +73,15 @@ export const UNIT_SPELLINGS: ReadonlyMap<string, Unit> = new Map([
   ...spellings(CONTAINERS, 'container'),
 ]);
 
+/** Units that are things to buy as well, and the products that are counted in them. */
+export const UNITS_THAT_ARE_PRODUCTS = {
+  roll: ['paper', 'towel', 'foil', 'tape', 'film', 'wrap', 'roll', 'bag'],
+  clove: ['garlic'],
+  rib: ['celery'],
+  envelope: ['yeast', 'gelatin', 'mix'],
+  sheet: ['pastry', 'nori', 'paper', 'gelatine', 'filo', 'phyllo'],
+};
+
 export const ABBREVIATED_TITLES = 'dr, mr, mrs, st, approx, fl, jr, lg, sm, med';
 
 /** Words between a number and its unit: "1 large tub". */

@@ -1,0 +1,76 @@
+import fc from 'fast-check';
+import { parseList } from '.';
+import { nameKey } from '../lexicon';
+import { ENTRIES } from '../lexicon/entries';
+import { wordKeys } from '../lexicon/keys';
+import { readEntries } from '../lexicon/phrase-tree';
+import { LIMITS } from '../limits';
+import { summary } from './testing/summary';
+
+const check = (property) => fc.assert(property, { seed: 3, numRuns: 500 });
+const pick = (list) => fc.constantFrom(...list.split('|'));
+const phrases = readEntries(ENTRIES).map(({ phrase }) => phrase);
+const product = fc.nat(phrases.length - 1).map((at) => phrases[at]);
+const unknown = fc.stringMatching(/^zq[a-z]{3,6}k$/);
+const item = fc.tuple(
+  pick('|||2 |a bag of |500 g |organic '),
+  fc.oneof(product, product, unknown),
+  pick('||| from Costco,'),
+);
+const list = fc.tuple(
+  pick('||um, we need |add '),
+  fc.array(item, { minLength: 1, maxLength: 6 }),
+  pick(', | and |\n| then | '),
+);
+const write = ([opening, items, separator]) => opening + items.map((parts) => parts.join('')).join(separator);
+
+const fragment = pick(
+  "the|one|from|at|to|my|list|no|and|a|half|of|2|1/2|x|(|)|%|-|,|.|:|\n|lb|cans|milk|Costco|scratch that|i|for|make that|'",
+);
+const anything = fc.oneof(
+  fc.string({ unit: 'binary', maxLength: 700, size: 'max' }),
+  fc
+    .tuple(fc.array(fc.oneof(fragment, fragment, product), { maxLength: 150 }), pick(' | |'))
+    .map(([words, gap]) => words.join(gap)),
+);
+
+test('no input throws, and the limits hold', () => {
+  check(
+    fc.property(anything, fc.boolean(), fc.array(fc.string(), { maxLength: 2 }), (text, spoken, stores) => {
+      for (const { name, amount, store } of parseList(text, { spoken, stores }).items) {
+        expect(name.trim()).not.toBe('');
+        expect([...name].length).toBeLessThanOrEqual(LIMITS.itemName);
+        expect([...(amount ?? '')].length).toBeLessThanOrEqual(LIMITS.amount);
+        expect([...(store ?? '')].length).toBeLessThanOrEqual(LIMITS.storeName);
+      }
+    }),
+  );
+});
+
+test('no product word is lost', () => {
+  check(
+    fc.property(list, (parts) => {
+      const { items, clipped, leftOut } = parseList(write(parts));
+      const shown = wordKeys([...items.flatMap(({ name, amount }) => [name, amount]), ...clipped, leftOut].join(' '));
+      expect(shown).toEqual(expect.arrayContaining(parts[1].flatMap(([, name]) => wordKeys(name))));
+    }),
+  );
+});
+
+test('case, spacing and line ends change nothing', () => {
+  check(
+    fc.property(list, fc.boolean(), pick('  |\u00a0| \t'), pick('\r\n|\r|\n\n'), (parts, spoken, space, lineEnd) => {
+      const text = write(parts);
+      const messy = ` ${text.toUpperCase().replaceAll(' ', space).replaceAll('\n', lineEnd)} `;
+      expect(summary(messy, { spoken }).toLowerCase()).toBe(summary(text, { spoken }).toLowerCase());
+    }),
+  );
+});
+
+test.each([false, true])('every product of the lexicon stays whole between commas (spoken: %s)', (spoken) => {
+  const broken = phrases.filter((phrase) => {
+    const { items } = parseList(`zqa, ${phrase}, zqb`, { spoken });
+    return items.length !== 3 || nameKey(items[1].name) !== nameKey(phrase);
+  });
+  expect(broken).toEqual([]);
+});
