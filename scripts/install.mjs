@@ -5,8 +5,7 @@ import { exclusively } from './support/exclusively.mjs';
 import { inRoot, readIfThere, root, runNpm } from './support/project.mjs';
 
 // The app's libraries are development dependencies, which NODE_ENV=production would leave out.
-// The last two undo what an enclosing `npm install --global` or `npm pack --dry-run` passes down.
-const FLAGS = ['--include=dev', '--no-audit', '--loglevel=error', '--global=false', '--dry-run=false'];
+const FLAGS = ['--include=dev', '--no-audit', '--loglevel=error'];
 
 const packagesIn = (lockfile) => JSON.parse(readIfThere(inRoot(lockfile)))?.packages;
 

@@ -47,7 +47,7 @@ function installLocally(home: string, source: string): Installed {
 }
 
 function installGlobally(home: string, source: string): Installed {
-  npm(home, 'install', '--global', '--prefix', home, '--allow-scripts=better-sqlite3', source);
+  npm(home, 'install', '--global', '--prefix', home, '--install-links', '--allow-scripts=better-sqlite3', source);
   return { command: path.join(home, 'bin', name), folder: path.join(home, 'lib/node_modules', name) };
 }
 

@@ -20,5 +20,11 @@ function run(command, args, options) {
 
 export const runNode = (...args) => run(process.execPath, args);
 
-// On Windows, npm is a batch file, which only a shell can start.
-export const runNpm = (...args) => run('npm', args, { shell: process.platform === 'win32' });
+/** What an enclosing `npm install --global` or `npm pack --dry-run` passes down, and is not meant for this project. */
+const ENCLOSING_FLAGS = /^npm_config_(global|location|dry_run|allow_scripts|install_links)$/;
+
+export function runNpm(...args) {
+  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !ENCLOSING_FLAGS.test(name)));
+  // On Windows, npm is a batch file, which only a shell can start.
+  run('npm', args, { env, shell: process.platform === 'win32' });
+}
