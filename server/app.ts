@@ -1,4 +1,4 @@
-import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 
 import { LIMITS } from '../core/limits';
 import { ApiError } from '../core/wire/errors';
@@ -6,14 +6,13 @@ import { serveApi } from './api';
 import { openPostgres } from './database/postgres';
 import { openSqlite } from './database/sqlite';
 import { answerError } from './failures';
-import { loggerOptions, logRequests } from './log';
+import { logOptions, logRequests } from './log';
 import type { Settings } from './settings';
 import { serveWeb } from './web';
 
 export async function createApp(settings: Settings): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: loggerOptions(settings),
-    logController: new LogController({ disableRequestLogging: true }),
+    ...logOptions(settings),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: LIMITS.pushBytes,
     requestTimeout: 60_000,

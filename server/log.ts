@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import { type FastifyInstance, type FastifyRequest, type FastifyServerOptions, LogController } from 'fastify';
 
 import type { Settings } from './settings';
 
@@ -8,8 +8,21 @@ function describeError(error: Error & { code?: string }): { type: string; messag
   return { type: error.name, message: error.code ?? '', stack: frames.match(/^\s+at .*$/gm)?.join('\n') ?? '' };
 }
 
-export function loggerOptions(settings: Settings): FastifyServerOptions['logger'] {
-  return { level: settings.logLevel, stream: process.stderr, serializers: { err: describeError } };
+function noteFailedReply(err: Error, request: FastifyRequest): void {
+  request.log.warn({ err, route: request.routeOptions.url }, 'could not send a reply');
+}
+
+/** Fastify's own lines for these two quote the URL, even with request logging off. */
+class DiscreetLogs extends LogController {
+  override replyAlreadySent = noteFailedReply;
+  override headersAlreadySent = noteFailedReply;
+}
+
+export function logOptions({ logLevel }: Settings): Pick<FastifyServerOptions, 'logger' | 'logController'> {
+  return {
+    logger: { level: logLevel, stream: process.stderr, serializers: { err: describeError } },
+    logController: new DiscreetLogs({ disableRequestLogging: true }),
+  };
 }
 
 /** Logs the route's pattern, never the address asked for: `/add?text=` carries item text. */
