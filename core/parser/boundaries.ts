@@ -1,6 +1,6 @@
 import type { Entry } from '../lexicon/phrase-tree';
-import { bondOf, isEveryday, isForm, isWeak, modifies } from './kinship';
-import { isPlural, productsAt } from './products';
+import { bondOf, isEveryday, isForm, isLink, isWeak, modifies } from './kinship';
+import { isPlural, productAt } from './products';
 import { isGlue } from './talk';
 import type { Token } from './tokens';
 
@@ -22,19 +22,24 @@ const TERM = { product: 2, modifier: 1.9, form: 2.1, glue: 1, unknown: 3.5, weak
 const BOUNDARY = 1;
 const NEVER = 20;
 
+function newTerm(kind: Term['kind'], from: number, to: number, entry?: Entry): Term {
+  const cost = entry && isWeak(entry) ? TERM.weakPhrase : TERM[kind];
+  return { from, to, kind, entry, cost, unsplitCost: cost, previous: undefined, startsItem: false };
+}
+
 function termsAt(tokens: readonly Token[], from: number, limit: number): Term[] {
-  const term = (kind: Term['kind'], to: number, entry?: Entry): Term => {
-    const cost = entry && isWeak(entry) ? TERM.weakPhrase : TERM[kind];
-    return { from, to, kind, entry, cost, unsplitCost: cost, previous: undefined, startsItem: false };
-  };
   const token = tokens[from]!;
-  const terms = productsAt(tokens, from, limit).map(({ entry, end }) => term('product', end, entry));
-  const isProduct = terms[0]?.to === from + 1;
-  if (isGlue(token.key) || token.key === 'and' || /^[(/]$/.test(token.key)) return [...terms, term('glue', from + 1)];
+  const terms: Term[] = [];
+  for (let found = productAt(tokens, from, limit); found; found = productAt(tokens, from, found.end - 1)) {
+    terms.push(newTerm('product', from, found.end, found.entry));
+  }
+  const isProduct = token.branch?.entry !== undefined;
+  if (isGlue(token.key) || token.key === 'and' || /^[(/]$/.test(token.key))
+    return [...terms, newTerm('glue', from, from + 1)];
   const describes = modifies(token.key) && !(isPlural(token) && (isProduct || isForm(token.key)));
-  if (describes || /^\d/.test(token.key)) terms.push(term('modifier', from + 1));
-  else if (isForm(token.key)) terms.push(term('form', from + 1));
-  else if (!isProduct) terms.push(term('unknown', from + 1));
+  if (describes || /^\d/.test(token.key)) terms.push(newTerm('modifier', from, from + 1));
+  else if (isForm(token.key)) terms.push(newTerm('form', from, from + 1));
+  else if (!isProduct) terms.push(newTerm('unknown', from, from + 1));
   return terms;
 }
 
@@ -56,6 +61,7 @@ function productsJoinCost(tokens: readonly Token[], left: Term, right: Term): nu
   if (bond === 'likely' && single) return 0.5;
   if (single && isBrand(first) && first.iconKey === second.iconKey) return 0.7;
   if (single && !everyday && first.iconKey === second.iconKey && isEveryday(keyOf(tokens, right))) return 1.3;
+
   if (bond) return single ? 1.4 : 2;
   if (isBrand(first)) return 2;
   return everyday && isEveryday(keyOf(tokens, right)) ? 6 : 3;
@@ -69,8 +75,10 @@ function joinCost(tokens: readonly Token[], left: Term, right: Term): number {
   if (left.kind === 'unknown') return plural ? 2 : right.kind === 'modifier' ? 1.1 : 0.3;
   if (plural && !(left.entry && isBrand(left.entry) && left.to - left.from === 1))
     return right.kind === 'unknown' ? 3 : 6;
-  if (right.kind === 'form') return 0.3;
-  if (right.kind === 'unknown') return 1.2;
+  const { key } = tokens[right.from]!;
+  if (right.kind === 'form' || (isLink(key) && right.to === right.from + 1 && tokens[right.to]?.key !== 'range'))
+    return 0.3;
+  if (right.kind === 'unknown') return isPlural(tokens[right.from]!) && !isEveryday(keyOf(tokens, left)) ? 0.9 : 1.2;
   return left.entry && right.entry ? productsJoinCost(tokens, left, right) : 3;
 }
 
@@ -90,13 +98,14 @@ function boundaryCost(tokens: readonly Token[], left: Term, right: Term): number
  */
 export function itemStarts(tokens: readonly Token[], from: number, to: number, doubt: number): number[] {
   if (to - from === 1) return [from];
-  const whole = productsAt(tokens, from, to).pop();
+  const whole = productAt(tokens, from, to);
   if (whole?.end === to && !isWeak(whole.entry)) return [from];
 
   const endingAt: Term[][] = [];
   for (let at = from; at < to; at++) {
     for (const term of termsAt(tokens, at, to)) {
-      let [cost, unsplitCost] = at === from ? [0, 0] : [Infinity, Infinity];
+      let cost = at === from ? 0 : Infinity;
+      let unsplitCost = cost;
       for (const left of endingAt[at - from] ?? []) {
         const join = joinCost(tokens, left, term);
         const split = boundaryCost(tokens, left, term);

@@ -8,7 +8,7 @@ import { HEADINGS, LIST_VERBS, NOT_VERBS } from './words/talk';
 const VERBS = new Set(entries(LIST_VERBS));
 const SUBJECT = /^(?:i|we|you|he|she|they|someone|somebody)(?:'|$)/;
 const PLURAL_NOUNS = new Set(entries(NOT_VERBS));
-const CLOCK = /^(?:pm|o'clock)$/;
+const CLOCK = new Set(['pm', "o'clock"]);
 const HEADING_WORDS = new Set(entries(HEADINGS));
 
 function markPhrases(tokens: Token[]): void {
@@ -51,15 +51,16 @@ function markListVerb(tokens: Token[], at: number): void {
   }
 }
 
+const isSpare = ({ role, key }: Token, chatty: boolean): boolean =>
+  role === 'word' && (isGlue(key) || (chatty && isLoose(key)));
+
 /** Takes the small words off both ends of a run of words. */
 function trim(tokens: Token[], from: number, to: number, chatty: boolean): [number, number] {
-  const isSpare = (token: Token): boolean =>
-    token.role === 'word' && (isGlue(token.key) || (chatty && isLoose(token.key)));
   let [start, end] = [from, to];
-  while (end > start && isSpare(tokens[end - 1]!) && tokens[end - 1]!.lead !== '-') end--;
+  while (end > start && isSpare(tokens[end - 1]!, chatty) && tokens[end - 1]!.lead !== '-') end--;
   // Outside a sentence, a small word can end a name: "vitamin A".
   if (end > start && end < to && !chatty && tokens[to]?.role !== 'amount') end = to;
-  for (let at = start; at < end - 1 && isSpare(tokens[at]!); at++) {
+  for (let at = start; at < end - 1 && isSpare(tokens[at]!, chatty); at++) {
     if (isGlue(tokens[at]!.key) && tokens[at + 1]!.lead !== '-') start = at + 1;
   }
   for (let at = from; at < to; at++) if (at < start || at >= end) tokens[at]!.role = 'talk';
@@ -129,7 +130,7 @@ export function markFiller(tokens: Token[]): void {
   for (let at = 0; at < tokens.length; at++) {
     const word = wordAt(tokens, at);
     if (word === 'no' || word === 'nope') markNo(tokens, at);
-    else if (CLOCK.test(word) && /^(?:at|by)$/.test(wordAt(tokens, at - 2))) claim(tokens, at - 2, at + 1, 'talk');
+    else if (CLOCK.has(word) && /^(?:at|by)$/.test(wordAt(tokens, at - 2))) claim(tokens, at - 2, at + 1, 'talk');
     else if (VERBS.has(word)) markListVerb(tokens, at);
     else if (tokens[at + 1]?.lower === ':' && HEADING_WORDS.has(word) && !isNamePart(tokens[at - 1])) {
       if (tokens[at + 2]?.role !== 'amount' || isNamePart(tokens[at + 3])) claim(tokens, at, at + 1, 'talk');

@@ -6,6 +6,8 @@ import { productAt } from './products';
 import { textOf, type Token } from './tokens';
 import type { ParsedItem } from './types';
 
+const ONLY_PUNCTUATION = /^[!-/:-@[-`{-~ ]*$/;
+const keyOf = remembered(nameKey);
 const placementOf = remembered(placeName);
 
 /** A recognizer's capitals go, but not those of a brand, an abbreviation, or an unknown word in mid-sentence. */
@@ -35,22 +37,24 @@ export function finishItems(
   spoken: boolean,
   clipped: string[],
 ): ParsedItem[] {
-  const lines = new Map<string, ParsedItem>();
+  const items: ParsedItem[] = [];
+  const keys: string[] = [];
   for (const draft of drafts) {
     const written = spoken ? spokenName(tokens, draft) : textOf(tokens, draft.from, draft.to);
-    if (/^[!-/:-@[-`{-~ ]*$/.test(written)) continue;
+    if (ONLY_PUNCTUATION.test(written)) continue;
     const name = clip(written, LIMITS.itemName, clipped);
     const store = clip(draft.store, LIMITS.storeName, clipped) || null;
     const amount = draft.amounts.join(', ') || null;
-    const key = drafts.length > 1 ? `${nameKey(name)}\n${store ? nameKey(store) : ''}` : '';
-    const line = lines.get(key);
+    const key = drafts.length > 1 ? `${keyOf(name)}\n${keyOf(store ?? '')}` : '';
+    const line = keys.includes(key) ? items[keys.indexOf(key)] : undefined;
     if (line) line.amount = line.amount && amount ? `${line.amount} + ${amount}` : (line.amount ?? amount);
     else {
       const { category, iconKey } = placementOf(name);
-      lines.set(key, { name, amount, store, category, iconKey });
+      keys.push(key);
+      items.push({ name, amount, store, category, iconKey });
     }
   }
-  const items = [...lines.values()];
+
   for (const item of items) item.amount &&= clip(item.amount, LIMITS.amount, clipped);
   return items;
 }

@@ -1,8 +1,8 @@
 import { keySet, nameKey, wordKey } from '../lexicon/keys';
 import type { Entry } from '../lexicon/phrase-tree';
-import { entries, lazy } from './phrases';
+import { entries, lazy, phrasesOf } from './phrases';
 import { EVERYDAY } from './words/heard';
-import { FORMS, HEADS, KINDS, MODIFIERS, WEAK_PHRASES } from './words/kinship';
+import { FLAVOUR_PAIRS, FLAVOURED_HEADS, FORMS, HEADS, KINDS, LINKS, MODIFIERS, WEAK_PHRASES } from './words/kinship';
 
 const words = (list: string): string[] => list.trim().split(/\s+/);
 const modifiers = lazy(() => keySet(words(MODIFIERS).join(' ')));
@@ -10,7 +10,10 @@ const forms = lazy(() => keySet(words(FORMS).join(' ')));
 const weak = lazy(() => new Set(entries(WEAK_PHRASES)));
 const everyday = lazy(() => new Set(entries(EVERYDAY).map(nameKey)));
 
-export type Bond = 'likely' | 'doubtful';
+const LINK_WORDS = keySet(LINKS);
+const FLAVOURED = keySet(FLAVOURED_HEADS);
+
+type Bond = 'likely' | 'doubtful';
 
 /** For each head word, the pictures of the products that can come before it. */
 const heads = lazy(() => {
@@ -27,7 +30,10 @@ const heads = lazy(() => {
   return table;
 });
 
-export const modifies = (key: string): boolean => modifiers().has(key) || /..[^e]ed$|less$/.test(key);
+export const modifies = (key: string): boolean => modifiers().has(key) || (key.length > 4 && /[^e]ed$|less$/.test(key));
+export const flavourPairs = lazy(() => phrasesOf({ pair: FLAVOUR_PAIRS }));
+export const takesFlavour = (key: string): boolean => FLAVOURED.has(key);
+export const isLink = (key: string): boolean => LINK_WORDS.has(key);
 export const isForm = (key: string): boolean => forms().has(key);
 export const isWeak = (entry: Entry): boolean => weak().has(entry.phrase);
 export const isEveryday = (key: string): boolean => everyday().has(key);

@@ -1,7 +1,7 @@
-import { modifies } from './kinship';
+import { isForm, modifies } from './kinship';
 import { mayStartNumber } from './numbers';
 import { entries, lazy, remembered } from './phrases';
-import { isPlural, productAt, productsAt } from './products';
+import { isPlural, productAt } from './products';
 import { closestSound, soundOf } from './sounds';
 import { isGlue, isGrammarWord, isTalkWord } from './talk';
 import { isNamePart, rewritten, wordAt, type Token } from './tokens';
@@ -13,18 +13,19 @@ const pairs = (list: string): Map<string, string> =>
 const ALIKES = pairs(SOUND_ALIKES);
 const NUMBERS = pairs(NUMBER_ALIKES);
 const everyday = lazy(() => entries(EVERYDAY));
+const everydayWords = lazy(() => new Set(everyday()));
 
 /** How far, per sound, a repair may go: further when a word of the phrase was heard right. */
 const SAME = 0.07;
 const NEAR_BEFORE_A_WORD = 0.11;
 const NEAR = 0.2;
-const NEAR_WITH_A_WORD = 0.5;
+const NEAR_WITH_A_WORD = 0.42;
 
 const closest = remembered((text) => closestSound(soundOf(text), everyday(), 0.27) ?? null);
 
 function replace(tokens: Token[], from: number, to: number, phrase: string): void {
   const { end } = tokens[to - 1]!;
-  const words = phrase.split(' ').map((word) => ({ ...rewritten(tokens[from]!, word, end), lead: ' ' }));
+  const words = phrase.split(' ').map((word) => rewritten(tokens[from]!, word, end));
   tokens.splice(from, to - from, ...words);
 }
 
@@ -48,7 +49,7 @@ function repairAlike(tokens: Token[], at: number): void {
   // People buy flowers, but hardly one flower.
   const isFlour = word === 'flower' && product?.end === at + 1 && (before === 'of' || opensItem(tokens, at));
   if (isFlour) replace(tokens, at, at + 1, 'flour');
-  if (word.endsWith("'s") && product?.end === at + 1 && everyday().includes(product.entry.phrase))
+  if (word.endsWith("'s") && product?.end === at + 1 && everydayWords().has(product.entry.phrase))
     replace(tokens, at, at + 1, product.entry.phrase);
   const meant = ALIKES.get(word);
   const alone =
@@ -67,6 +68,7 @@ function strangers(tokens: Token[]): Set<Token> {
     if (
       !isGrammarWord(token.key) &&
       !modifies(token.key) &&
+      !isForm(token.key) &&
       !mayStartNumber(token.lower) &&
       !UNIT_SPELLINGS.has(token.lower)
     )
@@ -89,8 +91,7 @@ function repairStranger(tokens: Token[], at: number): void {
       // A stranger beside a product that was heard right is a kind of it, not a slip.
       if (kept.length === words.length) continue;
       const swallows = span.some(
-        (token) =>
-          !kept.includes(token) && (isTalkWord(token.key) ? !isGlue(token.key) : productsAt([token], 0).length > 0),
+        (token) => !kept.includes(token) && (isTalkWord(token.key) ? !isGlue(token.key) : token.branch?.entry),
       );
       // The words that were heard right must not pay for the one that wasn't: "foam milk" is no "oat milk".
       const changed = 1 - soundOf(kept.map(({ lower }) => lower).join(' ')).length / soundOf(close.phrase).length;
@@ -107,15 +108,14 @@ function repairStranger(tokens: Token[], at: number): void {
 function rejoin(tokens: Token[], at: number): void {
   const [first, second, third] = [tokens[at]!, tokens[at + 1], tokens[at + 2]];
   if (first.role !== 'word' || !second) return;
-  if (second.role === 'word' && second.key.length > 2 && !productsAt(tokens, at).some(({ end }) => end > at + 1)) {
-    const joined = first.lower + second.lower;
-    if (everyday().includes(joined)) return replace(tokens, at, at + 2, joined);
-  }
+  const joined = first.lower + second.lower;
+  if (everydayWords().has(joined) && (productAt(tokens, at)?.end ?? 0) < at + 2)
+    return replace(tokens, at, at + 2, joined);
   if (!third) return;
-  const parted = second.lower === ',' && !everyday().includes(first.lower) && opensItem(tokens, at);
+  const parted = second.lower === ',' && !everydayWords().has(first.lower) && opensItem(tokens, at);
   if (
     parted &&
-    everyday().includes(`${first.lower} ${third.lower}`) &&
+    everydayWords().has(`${first.lower} ${third.lower}`) &&
     !productAt(tokens, at + 2)?.entry.phrase.includes(' ')
   ) {
     if (isPlural(third) || !productAt([first], 0)) tokens.splice(at + 1, 1);

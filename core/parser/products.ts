@@ -1,10 +1,11 @@
-import { phraseTree, type PhraseNode } from '../lexicon';
 import type { Entry } from '../lexicon/phrase-tree';
+import { flavourPairs, takesFlavour } from './kinship';
 import { mayStartNumber } from './numbers';
+import { matchPhrase } from './phrases';
 import { isGrammarWord } from './talk';
 import { claim, isNamePart, type Token } from './tokens';
 
-export interface Product {
+interface Product {
   entry: Entry;
   end: number;
 }
@@ -20,28 +21,28 @@ function agrees(tokens: readonly Token[], from: number, to: number, entry: Entry
   return true;
 }
 
-/** The lexicon's phrases that start at `at`, shortest first. */
-export function productsAt(tokens: readonly Token[], at: number, limit = tokens.length): Product[] {
-  const products: Product[] = [];
-  let node: PhraseNode | undefined = phraseTree();
-  for (let end = at; node && end < limit && isNamePart(tokens[end]); end++) {
-    node = node.next?.get(tokens[end]!.key);
-    if (node?.entry && agrees(tokens, at, end + 1, node.entry)) products.push({ entry: node.entry, end: end + 1 });
+/** The lexicon's longest phrase that starts at `at` and ends by `limit`. */
+export function productAt(tokens: readonly Token[], at: number, limit = tokens.length): Product | undefined {
+  if (at >= limit || !isNamePart(tokens[at])) return undefined;
+  let product: Product | undefined;
+  let node = tokens[at]!.branch;
+  for (let end = at + 1; node; end++) {
+    if (node.entry && agrees(tokens, at, end, node.entry)) product = { entry: node.entry, end };
+    node = end < limit && isNamePart(tokens[end]) ? node.next?.get(tokens[end]!.key) : undefined;
   }
-  return products;
+  return product;
 }
 
-export function productAt(tokens: readonly Token[], at: number): Product | undefined {
-  return productsAt(tokens, at).pop();
-}
+const isFragile = ({ lower, key }: Token): boolean => mayStartNumber(lower) || isGrammarWord(key);
 
 /** Fixes the products that have a number or a word of grammar in them, so that no later stage takes them apart. */
 export function fixProducts(tokens: Token[]): void {
   for (let at = 0; at < tokens.length - 1; at++) {
+    const pair = at + 3 < tokens.length ? matchPhrase(flavourPairs(), tokens, at) : undefined;
+    if (pair && takesFlavour(tokens[pair.end]?.key ?? '')) claim(tokens, at, pair.end + 1, 'fixed');
     const end = productAt(tokens, at)?.end ?? at;
     if (end - at < 2) continue;
-    const inner = tokens.slice(at, end);
-    if (!inner.some(({ lower, key }) => mayStartNumber(lower) || isGrammarWord(key))) continue;
+    if (!tokens.slice(at, end).some(isFragile)) continue;
     // In "chips and salsa verde", the two sides win over the product.
     if (tokens[end - 2]!.key === 'and' && isPlural(tokens[at]!) && (productAt(tokens, end - 1)?.end ?? 0) > end)
       continue;

@@ -1,5 +1,5 @@
 import { keySet } from '../lexicon/keys';
-import { entries, lazy, matchPhrase, phrasesOf } from './phrases';
+import { entries, lazy, matchPhrase, phrasesOf, remembered } from './phrases';
 import type { Token } from './tokens';
 import { GLUE, LOOSE, TALK } from './words/talk';
 
@@ -15,7 +15,7 @@ export const isLoose = (key: string): boolean => loose().has(key);
 /** Whether a word could open talk, or join it. */
 export const isTalkWord = (key: string): boolean => isGlue(key) || talk().next!.get(key)?.value !== undefined;
 
-export const isGrammarWord = (key: string): boolean => isTalkWord(key) || isLoose(key);
+export const isGrammarWord = remembered((key) => isTalkWord(key) || isLoose(key));
 
 export function talkAt(tokens: readonly Token[], at: number): { value: TalkKind; end: number } | undefined {
   return matchPhrase(talk(), tokens, at);

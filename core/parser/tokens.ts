@@ -1,4 +1,4 @@
-import { wordKey } from '../lexicon';
+import { phraseTree, wordKey, type PhraseNode } from '../lexicon';
 import { entries, remembered } from './phrases';
 import { ABBREVIATED_TITLES, UNIT_SPELLINGS } from './words/units';
 
@@ -24,6 +24,8 @@ export interface Token {
   text: string;
   lower: string;
   key: string;
+  /** The lexicon's phrases that start with it. */
+  branch: PhraseNode | undefined;
   /** What joins it to the token before: a space, a hyphen or nothing. */
   lead: string;
   start: number;
@@ -57,7 +59,9 @@ function splitNumber(text: string): string[] {
   return isTimes || UNIT_SPELLINGS.has(rest.toLowerCase()) ? [number, ...splitNumber(rest)] : [text];
 }
 
-type Piece = Pick<Token, 'text' | 'lower' | 'key'> & { kind: 'word' | 'separator' | 'line' | 'dash' | 'ignored' };
+type Piece = Pick<Token, 'text' | 'lower' | 'key' | 'branch'> & {
+  kind: 'word' | 'separator' | 'line' | 'dash' | 'ignored';
+};
 
 function kindOf(text: string): Piece['kind'] {
   if (LINE_END.test(text)) return 'line';
@@ -70,13 +74,15 @@ const piecesOf = remembered((written): Piece[] =>
   splitNumber(written).map((part) => {
     const text = part.replace(/^['‘](.{2,})['’]$/, '$1');
     const lower = text.toLowerCase().replace(/’/g, "'");
-    return { text, lower, key: text === '&' ? 'and' : wordKey(text) || lower, kind: kindOf(text) };
+    const key = text === '&' ? 'and' : wordKey(text) || lower;
+    return { text, lower, key, branch: phraseTree().next?.get(key), kind: kindOf(text) };
   }),
 );
 
 /** A token that stands in the place of others, with other words. */
 export function rewritten(token: Token, text: string, end: number): Token {
-  return { ...token, text, lower: text.toLowerCase(), key: wordKey(text), end };
+  const { lower, key, branch } = piecesOf(text)[0]!;
+  return { text, lower, key, branch, lead: ' ', start: token.start, end, role: 'word', value: '' };
 }
 
 function afterMarker(text: string, at: number): number {
@@ -101,7 +107,7 @@ export function tokenize(text: string): Token[] {
   TOKEN.lastIndex = from;
   for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     let start = match.index;
-    for (const { text: written, lower, key, kind } of piecesOf(match[0])) {
+    for (const { text: written, lower, key, branch, kind } of piecesOf(match[0])) {
       if (kind === 'ignored') continue;
       const end = start + written.length;
       const touches = start === from && tokens[tokens.length - 1]?.role === 'word';
@@ -114,7 +120,7 @@ export function tokenize(text: string): Token[] {
       const lead = hyphen ? '-' : touches ? '' : ' ';
       const role = kind === 'word' ? 'word' : 'break';
       const mark = kind === 'line' ? '\n' : kind === 'dash' ? '-' : lower;
-      tokens.push({ text: written, lower: mark, key, lead, start, end, role, value: '' });
+      tokens.push({ text: written, lower: mark, key, branch, lead, start, end, role, value: '' });
       hyphen = false;
       start = end;
       if (kind === 'line') TOKEN.lastIndex = afterMarker(text, end);
@@ -140,12 +146,9 @@ export function isNamePart(token: Token | undefined): token is Token & { role: '
   return token?.role === 'word' || token?.role === 'fixed';
 }
 
-export function textOf(
-  tokens: readonly Token[],
-  from: number,
-  to: number,
-  write = (token: Token) => token.text,
-): string {
+const asWritten = (token: Token): string => token.text;
+
+export function textOf(tokens: readonly Token[], from: number, to: number, write = asWritten): string {
   let text = write(tokens[from]!);
   for (let at = from + 1; at < to; at++) text += tokens[at]!.lead + write(tokens[at]!);
   return text;

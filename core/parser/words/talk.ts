@@ -32,9 +32,10 @@ a new item, another item, an item, the item, the following`,
 there's, let's, let me, is, isn't, are, aren't, am, was, wasn't, be, been, do, does, don't, doesn't, did, didn't, haven't, hasn't,
 can you, can we, can i, can't, could, would, will, won't, should, shall, must, might, may i, gotta, gonna, wanna, if, unless, whether,
 when, while, before, someone, somebody, the kids, my wife, my husband, everyone, time to`,
-  /** What follows is the reason for the list, and not on it. */
+  /** What follows is the reason for the list, or isn't wanted on it. */
   reason: `because, cause, 'cause, cuz, since, as i, as we, so i can, so we can, so that, i'm making, we're making, i am making,
-we are making, i'm baking, we're baking, i'm cooking, we're cooking, we're having, i'm having, to make, to bake`,
+we are making, i'm baking, we're baking, i'm cooking, we're cooking, we're having, i'm having, to make, to bake,
+don't get, don't buy, don't need, do not get, do not buy, do not need, no need for`,
   correction: `no wait, wait no, no sorry, i mean, i meant, make that, make it, change that to, change it to, or rather, correction,
 no actually, actually no, no make that, sorry`,
   /** A correction only when what follows is a new amount, or the same thing again. */

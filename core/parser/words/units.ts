@@ -17,6 +17,8 @@ gallon/gallons: gal gals
 quart/quarts: qt qts
 pint/pints: pt pts
 cup/cups: c
+mcg: microgram micrograms
+iu:
 count: ct
 dozen: doz dozens`;
 
