@@ -14,8 +14,7 @@ async function createTables(db: Db): Promise<void> {
       .addColumn('id', 'text', required)
       .addColumn('version', 'bigint', required)
       .addColumn('data', 'text', required)
-      .addColumn('notes', 'text')
-      .addPrimaryKeyConstraint(`${name}_key`, ['notebook_id', 'id']);
+      .addColumn('notes', 'text');
 
   const statements = [
     db.schema.createTable('current_epoch').addColumn('epoch', 'text', required),
@@ -36,11 +35,19 @@ async function createTables(db: Db): Promise<void> {
       .addColumn('stopped', 'integer', required)
       .addColumn('members', 'text', required),
     db.schema.createIndex('shares_by_notebook').on('shares').column('notebook_id'),
-    rowTable('stores'),
+    rowTable('stores').addPrimaryKeyConstraint('stores_key', ['notebook_id', 'id']),
     db.schema.createIndex('stores_by_version').on('stores').columns(['notebook_id', 'version']),
-    rowTable('items').addColumn('store_id', 'text').addColumn('is_open', 'integer', required),
-    // These two keep finished items, which are never removed, out of the way of a poll and of a join.
-    db.schema.createIndex('items_by_version').on('items').columns(['notebook_id', 'version']),
+    rowTable('items')
+      .addColumn('store_id', 'text')
+      .addColumn('is_open', 'integer', required)
+      .addPrimaryKeyConstraint('items_key', ['id', 'notebook_id']),
+    // Finished items are never removed, and PostgreSQL takes a notebook that it has no statistics on to be tiny. So
+    // the key starts with the id and both indexes are partial: each query can use one only, and never scans history.
+    db.schema
+      .createIndex('items_by_version')
+      .on('items')
+      .columns(['notebook_id', 'version'])
+      .where(sql<boolean>`version > 0`),
     db.schema
       .createIndex('open_items')
       .on('items')

@@ -6,8 +6,10 @@ import type { Tables } from './tables';
 
 export const ITEM_COLUMNS = ['id', 'version', 'data', 'notes', 'store_id', 'is_open'] as const;
 
-/** Written out, since a database uses a partial index only when it can see that the condition holds. */
+// Written out, since a database uses a partial index only when it can see that the condition holds.
 const IS_OPEN = sql<boolean>`is_open = 1`;
+/** True of every item. It opens the index by notebook and version. */
+export const BY_VERSION = sql<boolean>`version > 0`;
 
 export function toItem(row: Omit<Selectable<Tables['items']>, 'notebook_id'>): ItemRecord {
   const { id, version, data, notes } = row;
@@ -58,7 +60,7 @@ export function notebookReader(session: Session, notebookId: string): NotebookRe
       ),
     async itemsSince(version) {
       const rows = await cached('items since', [notebookId, version], ([notebook, since]) =>
-        items(notebook).select(ITEM_COLUMNS).where('version', '>', since),
+        items(notebook).select(ITEM_COLUMNS).where('version', '>', since).where(BY_VERSION),
       );
       return rows.map(toItem);
     },

@@ -1,7 +1,7 @@
 import { type Insertable, sql } from 'kysely';
 
 import type { NotebookWriter } from '../../core/hub/types';
-import { ITEM_COLUMNS, notebookReader, toItem } from './notebook-reader';
+import { BY_VERSION, ITEM_COLUMNS, notebookReader, toItem } from './notebook-reader';
 import type { Session } from './session';
 import type { Tables } from './tables';
 
@@ -11,7 +11,7 @@ const KEYS = {
   notebooks: ['id'],
   shares: ['id'],
   stores: ['notebook_id', 'id'],
-  items: ['notebook_id', 'id'],
+  items: ['id', 'notebook_id'],
 } as const;
 
 function chunks<Entry>(list: readonly Entry[], size: number): Entry[][] {
@@ -43,8 +43,8 @@ async function put<Table extends keyof typeof KEYS>(
 export function notebookWriter(session: Session, notebookId: string): NotebookWriter {
   const { db } = session;
   const owned = { notebook_id: notebookId };
-  const deleteFrom = (table: 'shares' | 'stores' | 'items') =>
-    db.deleteFrom(table).where('notebook_id', '=', notebookId);
+  const deleteFrom = (table: 'shares' | 'stores') => db.deleteFrom(table).where('notebook_id', '=', notebookId);
+  const deleteItems = () => db.deleteFrom('items').where('notebook_id', '=', notebookId).where(BY_VERSION);
 
   return {
     ...notebookReader(session, notebookId),
@@ -85,16 +85,15 @@ export function notebookWriter(session: Session, notebookId: string): NotebookWr
       await deleteFrom('stores')
         .$if(keepsSome, (query) => query.where('id', 'not in', storeIds))
         .execute();
-      const others = db
-        .deleteFrom('items')
-        .where('notebook_id', '=', notebookId)
-        .where((eb) => (keepsSome ? eb('store_id', 'is', null).or('store_id', 'not in', storeIds) : eb.lit(true)));
+      const others = deleteItems().where((eb) =>
+        keepsSome ? eb('store_id', 'is', null).or('store_id', 'not in', storeIds) : eb.lit(true),
+      );
       const noted = await others.where('notes', 'is not', null).returning(ITEM_COLUMNS).execute();
       await others.execute();
       return noted.map(toItem);
     },
     async deleteNotebook() {
-      for (const table of ['items', 'stores', 'shares'] as const) await deleteFrom(table).execute();
+      for (const query of [deleteItems(), deleteFrom('stores'), deleteFrom('shares')]) await query.execute();
       await db.deleteFrom('notebooks').where('id', '=', notebookId).execute();
     },
   };
