@@ -1,4 +1,6 @@
-import type { Repository } from '../../core/hub/types';
+import { isDeepStrictEqual } from 'node:util';
+
+import type { NotebookReader, Repository } from '../../core/hub/types';
 import type { Engine } from './engine';
 import { notebookReader } from './notebook-reader';
 import { notebookWriter } from './notebook-writer';
@@ -26,8 +28,23 @@ export function createRepository({ db, exclusively }: Engine): Repository {
       notebookIds.set(shareId, share.notebook_id);
       return share.notebook_id;
     },
-    read: (notebookId, work) =>
-      snapshot.execute((transaction) => work(notebookReader(sessionOn(transaction), notebookId))),
+    // Most reads are polls that find nothing new, where a transaction would triple the round trips. Every write changes
+    // the head, so rows read between two equal heads are of one state, and only a read that met a write needs one.
+    async read(notebookId, work) {
+      const reader = notebookReader(sessionOn(db), notebookId);
+      const head = await reader.head();
+      let hasReadRows = false;
+      const watched = new Proxy(reader, {
+        get(target, method: keyof NotebookReader) {
+          if (method === 'head') return async () => head;
+          hasReadRows = true;
+          return target[method];
+        },
+      });
+      const result = await work(watched);
+      if (!hasReadRows || isDeepStrictEqual(head, await reader.head())) return result;
+      return snapshot.execute((transaction) => work(notebookReader(sessionOn(transaction), notebookId)));
+    },
     write: (notebookId, work) =>
       exclusively(notebookId, (transaction) => work(notebookWriter(sessionOn(transaction), notebookId))),
   };

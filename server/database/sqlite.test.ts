@@ -102,3 +102,22 @@ test('of writes that share a commit, one that fails is undone alone', async () =
   expect(heads.map(({ notebook }) => notebook?.epoch)).toEqual(['first', undefined, 'last']);
   await engine.close();
 });
+
+test('a read that meets a write still sees one state', async () => {
+  const engine = await openSqlite(dataDir);
+  const repository = createRepository(engine);
+  const write = (version) =>
+    repository.write('notebook', async (writer) => {
+      await writer.putNotebook({ version, rosterVersion: 1, epoch: 'first', pastEpochs: [] });
+      await writer.putStores([{ id: 'grocer', version, data: '{}', notes: null }]);
+    });
+  await write(1);
+  let interruption;
+  const versions = await repository.read('notebook', async (reader) => {
+    const { notebook } = await reader.head();
+    await (interruption ??= write(2));
+    return [notebook.version, (await reader.storesSince(0))[0].version];
+  });
+  expect(versions).toEqual([2, 2]);
+  await engine.close();
+});
