@@ -82,7 +82,8 @@ export class Oracle {
     }
     for (const item of update.items) {
       this.added.add(keyOf(item));
-      this.checkStaysTicked(phone, item);
+      // A line that was on screen all along, such as one in an earlier copy, has not come back.
+      if (!before.items.has(item.id)) this.checkStaysTicked(phone, item);
     }
     this.forgetEndedShares(phone, before);
     this.notePrivacy(phone, update);

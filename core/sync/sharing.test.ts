@@ -1,0 +1,104 @@
+import { LIMITS } from '../limits';
+import { Household, sharedGrocer } from './testing/household';
+import { UNDO_MS } from './timing';
+
+test('a phone that shares nothing makes no request, and keeps order, once-keys and Undo over a restart', async () => {
+  const home = await Household.open();
+  const ann = await home.phone();
+  await ann.add(null, 'b', 'a', 'c');
+  expect(ann.item('b').createdAt).toBeLessThan(ann.item('a').createdAt);
+  await ann.replica.undoDelete(await ann.replica.deleteItems(ann.ids('a')));
+  await ann.replica.addItems([], 'key');
+  await ann.replica.deleteItems(ann.ids('b'));
+  await ann.start();
+  await ann.replica.addItems([{ ...ann.item('a'), destination: ann.item('a') }], 'key');
+  await home.sync();
+  expect([ann.list, ann.requests]).toEqual([['All: a', 'All: c'], []]);
+});
+
+test('a delete travels only once its Undo has expired', async () => {
+  const { home, ann, bob } = await sharedGrocer('milk');
+  await ann.replica.deleteItems(ann.ids('milk'));
+  await home.sync();
+  expect(bob.list).toEqual(['grocer: milk']);
+  await home.time.advance(UNDO_MS);
+  await home.sync();
+  expect(bob.list).toEqual([]);
+});
+
+test('stopping keeps last adds, leaves a copy with unsent ones, and empties the server', async () => {
+  const { home, ann, bob, share } = await sharedGrocer();
+  await bob.add('grocer', 'sent');
+  await bob.replica.flush();
+  bob.offline = true;
+  await bob.add('grocer', 'unsent');
+  await ann.replica.stopSharing(share.id);
+  bob.offline = false;
+  await home.sync();
+  expect([ann.list, bob.list]).toEqual([['grocer: sent'], ['(copy) grocer: sent', '(copy) grocer: unsent']]);
+  expect(home.server.repository.dump()).toBe('[]');
+});
+
+test("a captive portal's 403 is only being offline", async () => {
+  const { home, bob } = await sharedGrocer('milk');
+  home.server.faults.refuse = { status: 403, body: '<h1>Log in</h1>' };
+  await expect(bob.pull()).rejects.toMatchObject({ code: 'offline' });
+  expect(bob.list).toEqual(['grocer: milk']);
+});
+
+test.each([false, true])("accepting uploads the joiner's lists only if asked (%s)", async (bringOwn) => {
+  const { home, ann, bob } = await sharedGrocer();
+  await bob.add('Costco', 'present');
+  await bob.join(await ann.share(null), { bringOwn });
+  await home.sync();
+  expect(JSON.stringify(bob.requests).includes('present')).toBe(bringOwn);
+  expect([bob.list, ann.list]).toEqual([['Costco: present'], bringOwn ? ['Costco: present'] : []]);
+});
+
+test('two offline stores of one name merge, and a rename onto another name is refused', async () => {
+  const { home, ann, bob } = await sharedGrocer();
+  await bob.join(await ann.share(null));
+  bob.offline = true;
+  await ann.add('Stop & Shop', 'soap');
+  await bob.add('stop and shop', 'tea');
+  bob.offline = false;
+  await home.sync();
+  expect(bob.list).toEqual(['Stop & Shop: soap', 'Stop & Shop: tea']);
+  const rename = ann.replica.editStore(ann.place('grocer').storeId, { name: 'STOP AND SHOP' });
+  await expect(rename).rejects.toMatchObject({ code: 'store-exists' });
+});
+
+test('an add past the limit is refused and kept privately', async () => {
+  const { home, ann, bob } = await sharedGrocer();
+  await ann.add('grocer', ...Array.from({ length: LIMITS.openItems }, (_, n) => `item ${n}`));
+  await expect(ann.add('grocer', 'more')).rejects.toMatchObject({ code: 'too-many-items' });
+  await ann.replica.flush();
+  await bob.add('grocer', 'extra');
+  await home.sync();
+  expect(bob.notices).toEqual([{ kind: 'refused', code: 'too-many-items', kept: ['extra'] }]);
+  expect(bob.list.filter((line) => line.includes('extra'))).toEqual(['All: extra']);
+}, 60_000);
+
+test('a restored server gets back adds, ticks and a Leave', async () => {
+  const { home, ann, bob } = await sharedGrocer('milk');
+  const all = await ann.share(null);
+  await bob.join(all);
+  const backup = home.server.repository.backup();
+  await bob.replica.leave(all.id);
+  await bob.tick('milk');
+  await bob.add('grocer', 'tea');
+  await home.sync();
+  await home.server.restart(backup);
+  await home.sync();
+  expect([ann.list, bob.list]).toEqual([['grocer: tea'], ['grocer: tea']]);
+  expect(ann.outline.shares.find(({ id }) => id === all.id).members).toHaveLength(1);
+});
+
+test('a database without its token keeps the lists, and an unreadable token changes nothing', async () => {
+  const { ann, bob } = await sharedGrocer('milk');
+  await bob.start(null);
+  expect(bob.outline.shares).toHaveLength(1);
+  for (const phone of [ann, bob]) await phone.start('another');
+  expect([ann.list, ann.outline.shares, bob.list]).toEqual([['grocer: milk'], [], ['(copy) grocer: milk']]);
+  expect(bob.notices).toContainEqual({ kind: 'identity-lost' });
+});
