@@ -1,0 +1,56 @@
+import { observer } from 'mobx-react';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { TIMING } from '../../consts/timing';
+import { haptics } from '../../services/haptics';
+import { useAppState } from '../../state/context';
+import { size } from '../../styles/theme';
+import { PaperBag } from '../icon/paper-bag';
+
+const LISTENING_SCALE = 1.25;
+/** Browsers otherwise take a long touch for scrolling, selecting or their own menu. */
+const HOLDABLE = { touchAction: 'none', userSelect: 'none', WebkitTouchCallout: 'none' } as object;
+
+export const BagButton = observer(function BagButton() {
+  const { t } = useTranslation();
+  const { capture } = useAppState();
+  const isListening = capture.phase === 'starting' || capture.phase === 'listening';
+  const scale = useSharedValue(1);
+  const growing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => scale.set(withSpring(isListening ? LISTENING_SCALE : 1)), [isListening, scale]);
+
+  // A touch is also reported as a press. A press that comes with no touch is a screen reader's.
+  const touchEndsAt = useRef(0);
+  const pressIn = (): void => {
+    touchEndsAt.current = Infinity;
+    capture.press();
+  };
+  const pressOut = (): void => {
+    touchEndsAt.current = Date.now() + TIMING.tap;
+    haptics.release();
+    capture.release();
+  };
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('notebook.speak')}
+      accessibilityHint={t('notebook.speakHint')}
+      onPressIn={pressIn}
+      onPressOut={pressOut}
+      onPress={() => Date.now() > touchEndsAt.current && capture.activate()}
+      onLongPress={() => {}}
+      cancelable={false}
+      pressRetentionOffset={size.column}
+      {...({ delayPressIn: 0 } as object)}
+      style={HOLDABLE}
+    >
+      <Animated.View style={[styles.bag, growing]}>
+        <PaperBag size={size.bag} />
+      </Animated.View>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({ bag: { transformOrigin: 'bottom', pointerEvents: 'none' } });

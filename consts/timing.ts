@@ -1,0 +1,23 @@
+/** How long things take, in milliseconds. */
+export const TIMING = {
+  /** A ticked line stays, struck through, for this long. */
+  strike: 1500,
+  /** Chips commit by themselves after this. */
+  review: 2000,
+  /** People let go on their last syllable, so the microphone stays open a little longer. */
+  releaseTail: 300,
+  /** A shorter press is a tap, which starts hands-free capture. */
+  tap: 350,
+  /** A microphone that took longer than this to open was probably behind a permission prompt. */
+  prompt: 1500,
+  /** Hands-free capture ends after this much quiet. */
+  silenceAfterSpeech: 2500,
+  silenceBeforeSpeech: 8000,
+  /** Noise that yields no words keeps hands-free capture open for no longer than this. */
+  noise: 12_000,
+  notice: 3500,
+  /** A push that is answered sooner never shows the cloud-off icon. */
+  pendingGrace: 700,
+  /** A tap is reported just after the finger lifts, and must still find its row in place. */
+  afterLift: 120,
+} as const;

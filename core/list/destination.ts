@@ -1,0 +1,31 @@
+import { storeKey } from '../merge/store-key';
+import type { Destination } from '../sync/types';
+import type { Store } from './types';
+
+interface Surroundings {
+  /** The stores that can take items. */
+  stores: readonly Store[];
+  /** The store whose tab is showing. */
+  showingId: string | null;
+  /** The notebook that takes new storeless items and new stores. */
+  intakeId: string;
+}
+
+/** Where a named store sends an item. Among stores of one name: the showing tab, then the intake's, then the oldest. */
+export function destinationFor(storeName: string | null, { stores, showingId, intakeId }: Surroundings): Destination {
+  if (storeName === null) return { notebookId: intakeId, storeId: null };
+  const key = storeKey(storeName);
+  const named = stores.filter((store) => storeKey(store.name) === key).sort((a, b) => a.createdAt - b.createdAt);
+  const store =
+    named.find(({ id }) => id === showingId) ?? named.find(({ notebookId }) => notebookId === intakeId) ?? named[0];
+  return store ? { notebookId: store.notebookId, storeId: store.id } : { notebookId: intakeId, newStore: storeName };
+}
+
+export function destinationKey(destination: Destination): string {
+  const store = 'newStore' in destination ? `+${storeKey(destination.newStore)}` : (destination.storeId ?? '');
+  return `${destination.notebookId}/${store}`;
+}
+
+export function namesStore(destination: Destination): boolean {
+  return 'newStore' in destination || destination.storeId !== null;
+}

@@ -1,0 +1,103 @@
+import { expect, test } from './support/test';
+
+test('owner, partner and neighbour: nothing private or outside a share travels', async ({ phone: owner, newPhone }) => {
+  const [partner, neighbour] = [await newPhone(), await newPhone()];
+  const [partnerTraffic, neighbourTraffic] = [partner.recordTraffic(), neighbour.recordTraffic()];
+  const ownerTraffic = owner.recordTraffic();
+  await owner.type('bread, rice from Costco, lemons from grocer, aspirin from the pharmacy');
+  await partner.type('diary, necklace from Costco, tulips from the florist');
+  await neighbour.type('whisky');
+
+  await neighbour.join(await owner.share('grocer', 'Sam'), { name: 'Kit' });
+  expect(ownerTraffic.sent.join()).not.toMatch(/bread|rice|Costco|aspirin|pharmacy/);
+  await partner.join(await owner.share('All'));
+  await partner.expectTabs(['All', 'Costco', 'florist', 'Costco · Sam', 'grocer', 'pharmacy']);
+  await neighbour.expectTabs(['All', 'grocer']);
+
+  // The showing tab takes a store's name first, and otherwise the joined notebook does.
+  await partner.tab('Costco').click();
+  await partner.type('earrings from Costco');
+  await partner.tab('All').click();
+  await partner.type('butter, flour from Costco, nails from Home Depot, limes from grocer');
+  await neighbour.type('pears from grocer, cigars');
+  await owner.expectLines(['bread', 'butter', 'rice', 'flour', 'lemons', 'limes', 'pears', 'aspirin', 'nails']);
+
+  // A move out of the neighbour's store tells them only that the row has left.
+  await owner.button('Edit lemons').click();
+  await owner.field('Item name').fill('kumquats');
+  await owner.choose('Store', 'pharmacy');
+  await owner.button('Save').click();
+  await neighbour.tab('grocer').click();
+  await neighbour.expectLines(['limes', 'pears']);
+
+  await owner.button('Share').click();
+  await expect(owner.text('grocer is also shared by itself, and stays visible to Kit.')).toBeVisible();
+
+  expect(partnerTraffic.sent.join()).toContain('nails');
+  expect(partnerTraffic.sent.join()).not.toMatch(/diary|necklace|earrings|tulips|florist/);
+  expect(neighbourTraffic.sent.join()).not.toMatch(/whisky|cigars/);
+  expect(neighbourTraffic.received.join()).toContain('limes');
+  expect(neighbourTraffic.received.join()).not.toMatch(
+    /bread|butter|"rice|flour|Costco|aspirin|pharmacy|nails|Depot|kumquats/,
+  );
+});
+
+test('bringing one’s own lists in merges same-name stores, and leaves one plain notebook', async ({
+  phone: owner,
+  newPhone,
+}) => {
+  const partner = await newPhone();
+  await owner.type('rice from Costco');
+  await partner.type('milk, apples from Costco');
+  await partner.join(await owner.share('All', 'Sam'), { bringOwn: true });
+  for (const phone of [owner, partner]) {
+    await phone.expectTabs(['All', 'Costco']);
+    await phone.expectLines(['milk', 'apples', 'rice']);
+  }
+  await expect(partner.page.getByRole('heading')).toHaveText(['Costco']);
+});
+
+test('stores made offline, renames, walking orders and deletes reach everyone', async ({ phone: owner, newPhone }) => {
+  const partner = await newPhone();
+  await owner.type('apples from grocer, bread from grocer');
+  await partner.join(await owner.share('All'));
+
+  for (const [phone, item] of [
+    [owner, 'aspirin'],
+    [partner, 'shampoo'],
+  ] as const) {
+    await phone.page.context().setOffline(true);
+    await phone.type(`${item} from the pharmacy`);
+  }
+  for (const phone of [owner, partner]) await phone.page.context().setOffline(false);
+  for (const phone of [owner, partner]) {
+    await phone.expectLines(['apples', 'bread', 'shampoo', 'aspirin']);
+    await phone.expectTabs(['All', 'grocer', 'pharmacy']);
+  }
+
+  await partner.storeMenu('grocer', 'Walking order');
+  await partner.button('Move Produce down').click();
+  await partner.button('Back').click();
+  await partner.storeMenu('pharmacy', 'Delete store');
+  await partner.button('Delete store').click();
+  await owner.expectTabs(['All', 'grocer']);
+  await owner.expectLines(['shampoo', 'aspirin', 'bread', 'apples']);
+});
+
+test('new items can be sent back to one’s own notebook, and leaving keeps the last add', async ({
+  phone: owner,
+  newPhone,
+}) => {
+  const partner = await newPhone();
+  await partner.join(await owner.share('All', 'Sam'));
+  await partner.type('milk');
+  await partner.button('Share').click();
+  await partner.line('New items and stores go into this notebook').click();
+  await partner.button('Close').click();
+  await partner.type('necklace');
+  await expect(partner.page.getByRole('heading')).toHaveText(['Only me', 'Sam’s notebook']);
+
+  await partner.endShare('All', 'Leave');
+  await partner.expectLines(['necklace']);
+  await owner.expectLines(['milk']);
+});

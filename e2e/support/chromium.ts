@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The system's browser: CHROMIUM, or the first one on PATH. */
+export function chromiumLaunch(extraArgs: string[] = []) {
+  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const executablePath = [process.env.CHROMIUM ?? '', ...onPath].find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'The browser tests need Chromium. Install it (apt-get install chromium), or set CHROMIUM to its path.',
+    );
+  }
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', '--disable-component-update', ...extraArgs] };
+}
+
+/** Plays a recording into the microphone, once. */
+export function microphoneArgs(recording: string) {
+  const file = join(__dirname, '../audio', recording);
+  return [
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    `--use-file-for-fake-audio-capture=${file}%noloop`,
+  ];
+}

@@ -1,0 +1,57 @@
+import { test as base, chromium, expect, type Browser, type BrowserContextOptions } from '@playwright/test';
+import { startServer } from '../../server/testing/start-server';
+import { chromiumLaunch, microphoneArgs } from './chromium';
+import { Phone, PHONE } from './phone';
+
+interface PhoneOptions extends BrowserContextOptions {
+  /** A file in e2e/audio that its microphone hears. */
+  hears?: string;
+}
+
+interface Fixtures {
+  /** Opens a fresh install. */
+  newPhone(options?: PhoneOptions): Promise<Phone>;
+  phone: Phone;
+}
+
+export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof startServer>> }>({
+  server: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  newPhone: async ({ browser, server }, provide) => {
+    const opened: Pick<Browser, 'close'>[] = [];
+    const errors: string[] = [];
+    await provide(async ({ hears, ...options } = {}) => {
+      const host = hears ? await chromium.launch(chromiumLaunch(microphoneArgs(hears))) : browser;
+      const context = await host.newContext({ ...PHONE, ...options });
+      opened.push(hears ? host : context);
+      // Loading the speech model would only slow the flows that do not speak.
+      if (!hears) await context.addInitScript(withoutSpeechWorker);
+      const phone = new Phone(await context.newPage());
+      phone.page.on('pageerror', (error) => errors.push(String(error)));
+      await phone.open(server.url);
+      return phone;
+    });
+    await Promise.all(opened.map((part) => part.close()));
+    expect(errors).toEqual([]);
+  },
+
+  phone: async ({ newPhone }, provide) => provide(await newPhone()),
+});
+
+function withoutSpeechWorker() {
+  window.Worker = new Proxy(Worker, {
+    construct: (Real, [url, options]) =>
+      String(url).includes('/speech/')
+        ? Object.assign(new EventTarget(), { postMessage() {}, terminate() {} })
+        : new Real(url, options),
+  });
+}
+
+export { expect };

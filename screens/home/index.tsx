@@ -1,0 +1,16 @@
+import { observer } from 'mobx-react';
+import { CaptureFrame } from '../../components/capture/capture-frame';
+import type { ScreenProps } from '../../consts/routes';
+import { useAppState } from '../../state/context';
+import { MarketScreen } from '../market';
+import { NotebookScreen } from '../notebook';
+
+/** The notebook, or while a trip is on, market mode: so a trip survives a restart, and cannot be swiped away. */
+export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const { current } = useAppState().market;
+  return (
+    <CaptureFrame offersBag={!current} onType={() => navigation.navigate('Typing')}>
+      {current ? <MarketScreen line={current} /> : <NotebookScreen navigation={navigation} />}
+    </CaptureFrame>
+  );
+});

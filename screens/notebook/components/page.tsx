@@ -1,0 +1,83 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { observer } from 'mobx-react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppState } from '../../../state/context';
+import { Line } from '../../../state/line';
+import type { Row } from '../../../state/pages';
+import { size } from '../../../styles/theme';
+import { GroupHeading } from './group-heading';
+import { ItemLine } from './item-line';
+import { CopyNote, EmptyHint, PageFoot } from './page-ends';
+import { PageTurner } from './page-turner';
+import { Paper } from './paper';
+
+const keyOf = (row: Row): string => row.id;
+const kindOf = (row: Row): string => (row instanceof Line ? 'line' : 'heading');
+/** Sideways touches are the page turner's, not the browser's. */
+const SCROLLS_DOWN = { touchAction: 'pan-y' } as object;
+
+const Rows = observer(function Rows({ height, onShare }: { height: number; onShare(): void }) {
+  const { pages, editor } = useAppState();
+  const { showing, rows } = pages;
+  const isReadOnly = showing.kind === 'copy';
+  const list = useRef<FlashListRef<Row>>(null);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const renderItem = useCallback(
+    ({ item }: { item: Row }) =>
+      item instanceof Line ? <ItemLine line={item} isReadOnly={isReadOnly} /> : <GroupHeading heading={item} />,
+    [isReadOnly],
+  );
+
+  // An editor that opens low on the page, or that the keyboard covers, is brought into view.
+  const edited = editor.open?.line;
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => {
+      const layout = edited && list.current?.getLayout(pages.rows.indexOf(edited));
+      const offset = layout ? Math.min(layout.y, layout.y + layout.height - height + size.rule) : 0;
+      if (offset > (list.current?.getAbsoluteLastScrollOffset() ?? 0))
+        list.current?.scrollToOffset({ offset, animated: true });
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [edited, height, pages]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      keyboardShouldPersistTaps="handled"
+      // At the very top, a new first line should show, not slide in above the page's edge.
+      maintainVisibleContentPosition={{ disabled: isAtTop }}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+      contentContainerStyle={SCROLLS_DOWN}
+      ListHeaderComponent={isReadOnly ? <CopyNote notebookId={showing.id} /> : null}
+      ListEmptyComponent={isReadOnly ? null : <EmptyHint tab={showing} />}
+      ListFooterComponent={<PageFoot height={height} onShare={onShare} />}
+    />
+  );
+});
+
+/** The page that shows. No other is mounted. */
+export const Page = observer(function Page({ onShare }: { onShare(): void }) {
+  const { showing } = useAppState().pages;
+  const [height, setHeight] = useState(0);
+  return (
+    <Paper height={height}>
+      <View
+        role="tabpanel"
+        aria-label={showing.label}
+        style={styles.panel}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+      >
+        <PageTurner>
+          <Rows key={showing.id} height={height} onShare={onShare} />
+        </PageTurner>
+      </View>
+    </Paper>
+  );
+});
+
+const styles = StyleSheet.create({ panel: { flex: 1 } });

@@ -1,0 +1,104 @@
+import { observer } from 'mobx-react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { Handwriting } from '../../../components/controls/handwriting';
+import { Tappable } from '../../../components/controls/tappable';
+import { Glyph } from '../../../components/icon/glyph';
+import type { Store } from '../../../core/list/types';
+import { useAppState } from '../../../state/context';
+import type { Tab } from '../../../state/pages';
+import { color, radius, size, space } from '../../../styles/theme';
+
+interface TabStripProps {
+  onMenu(store: Store): void;
+}
+
+interface PaperTabProps extends TabStripProps {
+  tab: Tab;
+  tint: string;
+  isShowing: boolean;
+  reveal(x: number): void;
+}
+
+function PaperTab({ tab, tint, isShowing, reveal, onMenu }: PaperTabProps): ReactNode {
+  const { t } = useTranslation();
+  const { pages } = useAppState();
+  const [x, setX] = useState(0);
+  useEffect(() => void (isShowing && reveal(x)), [isShowing, reveal, x]);
+  return (
+    <Tappable
+      role="tab"
+      label={tab.label}
+      aria-selected={isShowing}
+      accessibilityHint={tab.isShared ? t('common.shared') : undefined}
+      onPress={() => pages.show(tab.id)}
+      onLongPress={tab.kind === 'store' ? () => onMenu(tab.store) : undefined}
+      onLayout={({ nativeEvent }) => setX(nativeEvent.layout.x)}
+      style={styles.target}
+    >
+      <View style={[styles.tab, { backgroundColor: tint }, isShowing && styles.showing]}>
+        <Handwriting size="small" numberOfLines={1} style={styles.name}>
+          {tab.label}
+        </Handwriting>
+        {tab.isShared && <Glyph name="people" size={size.smallGlyph} />}
+      </View>
+    </Tappable>
+  );
+}
+
+export const TabStrip = observer(function TabStrip({ onMenu }: TabStripProps) {
+  const { t } = useTranslation();
+  const { pages, stores } = useAppState();
+  const strip = useRef<ScrollViewInstance>(null);
+  const [reveal] = useState(() => (x: number) => strip.current?.scrollTo({ x: x - size.bigButton }));
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.row}
+    >
+      <View role="tablist" aria-label={t('notebook.tabs')} style={styles.tabs}>
+        {pages.tabs.map((tab, index) => (
+          <PaperTab
+            key={tab.id}
+            tab={tab}
+            tint={tab.kind === 'copy' ? color.border : color.tabs.at((index - 1) % color.tabs.length)!}
+            isShowing={index === pages.showingIndex}
+            reveal={reveal}
+            onMenu={onMenu}
+          />
+        ))}
+      </View>
+      <Tappable label={t('store.new')} onPress={() => stores.askForNew()} style={styles.target}>
+        <View style={[styles.tab, styles.plus]}>
+          <Glyph name="plus" size={size.smallGlyph + space.xs} />
+        </View>
+      </Tappable>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  row: { alignItems: 'flex-end', paddingLeft: size.margin + space.md, paddingRight: space.xxl },
+  tabs: { flexDirection: 'row', alignItems: 'flex-end' },
+  target: { justifyContent: 'flex-end', marginRight: space.xs, userSelect: 'none' },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    minHeight: size.roundButton + space.xxs,
+    maxWidth: size.tabWidth,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    borderTopLeftRadius: radius.md,
+    borderTopRightRadius: radius.md,
+  },
+  showing: { backgroundColor: color.lime, minHeight: size.rule, paddingVertical: space.xs },
+  name: { flexShrink: 1 },
+  plus: { backgroundColor: color.fill, paddingLeft: space.md },
+});

@@ -1,0 +1,82 @@
+import { observer } from 'mobx-react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/controls/icon-button';
+import { Glyph } from '../../components/icon/glyph';
+import { AboveKeyboard } from '../../components/layout/above-keyboard';
+import { Column } from '../../components/layout/column';
+import type { ScreenProps } from '../../consts/routes';
+import type { Store } from '../../core/list/types';
+import { useAppState } from '../../state/context';
+import { color, radius, shadow, size, space } from '../../styles/theme';
+import { Page } from './components/page';
+import { TabStrip } from './components/tab-strip';
+
+const PendingMark = observer(function PendingMark() {
+  const { t } = useTranslation();
+  if (!useAppState().sync.isStalled) return null;
+  return (
+    <View accessible role="img" aria-label={t('notebook.pending')} style={styles.pending}>
+      <Glyph name="cloudOff" color={color.plumSoft} />
+    </View>
+  );
+});
+
+export const NotebookScreen = observer(function NotebookScreen({
+  navigation,
+}: Pick<ScreenProps<'Home'>, 'navigation'>) {
+  const { t } = useTranslation();
+  const { pages, stores, market, sharing } = useAppState();
+  const { showing } = pages;
+  const openMenu = (store: Store): void =>
+    stores.openMenu(store, () => navigation.navigate('Order', { storeId: store.id }));
+  return (
+    <AboveKeyboard>
+      <Column>
+        <View style={styles.header}>
+          <PendingMark />
+          {showing.kind === 'store' && (
+            <IconButton label={t('store.menu')} glyph="more" onPress={() => openMenu(showing.store)} />
+          )}
+          <IconButton label={t('notebook.settings')} glyph="settings" onPress={() => navigation.navigate('Settings')} />
+        </View>
+        <TabStrip onMenu={openMenu} />
+        <Page onShare={() => navigation.navigate('Share', sharing.showingTarget)} />
+        <View style={styles.bar}>
+          <IconButton label={t('notebook.type')} glyph="keyboard" onPress={() => navigation.navigate('Typing')} />
+          <IconButton
+            label={t('notebook.shop')}
+            glyph="cart"
+            onPress={market.start}
+            disabled={showing.kind === 'copy'}
+          />
+        </View>
+      </Column>
+    </AboveKeyboard>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+  },
+  pending: { paddingHorizontal: space.md },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    alignSelf: 'center',
+    width: size.barWidth,
+    height: size.bar,
+    marginTop: space.lg,
+    marginBottom: space.sm,
+    paddingHorizontal: space.xl,
+    borderRadius: radius.pill,
+    backgroundColor: color.white,
+    boxShadow: shadow.float,
+  },
+});

@@ -1,0 +1,75 @@
+import { observer } from 'mobx-react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '../../components/controls/button';
+import { Text } from '../../components/controls/text';
+import { Banner } from '../../components/layout/banner';
+import { Sheet } from '../../components/layout/sheet';
+import type { ScreenProps } from '../../consts/routes';
+import { useAppState } from '../../state/context';
+import { explain } from '../../state/notices';
+import { color } from '../../styles/theme';
+import { InviteLink } from './components/invite-link';
+import { Members } from './components/members';
+import { NotebookChoices } from './components/notebook-choices';
+
+/** Opening it makes the share, if there is none. */
+export const ShareScreen = observer(function ShareScreen({
+  navigation,
+  route: { params: place },
+}: ScreenProps<'Share'>) {
+  const { t } = useTranslation();
+  const { sharing, outline, labels } = useAppState();
+  const [error, setError] = useState<string | null>(null);
+  const share = outline.shareOf(place);
+  const store = outline.store(place.storeId);
+  const isOwn = place.notebookId === outline.ownId;
+
+  const create = (): void => void sharing.create(place).catch((cause: unknown) => setError(explain(cause)));
+  const createIfNeeded = useEffectEvent(() => !share && isOwn && sharing.server && create());
+  useEffect(() => void createIfNeeded(), []);
+
+  // The sheet closes when its share ends, whoever ended it.
+  const isShared = share !== undefined;
+  const [wasShared, setWasShared] = useState(isShared);
+  if (isShared && !wasShared) setWasShared(true);
+  useEffect(() => void (wasShared && !isShared && navigation.goBack()), [wasShared, isShared, navigation]);
+
+  const tabs = [t('place.all'), ...outline.storesOf(place.notebookId).map(({ name }) => name)].join(', ');
+  const notebookTitle = isOwn ? t('share.notebookTitle') : labels.notebook(place.notebookId);
+  const retry = (): void => {
+    setError(null);
+    create();
+  };
+  return (
+    <Sheet title={store ? t('share.storeTitle', { name: store.name }) : notebookTitle} onClose={navigation.goBack}>
+      <Text size="sm">{store ? t('share.storeScope', { name: store.name }) : t('share.notebookScope', { tabs })}</Text>
+      {!sharing.server && <Banner text={t('share.noServer')} />}
+      {!share && sharing.server && !error && <ActivityIndicator color={color.plum} aria-label={t('common.loading')} />}
+      {!share && error && (
+        <>
+          <Banner text={error} />
+          <Button label={t('common.retry')} onPress={retry} />
+        </>
+      )}
+      {share && (
+        <>
+          {sharing.describeOverlaps(share).map((text) => (
+            <Banner key={text} text={text} />
+          ))}
+          <InviteLink link={share.inviteLink} />
+          <Members members={share.members} />
+          {!store && (
+            <NotebookChoices notebookId={place.notebookId} onOpen={(other) => navigation.replace('Share', other)} />
+          )}
+          <Button
+            label={t(isOwn ? 'share.stop' : 'share.leave')}
+            look="danger"
+            onPress={() => sharing.askToEnd(share)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+});

@@ -1,0 +1,29 @@
+import { nameKey, placeName } from '../core/lexicon';
+import type { Category } from '../core/lexicon/aisles';
+import type { ItemDetails } from '../core/list/types';
+import type { Replica } from '../core/sync/types';
+
+type Placement = Pick<ItemDetails, 'category' | 'iconKey'>;
+
+/** The aisles that this person chose for names, which beat the lexicon's. */
+export class AisleMemory {
+  constructor(private readonly replica: Replica) {}
+
+  place(name: string, guess: Placement = placeName(name)): Placement {
+    const category = this.replica.memo(memoKey(name)) as Category | undefined;
+    return category ? moveTo(category, guess) : { category: guess.category, iconKey: guess.iconKey };
+  }
+
+  remember(name: string, category: Category): Promise<void> {
+    return this.replica.saveMemo(memoKey(name), category);
+  }
+}
+
+function memoKey(name: string): string {
+  return `aisle:${nameKey(name)}`;
+}
+
+/** An item keeps a picture of its own, but not the old aisle's stand-in. */
+export function moveTo(category: Category, { iconKey }: Placement): Placement {
+  return { category, iconKey: iconKey.startsWith('aisle-') ? `aisle-${category}` : iconKey };
+}

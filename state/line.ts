@@ -1,0 +1,38 @@
+import { makeAutoObservable, observable } from 'mobx';
+import { faceOf } from '../core/list/line';
+import type { Item } from '../core/list/types';
+
+export interface Strike {
+  isMine: boolean;
+  /** Who ticked it, when that was someone else. */
+  by: string | null;
+}
+
+let lastId = 0;
+
+/** One handwritten line: the open rows of one place and name. A line that has gone keeps its last rows. */
+export class Line {
+  readonly id = `line-${++lastId}`;
+  rows: readonly Item[] = [];
+  face: Item;
+  strike: Strike | null = null;
+
+  constructor(first: Item) {
+    this.rows = [first];
+    this.face = first;
+    makeAutoObservable(this, { id: false, rows: observable.ref, face: observable.ref, strike: observable.ref });
+  }
+
+  get itemIds(): string[] {
+    return this.rows.map((row) => row.id);
+  }
+
+  setRows(rows: readonly Item[]): void {
+    this.rows = rows;
+    this.face = faceOf(rows);
+  }
+
+  setStrike(strike: Strike | null): void {
+    this.strike = strike;
+  }
+}

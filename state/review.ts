@@ -1,0 +1,114 @@
+import { makeAutoObservable, observable, runInAction } from 'mobx';
+import { TIMING } from '../consts/timing';
+import { destinationKey, namesStore } from '../core/list/destination';
+import type { Destination, NewItem } from '../core/sync/types';
+import type { AisleMemory } from './aisle-memory';
+import { EMPTY_BATCH, type Batch, type IntakeState } from './intake';
+import { ItemForm } from './item-form';
+import type { NoticesState } from './notices';
+
+/** The strip of chips between hearing a list and saving it. */
+export class ReviewState {
+  batch = EMPTY_BATCH;
+  /** The strip will commit by itself. */
+  isCountingDown = false;
+  form: ItemForm | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined = undefined;
+
+  constructor(
+    private readonly intake: IntakeState,
+    private readonly aisles: AisleMemory,
+    private readonly notices: NoticesState,
+  ) {
+    makeAutoObservable<this, 'timer'>(
+      this,
+      { batch: observable.ref, form: observable.ref, timer: false },
+      { autoBind: true },
+    );
+  }
+
+  get isOpen(): boolean {
+    return this.batch.items.length > 0;
+  }
+
+  /** The one store that was named, when other items could follow it there. */
+  get soleStore(): Destination | null {
+    const named = this.batch.items.map(({ destination }) => destination).filter(namesStore);
+    const isSole = new Set(named.map(destinationKey)).size === 1 && named.length < this.batch.items.length;
+    return isSole ? named[0]! : null;
+  }
+
+  /** Chips that could not be saved are still here, and stay ahead of the new ones. */
+  present(batch: Batch, { countDown }: { countDown: boolean }): void {
+    const { items, leftOut, clipped } = this.batch;
+    this.pause();
+    this.batch = {
+      items: [...items, ...batch.items],
+      leftOut: `${leftOut}\n${batch.leftOut}`.trim(),
+      clipped: [...clipped, ...batch.clipped],
+    };
+    if (countDown) this.countDown();
+  }
+
+  pause(): void {
+    clearTimeout(this.timer);
+    this.isCountingDown = false;
+  }
+
+  edit(item: NewItem): void {
+    this.pause();
+    if (this.form?.original !== item && this.saveEdit()) this.form = new ItemForm(item, this.aisles);
+  }
+
+  /** Returns whether no chip is left open. */
+  saveEdit(): boolean {
+    const { form } = this;
+    if (!form?.isValid) return !form;
+    const edited = { ...form.details, destination: form.destination };
+    this.setItems(this.batch.items.map((item) => (item === form.original ? edited : item)));
+    void this.notices.attempt(form.rememberAisle());
+    return true;
+  }
+
+  cancelEdit(): void {
+    this.form = null;
+  }
+
+  removeEdited(): void {
+    this.setItems(this.batch.items.filter((item) => item !== this.form?.original));
+    if (!this.isOpen) this.cancel();
+  }
+
+  sendAllTo(destination: Destination): void {
+    if (!this.saveEdit()) return;
+    this.setItems(this.batch.items.map((item) => ({ ...item, destination })));
+    if (this.isCountingDown) this.countDown();
+  }
+
+  /** A chip whose edit is not valid is saved as it was heard. */
+  async commit(): Promise<void> {
+    if (!this.isOpen) return;
+    this.saveEdit();
+    const { batch } = this;
+    this.cancel();
+    const saved = await this.notices.attempt(this.intake.add(batch));
+    if (!saved) runInAction(() => this.present(batch, { countDown: false }));
+  }
+
+  cancel(): void {
+    this.pause();
+    this.batch = EMPTY_BATCH;
+    this.form = null;
+  }
+
+  private countDown(): void {
+    this.pause();
+    this.isCountingDown = true;
+    this.timer = setTimeout(() => void this.commit(), TIMING.review);
+  }
+
+  private setItems(items: readonly NewItem[]): void {
+    this.batch = { ...this.batch, items };
+    this.form = null;
+  }
+}

@@ -1,0 +1,128 @@
+import { placeOf } from '../core/list/line';
+import type { Member, Place, Share } from '../core/list/types';
+import type { Replica } from '../core/sync/types';
+import { t } from '../translations';
+import type { DialogsState } from './dialogs';
+import type { LabelsState } from './labels';
+import type { ListsState } from './lists';
+import type { NoticesState } from './notices';
+import type { OutlineState } from './outline';
+import type { PagesState } from './pages';
+import type { SettingsState } from './settings';
+import type { TextField } from './text-field';
+
+/** Starting and ending shares, and what is left of ended ones. */
+export class SharingState {
+  constructor(
+    private readonly replica: Replica,
+    readonly server: string | null,
+    private readonly outline: OutlineState,
+    private readonly lists: ListsState,
+    private readonly pages: PagesState,
+    private readonly labels: LabelsState,
+    private readonly settings: SettingsState,
+    private readonly dialogs: DialogsState,
+    private readonly notices: NoticesState,
+  ) {}
+
+  /** What Share means on the page that shows. A joined notebook comes before one's own, which takes a second tap. */
+  get showingTarget(): Place {
+    const store = this.outline.store(this.pages.showingStoreId);
+    if (!store) {
+      const joined = this.outline.wholeNotebooks.find(({ kind }) => kind === 'joined');
+      return { notebookId: joined?.id ?? this.outline.ownId, storeId: null };
+    }
+    const { notebookId } = store;
+    const isInJoinedNotebook = notebookId !== this.outline.ownId && this.outline.holdsWhole(notebookId);
+    return { notebookId, storeId: isInJoinedNotebook ? null : store.id };
+  }
+
+  /** The other people who see the page that shows. */
+  get company(): Member[] {
+    const { notebookId, storeId } = this.showingTarget;
+    const shares = [storeId, null].map((scope) => this.outline.shareOf({ notebookId, storeId: scope }));
+    const others = shares.flatMap((share) => share?.members ?? []).filter(({ isMe }) => !isMe);
+    return [...new Map(others.map((member) => [member.id, member])).values()];
+  }
+
+  /** The person's own tabs that nobody else sees, All among them if it has items of its own. */
+  get privateTabs(): string[] {
+    const { ownId: notebookId } = this.outline;
+    const storeless =
+      this.lists.linesAt({ notebookId, storeId: null }).length > 0 ? [{ notebookId, storeId: null }] : [];
+    const places = [...storeless, ...this.outline.storesOf(notebookId).map(placeOf)];
+    return places.filter((place) => !this.outline.isShared(place)).map((place) => this.labels.name(place));
+  }
+
+  /** Rejects if the server cannot be reached or refuses. */
+  async create({ storeId }: Place): Promise<void> {
+    await this.replica.share(storeId, this.settings.current.memberName);
+  }
+
+  /** Other people who see some or all of this share's items through another share. */
+  private overlaps(share: Share): { share: Share; people: Member[] }[] {
+    const crossing = this.outline.shares.filter(
+      (other) =>
+        other.id !== share.id &&
+        other.notebookId === share.notebookId &&
+        (other.storeId === null || share.storeId === null),
+    );
+    const overlaps = crossing.map((other) => ({ share: other, people: other.members.filter(({ isMe }) => !isMe) }));
+    return overlaps.filter(({ people }) => people.length > 0);
+  }
+
+  /** One sentence for each of them. */
+  describeOverlaps(share: Share): string[] {
+    return this.overlaps(share).map((overlap) => {
+      const people = overlap.people.map(({ name }) => name).join(', ');
+      const store = this.outline.store(overlap.share.storeId);
+      return store ? t('share.alsoStore', { people, store: store.name }) : t('share.alsoNotebook', { people });
+    });
+  }
+
+  async rename(field: TextField): Promise<void> {
+    const memberName = field.value || null;
+    if (field.error || memberName === this.settings.current.memberName) return;
+    await this.settings.change({ memberName });
+    await this.notices.attempt(this.replica.renameMe(memberName));
+  }
+
+  sendNewItemsTo(notebookId: string): Promise<boolean> {
+    return this.notices.attempt(this.replica.setIntake(notebookId));
+  }
+
+  /** Says what stopping or leaving will do, and then does it. */
+  askToEnd(share: Share): void {
+    const name = this.outline.store(share.storeId)?.name ?? this.labels.notebook(share.notebookId);
+    const run = (): Promise<boolean> => this.notices.attempt(this.end(share));
+    if (share.role === 'member') {
+      return this.dialogs.confirm(t('share.leaveTitle', { name }), t('share.leaveEffect'), {
+        label: t('share.leave'),
+        run,
+      });
+    }
+    const title = share.storeId ? t('share.stopStoreTitle', { name }) : t('share.stopNotebookTitle');
+    const message = [t('share.stopEffect'), ...this.describeOverlaps(share)].join(' ');
+    this.dialogs.confirm(title, message, { label: t('share.stop'), run });
+  }
+
+  /** Rejects if the server cannot be reached. */
+  end({ id, role }: Share): Promise<void> {
+    return role === 'owner' ? this.replica.stopSharing(id) : this.replica.leave(id);
+  }
+
+  adoptCopy(notebookId: string): void {
+    const run = async (): Promise<void> => {
+      if (await this.notices.attempt(this.replica.adoptCopy(notebookId)))
+        this.notices.show({ text: t('copy.adopted') });
+    };
+    if (!this.outline.shares.some((share) => share.notebookId === this.outline.ownId)) return void run();
+    this.dialogs.confirm(t('copy.adopt'), t('copy.adoptShared'), { label: t('copy.adopt'), danger: false, run });
+  }
+
+  askToDiscardCopy(notebookId: string): void {
+    const title = t('store.deleteTitle', { name: this.labels.copy(notebookId) });
+    const run = (): Promise<boolean> => this.notices.attempt(this.replica.discardCopy(notebookId));
+    this.dialogs.confirm(title, t('copy.discardEffect'), { label: t('common.delete'), run });
+  }
+}

@@ -1,0 +1,75 @@
+import type { Aisle } from '../core/lexicon/aisles';
+import { placeOf } from '../core/list/line';
+import type { Store } from '../core/list/types';
+import type { Replica } from '../core/sync/types';
+import { t } from '../translations';
+import type { DialogChoice, DialogsState } from './dialogs';
+import type { NoticesState } from './notices';
+import type { OutlineState } from './outline';
+import type { PagesState } from './pages';
+import type { SharingState } from './sharing';
+
+/** Making, renaming, ordering and deleting stores. */
+export class StoresState {
+  constructor(
+    private readonly replica: Replica,
+    private readonly outline: OutlineState,
+    private readonly pages: PagesState,
+    private readonly sharing: SharingState,
+    private readonly dialogs: DialogsState,
+    private readonly notices: NoticesState,
+  ) {}
+
+  askForNew(): void {
+    const save = async (name: string): Promise<void> =>
+      this.pages.show(await this.replica.addStore(this.outline.intakeId, name));
+    this.dialogs.open({ kind: 'store-name', title: t('store.new'), submitLabel: t('store.add'), initial: '', save });
+  }
+
+  openMenu(store: Store, editOrder: () => void): void {
+    const choices = [
+      { label: t('store.rename'), run: () => this.askForName(store) },
+      { label: t('store.order'), run: editOrder },
+      ...this.removal(store),
+    ];
+    this.dialogs.open({ kind: 'choices', title: store.name, choices });
+  }
+
+  setOrder(id: string, aisleOrder: readonly Aisle[]): Promise<boolean> {
+    return this.notices.attempt(this.replica.editStore(id, { aisleOrder }));
+  }
+
+  private askForName({ id, name: initial }: Store): void {
+    const save = (name: string): Promise<void> => this.replica.editStore(id, { name });
+    this.dialogs.open({
+      kind: 'store-name',
+      title: t('store.renameTitle'),
+      submitLabel: t('common.save'),
+      initial,
+      save,
+    });
+  }
+
+  /** A store that has its own share is its owner's to delete. Someone who holds only that store can leave it. */
+  private removal(store: Store): DialogChoice[] {
+    const share = this.outline.shareOf(placeOf(store));
+    if (share?.role !== 'member')
+      return [{ label: t('store.delete'), danger: true, run: () => this.askToDelete(store) }];
+    if (this.outline.holdsWhole(store.notebookId)) return [];
+    return [{ label: t('share.leave'), danger: true, run: () => this.sharing.askToEnd(share) }];
+  }
+
+  private askToDelete(store: Store): void {
+    const { id, name, notebookId } = store;
+    const effects = [
+      t('store.deleteMoves'),
+      this.outline.isShared({ notebookId }) && t('store.deleteForEveryone'),
+      this.outline.shareOf(placeOf(store)) && t('store.deleteStopsShare'),
+    ];
+    const run = (): Promise<boolean> => this.notices.attempt(this.replica.deleteStore(id));
+    this.dialogs.confirm(t('store.deleteTitle', { name }), effects.filter(Boolean).join(' '), {
+      label: t('store.delete'),
+      run,
+    });
+  }
+}
