@@ -1,0 +1,127 @@
+import { openApp } from './testing/open-app';
+
+jest.setTimeout(120_000);
+
+const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+let app;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await openApp();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.useRealTimers();
+  app.close();
+});
+
+const chips = () => app.state.review.batch.items.map(({ name }) => name);
+
+async function hold(script, ms = 1000) {
+  app.recognizer.willHear(script);
+  app.state.capture.press();
+  await pass(ms);
+}
+
+async function speak(script) {
+  await hold(script);
+  app.state.capture.release();
+  await pass(300);
+}
+
+test('the microphone stays open for 300 ms after release, and catches the last word', async () => {
+  await hold('milk and');
+  app.state.capture.release();
+  await pass(299);
+  expect(app.recognizer.isListening).toBe(true);
+  app.recognizer.say('eggs');
+  await pass(1);
+  expect(app.recognizer.isListening).toBe(false);
+  expect(chips()).toEqual(['milk', 'eggs']);
+});
+
+test('the chips commit by themselves after 2 s', async () => {
+  await speak('milk and eggs');
+  await pass(1999);
+  expect(app.saved()).toEqual([]);
+  await pass(1);
+  expect(app.saved()).toEqual(['eggs', 'milk']);
+  expect(app.state.capture.isOpen).toBe(false);
+});
+
+test('a tap listens hands-free until the speaker falls silent', async () => {
+  const { capture } = app.state;
+  await hold('milk', 100);
+  capture.release();
+  await pass(2000);
+  app.recognizer.say('and eggs');
+  await pass(2499);
+  expect(capture).toMatchObject({ phase: 'listening', isHandsFree: true });
+  await pass(400);
+  expect(capture).toMatchObject({ phase: 'idle', isHandsFree: false });
+  expect(chips()).toEqual(['milk', 'eggs']);
+});
+
+test.each(['cuts the touch short', 'swallows the release'])(
+  'a permission prompt that %s does not leave the bag stuck',
+  async (effect) => {
+    await hold({ said: 'milk', waitsToOpen: true }, 500);
+    app.presence.setInFront(false);
+    if (effect === 'cuts the touch short') app.state.capture.release();
+    await pass(4000);
+    app.presence.setInFront(true);
+    app.recognizer.open();
+    await pass(5000);
+    expect(app.state.capture.isOpen).toBe(false);
+    expect(app.saved()).toEqual(['milk']);
+  },
+);
+
+test('a fault after some words commits them', async () => {
+  await hold('milk and eggs');
+  app.recognizer.fail('interrupted');
+  await pass(2000);
+  expect(app.saved()).toEqual(['eggs', 'milk']);
+  expect(app.state.capture.isOpen).toBe(false);
+});
+
+test.each([
+  ['holding', hold],
+  ['reviewing', speak],
+])('leaving the app while %s saves what was heard at once', async (_moment, reach) => {
+  await reach('milk and eggs');
+  app.presence.setInFront(false);
+  await pass();
+  expect(app.saved()).toEqual(['eggs', 'milk']);
+  expect(app.recognizer.isListening).toBe(false);
+});
+
+test('holding again commits the strip first', async () => {
+  await speak('milk');
+  await hold('eggs', 0);
+  expect(app.saved()).toEqual(['milk']);
+  expect(chips()).toEqual([]);
+  expect(app.state.capture.transcript).toBe('eggs');
+});
+
+test('every chip can follow the one store that was named', async () => {
+  const { review, pages, outline } = app.state;
+  await app.openStore('Costco');
+  pages.show(null);
+  await speak('milk, eggs, and bread from Costco');
+  review.sendAllTo(review.soleStore);
+  await pass(2000);
+  const { id } = outline.stores.find(({ name }) => name === 'Costco');
+  expect(app.replica.snapshot().items.map(({ storeId }) => storeId)).toEqual([id, id, id]);
+});
+
+test('chips that cannot be saved stay in the strip', async () => {
+  await speak('milk');
+  await app.setReadOnly(true);
+  await pass(2000);
+  expect(chips()).toEqual(['milk']);
+  await app.setReadOnly(false);
+  await app.state.review.commit();
+  expect(app.saved()).toEqual(['milk']);
+});

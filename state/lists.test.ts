@@ -1,0 +1,76 @@
+import { openApp } from './testing/open-app';
+
+jest.setTimeout(120_000);
+
+const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+let app;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await openApp();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.useRealTimers();
+  app.close();
+});
+
+const lines = () => app.state.pages.rows.filter((row) => row.face);
+const queue = () => app.state.market.queue.map(({ face }) => face.name);
+
+test('duplicates make one line with the newest amount, and one tick closes them all', async () => {
+  await app.type('2 apples');
+  await pass(10);
+  await app.type('6 apples');
+  expect(lines().map(({ face }) => [face.name, face.amount])).toEqual([['apples', '6']]);
+  await app.state.lists.tick(lines()[0]);
+  expect(app.saved()).toEqual([]);
+  await pass(1500);
+  expect(lines()).toEqual([]);
+});
+
+test('a tick that cannot be saved is taken back with a warning', async () => {
+  await app.type('milk');
+  await app.setReadOnly(true);
+  const ticking = app.state.lists.tick(lines()[0]);
+  expect(lines()[0].strike).not.toBeNull();
+  await ticking;
+  await pass(10_000);
+  expect(lines().map(({ face, strike }) => [face.name, strike])).toEqual([['milk', null]]);
+  expect(app.state.notices.shown).toMatchObject([{ tone: 'warning' }]);
+  expect(app.saved()).toEqual(['milk']);
+});
+
+test('each of several deletes has its own Undo', async () => {
+  await app.type('milk, eggs, bread');
+  for (const line of lines()) await app.state.lists.delete(line);
+  expect(lines()).toEqual([]);
+  const { shown } = app.state.notices;
+  for (const name of ['milk', 'bread']) shown.find(({ text }) => text.includes(name)).action.run();
+  await pass(10_000);
+  expect(app.saved()).toEqual(['bread', 'milk']);
+  expect(lines()).toHaveLength(2);
+});
+
+test('an assistant command that is delivered twice adds once', async () => {
+  const command = { kind: 'add', id: 'request-1', text: 'milk and eggs' };
+  await app.entryPoint.deliver(command);
+  await app.entryPoint.deliver(command);
+  expect(app.saved()).toEqual(['eggs', 'milk']);
+  for (const line of lines()) await app.state.lists.tick(line);
+  await app.entryPoint.deliver(command);
+  expect(app.entryPoint.handled).toHaveLength(3);
+  expect(app.saved()).toEqual([]);
+});
+
+test('on a trip, a skipped line goes last and a new one follows it', async () => {
+  await app.openStore('Costco');
+  await app.type('milk, eggs, bread');
+  await app.state.market.start();
+  const [first, second, third] = queue();
+  await app.state.market.skip();
+  await app.type('apples');
+  expect(queue()).toEqual([second, third, first, 'apples']);
+  expect(app.marketActivity.card).toMatchObject({ name: second, caption: expect.stringContaining('remaining 4') });
+});
