@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { pullBackRow } from '../merge/future';
-import { isLive, stubOf, type StoreRow } from '../merge/rows';
+import { isLive, isStub, stubOf, type StoreRow } from '../merge/rows';
 import { covers, scopeOf, storesOf } from '../merge/scope';
 import { ApiError } from '../wire/errors';
 import type { PreviewReply } from '../wire/types';
@@ -78,7 +78,8 @@ export async function eraseShare(writer: NotebookWriter, head: ExistingHead, sha
   const stubs = erased
     .filter((item) => wasWithin(scope, item))
     .map(({ row, notes }) => ({
-      row: stubOf({ ...row, deleted: true }),
+      // Marks that wait for their item after a restore must not delete it when it comes.
+      row: isStub(row) ? row : stubOf({ ...row, deleted: true }),
       notes: { formerStoreIds: notes.formerStoreIds },
     }));
   await writer.putItems(stubs.map((stub) => writeItem(stub, notebook.version)));

@@ -6,8 +6,8 @@ import type { Farewell, ItemRecord, NotebookRecord, PendingChange } from '../sto
 import { formatCursor, parseCursor } from '../wire/cursor';
 import { copyLists, keepPrivately } from './copies';
 import type { Draft } from './draft';
-import { unshareItem } from './item-writes';
-import { addNotebook, openItems, ownsShare, unalias } from './places';
+import { copyItem, unshareItem } from './item-writes';
+import { addNotebook, hiddenIds, openItems, ownsShare, unalias } from './places';
 
 /** Whether a store, or with null All, is among what the phone no longer shares. */
 type IsLost = (storeId: string | null) => boolean;
@@ -57,6 +57,13 @@ async function lostItems(draft: Draft, notebook: NotebookRecord, isLost: IsLost)
 function keepCopy(draft: Draft, { id, ownerName }: NotebookRecord, isLost: IsLost): void {
   const copyId = addNotebook(draft, draft.newId(), 'copy', ownerName);
   copyLists(draft, id, copyId, isLost);
+  // The server erases these before it hears of their move, and after a restore the owner may never have had them.
+  const movedOut = queuedIds(draft.queued(id), ({ from }) => from !== undefined && isLost(from));
+  const hidden = hiddenIds(draft);
+  for (const { row } of openItems(draft, id)) {
+    if (!movedOut.has(row.id) || hidden.has(row.id) || isLost(row.fields.storeId)) continue;
+    copyItem(draft, row, { notebookId: copyId, storeId: null });
+  }
   draft.notices.push({ kind: 'share-ended', copyId });
 }
 

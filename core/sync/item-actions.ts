@@ -5,7 +5,7 @@ import { reduceItem } from '../merge/reducer';
 import { isOpen, newItemRow, type ItemFields } from '../merge/rows';
 import type { ItemRecord } from '../storage/records';
 import type { Draft } from './draft';
-import { changeItem, copyItem, createItem, deleteItem, settleItem } from './item-writes';
+import { changeItem, copyItem, createItem, deleteItem, offerAgain, settleItem } from './item-writes';
 import { isShared, openItems, placeOf, requireWritable, resolvePlace } from './places';
 import { Problem } from './problem';
 import { addStore } from './store-actions';
@@ -113,6 +113,7 @@ export async function untick(draft: Draft, ids: readonly string[]): Promise<void
     if (record.isShared) changeItem(draft, record, { op: 'untick', id, at: mine[1] });
     else draft.items.set(id, { ...record, row: { ...record.row, ticks: [] } });
     settleItem(draft, id);
+    if (record.isShared) offerAgain(draft, id);
   }
 }
 

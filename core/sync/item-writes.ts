@@ -66,3 +66,10 @@ export function settleItem(draft: Draft, id: string): void {
   if (notebookId === draft.device.ownId) unshareItem(draft, record);
   else draft.items.set(id, { ...record, row: stubOf(row) });
 }
+
+/** The server erased a finished item if its owner has since stopped sharing and shared again. Otherwise this does nothing. */
+export function offerAgain(draft: Draft, id: string): void {
+  const record = draft.items.get(id);
+  if (record?.notebookId !== draft.device.ownId || !isOpen(record.row)) return;
+  draft.enqueue(record.notebookId, { op: 'add-item', item: packItem(record.row) });
+}

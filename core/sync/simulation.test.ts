@@ -17,6 +17,18 @@ afterEach(() => jest.restoreAllMocks());
 test('200 seeds break no promise', async () => expect(await firstFailure(200)).toBeNull(), 600_000);
 
 test.each([
+  ['its owner unticks it after stopping and sharing again', [5544, 5650, 9519]],
+  ['a member moves it out of a share that has ended', [3467]],
+  ['a share is erased while its marks wait for it after a restore', [9745]],
+])(
+  'an item is not lost when %s',
+  async (_, seeds) => {
+    for (const seed of seeds) expect(await new World(seed).run()).toEqual([]);
+  },
+  600_000,
+);
+
+test.each([
   ['rows are not sent again after a restore', /promise [12]/, uploads, 'uploadEverything', async () => {}],
   ['an item that stops being shared is not kept', /promise [12]/, itemWrites, 'copyItem', () => {}],
   ['ticks do not accumulate', /promise 3/, merge, 'mergeMarks', (row) => row],
