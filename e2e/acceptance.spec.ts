@@ -11,7 +11,7 @@ test('check 1: voice add with amount and store', async ({ newPhone, server }) =>
   await phone.pointAt(phone.button('Hold to speak'));
   await phone.page.mouse.down();
   await expect(phone.text('Listening…')).toBeVisible();
-  await expect(phone.text(/from the pharmacy/i)).toBeVisible({ timeout: 60_000 });
+  await expect(phone.text(/percent.*from the pharmacy/i)).toBeVisible({ timeout: 60_000 });
   await phone.page.mouse.up();
 
   await phone.expectTabs(['All', 'pharmacy']);

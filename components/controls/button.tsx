@@ -53,6 +53,7 @@ export function Button(props: ButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -5,7 +5,9 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The system's browser: CHROMIUM, or the first one on PATH. */
 export function chromiumLaunch(extraArgs: string[] = []) {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder: string) => NAMES.map((name) => join(folder, name)));
   const executablePath = [process.env.CHROMIUM ?? '', ...onPath].find(existsSync);
   if (!executablePath) {
     throw new Error(

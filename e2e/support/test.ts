@@ -16,6 +16,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof startServer>> }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);

@@ -1,3 +1,4 @@
+import { clearInitialURL } from 'expo-linking';
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,12 @@ export const JoinScreen = observer(function JoinScreen({ navigation, route }: Sc
   const [invitation] = useState(useAppState().newInvitation);
   const { step } = invitation;
   const link = route.params?.link;
-  useEffect(() => void (link && invitation.open(link)), [invitation, link]);
+  useEffect(() => {
+    if (!link) return;
+    // Android would otherwise open this invite again each time that the app's screen is recreated.
+    clearInitialURL();
+    void invitation.open(link);
+  }, [invitation, link]);
   useEffect(() => void (step.kind === 'joined' && navigation.popToTop()), [step, navigation]);
 
   if (step.kind === 'preview') {

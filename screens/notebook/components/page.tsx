@@ -1,11 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useAppState } from '../../../state/context';
 import { Line } from '../../../state/line';
 import type { Row } from '../../../state/pages';
-import { size } from '../../../styles/theme';
 import { GroupHeading } from './group-heading';
 import { ItemLine } from './item-line';
 import { CopyNote, EmptyHint, PageFoot } from './page-ends';
@@ -13,7 +11,6 @@ import { PageTurner } from './page-turner';
 import { Paper } from './paper';
 
 const keyOf = (row: Row): string => row.id;
-const kindOf = (row: Row): string => (row instanceof Line ? 'line' : 'heading');
 /** Sideways touches are the page turner's, not the browser's. */
 const SCROLLS_DOWN = { touchAction: 'pan-y' } as object;
 
@@ -21,7 +18,7 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
   const { pages, editor } = useAppState();
   const { showing, rows } = pages;
   const isReadOnly = showing.kind === 'copy';
-  const list = useRef<FlashListRef<Row>>(null);
+  const list = useRef<FlatList<Row>>(null);
   const [isAtTop, setIsAtTop] = useState(true);
   const renderItem = useCallback(
     ({ item }: { item: Row }) =>
@@ -33,24 +30,25 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
   const edited = editor.open?.line;
   useEffect(() => {
     const frame = requestAnimationFrame(() => {
-      const layout = edited && list.current?.getLayout(pages.rows.indexOf(edited));
-      const offset = layout ? Math.min(layout.y, layout.y + layout.height - height + size.rule) : 0;
-      if (offset > (list.current?.getAbsoluteLastScrollOffset() ?? 0))
-        list.current?.scrollToOffset({ offset, animated: true });
+      const index = edited ? pages.rows.indexOf(edited) : -1;
+      if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.3 });
     });
     return () => cancelAnimationFrame(frame);
   }, [edited, height, pages]);
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={rows}
       renderItem={renderItem}
       keyExtractor={keyOf}
-      getItemType={kindOf}
+      initialNumToRender={16}
+      windowSize={5}
+      // The editor is on screen, so its row has been measured.
+      onScrollToIndexFailed={() => {}}
       keyboardShouldPersistTaps="handled"
       // At the very top, a new first line should show, not slide in above the page's edge.
-      maintainVisibleContentPosition={{ disabled: isAtTop }}
+      maintainVisibleContentPosition={isAtTop ? undefined : { minIndexForVisible: 0 }}
       onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       contentContainerStyle={SCROLLS_DOWN}
       ListHeaderComponent={isReadOnly ? <CopyNote notebookId={showing.id} /> : null}
