@@ -10,7 +10,7 @@ const phone = (platform, other) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['<rootDir>/testing/phone-setup.js'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|i18next|react-i18next))',
+    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|i18next|react-i18next))',
   ],
 });
 

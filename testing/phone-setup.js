@@ -1,3 +1,2 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 require('react-native-gesture-handler/jestSetup');
-require('@shopify/flash-list/jestSetup');

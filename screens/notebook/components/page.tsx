@@ -51,8 +51,8 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
       maintainVisibleContentPosition={isAtTop ? undefined : { minIndexForVisible: 0 }}
       onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       contentContainerStyle={SCROLLS_DOWN}
-      ListHeaderComponent={isReadOnly ? <CopyNote notebookId={showing.id} /> : null}
-      ListEmptyComponent={isReadOnly ? null : <EmptyHint tab={showing} />}
+      ListHeaderComponent={isReadOnly ? <CopyNote notebookId={showing.id} /> : undefined}
+      ListEmptyComponent={isReadOnly ? undefined : <EmptyHint tab={showing} />}
       ListFooterComponent={<PageFoot height={height} onShare={onShare} />}
     />
   );
