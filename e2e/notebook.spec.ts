@@ -126,8 +126,7 @@ test('a swipe turns the page and ticks nothing, by mouse and by touch', async ({
 test('a tick keeps the scroll position', async ({ phone }) => {
   const names = many(60);
   await phone.type(names.join(', '));
-  await phone.pointAt(phone.line(names[3]));
-  await phone.page.mouse.wheel(0, 1200);
+  await phone.line(names[32]).evaluate((box) => box.scrollIntoView({ block: 'center' }));
   await expect(phone.line(names[30])).toBeInViewport();
   await phone.line(names[32]).click();
   const before = await phone.line(names[30]).boundingBox();
