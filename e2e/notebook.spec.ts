@@ -134,6 +134,39 @@ test('a tick keeps the scroll position', async ({ phone }) => {
   expect(await phone.line(names[30]).boundingBox()).toEqual(before);
 });
 
+test('the end of a long page, with wrapped lines on it, is one scroll away', async ({ phone }) => {
+  const names = many(300);
+  const long = 'zzaa zzbb zzcc zzdd zzee zzff zzgg zzhh zzii zzjj';
+  await phone.type(long);
+  for (let from = 0; from < names.length; from += 75) await phone.type(names.slice(from, from + 75).join(','));
+  await phone.page.mouse.move(200, 400);
+  await phone.page.mouse.wheel(0, 100_000);
+  await expect(phone.button('Share')).toBeInViewport();
+  await expect(phone.line(names.at(-1))).toBeInViewport();
+  await phone.button(`Edit ${names.at(-1)}`).click();
+  await expect(phone.button('Save')).toBeInViewport();
+});
+
+test('a full disk says so, and loses nothing that was shown as saved', async ({ phone, server }) => {
+  await phone.type('milk, eggs');
+  await phone.expectLines(['milk', 'eggs']);
+  const browser = await phone.page.context().newCDPSession(phone.page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
+  const names = many(75);
+  await phone.type(names.join(','));
+  await expect(phone.page.getByRole('alert')).toContainText('That wasn’t saved.');
+  await phone.expectLines(['milk', 'eggs']);
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+  await phone.button('Type items').click();
+  await expect(phone.field('Items')).toHaveValue(names.join(','));
+  await phone.field('Items').fill('bread');
+  await phone.field('Items').press('Enter');
+  await phone.expectLines(['bread', 'milk', 'eggs']);
+  await phone.restart();
+  await phone.expectLines(['bread', 'milk', 'eggs']);
+});
+
 test('a second tab takes the lists over, and the first can take them back', async ({ phone, server }) => {
   await phone.type('milk');
   await phone.expectLines(['milk']);

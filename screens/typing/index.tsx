@@ -18,6 +18,9 @@ import { size, space } from '../../styles/theme';
 // Enter submits, though the field has several lines for a pasted list. Each platform has its own name for that.
 const ENTER_SUBMITS = PLATFORM === 'web' ? { blurOnSubmit: true } : { submitBehavior: 'submit' as const };
 
+// On a phone, a field of several lines grows by itself.
+const GROWS = PLATFORM === 'web' && ({ fieldSizing: 'content' } as object);
+
 export const TypingScreen = observer(function TypingScreen({ navigation }: ScreenProps<'Typing'>) {
   const { t } = useTranslation();
   const { intake, notices } = useAppState();
@@ -52,7 +55,7 @@ export const TypingScreen = observer(function TypingScreen({ navigation }: Scree
         isHandwritten
         multiline
         autoFocus
-        style={styles.field}
+        style={[styles.field, GROWS]}
         {...ENTER_SUBMITS}
       />
       <Button label={t(isInvite ? 'add.openInvite' : 'add.submit')} onPress={submit} />

@@ -9,6 +9,7 @@ import { ItemLine } from './item-line';
 import { CopyNote, EmptyHint, PageFoot } from './page-ends';
 import { PageTurner } from './page-turner';
 import { Paper } from './paper';
+import { PAGE_HEAD, useRowLayouts } from './use-row-layouts';
 
 const keyOf = (row: Row): string => row.id;
 /** Sideways touches are the page turner's, not the browser's. */
@@ -20,10 +21,19 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
   const isReadOnly = showing.kind === 'copy';
   const list = useRef<FlatList<Row>>(null);
   const [isAtTop, setIsAtTop] = useState(true);
+  const { measure, layoutOf } = useRowLayouts(rows);
   const renderItem = useCallback(
-    ({ item }: { item: Row }) =>
-      item instanceof Line ? <ItemLine line={item} isReadOnly={isReadOnly} /> : <GroupHeading heading={item} />,
-    [isReadOnly],
+    ({ item }: { item: Row }) => (
+      <View onLayout={(event) => measure(item.id, event)}>
+        {item instanceof Line ? <ItemLine line={item} isReadOnly={isReadOnly} /> : <GroupHeading heading={item} />}
+      </View>
+    ),
+    [isReadOnly, measure],
+  );
+  const head = isReadOnly && (
+    <View onLayout={(event) => measure(PAGE_HEAD, event)}>
+      <CopyNote notebookId={showing.id} />
+    </View>
   );
 
   // An editor that opens low on the page, or that the keyboard covers, is brought into view.
@@ -44,14 +54,13 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
       keyExtractor={keyOf}
       initialNumToRender={16}
       windowSize={5}
-      // The editor is on screen, so its row has been measured.
-      onScrollToIndexFailed={() => {}}
+      getItemLayout={layoutOf}
       keyboardShouldPersistTaps="handled"
       // At the very top, a new first line should show, not slide in above the page's edge.
       maintainVisibleContentPosition={isAtTop ? undefined : { minIndexForVisible: 0 }}
       onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       contentContainerStyle={SCROLLS_DOWN}
-      ListHeaderComponent={isReadOnly ? <CopyNote notebookId={showing.id} /> : undefined}
+      ListHeaderComponent={head || undefined}
       ListEmptyComponent={isReadOnly ? undefined : <EmptyHint tab={showing} />}
       ListFooterComponent={<PageFoot height={height} onShare={onShare} />}
     />
