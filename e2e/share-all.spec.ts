@@ -84,6 +84,30 @@ test('stores made offline, renames, walking orders and deletes reach everyone', 
   await owner.expectLines(['shampoo', 'aspirin', 'bread', 'apples']);
 });
 
+test('tab order reaches a joiner, and a member’s move of a tab reaches the owner', async ({
+  phone: owner,
+  newPhone,
+}) => {
+  await owner.type('rice from Costco, lemons from grocer, soap from Target');
+  await owner.storeMenu('Target', 'Move tab left');
+  await owner.expectTabs(['All', 'Costco', 'Target', 'grocer']);
+  const partner = await newPhone();
+  await partner.join(await owner.share('All'));
+  await partner.expectTabs(['All', 'Costco', 'Target', 'grocer']);
+
+  await partner.storeMenu('Costco', 'Move tab right');
+  await owner.expectTabs(['All', 'Target', 'Costco', 'grocer']);
+  await owner.expectLines(['soap', 'rice', 'lemons']);
+});
+
+test('the owner is told who joins and leaves', async ({ phone: owner, newPhone }) => {
+  const partner = await newPhone();
+  const link = await owner.share('All', 'Sam');
+  await Promise.all([owner.text('Kit joined your notebook').waitFor(), partner.join(link, { name: 'Kit' })]);
+  await expect(partner.page.getByRole('status')).toHaveCount(0);
+  await Promise.all([owner.text('Kit left your notebook').waitFor(), partner.endShare('All', 'Leave')]);
+});
+
 test('new items can be sent back to one’s own notebook, and leaving keeps the last add', async ({
   phone: owner,
   newPhone,

@@ -108,7 +108,10 @@ export function createAppState(services: Services): AppState {
   const state = assemble(services);
   services.replica.subscribe((update) =>
     runInAction(() => {
-      if (update.outline) state.outline.replace(update.outline);
+      if (update.outline) {
+        state.sharing.announceMembers(update.outline.shares);
+        state.outline.replace(update.outline);
+      }
       state.lists.apply(update);
       state.sync.update(update.status);
       for (const notice of update.notices) announce(state, notice);

@@ -11,6 +11,11 @@ import type { PagesState } from './pages';
 import type { SettingsState } from './settings';
 import type { TextField } from './text-field';
 
+function namesOnlyIn(members: readonly Member[], others: readonly Member[]): string {
+  const extra = members.filter(({ id, isMe }) => !isMe && !others.some((other) => other.id === id));
+  return extra.map(({ name }) => name).join(', ');
+}
+
 /** Starting and ending shares, and what is left of ended ones. */
 export class SharingState {
   constructor(
@@ -80,6 +85,17 @@ export class SharingState {
     });
   }
 
+  /** Says who has joined or left, given the shares as they are about to be. */
+  announceMembers(next: readonly Share[]): void {
+    for (const share of next) {
+      const before = this.outline.shares.find(({ id }) => id === share.id)?.members ?? share.members;
+      const place = this.nameOf(share);
+      const [joined, left] = [namesOnlyIn(share.members, before), namesOnlyIn(before, share.members)];
+      if (joined) this.notices.show({ text: t('share.joined', { people: joined, place }) });
+      else if (left) this.notices.show({ text: t('share.left', { people: left, place }) });
+    }
+  }
+
   async rename(field: TextField): Promise<void> {
     const memberName = field.value || null;
     if (field.error || memberName === this.settings.current.memberName) return;
@@ -93,7 +109,7 @@ export class SharingState {
 
   /** Says what stopping or leaving will do, and then does it. */
   askToEnd(share: Share): void {
-    const name = this.outline.store(share.storeId)?.name ?? this.labels.notebook(share.notebookId);
+    const name = this.nameOf(share);
     const run = (): Promise<boolean> => this.notices.attempt(this.end(share));
     if (share.role === 'member') {
       return this.dialogs.confirm(t('share.leaveTitle', { name }), t('share.leaveEffect'), {
@@ -101,9 +117,8 @@ export class SharingState {
         run,
       });
     }
-    const title = share.storeId ? t('share.stopStoreTitle', { name }) : t('share.stopNotebookTitle');
     const message = [t('share.stopEffect'), ...this.describeOverlaps(share)].join(' ');
-    this.dialogs.confirm(title, message, { label: t('share.stop'), run });
+    this.dialogs.confirm(t('share.stopTitle', { name }), message, { label: t('share.stop'), run });
   }
 
   /** Rejects if the server cannot be reached. */
@@ -124,5 +139,10 @@ export class SharingState {
     const title = t('store.deleteTitle', { name: this.labels.copy(notebookId) });
     const run = (): Promise<boolean> => this.notices.attempt(this.replica.discardCopy(notebookId));
     this.dialogs.confirm(title, t('copy.discardEffect'), { label: t('common.delete'), run });
+  }
+
+  private nameOf({ notebookId, storeId }: Share): string {
+    if (storeId === null && notebookId === this.outline.ownId) return t('share.yourNotebook');
+    return this.outline.store(storeId)?.name ?? this.labels.notebook(notebookId);
   }
 }

@@ -1,5 +1,6 @@
 import type { Aisle } from '../core/lexicon/aisles';
 import { placeOf } from '../core/list/line';
+import { moved } from '../core/list/moved';
 import type { Store } from '../core/list/types';
 import type { Replica } from '../core/sync/types';
 import { t } from '../translations';
@@ -30,6 +31,7 @@ export class StoresState {
     const choices = [
       { label: t('store.rename'), run: () => this.askForName(store) },
       { label: t('store.order'), run: editOrder },
+      ...this.moves(store),
       ...this.removal(store),
     ];
     this.dialogs.open({ kind: 'choices', title: store.name, choices });
@@ -48,6 +50,27 @@ export class StoresState {
       initial,
       save,
     });
+  }
+
+  /** Tabs are ordered within their notebook, by those who hold all of it. */
+  private moves({ id, notebookId }: Store): DialogChoice[] {
+    if (!this.outline.holdsWhole(notebookId)) return [];
+    const tabs = this.outline.storesOf(notebookId);
+    const from = tabs.findIndex((tab) => tab.id === id);
+    const steps = [
+      { label: t('store.moveLeft'), to: from - 1 },
+      { label: t('store.moveRight'), to: from + 1 },
+    ];
+    return steps
+      .filter(({ to }) => tabs[to])
+      .map(({ label, to }) => ({ label, run: () => this.notices.attempt(this.number(moved(tabs, from, to))) }));
+  }
+
+  /** Stores made at the same moment on two phones can have one position, so a swap of two would not always do. */
+  private async number(tabs: readonly Store[]): Promise<void> {
+    for (const [index, { id, position }] of tabs.entries()) {
+      if (position !== index + 1) await this.replica.editStore(id, { position: index + 1 });
+    }
   }
 
   /** A store that has its own share is its owner's to delete. Someone who holds only that store can leave it. */

@@ -8,6 +8,7 @@ import { Text } from '../../components/controls/text';
 import { SubScreen } from '../../components/layout/sub-screen';
 import type { ScreenProps } from '../../consts/routes';
 import { AISLES, type Aisle } from '../../core/lexicon/aisles';
+import { moved } from '../../core/list/moved';
 import { useAppState } from '../../state/context';
 import { space } from '../../styles/theme';
 import { AisleRow } from './components/aisle-row';
@@ -23,10 +24,9 @@ export const OrderScreen = observer(function OrderScreen({ navigation, route }: 
 
   const order = [...new Set([...store.aisleOrder, ...AISLES])];
   const move = (aisle: Aisle, to: number): void => {
-    const rest = order.filter((other) => other !== aisle);
-    void stores.setOrder(store.id, [...rest.slice(0, to), aisle, ...rest.slice(to)]);
-    const moved = { aisle: t(`aisle.${aisle}`), position: to + 1, total: order.length };
-    AccessibilityInfo.announceForAccessibility(t('order.moved', moved));
+    void stores.setOrder(store.id, moved(order, order.indexOf(aisle), to));
+    const place = { aisle: t(`aisle.${aisle}`), position: to + 1, total: order.length };
+    AccessibilityInfo.announceForAccessibility(t('order.moved', place));
   };
   return (
     <SubScreen title={t('store.order')} onBack={navigation.goBack}>
