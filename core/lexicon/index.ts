@@ -1,3 +1,2 @@
-export { nameKey, wordKey } from './keys';
-export { phraseTree, type PhraseNode } from './phrase-tree';
+export { nameKey } from './keys';
 export { placeName } from './place-name';

@@ -1,4 +1,4 @@
-import { nameKey, wordKey } from '.';
+import { nameKey, wordKey } from './keys';
 
 describe('wordKey', () => {
   test.each([

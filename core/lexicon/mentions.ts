@@ -2,7 +2,8 @@ import { BRANDS, GENERAL_BRANDS } from './clues/brands';
 import { TELLING_WORDS } from './clues/telling-words';
 import { CLUE_WORDS } from './clues/words';
 import { wordKeys } from './keys';
-import { buildTree, phraseTree, type Entry, type PhraseNode } from './phrase-tree';
+import { lazy } from './memo';
+import { PhraseTree, products, type Entry } from './phrase-tree';
 
 /** Stands among a name's keys wherever a comma, bracket or dash starts a new clause. */
 export const CLAUSE_BREAK = ',';
@@ -19,24 +20,19 @@ export function covers({ start, end }: Mention, at: number): boolean {
   return at >= start && at < end;
 }
 
-let trees: Record<'brand' | 'general' | 'telling' | 'clue', PhraseNode> | undefined;
-
-function clueTrees(): NonNullable<typeof trees> {
-  return (trees ??= {
-    brand: buildTree(BRANDS),
-    general: buildTree({ other: `aisle: ${GENERAL_BRANDS.join(', ')}` }),
-    telling: buildTree(TELLING_WORDS),
-    clue: buildTree(CLUE_WORDS),
-  });
-}
+/** Makers that keep to one aisle. */
+export const brands = lazy(() => new PhraseTree(BRANDS));
+const generalBrands = lazy(() => new PhraseTree(GENERAL_BRANDS));
+const tellingWords = lazy(() => new PhraseTree(TELLING_WORDS));
+const clueWords = lazy(() => new PhraseTree(CLUE_WORDS));
 
 /** The longest phrase of `tree` that begins at `start`. */
-export function longestAt(tree: PhraseNode, keys: string[], start: number, kind: Mention['kind']): Mention | undefined {
+export function longestAt(tree: PhraseTree, keys: string[], start: number, kind: Mention['kind']): Mention | undefined {
   let longest: Mention | undefined;
-  let node: PhraseNode | undefined = tree;
-  for (let at = start; node && at < keys.length; at++) {
-    node = node.next?.get(keys[at]!);
-    if (node?.entry) longest = { entry: node.entry, kind, start, end: at + 1 };
+  let node = tree.branch(keys[start] ?? '');
+  for (let end = start + 1; node; end++) {
+    if (node.value) longest = { entry: node.value, kind, start, end };
+    node = node.next?.get(keys[end] ?? '');
   }
   return longest;
 }
@@ -60,7 +56,7 @@ export function isShort(keys: string[]): boolean {
 }
 
 function openingBrand(name: string, keys: string[]): Mention | undefined {
-  const brand = longestAt(clueTrees().brand, keys, 0, 'brand');
+  const brand = longestAt(brands(), keys, 0, 'brand');
   if (brand?.end !== 1) return brand;
   // Keys fold "Young's" and "young" together, and "young spinach" is no frozen fish.
   if (brand.entry.phrase.endsWith('s') && !/^\s*\S+s\b/i.test(name)) return undefined;
@@ -69,7 +65,7 @@ function openingBrand(name: string, keys: string[]): Mention | undefined {
 }
 
 function openingMention(name: string, keys: string[]): Mention | undefined {
-  const product = longestAt(phraseTree(), keys, 0, 'product');
+  const product = longestAt(products(), keys, 0, 'product');
   if (product && /^[A-Z]/.test(product.entry.phrase)) product.kind = 'brand';
   const brand = openingBrand(name, keys);
   return brand?.kind === 'brand' ? longer(brand, product) : longer(product, brand);
@@ -77,12 +73,12 @@ function openingMention(name: string, keys: string[]): Mention | undefined {
 
 /** The known phrases of a name, left to right, taking the longest at each word. */
 export function findMentions(name: string, keys: string[]): Mention[] {
-  const { general, telling, clue } = clueTrees();
   const mentions: Mention[] = [];
-  let at = longestAt(general, keys, 0, 'brand')?.end ?? 0;
+  let at = longestAt(generalBrands(), keys, 0, 'brand')?.end ?? 0;
   while (at < keys.length) {
-    const known = at === 0 ? openingMention(name, keys) : longestAt(phraseTree(), keys, at, 'product');
-    const mention = longer(known, longer(longestAt(telling, keys, at, 'telling'), longestAt(clue, keys, at, 'clue')));
+    const known = at === 0 ? openingMention(name, keys) : longestAt(products(), keys, at, 'product');
+    const hint = longer(longestAt(tellingWords(), keys, at, 'telling'), longestAt(clueWords(), keys, at, 'clue'));
+    const mention = longer(known, hint);
     if (mention) mentions.push(mention);
     at = mention?.end ?? at + 1;
   }

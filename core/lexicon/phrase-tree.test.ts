@@ -1,22 +1,25 @@
-import { phraseTree, wordKey, type PhraseNode } from '.';
 import { CATEGORIES } from './aisles';
 import { BRANDS } from './clues/brands';
 import { TELLING_WORDS } from './clues/telling-words';
 import { CLUE_WORDS } from './clues/words';
 import { ENTRIES } from './entries';
 import { ITEM_ICON_KEYS } from './icon-keys';
-import { wordKeys } from './keys';
-import { readEntries } from './phrase-tree';
+import { wordKey, wordKeys } from './keys';
+import { products, readEntries } from './phrase-tree';
 
 const entries = readEntries(ENTRIES);
 const keyOf = (phrase: string) => wordKeys(phrase).join(' ');
 const find = (keys: string[]) =>
-  keys.reduce<PhraseNode | undefined>((node, key) => node?.next?.get(key), phraseTree())?.entry;
+  keys.slice(1).reduce((node, key) => node?.next?.get(key), products().branch(keys[0]))?.value;
 
 describe.each(Object.entries({ ENTRIES, BRANDS, TELLING_WORDS, CLUE_WORDS }))('%s', (_name, lists) => {
-  test('has only lines of the form "icon: phrase, phrase"', () => {
-    const lines = Object.values(lists).flatMap((list) => list.trim().split('\n'));
-    expect(lines.filter((line) => !/^[a-z-]+: [^\s,:]+(?:,? [^\s,:]+)*$/.test(line))).toEqual([]);
+  test('has only groups of the form "icon: phrase, phrase", in lines of 120 characters at most', () => {
+    const text = Object.values(lists)
+      .map((list) => list.trim())
+      .join('\n');
+    const groups = text.replaceAll(',\n  ', ', ').split('\n');
+    expect(groups.filter((group) => !/^[a-z-]+: [^\s,:]+(?:,? [^\s,:]+)*$/.test(group))).toEqual([]);
+    expect(text.split('\n').filter((line) => line.length > 120)).toEqual([]);
   });
 
   test('has no phrase twice', () => {

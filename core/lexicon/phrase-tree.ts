@@ -2,6 +2,7 @@ import { CATEGORIES, type Category } from './aisles';
 import { ENTRIES } from './entries';
 import type { IconKey } from './icon-keys';
 import { wordKey, wordKeys } from './keys';
+import { lazy } from './memo';
 
 export interface Placement {
   category: Category;
@@ -12,73 +13,86 @@ export interface Entry extends Placement {
   phrase: string;
 }
 
-/** `next` is keyed by `wordKey`; `entry` is set where a whole phrase ends. */
-export interface PhraseNode {
-  next?: Map<string, PhraseNode>;
-  entry?: Entry;
+/** Phrases, word by word: `next` is keyed by `wordKey`, and `value` is set where a whole phrase ends. */
+export interface PhraseNode<T = Entry> {
+  next: Map<string, PhraseNode<T>> | undefined;
+  value: T | undefined;
 }
 
-/** For each aisle, lines of `icon-key: phrase, phrase`. The icon `aisle` is the aisle's own picture. */
+export const emptyNode = <T>(): PhraseNode<T> => ({ next: undefined, value: undefined });
+
+export function addPhrase<T>(root: PhraseNode<T>, keys: readonly string[], value: T): void {
+  let node = root;
+  for (let at = 0; at < keys.length; at++) {
+    node.next ??= new Map();
+    let child = node.next.get(keys[at]!);
+    if (!child) node.next.set(keys[at]!, (child = emptyNode()));
+    node = child;
+  }
+  node.value = value;
+}
+
+/**
+ * For each aisle, groups of `icon-key: phrase, phrase`, which carry on in indented lines. The icon `aisle` is the
+ * aisle's own picture.
+ */
 export type PhraseLists = Partial<Record<Category, string>>;
 
 export function readEntries(lists: PhraseLists): Entry[] {
   const entries: Entry[] = [];
   for (const category of CATEGORIES) {
-    for (const line of lists[category]?.split('\n') ?? []) {
-      const colon = line.indexOf(': ');
-      if (colon < 0) continue;
-      const icon = line.slice(0, colon);
+    for (const group of lists[category]?.trim().split(/\n(?! )/) ?? []) {
+      const [icon = '', phrases = ''] = group.split(': ');
       const iconKey = (icon === 'aisle' ? `aisle-${category}` : icon) as IconKey;
-      for (const phrase of line.slice(colon + 2).split(', ')) entries.push({ phrase, category, iconKey });
+      phrases.split(/,\s+/).forEach((phrase) => entries.push({ phrase, category, iconKey }));
     }
   }
   return entries;
 }
 
-const FIRST_BREAK = /[ \-&.!]/;
+const FIRST_WORD = /^[^ \-&.!]+/;
 
-/** A phrase's first word and all that can follow it. Most are never asked for, so each grows only when it is. */
-class Branch implements PhraseNode {
-  entry: Entry | undefined;
-  waiting: Entry[] | undefined;
-  private grown: PhraseNode | undefined;
+function pushTo<K>(groups: Map<K, Entry[]>, key: K, entry: Entry): void {
+  const group = groups.get(key);
+  if (group) group.push(entry);
+  else groups.set(key, [entry]);
+}
 
-  get next(): Map<string, PhraseNode> | undefined {
-    if (!this.grown) {
-      this.grown = {};
-      for (const entry of this.waiting ?? []) insert(this.grown, wordKeys(entry.phrase).slice(1), entry);
+/**
+ * Finds phrases by their first word. A list asks for a few words in thousands, so phrases wait by their first letter,
+ * then by their first word, and are taken apart only when that word turns up.
+ */
+export class PhraseTree {
+  private readonly byLetter = new Map<string, Entry[]>();
+  private readonly byWord = new Map<string, Map<string, Entry[]>>();
+  private readonly root = emptyNode<Entry>();
+
+  constructor(lists: PhraseLists) {
+    readEntries(lists).forEach((entry) => {
+      const letter = entry.phrase[0]!;
+      pushTo(this.byLetter, letter >= 'a' && letter <= 'z' ? letter : wordKey(entry.phrase.slice(0, 2))[0]!, entry);
+    });
+  }
+
+  /** The phrases that start with a letter, by the key of their first word. */
+  shelf(letter: string): ReadonlyMap<string, Entry[]> | undefined {
+    const entries = this.byLetter.get(letter);
+    if (!entries || this.byWord.has(letter)) return this.byWord.get(letter);
+    const shelf = new Map<string, Entry[]>();
+    entries.forEach((entry) => pushTo(shelf, wordKey(FIRST_WORD.exec(entry.phrase)![0]), entry));
+    this.byWord.set(letter, shelf);
+    return shelf;
+  }
+
+  /** All that can follow a first word. */
+  branch(key: string): PhraseNode | undefined {
+    if (!this.root.next?.has(key)) {
+      const entries = this.shelf(key.charAt(0))?.get(key);
+      entries?.forEach((entry) => addPhrase(this.root, wordKeys(entry.phrase), entry));
     }
-    return this.grown.next;
+    return this.root.next?.get(key);
   }
 }
 
-function insert(root: PhraseNode, keys: string[], entry: Entry): void {
-  let node = root;
-  for (const key of keys) {
-    node.next ??= new Map();
-    let child = node.next.get(key);
-    if (!child) node.next.set(key, (child = {}));
-    node = child;
-  }
-  node.entry = entry;
-}
-
-export function buildTree(lists: PhraseLists): PhraseNode {
-  const branches = new Map<string, Branch>();
-  for (const entry of readEntries(lists)) {
-    const end = entry.phrase.search(FIRST_BREAK);
-    const key = wordKey(end < 0 ? entry.phrase : entry.phrase.slice(0, end));
-    let branch = branches.get(key);
-    if (!branch) branches.set(key, (branch = new Branch()));
-    if (end < 0) branch.entry = entry;
-    else (branch.waiting ??= []).push(entry);
-  }
-  return { next: branches };
-}
-
-let tree: PhraseNode | undefined;
-
-/** Every product in the lexicon, word by word. Built on first use, so that it costs nothing at start-up. */
-export function phraseTree(): PhraseNode {
-  return (tree ??= buildTree(ENTRIES));
-}
+/** Every product in the lexicon. */
+export const products = lazy(() => new PhraseTree(ENTRIES));

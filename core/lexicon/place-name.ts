@@ -1,7 +1,7 @@
 import { chooseHead } from './head';
 import { clauseKeys, covers, findMentions, isShort, longestAt } from './mentions';
 import { applyModifiers } from './modifiers';
-import { phraseTree, type Entry, type Placement } from './phrase-tree';
+import { products, type Entry, type Placement } from './phrase-tree';
 import { respell } from './spelling';
 
 /** No real name runs longer, and what follows wouldn't change the aisle. */
@@ -11,8 +11,8 @@ const PEPPER: Placement = { category: 'baking', iconKey: 'spice' };
 
 /** The entry for the whole name, even when a word of it was split in two ("pop corn"). */
 function exactEntry(keys: string[]): Entry | undefined {
-  const whole = longestAt(phraseTree(), keys, 0, 'product');
-  return whole?.end === keys.length ? whole.entry : phraseTree().next?.get(keys.join(''))?.entry;
+  const whole = longestAt(products(), keys, 0, 'product');
+  return whole?.end === keys.length ? whole.entry : products().branch(keys.join(''))?.value;
 }
 
 function place(name: string): Placement | Entry {

@@ -1,23 +1,11 @@
 import { wordKey } from './keys';
-import { phraseTree } from './phrase-tree';
+import { products } from './phrase-tree';
 
 const SHORTEST_TYPO = 5;
 /** One changed letter turns too many short words into other real ones. */
 const SHORTEST_WRONG_LETTER = 7;
 const SHORTEST_START = 3;
 const SHORTEST_ENDING = 4;
-
-const shelves = new Map<string, string[]>();
-
-/** The one-word products that start with a letter. People seldom get the first letter wrong. */
-function shelf(letter: string): string[] {
-  let keys = shelves.get(letter);
-  if (!keys) {
-    keys = Array.from(phraseTree().next?.keys() ?? []).filter((key) => key[0] === letter && isProduct(key));
-    shelves.set(letter, keys);
-  }
-  return keys;
-}
 
 /** Whether one letter was left out, added, swapped with the next or mistyped. */
 function isOneSlipFrom(typed: string, known: string): boolean {
@@ -36,13 +24,15 @@ function isOneSlipFrom(typed: string, known: string): boolean {
 }
 
 function isProduct(key: string): boolean {
-  return phraseTree().next?.get(key)?.entry !== undefined;
+  return products().branch(key)?.value !== undefined;
 }
 
 /** The known words that an unknown one stands for: a typo (brocoli), or words run together (peanutbutter). */
 export function respell(key: string): string[] {
   if (key.length < SHORTEST_TYPO || isProduct(key)) return [key];
-  const meant = shelf(key.charAt(0)).find((known) => isOneSlipFrom(key, known));
+  // People seldom get the first letter wrong.
+  const shelf = Array.from(products().shelf(key.charAt(0))?.keys() ?? []);
+  const meant = shelf.find((known) => isOneSlipFrom(key, known) && isProduct(known));
   if (meant) return [meant];
   for (let at = SHORTEST_START; at <= key.length - SHORTEST_ENDING; at++) {
     if (isProduct(key.slice(at))) return [wordKey(key.slice(0, at)), key.slice(at)];

@@ -33,7 +33,7 @@ function termsAt(tokens: readonly Token[], from: number, limit: number): Term[] 
   for (let found = productAt(tokens, from, limit); found; found = productAt(tokens, from, found.end - 1)) {
     terms.push(newTerm('product', from, found.end, found.entry));
   }
-  const isProduct = token.branch?.entry !== undefined;
+  const isProduct = token.branch?.value !== undefined;
   if (isGlue(token.key) || token.key === 'and' || /^[(/]$/.test(token.key))
     return [...terms, newTerm('glue', from, from + 1)];
   const describes = modifies(token.key) && !(isPlural(token) && (isProduct || isForm(token.key)));

@@ -1,7 +1,7 @@
+import { remembered } from '../lexicon/memo';
 import { nameKey, placeName } from '../lexicon';
 import { LIMITS } from '../limits';
 import type { Draft } from './drafts';
-import { remembered } from './phrases';
 import { productAt } from './products';
 import { textOf, type Token } from './tokens';
 import type { ParsedItem } from './types';

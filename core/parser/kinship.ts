@@ -1,6 +1,7 @@
+import { lazy } from '../lexicon/memo';
 import { keySet, nameKey, wordKey } from '../lexicon/keys';
 import type { Entry } from '../lexicon/phrase-tree';
-import { entries, lazy, phrasesOf } from './phrases';
+import { entries, phrasesOf } from './phrases';
 import { EVERYDAY } from './words/heard';
 import { FLAVOUR_PAIRS, FLAVOURED_HEADS, FORMS, HEADS, KINDS, LINKS, MODIFIERS, WEAK_PHRASES } from './words/kinship';
 

@@ -1,6 +1,7 @@
+import { lazy, remembered } from '../lexicon/memo';
 import { isForm, modifies } from './kinship';
 import { mayStartNumber } from './numbers';
-import { entries, lazy, remembered } from './phrases';
+import { entries } from './phrases';
 import { isPlural, productAt } from './products';
 import { closestSound, soundOf } from './sounds';
 import { isGlue, isGrammarWord, isTalkWord } from './talk';
@@ -91,7 +92,7 @@ function repairStranger(tokens: Token[], at: number): void {
       // A stranger beside a product that was heard right is a kind of it, not a slip.
       if (kept.length === words.length) continue;
       const swallows = span.some(
-        (token) => !kept.includes(token) && (isTalkWord(token.key) ? !isGlue(token.key) : token.branch?.entry),
+        (token) => !kept.includes(token) && (isTalkWord(token.key) ? !isGlue(token.key) : token.branch?.value),
       );
       // The words that were heard right must not pay for the one that wasn't: "foam milk" is no "oat milk".
       const changed = 1 - soundOf(kept.map(({ lower }) => lower).join(' ')).length / soundOf(close.phrase).length;

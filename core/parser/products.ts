@@ -27,7 +27,7 @@ export function productAt(tokens: readonly Token[], at: number, limit = tokens.l
   let product: Product | undefined;
   let node = tokens[at]!.branch;
   for (let end = at + 1; node; end++) {
-    if (node.entry && agrees(tokens, at, end, node.entry)) product = { entry: node.entry, end };
+    if (node.value && agrees(tokens, at, end, node.value)) product = { entry: node.value, end };
     node = end < limit && isNamePart(tokens[end]) ? node.next?.get(tokens[end]!.key) : undefined;
   }
   return product;

@@ -1,4 +1,4 @@
-import { remembered } from './phrases';
+import { remembered } from '../lexicon/memo';
 
 /** English spelling to rough sounds, applied in order. Capitals are sounds that have no letter of their own. */
 const SPELLINGS: [RegExp, string][] = [

@@ -1,6 +1,7 @@
+import { lazy, remembered } from '../lexicon/memo';
 import { keySet, wordKeys } from '../lexicon/keys';
 import { mayStartNumber } from './numbers';
-import { entries, lazy, remembered, type Match } from './phrases';
+import { entries, type Match } from './phrases';
 import { isPlural, productAt } from './products';
 import { closestSound, soundOf } from './sounds';
 import { isGlue, isGrammarWord, talkAt } from './talk';

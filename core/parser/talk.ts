@@ -1,5 +1,6 @@
+import { lazy, remembered } from '../lexicon/memo';
 import { keySet } from '../lexicon/keys';
-import { entries, lazy, matchPhrase, phrasesOf, remembered } from './phrases';
+import { entries, matchPhrase, phrasesOf } from './phrases';
 import type { Token } from './tokens';
 import { GLUE, LOOSE, TALK } from './words/talk';
 

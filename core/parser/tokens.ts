@@ -1,5 +1,7 @@
-import { phraseTree, wordKey, type PhraseNode } from '../lexicon';
-import { entries, remembered } from './phrases';
+import { remembered } from '../lexicon/memo';
+import { wordKey } from '../lexicon/keys';
+import { products, type PhraseNode } from '../lexicon/phrase-tree';
+import { entries } from './phrases';
 import { ABBREVIATED_TITLES, UNIT_SPELLINGS } from './words/units';
 
 /**
@@ -75,7 +77,7 @@ const piecesOf = remembered((written): Piece[] =>
     const text = part.replace(/^['‘](.{2,})['’]$/, '$1');
     const lower = text.toLowerCase().replace(/’/g, "'");
     const key = text === '&' ? 'and' : wordKey(text) || lower;
-    return { text, lower, key, branch: phraseTree().next?.get(key), kind: kindOf(text) };
+    return { text, lower, key, branch: products().branch(key), kind: kindOf(text) };
   }),
 );
 

@@ -62,7 +62,8 @@ spray-bottle: spray, cleaning, remover, repellent, household
 detergent: loads, fabric
 trash-bag: bags, sacks, liners, drawstring
 sponge: cloths, brushes, scrubs
-cup: cups, glasses, containers, jars, bottles, lids, trays, baskets, boxes, holders, racks, jugs, pitcher, mats, filters
+cup: cups, glasses, containers, jars, bottles, lids, trays, baskets, boxes, holders, racks, jugs, pitcher, mats,
+  filters
 pan: pots, press, mold, mould, kitchen
 broom: traps, sweeper, refills
 clothes: sheets

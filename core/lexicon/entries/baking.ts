@@ -1,19 +1,105 @@
 export const BAKING = `
-flour: flour, all-purpose flour, plain flour, white flour, self-raising flour, self-rising flour, bread flour, strong flour, strong white bread flour, cake flour, pastry flour, wheat flour, whole wheat flour, wholemeal flour, 00 flour, rye flour, spelt flour, almond flour, almond meal, ground almonds, coconut flour, rice flour, glutinous rice flour, oat flour, buckwheat flour, chickpea flour, gram flour, besan, atta, maida, cassava flour, tapioca flour, gluten-free flour, semolina, semolina flour, cornmeal, corn meal, cornflour, corn flour, cornstarch, corn starch, starch, potato starch, tapioca starch, tapioca, tapioca pearls, sago, arrowroot, arrowroot powder, masa, masa harina, matzo meal, vital wheat gluten, baking powder, baking soda, bicarbonate of soda, bicarb, sodium bicarbonate, cream of tartar, yeast, active dry yeast, instant yeast, dried yeast, dry yeast, fresh yeast, fast-action yeast, nutritional yeast, sourdough starter, xanthan gum, guar gum, gelatin, gelatine, agar, agar agar, pectin, citric acid, malt powder, milk powder, powdered milk, dry milk, custard powder, meringue powder, tempura batter, unbleached flour, unbleached all-purpose flour, white whole wheat flour, wholewheat flour, whole grain flour, strong white flour, strong bread flour, tipo 00 flour, durum flour, chapati flour, teff flour, millet flour, sorghum flour, barley flour, potato flour, soy flour, chestnut flour, hazelnut flour, sweet rice flour, brown rice flour, maize flour, maize meal, masarepa, yellow cornmeal, wheat starch, sweet potato starch, arrowroot starch, Wondra, bread improver, rapid rise yeast, baker's yeast, yeast flakes, gelatin sheets, leaf gelatine, powdered gelatin, unflavored gelatin, lecithin, rennet, glycerin, malted milk powder, buttermilk powder, dried milk, coconut milk powder
-sugar: sugar, white sugar, granulated sugar, cane sugar, brown sugar, light brown sugar, dark brown sugar, soft brown sugar, caster sugar, golden caster sugar, superfine sugar, powdered sugar, icing sugar, confectioners' sugar, demerara, demerara sugar, muscovado, muscovado sugar, turbinado sugar, raw sugar, coconut sugar, palm sugar, vanilla sugar, pearl sugar, sanding sugar, rock sugar, sugar cubes, jaggery, piloncillo, sweetener, stevia, erythritol, xylitol, allulose, sucralose, monk fruit sweetener, sugar substitute, Splenda, Truvia, Sweet'n Low, Canderel, white granulated sugar, granulated white sugar, light muscovado sugar, dark muscovado sugar, soft light brown sugar, light brown soft sugar, dark brown soft sugar, castor sugar, maple sugar, date sugar, preserving sugar, panela, dextrose, fructose, artificial sweetener, saccharin
-honey: molasses, blackstrap molasses, treacle, black treacle, golden syrup, corn syrup, light corn syrup, glucose syrup, rice syrup, date syrup, malt extract, agave, agave nectar, agave syrup, chocolate syrup, chocolate sauce, caramel sauce, hot fudge, Karo, dark corn syrup, brown rice syrup, barley malt syrup, cane syrup, liquid glucose, toffee sauce, strawberry syrup, caramel syrup
-salt: salt, sea salt, kosher salt, table salt, flaky salt, flaky sea salt, sea salt flakes, rock salt, coarse salt, iodized salt, pink salt, himalayan salt, himalayan pink salt, black salt, pickling salt, fleur de sel, Maldon salt, garlic salt, onion salt, celery salt, seasoned salt, seasoning salt, msg, fine sea salt, coarse sea salt, fine salt, smoked salt, truffle salt, curing salt, cooking salt, kala namak
-spice: spices, seasoning, black pepper, ground pepper, ground black pepper, freshly ground black pepper, freshly ground pepper, cracked black pepper, white pepper, peppercorns, black peppercorns, pink peppercorns, green peppercorns, sichuan peppercorns, szechuan peppercorns, sichuan pepper, lemon pepper, cayenne, cayenne pepper, aleppo pepper, espelette pepper, paprika, smoked paprika, sweet paprika, pimentón, chili powder, chilli powder, chile powder, kashmiri chilli powder, chipotle powder, chili flakes, chilli flakes, chile flakes, red pepper flakes, pepper flakes, crushed red pepper, crushed red pepper flakes, gochugaru, chipotles, ancho chiles, anchos, guajillo chiles, guajillos, pasilla chiles, chiles de árbol, cinnamon, ground cinnamon, cinnamon sticks, cassia, nutmeg, ground nutmeg, mace, cloves, ground cloves, whole cloves, allspice, ground allspice, allspice berries, ground ginger, ginger powder, cardamom, cardamom pods, green cardamom, black cardamom, ground cardamom, cumin, ground cumin, cumin seeds, jeera, ground coriander, coriander seeds, coriander powder, turmeric, ground turmeric, turmeric powder, haldi, saffron, saffron threads, star anise, anise, aniseed, anise seeds, fennel seeds, caraway, caraway seeds, celery seeds, dill seeds, mustard seeds, black mustard seeds, mustard powder, dry mustard, ground mustard, fenugreek, fenugreek seeds, kasuri methi, nigella seeds, ajwain, asafoetida, hing, amchur, sumac, annatto, achiote, juniper berries, garlic powder, granulated garlic, onion powder, onion flakes, curry powder, masala, garam masala, chaat masala, tandoori masala, panch phoron, five spice, five spice powder, chinese five spice, chinese five spice powder, seven spice, mixed spice, pumpkin spice, pumpkin pie spice, apple pie spice, pickling spice, mulling spices, za'atar, ras el hanout, baharat, berbere, dukkah, togarashi, shichimi togarashi, furikake, Tajín, sazón, adobo, adobo seasoning, taco seasoning, fajita seasoning, cajun seasoning, creole seasoning, jerk seasoning, italian seasoning, poultry seasoning, steak seasoning, ranch seasoning, everything bagel seasoning, Old Bay, Old Bay seasoning, Mrs Dash, Lawry's, spice mix, spice rub, dry rub, bbq rub, meat tenderizer, whole black peppercorns, white peppercorns, ground white pepper, cracked pepper, fresh ground pepper, fresh ground black pepper, coarse black pepper, long pepper, sansho pepper, urfa biber, pul biber, ground cayenne, ground red pepper, hot paprika, hungarian paprika, spanish paprika, sweet smoked paprika, hot smoked paprika, red chili powder, red chilli powder, kashmiri chili powder, ancho chile powder, ancho chili powder, ancho powder, chipotle chili powder, red chili flakes, red chilli flakes, red chile flakes, crushed chillies, dried chilies, dried chillies, dried chiles, dried red chillies, dried red chilies, ancho chilies, guajillo chilies, morita chiles, arbol chiles, kashmiri chillies, cinnamon powder, cinnamon bark, ceylon cinnamon, whole nutmeg, ground mace, pimento seeds, cardamom seeds, cardamom powder, green cardamom pods, cumin powder, black cumin, ground fennel, fennel pollen, yellow mustard seeds, brown mustard seeds, saffron strands, carom seeds, kalonji, anardana, mango powder, kokum, mahlab, mastic, dried limes, grains of paradise, liquorice root, filé powder, gumbo filé, mushroom powder, madras curry powder, sambar powder, chana masala, biryani masala, goda masala, mitmita, suya spice, hawaij, advieh, shawarma spice, quatre épices, gingerbread spice, chili seasoning, greek seasoning, chicken seasoning, all-purpose seasoning, blackening seasoning, lemon pepper seasoning, montreal steak seasoning, crab boil, gomasio, salt-free seasoning
-herbs: oregano, dried oregano, mexican oregano, marjoram, bay leaves, dried basil, dried thyme, dried rosemary, dried parsley, dried sage, dried dill, dill weed, dried mint, dried herbs, mixed herbs, italian herbs, herbes de provence, fines herbes, bouquet garni, summer savory, parsley flakes, dried tarragon, dried marjoram, dried chives, dried coriander, dried fenugreek leaves, dried lavender, rubbed sage, rose petals, dried rose petals, dried hibiscus, winter savory
-extract: vanilla, vanilla extract, pure vanilla extract, vanilla essence, vanilla beans, vanilla pods, vanilla paste, vanilla bean paste, extract, almond extract, peppermint extract, lemon extract, orange extract, coconut extract, maple extract, rose water, rosewater, orange blossom water, food coloring, food colouring, food dye, flavoring, flavouring, vanilla powder, vanilla flavoring, mint extract, coffee extract, rum extract, almond essence, pandan extract, orange flower water, kewra water, red food coloring, gel food coloring
-chocolate: chocolate chips, dark chocolate chips, white chocolate chips, milk chocolate chips, semisweet chocolate chips, semi-sweet chocolate chips, chocolate chunks, butterscotch chips, baking chocolate, cooking chocolate, bittersweet chocolate, semisweet chocolate, unsweetened chocolate, couverture, candy melts, cocoa, cocoa powder, unsweetened cocoa powder, dutch-process cocoa, cacao, cacao powder, cacao nibs, carob, espresso powder, ganache, mini chocolate chips, bittersweet chocolate chips, peanut butter chips, toffee bits, chocolate shavings, chocolate sprinkles, plain chocolate, mexican chocolate, unsweetened cocoa, almond bark, choc chips
-cake: cake mix, brownie mix, muffin mix, cookie mix, bread mix, cornbread mix, pudding mix, instant pudding, baking mix, Bisquick, Jell-O, jello, Angel Delight, frosting, cream cheese frosting, icing, royal icing, buttercream, fondant, marzipan, almond paste, sprinkles, hundreds and thousands, nonpareils, cake decorations, cake toppers, edible glitter, marshmallow fluff, marshmallow creme, mini marshmallows, meringues, meringue nests, ladyfingers, sponge fingers, yellow cake mix, chocolate cake mix, vanilla pudding mix, chocolate frosting, vanilla frosting, fondant icing, writing icing, rainbow sprinkles, sugar paste, jelly cubes, amaretti biscuits, savoiardi
-pie: pie crust, pie shells, pie dough, graham cracker crust, graham cracker crumbs, pie filling, cherry pie filling, apple pie filling, mincemeat, tart shells, pastry cases
+flour: flour, all-purpose flour, plain flour, white flour, self-raising flour, self-rising flour, bread flour,
+  strong flour, strong white bread flour, cake flour, pastry flour, wheat flour, whole wheat flour, wholemeal flour,
+  00 flour, rye flour, spelt flour, almond flour, almond meal, ground almonds, coconut flour, rice flour,
+  glutinous rice flour, oat flour, buckwheat flour, chickpea flour, gram flour, besan, atta, maida, cassava flour,
+  tapioca flour, gluten-free flour, semolina, semolina flour, cornmeal, corn meal, cornflour, corn flour, cornstarch,
+  corn starch, starch, potato starch, tapioca starch, tapioca, tapioca pearls, sago, arrowroot, arrowroot powder, masa,
+  masa harina, matzo meal, vital wheat gluten, baking powder, baking soda, bicarbonate of soda, bicarb,
+  sodium bicarbonate, cream of tartar, yeast, active dry yeast, instant yeast, dried yeast, dry yeast, fresh yeast,
+  fast-action yeast, nutritional yeast, sourdough starter, xanthan gum, guar gum, gelatin, gelatine, agar, agar agar,
+  pectin, citric acid, malt powder, milk powder, powdered milk, dry milk, custard powder, meringue powder,
+  tempura batter, unbleached flour, unbleached all-purpose flour, white whole wheat flour, wholewheat flour,
+  whole grain flour, strong white flour, strong bread flour, tipo 00 flour, durum flour, chapati flour, teff flour,
+  millet flour, sorghum flour, barley flour, potato flour, soy flour, chestnut flour, hazelnut flour, sweet rice flour,
+  brown rice flour, maize flour, maize meal, masarepa, yellow cornmeal, wheat starch, sweet potato starch,
+  arrowroot starch, Wondra, bread improver, rapid rise yeast, baker's yeast, yeast flakes, gelatin sheets,
+  leaf gelatine, powdered gelatin, unflavored gelatin, lecithin, rennet, glycerin, malted milk powder,
+  buttermilk powder, dried milk, coconut milk powder
+sugar: sugar, white sugar, granulated sugar, cane sugar, brown sugar, light brown sugar, dark brown sugar,
+  soft brown sugar, caster sugar, golden caster sugar, superfine sugar, powdered sugar, icing sugar,
+  confectioners' sugar, demerara, demerara sugar, muscovado, muscovado sugar, turbinado sugar, raw sugar, coconut sugar,
+  palm sugar, vanilla sugar, pearl sugar, sanding sugar, rock sugar, sugar cubes, jaggery, piloncillo, sweetener,
+  stevia, erythritol, xylitol, allulose, sucralose, monk fruit sweetener, sugar substitute, Splenda, Truvia,
+  Sweet'n Low, Canderel, white granulated sugar, granulated white sugar, light muscovado sugar, dark muscovado sugar,
+  soft light brown sugar, light brown soft sugar, dark brown soft sugar, castor sugar, maple sugar, date sugar,
+  preserving sugar, panela, dextrose, fructose, artificial sweetener, saccharin
+honey: molasses, blackstrap molasses, treacle, black treacle, golden syrup, corn syrup, light corn syrup, glucose syrup,
+  rice syrup, date syrup, malt extract, agave, agave nectar, agave syrup, chocolate syrup, chocolate sauce,
+  caramel sauce, hot fudge, Karo, dark corn syrup, brown rice syrup, barley malt syrup, cane syrup, liquid glucose,
+  toffee sauce, strawberry syrup, caramel syrup
+salt: salt, sea salt, kosher salt, table salt, flaky salt, flaky sea salt, sea salt flakes, rock salt, coarse salt,
+  iodized salt, pink salt, himalayan salt, himalayan pink salt, black salt, pickling salt, fleur de sel, Maldon salt,
+  garlic salt, onion salt, celery salt, seasoned salt, seasoning salt, msg, fine sea salt, coarse sea salt, fine salt,
+  smoked salt, truffle salt, curing salt, cooking salt, kala namak
+spice: spices, seasoning, black pepper, ground pepper, ground black pepper, freshly ground black pepper,
+  freshly ground pepper, cracked black pepper, white pepper, peppercorns, black peppercorns, pink peppercorns,
+  green peppercorns, sichuan peppercorns, szechuan peppercorns, sichuan pepper, lemon pepper, cayenne, cayenne pepper,
+  aleppo pepper, espelette pepper, paprika, smoked paprika, sweet paprika, pimentón, chili powder, chilli powder,
+  chile powder, kashmiri chilli powder, chipotle powder, chili flakes, chilli flakes, chile flakes, red pepper flakes,
+  pepper flakes, crushed red pepper, crushed red pepper flakes, gochugaru, chipotles, ancho chiles, anchos,
+  guajillo chiles, guajillos, pasilla chiles, chiles de árbol, cinnamon, ground cinnamon, cinnamon sticks, cassia,
+  nutmeg, ground nutmeg, mace, cloves, ground cloves, whole cloves, allspice, ground allspice, allspice berries,
+  ground ginger, ginger powder, cardamom, cardamom pods, green cardamom, black cardamom, ground cardamom, cumin,
+  ground cumin, cumin seeds, jeera, ground coriander, coriander seeds, coriander powder, turmeric, ground turmeric,
+  turmeric powder, haldi, saffron, saffron threads, star anise, anise, aniseed, anise seeds, fennel seeds, caraway,
+  caraway seeds, celery seeds, dill seeds, mustard seeds, black mustard seeds, mustard powder, dry mustard,
+  ground mustard, fenugreek, fenugreek seeds, kasuri methi, nigella seeds, ajwain, asafoetida, hing, amchur, sumac,
+  annatto, achiote, juniper berries, garlic powder, granulated garlic, onion powder, onion flakes, curry powder, masala,
+  garam masala, chaat masala, tandoori masala, panch phoron, five spice, five spice powder, chinese five spice,
+  chinese five spice powder, seven spice, mixed spice, pumpkin spice, pumpkin pie spice, apple pie spice,
+  pickling spice, mulling spices, za'atar, ras el hanout, baharat, berbere, dukkah, togarashi, shichimi togarashi,
+  furikake, Tajín, sazón, adobo, adobo seasoning, taco seasoning, fajita seasoning, cajun seasoning, creole seasoning,
+  jerk seasoning, italian seasoning, poultry seasoning, steak seasoning, ranch seasoning, everything bagel seasoning,
+  Old Bay, Old Bay seasoning, Mrs Dash, Lawry's, spice mix, spice rub, dry rub, bbq rub, meat tenderizer,
+  whole black peppercorns, white peppercorns, ground white pepper, cracked pepper, fresh ground pepper,
+  fresh ground black pepper, coarse black pepper, long pepper, sansho pepper, urfa biber, pul biber, ground cayenne,
+  ground red pepper, hot paprika, hungarian paprika, spanish paprika, sweet smoked paprika, hot smoked paprika,
+  red chili powder, red chilli powder, kashmiri chili powder, ancho chile powder, ancho chili powder, ancho powder,
+  chipotle chili powder, red chili flakes, red chilli flakes, red chile flakes, crushed chillies, dried chilies,
+  dried chillies, dried chiles, dried red chillies, dried red chilies, ancho chilies, guajillo chilies, morita chiles,
+  arbol chiles, kashmiri chillies, cinnamon powder, cinnamon bark, ceylon cinnamon, whole nutmeg, ground mace,
+  pimento seeds, cardamom seeds, cardamom powder, green cardamom pods, cumin powder, black cumin, ground fennel,
+  fennel pollen, yellow mustard seeds, brown mustard seeds, saffron strands, carom seeds, kalonji, anardana,
+  mango powder, kokum, mahlab, mastic, dried limes, grains of paradise, liquorice root, filé powder, gumbo filé,
+  mushroom powder, madras curry powder, sambar powder, chana masala, biryani masala, goda masala, mitmita, suya spice,
+  hawaij, advieh, shawarma spice, quatre épices, gingerbread spice, chili seasoning, greek seasoning, chicken seasoning,
+  all-purpose seasoning, blackening seasoning, lemon pepper seasoning, montreal steak seasoning, crab boil, gomasio,
+  salt-free seasoning
+herbs: oregano, dried oregano, mexican oregano, marjoram, bay leaves, dried basil, dried thyme, dried rosemary,
+  dried parsley, dried sage, dried dill, dill weed, dried mint, dried herbs, mixed herbs, italian herbs,
+  herbes de provence, fines herbes, bouquet garni, summer savory, parsley flakes, dried tarragon, dried marjoram,
+  dried chives, dried coriander, dried fenugreek leaves, dried lavender, rubbed sage, rose petals, dried rose petals,
+  dried hibiscus, winter savory
+extract: vanilla, vanilla extract, pure vanilla extract, vanilla essence, vanilla beans, vanilla pods, vanilla paste,
+  vanilla bean paste, extract, almond extract, peppermint extract, lemon extract, orange extract, coconut extract,
+  maple extract, rose water, rosewater, orange blossom water, food coloring, food colouring, food dye, flavoring,
+  flavouring, vanilla powder, vanilla flavoring, mint extract, coffee extract, rum extract, almond essence,
+  pandan extract, orange flower water, kewra water, red food coloring, gel food coloring
+chocolate: chocolate chips, dark chocolate chips, white chocolate chips, milk chocolate chips,
+  semisweet chocolate chips, semi-sweet chocolate chips, chocolate chunks, butterscotch chips, baking chocolate,
+  cooking chocolate, bittersweet chocolate, semisweet chocolate, unsweetened chocolate, couverture, candy melts, cocoa,
+  cocoa powder, unsweetened cocoa powder, dutch-process cocoa, cacao, cacao powder, cacao nibs, carob, espresso powder,
+  ganache, mini chocolate chips, bittersweet chocolate chips, peanut butter chips, toffee bits, chocolate shavings,
+  chocolate sprinkles, plain chocolate, mexican chocolate, unsweetened cocoa, almond bark, choc chips
+cake: cake mix, brownie mix, muffin mix, cookie mix, bread mix, cornbread mix, pudding mix, instant pudding, baking mix,
+  Bisquick, Jell-O, jello, Angel Delight, frosting, cream cheese frosting, icing, royal icing, buttercream, fondant,
+  marzipan, almond paste, sprinkles, hundreds and thousands, nonpareils, cake decorations, cake toppers, edible glitter,
+  marshmallow fluff, marshmallow creme, mini marshmallows, meringues, meringue nests, ladyfingers, sponge fingers,
+  yellow cake mix, chocolate cake mix, vanilla pudding mix, chocolate frosting, vanilla frosting, fondant icing,
+  writing icing, rainbow sprinkles, sugar paste, jelly cubes, amaretti biscuits, savoiardi
+pie: pie crust, pie shells, pie dough, graham cracker crust, graham cracker crumbs, pie filling, cherry pie filling,
+  apple pie filling, mincemeat, tart shells, pastry cases
 muffin: cupcake liners, cupcake cases, muffin liners, muffin cases, baking cups, piping bags
 can: condensed milk, sweetened condensed milk, evaporated milk
 butter: shortening, vegetable shortening, Crisco, suet
-coconut: shredded coconut, desiccated coconut, coconut flakes, flaked coconut, sweetened shredded coconut, unsweetened shredded coconut, unsweetened coconut flakes, grated coconut, toasted coconut
-nuts: sliced almonds, slivered almonds, flaked almonds, blanched almonds, pine nuts, pignoli, chopped nuts, chopped walnuts, chopped pecans, almond flakes, ground hazelnuts, candlenuts
-seeds: sesame, sesame seeds, black sesame seeds, toasted sesame seeds, poppy seeds, chia, chia seeds, flax, flaxseed, flax seeds, ground flaxseed, flaxseed meal, linseed, hemp seeds, hemp hearts, psyllium husk, white sesame seeds, flaxmeal, egusi, melon seeds, lotus seeds, basil seeds
-dried-fruit: candied peel, mixed peel, candied ginger, crystallized ginger, stem ginger, glacé cherries, currants, barberries
+coconut: shredded coconut, desiccated coconut, coconut flakes, flaked coconut, sweetened shredded coconut,
+  unsweetened shredded coconut, unsweetened coconut flakes, grated coconut, toasted coconut
+nuts: sliced almonds, slivered almonds, flaked almonds, blanched almonds, pine nuts, pignoli, chopped nuts,
+  chopped walnuts, chopped pecans, almond flakes, ground hazelnuts, candlenuts
+seeds: sesame, sesame seeds, black sesame seeds, toasted sesame seeds, poppy seeds, chia, chia seeds, flax, flaxseed,
+  flax seeds, ground flaxseed, flaxseed meal, linseed, hemp seeds, hemp hearts, psyllium husk, white sesame seeds,
+  flaxmeal, egusi, melon seeds, lotus seeds, basil seeds
+dried-fruit: candied peel, mixed peel, candied ginger, crystallized ginger, stem ginger, glacé cherries, currants,
+  barberries
 `;

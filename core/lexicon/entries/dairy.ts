@@ -1,9 +1,54 @@
 export const DAIRY = `
-milk: milk, whole milk, skim milk, skimmed milk, semi-skimmed milk, semi-skimmed, low-fat milk, nonfat milk, fat-free milk, full-fat milk, full cream milk, reduced-fat milk, lactose-free milk, raw milk, vitamin d milk, vitamin d whole milk, long-life milk, cow's milk, goat milk, chocolate milk, strawberry milk, buttermilk, oat milk, oatmilk, almond milk, almondmilk, soy milk, soymilk, soya milk, rice milk, cashew milk, hemp milk, macadamia milk, hazelnut milk, nut milk, plant milk, non-dairy milk, oat drink, soya drink, kefir, lassi, mango lassi, ayran, eggnog, egg nog, milkshakes, Lactaid, Fairlife, Oatly, Alpro, Cravendale, Yakult, Actimel, fresh milk, organic milk, uht milk, lowfat milk, flavored milk, flavoured milk, sheep's milk, pea milk, flax milk, barista milk, coconutmilk, cashewmilk, unsweetened almond milk, vanilla almond milk, coconut milk beverage, cultured milk, sour milk, low-fat buttermilk, dairy products
-eggs: eggs, large eggs, brown eggs, free-range eggs, cage-free eggs, pasture-raised eggs, egg whites, egg yolks, yolks, liquid eggs, hard-boiled eggs, boiled eggs, duck eggs, quail eggs, egg substitute, Egg Beaters, medium eggs, extra large eggs, jumbo eggs, white eggs, organic eggs, whole eggs, century eggs, salted duck eggs
-cheese: cheese, cheddar, cheddar cheese, sharp cheddar, sharp cheddar cheese, mild cheddar, mature cheddar, white cheddar, mozzarella, mozzarella cheese, fresh mozzarella, buffalo mozzarella, mozzarella balls, bocconcini, burrata, stracciatella, parmesan, parmesan cheese, parm, parmigiano, parmigiano reggiano, grana padano, pecorino, pecorino romano, pecorino cheese, romano cheese, asiago, asiago cheese, provolone, provolone cheese, fontina, fontina cheese, taleggio, scamorza, gorgonzola, gorgonzola cheese, dolcelatte, blue cheese, bleu cheese, stilton, roquefort, brie, brie cheese, camembert, reblochon, époisses, port salut, comté, gruyère, gruyère cheese, emmental, emmentaler, swiss cheese, raclette, appenzeller, fondue, jarlsberg, gouda, gouda cheese, smoked gouda, edam, havarti, muenster, muenster cheese, limburger, manchego, manchego cheese, monterey jack, monterey jack cheese, jack cheese, pepper jack, pepper jack cheese, colby, colby jack, colby jack cheese, american cheese, red leicester, double gloucester, wensleydale, caerphilly, feta, feta cheese, halloumi, paneer, goat cheese, chèvre, sheep's cheese, queso, queso fresco, queso blanco, cotija, cotija cheese, oaxaca cheese, mexican cheese, mexican blend cheese, shredded cheese, grated cheese, sliced cheese, cheese slices, cheese sticks, string cheese, cheese strings, cheese curds, cheese spread, vegan cheese, cream cheese, neufchâtel, cottage cheese, farmer's cheese, ricotta, ricotta cheese, mascarpone, mascarpone cheese, Kraft Singles, Velveeta, Babybel, Laughing Cow, Boursin, Philadelphia, Dairylea, Cathedral City, Cheestrings, ricotta salata, whole milk ricotta, part-skim ricotta, whole milk mozzarella, part-skim mozzarella, low-moisture mozzarella, mozzarella pearls, fior di latte, parmigiano reggiano cheese, pecorino romano cheese, parmesan rind, extra sharp cheddar, extra mature cheddar, aged cheddar, medium cheddar, smoked cheddar, white cheddar cheese, mature cheddar cheese, aged gouda, emmental cheese, emmenthal, comté cheese, camembert cheese, havarti cheese, halloumi cheese, paneer cheese, colby cheese, stilton cheese, roquefort cheese, burrata cheese, blue cheese crumbles, feta crumbles, danish blue, cambozola, saint agur, morbier, tomme, beaufort, mimolette, tilsit, leerdammer, maasdam, caciocavallo, kasseri, kefalotyri, mizithra, akkawi, cheshire cheese, lancashire cheese, queso oaxaca, queso panela, queso cotija, chihuahua cheese, asadero, processed cheese, soft cheese, hard cheese, smoked cheese, cheese triangles, cheese cubes, cheese board, vegan cream cheese, whipped cream cheese
-butter: butter, unsalted butter, salted butter, spreadable butter, whipped butter, cultured butter, irish butter, clarified butter, vegan butter, butter sticks, margarine, marg, buttery spread, lard, Kerrygold, Lurpak, Land O Lakes, Country Crock, Earth Balance, I Can't Believe It's Not Butter, sweet cream butter, european butter, brown butter, plant butter, brandy butter, baking block, niter kibbeh
-yogurt: yogurt, yoghurt, greek yogurt, greek yoghurt, plain yogurt, plain yoghurt, plain greek yogurt, natural yogurt, natural yoghurt, vanilla yogurt, strawberry yogurt, coconut yogurt, soy yogurt, drinkable yogurt, yogurt drinks, yogurt cups, yogurt tubes, skyr, labneh, dahi, quark, fromage frais, fromage blanc, pudding, pudding cups, chocolate pudding, rice pudding, tapioca pudding, custard, mousse, chocolate mousse, flan, crème caramel, crème brûlée, panna cotta, trifle, Chobani, Yoplait, Activia, Fage, Oikos, Siggi's, Go-Gurt, Danimals, Petits Filous, Frubes, Müller Corners, yogourt, whole milk yogurt, low-fat yogurt, nonfat yogurt, greek-style yogurt, blueberry yogurt, peach yogurt, raspberry yogurt, soya yogurt, labne, vanilla pudding, tvorog
-cream: cream, heavy cream, heavy whipping cream, whipping cream, whipped cream, double cream, single cream, light cream, thickened cream, clotted cream, cooking cream, squirty cream, oat cream, soy cream, sour cream, soured cream, crème fraîche, crema, mexican crema, smetana, half and half, creamer, coffee creamer, Coffee Mate, Reddi-wip, Elmlea, table cream, pouring cream, sweet cream, fresh cream, full-fat cream, soya cream, cashew cream, spray cream, chantilly cream, schmand, kaymak, malai, non-dairy creamer, oat milk creamer
+milk: milk, whole milk, skim milk, skimmed milk, semi-skimmed milk, semi-skimmed, low-fat milk, nonfat milk,
+  fat-free milk, full-fat milk, full cream milk, reduced-fat milk, lactose-free milk, raw milk, vitamin d milk,
+  vitamin d whole milk, long-life milk, cow's milk, goat milk, chocolate milk, strawberry milk, buttermilk, oat milk,
+  oatmilk, almond milk, almondmilk, soy milk, soymilk, soya milk, rice milk, cashew milk, hemp milk, macadamia milk,
+  hazelnut milk, nut milk, plant milk, non-dairy milk, oat drink, soya drink, kefir, lassi, mango lassi, ayran, eggnog,
+  egg nog, milkshakes, Lactaid, Fairlife, Oatly, Alpro, Cravendale, Yakult, Actimel, fresh milk, organic milk, uht milk,
+  lowfat milk, flavored milk, flavoured milk, sheep's milk, pea milk, flax milk, barista milk, coconutmilk, cashewmilk,
+  unsweetened almond milk, vanilla almond milk, coconut milk beverage, cultured milk, sour milk, low-fat buttermilk,
+  dairy products
+eggs: eggs, large eggs, brown eggs, free-range eggs, cage-free eggs, pasture-raised eggs, egg whites, egg yolks, yolks,
+  liquid eggs, hard-boiled eggs, boiled eggs, duck eggs, quail eggs, egg substitute, Egg Beaters, medium eggs,
+  extra large eggs, jumbo eggs, white eggs, organic eggs, whole eggs, century eggs, salted duck eggs
+cheese: cheese, cheddar, cheddar cheese, sharp cheddar, sharp cheddar cheese, mild cheddar, mature cheddar,
+  white cheddar, mozzarella, mozzarella cheese, fresh mozzarella, buffalo mozzarella, mozzarella balls, bocconcini,
+  burrata, stracciatella, parmesan, parmesan cheese, parm, parmigiano, parmigiano reggiano, grana padano, pecorino,
+  pecorino romano, pecorino cheese, romano cheese, asiago, asiago cheese, provolone, provolone cheese, fontina,
+  fontina cheese, taleggio, scamorza, gorgonzola, gorgonzola cheese, dolcelatte, blue cheese, bleu cheese, stilton,
+  roquefort, brie, brie cheese, camembert, reblochon, époisses, port salut, comté, gruyère, gruyère cheese, emmental,
+  emmentaler, swiss cheese, raclette, appenzeller, fondue, jarlsberg, gouda, gouda cheese, smoked gouda, edam, havarti,
+  muenster, muenster cheese, limburger, manchego, manchego cheese, monterey jack, monterey jack cheese, jack cheese,
+  pepper jack, pepper jack cheese, colby, colby jack, colby jack cheese, american cheese, red leicester,
+  double gloucester, wensleydale, caerphilly, feta, feta cheese, halloumi, paneer, goat cheese, chèvre, sheep's cheese,
+  queso, queso fresco, queso blanco, cotija, cotija cheese, oaxaca cheese, mexican cheese, mexican blend cheese,
+  shredded cheese, grated cheese, sliced cheese, cheese slices, cheese sticks, string cheese, cheese strings,
+  cheese curds, cheese spread, vegan cheese, cream cheese, neufchâtel, cottage cheese, farmer's cheese, ricotta,
+  ricotta cheese, mascarpone, mascarpone cheese, Kraft Singles, Velveeta, Babybel, Laughing Cow, Boursin, Philadelphia,
+  Dairylea, Cathedral City, Cheestrings, ricotta salata, whole milk ricotta, part-skim ricotta, whole milk mozzarella,
+  part-skim mozzarella, low-moisture mozzarella, mozzarella pearls, fior di latte, parmigiano reggiano cheese,
+  pecorino romano cheese, parmesan rind, extra sharp cheddar, extra mature cheddar, aged cheddar, medium cheddar,
+  smoked cheddar, white cheddar cheese, mature cheddar cheese, aged gouda, emmental cheese, emmenthal, comté cheese,
+  camembert cheese, havarti cheese, halloumi cheese, paneer cheese, colby cheese, stilton cheese, roquefort cheese,
+  burrata cheese, blue cheese crumbles, feta crumbles, danish blue, cambozola, saint agur, morbier, tomme, beaufort,
+  mimolette, tilsit, leerdammer, maasdam, caciocavallo, kasseri, kefalotyri, mizithra, akkawi, cheshire cheese,
+  lancashire cheese, queso oaxaca, queso panela, queso cotija, chihuahua cheese, asadero, processed cheese, soft cheese,
+  hard cheese, smoked cheese, cheese triangles, cheese cubes, cheese board, vegan cream cheese, whipped cream cheese
+butter: butter, unsalted butter, salted butter, spreadable butter, whipped butter, cultured butter, irish butter,
+  clarified butter, vegan butter, butter sticks, margarine, marg, buttery spread, lard, Kerrygold, Lurpak, Land O Lakes,
+  Country Crock, Earth Balance, I Can't Believe It's Not Butter, sweet cream butter, european butter, brown butter,
+  plant butter, brandy butter, baking block, niter kibbeh
+yogurt: yogurt, yoghurt, greek yogurt, greek yoghurt, plain yogurt, plain yoghurt, plain greek yogurt, natural yogurt,
+  natural yoghurt, vanilla yogurt, strawberry yogurt, coconut yogurt, soy yogurt, drinkable yogurt, yogurt drinks,
+  yogurt cups, yogurt tubes, skyr, labneh, dahi, quark, fromage frais, fromage blanc, pudding, pudding cups,
+  chocolate pudding, rice pudding, tapioca pudding, custard, mousse, chocolate mousse, flan, crème caramel,
+  crème brûlée, panna cotta, trifle, Chobani, Yoplait, Activia, Fage, Oikos, Siggi's, Go-Gurt, Danimals, Petits Filous,
+  Frubes, Müller Corners, yogourt, whole milk yogurt, low-fat yogurt, nonfat yogurt, greek-style yogurt,
+  blueberry yogurt, peach yogurt, raspberry yogurt, soya yogurt, labne, vanilla pudding, tvorog
+cream: cream, heavy cream, heavy whipping cream, whipping cream, whipped cream, double cream, single cream, light cream,
+  thickened cream, clotted cream, cooking cream, squirty cream, oat cream, soy cream, sour cream, soured cream,
+  crème fraîche, crema, mexican crema, smetana, half and half, creamer, coffee creamer, Coffee Mate, Reddi-wip, Elmlea,
+  table cream, pouring cream, sweet cream, fresh cream, full-fat cream, soya cream, cashew cream, spray cream,
+  chantilly cream, schmand, kaymak, malai, non-dairy creamer, oat milk creamer
 croissant: crescent rolls, cookie dough, biscuit dough, canned biscuits
 `;

@@ -23,8 +23,8 @@ import { SNACKS } from './snacks';
 import { STATIONERY } from './stationery';
 
 /**
- * The products that the app knows by name. Each line of a file is `icon-key: phrase, phrase`, where the icon `aisle`
- * is the aisle's own picture.
+ * The products that the app knows by name. A file has groups of `icon-key: phrase, phrase`, which carry on in indented
+ * lines. The icon `aisle` is the aisle's own picture.
  *
  * Write a phrase once, as people say it: case, accents, hyphens and plurals are folded. Only brands take capitals.
  * The parser finds the items in unpunctuated speech from these phrases, so add one only if it nearly always means a

@@ -1,10 +1,57 @@
 export const MEAT = `
-steak: meat, red meat, beef, steak, beef steak, ribeye, ribeye steak, rib eye, rib eye steak, sirloin, sirloin steak, top sirloin, rump steak, fillet steak, filet mignon, flank steak, skirt steak, hanger steak, flat iron steak, strip steak, new york strip, new york strip steak, t-bone, t-bone steak, porterhouse, porterhouse steak, tomahawk steak, round steak, cube steak, minute steak, chuck steak, braising steak, stewing steak, stewing beef, stew meat, beef stew meat, diced beef, shaved beef, tri-tip, london broil, picanha, bavette, wagyu, carne asada, brisket, beef brisket, chuck roast, beef chuck, pot roast, rump roast, rib roast, prime rib, beef roast, beef joint, roasting joint, topside, silverside, top round, bottom round, eye of round, tenderloin, beef tenderloin, beef fillet, beef shank, beef shin, beef cheeks, short ribs, beef short ribs, beef ribs, oxtail, marrow bones, beef bones, soup bones, bone marrow, veal, veal cutlets, veal chops, veal shanks, osso buco, venison, bison, elk, wild boar, goat, goat meat, mutton, rabbit, kangaroo
-steak: pork, pork chops, chops, pork loin, pork loin chops, pork tenderloin, pork fillet, pork shoulder, pork butt, boston butt, pork belly, pork roast, pork steaks, pork cutlets, pork ribs, ribs, spare ribs, spareribs, baby back ribs, country style ribs, pulled pork, carnitas, char siu, pork knuckle, trotters, pig's feet, cutlets, schnitzel, escalopes, lamb, lamb chops, lamb cutlets, lamb shanks, lamb shoulder, lamb neck, lamb loin, lamb steaks, leg of lamb, rack of lamb, shoulder of lamb, kebabs, kabobs, liver, beef liver, calf's liver, lamb's liver, kidneys, tripe, sweetbreads, beef tongue, ox tongue, offal, pork neck, pork bones, neck bones, pork spare ribs, pork back ribs, pork loin roast, pork shoulder roast, pork leg, pork joint, pork medallions, pork cheeks, pork hocks, pork liver, pork skin, pork fat, diced pork, rib chops, loin chops, lamb leg, lamb ribs, lamb rack, lamb rump, lamb breast, lamb loin chops, lamb neck fillet, lamb stew meat, diced lamb, lamb kidneys, lamb bones, veal bones, veal scallopini, venison steaks, venison loin, beef chuck roast, beef sirloin, beef flank, beef round, beef strips, beef tips, beef tendon, beef heart, sirloin tip, sirloin roast, round roast, blade steak, tenderloin steaks, frying steak, sizzle steaks, ox cheeks, fajita meat, bulgogi, galbi, chitterlings, caul fat, hare, game meat
+steak: meat, red meat, beef, steak, beef steak, ribeye, ribeye steak, rib eye, rib eye steak, sirloin, sirloin steak,
+  top sirloin, rump steak, fillet steak, filet mignon, flank steak, skirt steak, hanger steak, flat iron steak,
+  strip steak, new york strip, new york strip steak, t-bone, t-bone steak, porterhouse, porterhouse steak,
+  tomahawk steak, round steak, cube steak, minute steak, chuck steak, braising steak, stewing steak, stewing beef,
+  stew meat, beef stew meat, diced beef, shaved beef, tri-tip, london broil, picanha, bavette, wagyu, carne asada,
+  brisket, beef brisket, chuck roast, beef chuck, pot roast, rump roast, rib roast, prime rib, beef roast, beef joint,
+  roasting joint, topside, silverside, top round, bottom round, eye of round, tenderloin, beef tenderloin, beef fillet,
+  beef shank, beef shin, beef cheeks, short ribs, beef short ribs, beef ribs, oxtail, marrow bones, beef bones,
+  soup bones, bone marrow, veal, veal cutlets, veal chops, veal shanks, osso buco, venison, bison, elk, wild boar, goat,
+  goat meat, mutton, rabbit, kangaroo
+steak: pork, pork chops, chops, pork loin, pork loin chops, pork tenderloin, pork fillet, pork shoulder, pork butt,
+  boston butt, pork belly, pork roast, pork steaks, pork cutlets, pork ribs, ribs, spare ribs, spareribs,
+  baby back ribs, country style ribs, pulled pork, carnitas, char siu, pork knuckle, trotters, pig's feet, cutlets,
+  schnitzel, escalopes, lamb, lamb chops, lamb cutlets, lamb shanks, lamb shoulder, lamb neck, lamb loin, lamb steaks,
+  leg of lamb, rack of lamb, shoulder of lamb, kebabs, kabobs, liver, beef liver, calf's liver, lamb's liver, kidneys,
+  tripe, sweetbreads, beef tongue, ox tongue, offal, pork neck, pork bones, neck bones, pork spare ribs, pork back ribs,
+  pork loin roast, pork shoulder roast, pork leg, pork joint, pork medallions, pork cheeks, pork hocks, pork liver,
+  pork skin, pork fat, diced pork, rib chops, loin chops, lamb leg, lamb ribs, lamb rack, lamb rump, lamb breast,
+  lamb loin chops, lamb neck fillet, lamb stew meat, diced lamb, lamb kidneys, lamb bones, veal bones, veal scallopini,
+  venison steaks, venison loin, beef chuck roast, beef sirloin, beef flank, beef round, beef strips, beef tips,
+  beef tendon, beef heart, sirloin tip, sirloin roast, round roast, blade steak, tenderloin steaks, frying steak,
+  sizzle steaks, ox cheeks, fajita meat, bulgogi, galbi, chitterlings, caul fat, hare, game meat
 ham: gammon, gammon steaks, gammon joint, ham hocks, ham steak, spiral ham, ham bone, salt pork, fatback
-chicken: chicken, whole chicken, poultry, chicken breasts, boneless chicken breasts, boneless skinless chicken breasts, chicken breast fillets, chicken fillets, chicken cutlets, chicken tenders, chicken tenderloins, chicken pieces, diced chicken, chicken livers, chicken hearts, chicken feet, gizzards, giblets, cornish hens, poussin, capon, turkey, whole turkey, turkey breast, turkey crown, turkey cutlets, turkey steaks, duck, duck breasts, goose, quail, pheasant, partridge, guinea fowl, squab, chicken breast halves, bone-in chicken breasts, skinless chicken breasts, split chicken breasts, chicken mini fillets, chicken parts, chicken backs, chicken necks, chicken bones, chicken carcass, chicken gizzards, roasting chicken, spatchcock chicken, cornish game hens, game hens, whole duck, duck liver, grouse, pigeon
-drumstick: drumsticks, chicken drumsticks, chicken thighs, boneless chicken thighs, boneless skinless chicken thighs, chicken thigh fillets, thighs, chicken legs, chicken leg quarters, chicken quarters, chicken wings, wings, drumettes, turkey legs, turkey thighs, turkey wings, turkey necks, duck legs, duck confit, bone-in chicken thighs, skinless chicken thighs, boneless thighs, thigh fillets, turkey drumsticks, wingettes
-sausage: sausages, pork sausages, beef sausages, chicken sausages, turkey sausage, italian sausage, sweet italian sausage, hot italian sausage, breakfast sausage, sausage links, sausage patties, sausage meat, smoked sausage, polish sausage, chinese sausage, cumberland sausages, lincolnshire sausages, cocktail sausages, veggie sausages, vegetarian sausages, chipolatas, bangers, bratwurst, brats, knockwurst, weisswurst, kielbasa, andouille, andouille sausage, chorizo, chorizo sausage, linguiça, longaniza, merguez, boerewors, boudin, lap cheong, sujuk, hot links, hot dogs, hotdogs, franks, beef franks, frankfurters, wieners, saveloys, black pudding, white pudding, blood sausage, haggis, scrapple, pigs in blankets, italian sausage links, mild italian sausage, spicy italian sausage, lamb sausages, toulouse sausages, vegan sausages, mexican chorizo, spanish chorizo, soy chorizo, soyrizo, morcilla, salsiccia, cotechino, lorne sausage, little smokies, turkey dogs, veggie dogs, sausage casings
-bacon: bacon, streaky bacon, back bacon, smoked bacon, unsmoked bacon, turkey bacon, canadian bacon, thick-cut bacon, slab bacon, bacon rashers, bacon slices, rashers, lardons, bacon lardons, maple bacon, center cut bacon, peameal bacon, smoked streaky bacon, bacon strips
-mince: mince, ground beef, lean ground beef, ground chuck, ground sirloin, ground meat, ground pork, ground turkey, ground chicken, ground lamb, ground veal, ground bison, ground sausage, minced beef, minced pork, minced lamb, minced meat, beef mince, pork mince, lamb mince, turkey mince, chicken mince, steak mince, keema, hamburgers, burgers, beef burgers, turkey burgers, cheeseburgers, hamburger patties, burger patties, beef patties, patties, sliders, meatballs, meatloaf, kofta, rissoles, Beyond Meat, Beyond Burgers, Impossible Burgers, hamburger meat, ground round, ground venison, minced chicken, minced turkey, minced veal, veal mince, venison mince, lean mince, lamb burgers, chicken burgers, turkey meatballs, beef meatballs, quarter pounders, ćevapi
+chicken: chicken, whole chicken, poultry, chicken breasts, boneless chicken breasts, boneless skinless chicken breasts,
+  chicken breast fillets, chicken fillets, chicken cutlets, chicken tenders, chicken tenderloins, chicken pieces,
+  diced chicken, chicken livers, chicken hearts, chicken feet, gizzards, giblets, cornish hens, poussin, capon, turkey,
+  whole turkey, turkey breast, turkey crown, turkey cutlets, turkey steaks, duck, duck breasts, goose, quail, pheasant,
+  partridge, guinea fowl, squab, chicken breast halves, bone-in chicken breasts, skinless chicken breasts,
+  split chicken breasts, chicken mini fillets, chicken parts, chicken backs, chicken necks, chicken bones,
+  chicken carcass, chicken gizzards, roasting chicken, spatchcock chicken, cornish game hens, game hens, whole duck,
+  duck liver, grouse, pigeon
+drumstick: drumsticks, chicken drumsticks, chicken thighs, boneless chicken thighs, boneless skinless chicken thighs,
+  chicken thigh fillets, thighs, chicken legs, chicken leg quarters, chicken quarters, chicken wings, wings, drumettes,
+  turkey legs, turkey thighs, turkey wings, turkey necks, duck legs, duck confit, bone-in chicken thighs,
+  skinless chicken thighs, boneless thighs, thigh fillets, turkey drumsticks, wingettes
+sausage: sausages, pork sausages, beef sausages, chicken sausages, turkey sausage, italian sausage,
+  sweet italian sausage, hot italian sausage, breakfast sausage, sausage links, sausage patties, sausage meat,
+  smoked sausage, polish sausage, chinese sausage, cumberland sausages, lincolnshire sausages, cocktail sausages,
+  veggie sausages, vegetarian sausages, chipolatas, bangers, bratwurst, brats, knockwurst, weisswurst, kielbasa,
+  andouille, andouille sausage, chorizo, chorizo sausage, linguiça, longaniza, merguez, boerewors, boudin, lap cheong,
+  sujuk, hot links, hot dogs, hotdogs, franks, beef franks, frankfurters, wieners, saveloys, black pudding,
+  white pudding, blood sausage, haggis, scrapple, pigs in blankets, italian sausage links, mild italian sausage,
+  spicy italian sausage, lamb sausages, toulouse sausages, vegan sausages, mexican chorizo, spanish chorizo,
+  soy chorizo, soyrizo, morcilla, salsiccia, cotechino, lorne sausage, little smokies, turkey dogs, veggie dogs,
+  sausage casings
+bacon: bacon, streaky bacon, back bacon, smoked bacon, unsmoked bacon, turkey bacon, canadian bacon, thick-cut bacon,
+  slab bacon, bacon rashers, bacon slices, rashers, lardons, bacon lardons, maple bacon, center cut bacon,
+  peameal bacon, smoked streaky bacon, bacon strips
+mince: mince, ground beef, lean ground beef, ground chuck, ground sirloin, ground meat, ground pork, ground turkey,
+  ground chicken, ground lamb, ground veal, ground bison, ground sausage, minced beef, minced pork, minced lamb,
+  minced meat, beef mince, pork mince, lamb mince, turkey mince, chicken mince, steak mince, keema, hamburgers, burgers,
+  beef burgers, turkey burgers, cheeseburgers, hamburger patties, burger patties, beef patties, patties, sliders,
+  meatballs, meatloaf, kofta, rissoles, Beyond Meat, Beyond Burgers, Impossible Burgers, hamburger meat, ground round,
+  ground venison, minced chicken, minced turkey, minced veal, veal mince, venison mince, lean mince, lamb burgers,
+  chicken burgers, turkey meatballs, beef meatballs, quarter pounders, ćevapi
 `;

@@ -1,18 +1,149 @@
 export const PANTRY = `
-pasta: pasta, spaghetti, whole wheat pasta, wholewheat pasta, dried pasta, linguine, fettuccine, tagliatelle, pappardelle, bucatini, capellini, angel hair, angel hair pasta, penne, penne pasta, penne rigate, rigatoni, ziti, fusilli, rotini, farfalle, bow tie pasta, macaroni, elbow macaroni, elbow pasta, cavatappi, cavatelli, orecchiette, conchiglie, pasta shells, jumbo shells, gemelli, campanelle, casarecce, trofie, paccheri, ditalini, orzo, pastina, fregola, cannelloni, manicotti, lasagna noodles, lasagna sheets, lasagne sheets, gnocchi, potato gnocchi, spaetzle, fideo, mac and cheese, mac n cheese, macaroni and cheese, macaroni cheese, Kraft Dinner, Hamburger Helper, Barilla, whole wheat spaghetti, gluten-free pasta, chickpea pasta, thin spaghetti, spaghetti noodles, spaghettini, tagliolini, tagliarini, mafaldine, radiatori, strozzapreti, garganelli, tortiglioni, mostaccioli, tubetti, stelline, acini di pepe, bowties, shell pasta, orzo pasta, rigatoni pasta, fusilli pasta, rotini pasta, farfalle pasta, linguine pasta, macaroni noodles, lasagna pasta, cannelloni tubes, mac and cheese cups, linguini, fettucine, fettuccini
-noodles: noodles, egg noodles, rice noodles, ramen, ramen noodles, instant ramen, instant noodles, cup noodles, udon, udon noodles, soba, soba noodles, somen, vermicelli, rice vermicelli, vermicelli noodles, glass noodles, cellophane noodles, shirataki noodles, lo mein noodles, chow mein noodles, pad thai, yakisoba, rice paper, rice paper wrappers, spring roll wrappers, tteokbokki, Pot Noodle, Top Ramen, Maruchan, Indomie, wide egg noodles, rice stick noodles, flat rice noodles, rice vermicelli noodles, wheat noodles, buckwheat noodles, bean thread noodles, sweet potato noodles, hokkien noodles, somen noodles, konjac noodles, pancit, japchae, Super Noodles
-rice: rice, white rice, brown rice, basmati, basmati rice, jasmine rice, long-grain rice, long-grain white rice, short-grain rice, sushi rice, sticky rice, glutinous rice, arborio, arborio rice, carnaroli rice, risotto, risotto rice, paella rice, bomba rice, wild rice, black rice, red rice, yellow rice, spanish rice, pilau rice, rice pilaf, instant rice, microwave rice, Minute Rice, Rice-A-Roni, Uncle Ben's, quinoa, couscous, pearl couscous, israeli couscous, bulgur, bulgur wheat, bulghur, farro, freekeh, barley, pearl barley, millet, buckwheat, kasha, spelt, amaranth, sorghum, teff, wheat berries, polenta, poha, grains, breadcrumbs, bread crumbs, panko, panko breadcrumbs, panko bread crumbs, croutons, stuffing, stuffing mix, Stove Top, Paxo, Shake 'n Bake, instant mashed potatoes, potato flakes, textured vegetable protein, long-grain brown rice, brown basmati rice, white basmati rice, medium-grain rice, parboiled rice, pudding rice, calrose rice, sweet rice, boil in the bag rice, carnaroli, red quinoa, giant couscous, cracked wheat, buckwheat groats, spelt berries, kamut, fonio, garri, fufu, italian breadcrumbs, italian bread crumbs, seasoned bread crumbs, plain bread crumbs, dried breadcrumbs, sage and onion stuffing, instant mash, soy curls, soya mince
-beans: beans, black beans, kidney beans, red kidney beans, red beans, pinto beans, navy beans, white beans, cannellini, cannellini beans, great northern beans, butter beans, lima beans, haricot beans, borlotti beans, flageolet beans, adzuki beans, mung beans, soybeans, soy beans, soya beans, mixed beans, dried beans, garbanzos, garbanzo beans, chickpeas, chick peas, black-eyed peas, black-eyed beans, pigeon peas, split peas, yellow split peas, lentils, red lentils, green lentils, brown lentils, black lentils, puy lentils, beluga lentils, dal, dhal, daal, toor dal, chana dal, moong dal, urad dal, masoor dal, rajma, pulses, legumes, white kidney beans, black turtle beans, pink beans, gigante beans, lupini beans, aduki beans, azuki beans, cowpeas, french lentils, yellow lentils, split red lentils, green split peas, kala chana, chana, gandules, ful medames, fermented black beans, aquafaba
-can: baked beans, refried beans, chili beans, pork and beans, canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, stewed tomatoes, peeled tomatoes, whole peeled tomatoes, fire-roasted tomatoes, san marzano tomatoes, tomato paste, tomato purée, Rotel, tuna, tuna fish, canned tuna, tinned tuna, albacore, albacore tuna, sardines, anchovies, anchovy fillets, anchovy paste, pilchards, smoked oysters, clam juice, Spam, vienna sausages, corned beef hash, chili con carne, creamed corn, hominy, mushy peas, marrowfat peas, bamboo shoots, water chestnuts, hearts of palm, artichoke hearts, coconut milk, coconut cream, cream of coconut, creamed coconut, pumpkin purée, canned pumpkin, fruit cocktail, crushed pineapple, pineapple chunks, pineapple rings, chipotles in adobo, chipotle peppers, chipotle peppers in adobo sauce, diced green chiles, spaghetti hoops, SpaghettiOs, Chef Boyardee, Manwich, ackee, canned goods, canned food, tinned food, canned beans, canned corn, canned peaches, canned fruit, canned vegetables, canned fish, canned salmon, canned chicken, canned soup, tinned peaches, tinned fruit, tinned fish, whole tomatoes, petite diced tomatoes, fire-roasted diced tomatoes, peeled plum tomatoes, tomato concentrate, sun-dried tomato paste, tuna chunks, light coconut milk, full-fat coconut milk, chipotle chiles, chipotle chiles in adobo, chipotles in adobo sauce, pease pudding, potted meat, deviled ham, sloppy joe sauce, chestnut purée, mango pulp, young jackfruit, palm hearts, beef chili, bean chili, turkey chili, chicken chili, vegetable chili, vegetarian chili
-soup: soup, chicken soup, chicken noodle soup, noodle soup, tomato soup, tomato basil soup, vegetable soup, mushroom soup, lentil soup, split pea soup, potato soup, onion soup, french onion soup, onion soup mix, miso soup, oxtail soup, leek and potato soup, pea and ham soup, carrot and coriander soup, chicken and rice soup, broccoli cheddar soup, butternut squash soup, hot and sour soup, cream of mushroom soup, cream of mushroom, cream of chicken soup, cream of chicken, cream of celery soup, cream of tomato soup, soup mix, Cup a Soup, minestrone, chowder, clam chowder, corn chowder, bisque, lobster bisque, gazpacho, borscht, gumbo, pho, stew, beef stew, goulash, consommé, broth, chicken broth, beef broth, vegetable broth, veggie broth, bone broth, stock, chicken stock, beef stock, vegetable stock, veg stock, fish stock, lamb stock, veal stock, seafood stock, stock cubes, chicken stock cubes, beef stock cubes, vegetable stock cubes, stock pots, chicken stock pots, beef stock pots, vegetable stock pots, bouillon, bouillon cubes, chicken bouillon, beef bouillon, vegetable bouillon, Better Than Bouillon, Oxo cubes, dashi, demi-glace, gravy, gravy mix, gravy granules, Bisto, Campbell's, Progresso, instant soup, beef bone broth, chicken bone broth, low-sodium chicken broth, low-sodium chicken stock, low-sodium vegetable broth, mushroom broth, mushroom stock, turkey stock, turkey broth, fish broth, ham stock, dashi stock, dashi powder, stock powder, bouillon powder, chicken bouillon cubes, chicken base, beef base, turkey gravy, brown gravy, chicken gravy, beef gravy, onion gravy, gravy browning, pumpkin soup, carrot soup, pea soup, bean soup, black bean soup, chicken tortilla soup, italian wedding soup, matzo ball soup, wonton soup, minestrone soup, scotch broth, mulligatawny, tom yum, Maggi cubes
-oil: oil, olive oil, extra virgin olive oil, virgin olive oil, evoo, cooking oil, vegetable oil, canola oil, rapeseed oil, sunflower oil, safflower oil, corn oil, peanut oil, groundnut oil, sesame oil, toasted sesame oil, coconut oil, avocado oil, grapeseed oil, walnut oil, flaxseed oil, rice bran oil, soybean oil, palm oil, mustard oil, truffle oil, chili oil, chilli oil, neutral oil, frying oil, cooking spray, nonstick cooking spray, olive oil spray, Pam, Frylight, ghee, duck fat, goose fat, beef dripping, tallow, schmaltz, light olive oil, hazelnut oil, almond oil, hemp oil, pumpkin seed oil, sesame seed oil, grape seed oil, pistachio oil, perilla oil, red palm oil, chile oil, spray oil, nonstick spray, baking spray, bacon fat, bacon grease, chicken fat
-sauce-bottle: vinegar, white vinegar, distilled vinegar, distilled white vinegar, apple cider vinegar, cider vinegar, balsamic, balsamic vinegar, white balsamic vinegar, balsamic glaze, wine vinegar, red wine vinegar, white wine vinegar, rice vinegar, rice wine vinegar, sherry vinegar, champagne vinegar, malt vinegar, black vinegar, raspberry vinegar, sauce, soy sauce, soya sauce, light soy sauce, dark soy sauce, tamari, shoyu, kecap manis, coconut aminos, liquid aminos, fish sauce, oyster sauce, hoisin, hoisin sauce, teriyaki, teriyaki sauce, ponzu, mirin, shaoxing wine, cooking wine, stir-fry sauce, black bean sauce, plum sauce, duck sauce, peanut sauce, satay sauce, sweet and sour sauce, tonkatsu sauce, worcestershire, worcestershire sauce, worcester sauce, Lea & Perrins, liquid smoke, marinade, dressing, salad dressing, ranch, ranch dressing, caesar dressing, italian dressing, french dressing, blue cheese dressing, thousand island, thousand island dressing, green goddess dressing, vinaigrette, balsamic vinaigrette, pomegranate molasses, Kikkoman, seasoned rice vinegar, white rice vinegar, chinkiang vinegar, coconut vinegar, cane vinegar, tarragon vinegar, spirit vinegar, aged balsamic vinegar, balsamic reduction, verjus, low-sodium soy sauce, sweet soy sauce, tamari sauce, ponzu sauce, mentsuyu, shaoxing rice wine, chinese cooking wine, cooking sherry, xo sauce, char siu sauce, eel sauce, katsu sauce, okonomiyaki sauce, yakisoba sauce, pad thai sauce, bulgogi sauce, nuoc cham, Maggi seasoning, browning sauce, mojo, russian dressing, greek dressing, honey mustard dressing, sesame dressing, poppy seed dressing, coleslaw dressing, tahini dressing, red wine vinaigrette
-ketchup: ketchup, tomato ketchup, catsup, condiments, mustard, yellow mustard, dijon, dijon mustard, wholegrain mustard, whole grain mustard, english mustard, spicy brown mustard, honey mustard, Grey Poupon, barbecue sauce, bbq sauce, steak sauce, A1 sauce, brown sauce, HP sauce, hot sauce, hot pepper sauce, Tabasco, Tabasco sauce, sriracha, sriracha sauce, Cholula, Tapatío, Frank's Red Hot, buffalo sauce, wing sauce, chili sauce, chilli sauce, sweet chili sauce, sweet chilli sauce, chili garlic sauce, peri peri sauce, piri piri sauce, jerk sauce, taco sauce, burger sauce, cocktail sauce, salad cream, chamoy, brown mustard, dijon-style mustard, stone-ground mustard, grainy mustard, coarse mustard, hot mustard, french mustard, american mustard, curry ketchup, banana ketchup, chile sauce, pepper sauce, chipotle sauce, garlic sauce, fry sauce, yum yum sauce, Valentina
-jar: mayonnaise, mayo, Kewpie mayo, Hellmann's, Miracle Whip, Vegenaise, aioli, remoulade, tartar sauce, tartare sauce, hollandaise, hollandaise sauce, béarnaise, béchamel, horseradish, horseradish sauce, prepared horseradish, wasabi, mint sauce, cranberry sauce, applesauce, apple sauce, tomato sauce, pasta sauce, spaghetti sauce, marinara, marinara sauce, pizza sauce, alfredo, alfredo sauce, vodka sauce, bolognese, bolognese sauce, arrabbiata, cheese sauce, ragù, Prego, Rao's, Dolmio, passata, pesto, basil pesto, green pesto, red pesto, chimichurri, romesco, salsa, salsa verde, enchilada sauce, adobo sauce, mole, sofrito, curry, curry sauce, curry paste, red curry paste, green curry paste, yellow curry paste, thai red curry paste, thai green curry paste, massaman curry paste, tikka masala, tikka masala sauce, korma, korma sauce, tandoori paste, simmer sauce, miso, miso paste, white miso, red miso, gochujang, doenjang, doubanjiang, sambal, sambal oelek, chili paste, chilli paste, chili crisp, harissa, harissa paste, chipotle paste, achiote paste, shrimp paste, tamarind, tamarind paste, tahini, sesame paste, ajvar, garlic paste, ginger paste, ginger garlic paste, minced garlic, chutney, mango chutney, relish, sweet relish, pickle relish, piccalilli, Branston pickle, lime pickle, pickles, dill pickles, bread and butter pickles, pickle spears, gherkins, cornichons, pickled onions, pickled ginger, pickled jalapeños, pickled beets, sauerkraut, giardiniera, pepperoncini, pimentos, roasted red peppers, piquillo peppers, calabrian chiles, sun-dried tomatoes, sundried tomatoes, preserved lemons, grape leaves, vine leaves, maraschino cherries, bacon bits, fried onions, crispy onions, gefilte fish, Cheez Whiz, light mayo, vegan mayo, chipotle mayo, spicy mayo, japanese mayonnaise, sandwich spread, wasabi paste, creamed horseradish, bread sauce, white sauce, peppercorn sauce, parsley sauce, béchamel sauce, béarnaise sauce, carbonara sauce, meat sauce, clam sauce, pesto sauce, arrabbiata sauce, tomato passata, tomato basil sauce, red enchilada sauce, green enchilada sauce, salsa roja, tomatillo salsa, mango salsa, picante sauce, mole sauce, mole paste, recaito, ají amarillo, ají amarillo paste, ají panca, yellow miso, white miso paste, red miso paste, soybean paste, bean paste, red bean paste, black bean paste, chili bean paste, chile paste, chile crisp, red pepper paste, rose harissa, zhug, amba, chermoula, ssamjang, gochujang paste, tahini paste, lemongrass paste, laksa paste, tom yum paste, rendang paste, panang curry paste, tikka paste, korma paste, jerk paste, jalfrezi sauce, butter chicken sauce, curry roux, tamarind concentrate, tamarind pulp, tamarind chutney, mint chutney, onion chutney, tomato chutney, mango pickle, achar, belacan, bagoong, yuzu kosho, umeboshi, takuan, garlic purée, sweet pickles, pickle chips, pickle juice, pickled cucumbers, pickled red onions, pickled cabbage, pickled eggs, pickled beetroot, roasted peppers, pimientos, peppadews, marinated artichokes, marinated artichoke hearts, cocktail onions, cocktail cherries, amarena cherries, fried shallots, crispy shallots, french fried onions, squid ink, truffle paste
-olives: olives, black olives, green olives, kalamata olives, castelvetrano olives, stuffed olives, capers, caper berries, tapenade, pitted olives, niçoise olives, manzanilla olives, oil-cured olives, pitted kalamata olives, olive tapenade
-nut-butter: peanut butter, crunchy peanut butter, creamy peanut butter, smooth peanut butter, almond butter, cashew butter, nut butter, sunflower butter, sunflower seed butter, cookie butter, Nutella, chocolate spread, hazelnut spread, Biscoff spread, Jif, Skippy, Marmite, Vegemite, Bovril, yeast extract, dulce de leche, chunky peanut butter, natural peanut butter, hazelnut butter, pistachio butter, pistachio cream, coconut butter, chocolate hazelnut spread, cajeta
-jam: jam, strawberry jam, raspberry jam, apricot jam, blackcurrant jam, fig jam, jelly, grape jelly, strawberry jelly, redcurrant jelly, mint jelly, pepper jelly, preserves, apricot preserves, conserve, marmalade, orange marmalade, lemon curd, apple butter, fruit spread, compote, quince paste, membrillo, guava paste, Smucker's, cherry jam, blueberry jam, blackberry jam, peach jam, plum jam, lingonberry jam, chili jam, chilli jam, onion jam, onion marmalade, strawberry preserves, fig preserves, peach preserves, apple jelly, quince jelly, kaya
+pasta: pasta, spaghetti, whole wheat pasta, wholewheat pasta, dried pasta, linguine, fettuccine, tagliatelle,
+  pappardelle, bucatini, capellini, angel hair, angel hair pasta, penne, penne pasta, penne rigate, rigatoni, ziti,
+  fusilli, rotini, farfalle, bow tie pasta, macaroni, elbow macaroni, elbow pasta, cavatappi, cavatelli, orecchiette,
+  conchiglie, pasta shells, jumbo shells, gemelli, campanelle, casarecce, trofie, paccheri, ditalini, orzo, pastina,
+  fregola, cannelloni, manicotti, lasagna noodles, lasagna sheets, lasagne sheets, gnocchi, potato gnocchi, spaetzle,
+  fideo, mac and cheese, mac n cheese, macaroni and cheese, macaroni cheese, Kraft Dinner, Hamburger Helper, Barilla,
+  whole wheat spaghetti, gluten-free pasta, chickpea pasta, thin spaghetti, spaghetti noodles, spaghettini, tagliolini,
+  tagliarini, mafaldine, radiatori, strozzapreti, garganelli, tortiglioni, mostaccioli, tubetti, stelline,
+  acini di pepe, bowties, shell pasta, orzo pasta, rigatoni pasta, fusilli pasta, rotini pasta, farfalle pasta,
+  linguine pasta, macaroni noodles, lasagna pasta, cannelloni tubes, mac and cheese cups, linguini, fettucine,
+  fettuccini
+noodles: noodles, egg noodles, rice noodles, ramen, ramen noodles, instant ramen, instant noodles, cup noodles, udon,
+  udon noodles, soba, soba noodles, somen, vermicelli, rice vermicelli, vermicelli noodles, glass noodles,
+  cellophane noodles, shirataki noodles, lo mein noodles, chow mein noodles, pad thai, yakisoba, rice paper,
+  rice paper wrappers, spring roll wrappers, tteokbokki, Pot Noodle, Top Ramen, Maruchan, Indomie, wide egg noodles,
+  rice stick noodles, flat rice noodles, rice vermicelli noodles, wheat noodles, buckwheat noodles, bean thread noodles,
+  sweet potato noodles, hokkien noodles, somen noodles, konjac noodles, pancit, japchae, Super Noodles
+rice: rice, white rice, brown rice, basmati, basmati rice, jasmine rice, long-grain rice, long-grain white rice,
+  short-grain rice, sushi rice, sticky rice, glutinous rice, arborio, arborio rice, carnaroli rice, risotto,
+  risotto rice, paella rice, bomba rice, wild rice, black rice, red rice, yellow rice, spanish rice, pilau rice,
+  rice pilaf, instant rice, microwave rice, Minute Rice, Rice-A-Roni, Uncle Ben's, quinoa, couscous, pearl couscous,
+  israeli couscous, bulgur, bulgur wheat, bulghur, farro, freekeh, barley, pearl barley, millet, buckwheat, kasha,
+  spelt, amaranth, sorghum, teff, wheat berries, polenta, poha, grains, breadcrumbs, bread crumbs, panko,
+  panko breadcrumbs, panko bread crumbs, croutons, stuffing, stuffing mix, Stove Top, Paxo, Shake 'n Bake,
+  instant mashed potatoes, potato flakes, textured vegetable protein, long-grain brown rice, brown basmati rice,
+  white basmati rice, medium-grain rice, parboiled rice, pudding rice, calrose rice, sweet rice, boil in the bag rice,
+  carnaroli, red quinoa, giant couscous, cracked wheat, buckwheat groats, spelt berries, kamut, fonio, garri, fufu,
+  italian breadcrumbs, italian bread crumbs, seasoned bread crumbs, plain bread crumbs, dried breadcrumbs,
+  sage and onion stuffing, instant mash, soy curls, soya mince
+beans: beans, black beans, kidney beans, red kidney beans, red beans, pinto beans, navy beans, white beans, cannellini,
+  cannellini beans, great northern beans, butter beans, lima beans, haricot beans, borlotti beans, flageolet beans,
+  adzuki beans, mung beans, soybeans, soy beans, soya beans, mixed beans, dried beans, garbanzos, garbanzo beans,
+  chickpeas, chick peas, black-eyed peas, black-eyed beans, pigeon peas, split peas, yellow split peas, lentils,
+  red lentils, green lentils, brown lentils, black lentils, puy lentils, beluga lentils, dal, dhal, daal, toor dal,
+  chana dal, moong dal, urad dal, masoor dal, rajma, pulses, legumes, white kidney beans, black turtle beans,
+  pink beans, gigante beans, lupini beans, aduki beans, azuki beans, cowpeas, french lentils, yellow lentils,
+  split red lentils, green split peas, kala chana, chana, gandules, ful medames, fermented black beans, aquafaba
+can: baked beans, refried beans, chili beans, pork and beans, canned tomatoes, tinned tomatoes, chopped tomatoes,
+  diced tomatoes, crushed tomatoes, stewed tomatoes, peeled tomatoes, whole peeled tomatoes, fire-roasted tomatoes,
+  san marzano tomatoes, tomato paste, tomato purée, Rotel, tuna, tuna fish, canned tuna, tinned tuna, albacore,
+  albacore tuna, sardines, anchovies, anchovy fillets, anchovy paste, pilchards, smoked oysters, clam juice, Spam,
+  vienna sausages, corned beef hash, chili con carne, creamed corn, hominy, mushy peas, marrowfat peas, bamboo shoots,
+  water chestnuts, hearts of palm, artichoke hearts, coconut milk, coconut cream, cream of coconut, creamed coconut,
+  pumpkin purée, canned pumpkin, fruit cocktail, crushed pineapple, pineapple chunks, pineapple rings,
+  chipotles in adobo, chipotle peppers, chipotle peppers in adobo sauce, diced green chiles, spaghetti hoops,
+  SpaghettiOs, Chef Boyardee, Manwich, ackee, canned goods, canned food, tinned food, canned beans, canned corn,
+  canned peaches, canned fruit, canned vegetables, canned fish, canned salmon, canned chicken, canned soup,
+  tinned peaches, tinned fruit, tinned fish, whole tomatoes, petite diced tomatoes, fire-roasted diced tomatoes,
+  peeled plum tomatoes, tomato concentrate, sun-dried tomato paste, tuna chunks, light coconut milk,
+  full-fat coconut milk, chipotle chiles, chipotle chiles in adobo, chipotles in adobo sauce, pease pudding,
+  potted meat, deviled ham, sloppy joe sauce, chestnut purée, mango pulp, young jackfruit, palm hearts, beef chili,
+  bean chili, turkey chili, chicken chili, vegetable chili, vegetarian chili
+soup: soup, chicken soup, chicken noodle soup, noodle soup, tomato soup, tomato basil soup, vegetable soup,
+  mushroom soup, lentil soup, split pea soup, potato soup, onion soup, french onion soup, onion soup mix, miso soup,
+  oxtail soup, leek and potato soup, pea and ham soup, carrot and coriander soup, chicken and rice soup,
+  broccoli cheddar soup, butternut squash soup, hot and sour soup, cream of mushroom soup, cream of mushroom,
+  cream of chicken soup, cream of chicken, cream of celery soup, cream of tomato soup, soup mix, Cup a Soup, minestrone,
+  chowder, clam chowder, corn chowder, bisque, lobster bisque, gazpacho, borscht, gumbo, pho, stew, beef stew, goulash,
+  consommé, broth, chicken broth, beef broth, vegetable broth, veggie broth, bone broth, stock, chicken stock,
+  beef stock, vegetable stock, veg stock, fish stock, lamb stock, veal stock, seafood stock, stock cubes,
+  chicken stock cubes, beef stock cubes, vegetable stock cubes, stock pots, chicken stock pots, beef stock pots,
+  vegetable stock pots, bouillon, bouillon cubes, chicken bouillon, beef bouillon, vegetable bouillon,
+  Better Than Bouillon, Oxo cubes, dashi, demi-glace, gravy, gravy mix, gravy granules, Bisto, Campbell's, Progresso,
+  instant soup, beef bone broth, chicken bone broth, low-sodium chicken broth, low-sodium chicken stock,
+  low-sodium vegetable broth, mushroom broth, mushroom stock, turkey stock, turkey broth, fish broth, ham stock,
+  dashi stock, dashi powder, stock powder, bouillon powder, chicken bouillon cubes, chicken base, beef base,
+  turkey gravy, brown gravy, chicken gravy, beef gravy, onion gravy, gravy browning, pumpkin soup, carrot soup,
+  pea soup, bean soup, black bean soup, chicken tortilla soup, italian wedding soup, matzo ball soup, wonton soup,
+  minestrone soup, scotch broth, mulligatawny, tom yum, Maggi cubes
+oil: oil, olive oil, extra virgin olive oil, virgin olive oil, evoo, cooking oil, vegetable oil, canola oil,
+  rapeseed oil, sunflower oil, safflower oil, corn oil, peanut oil, groundnut oil, sesame oil, toasted sesame oil,
+  coconut oil, avocado oil, grapeseed oil, walnut oil, flaxseed oil, rice bran oil, soybean oil, palm oil, mustard oil,
+  truffle oil, chili oil, chilli oil, neutral oil, frying oil, cooking spray, nonstick cooking spray, olive oil spray,
+  Pam, Frylight, ghee, duck fat, goose fat, beef dripping, tallow, schmaltz, light olive oil, hazelnut oil, almond oil,
+  hemp oil, pumpkin seed oil, sesame seed oil, grape seed oil, pistachio oil, perilla oil, red palm oil, chile oil,
+  spray oil, nonstick spray, baking spray, bacon fat, bacon grease, chicken fat
+sauce-bottle: vinegar, white vinegar, distilled vinegar, distilled white vinegar, apple cider vinegar, cider vinegar,
+  balsamic, balsamic vinegar, white balsamic vinegar, balsamic glaze, wine vinegar, red wine vinegar,
+  white wine vinegar, rice vinegar, rice wine vinegar, sherry vinegar, champagne vinegar, malt vinegar, black vinegar,
+  raspberry vinegar, sauce, soy sauce, soya sauce, light soy sauce, dark soy sauce, tamari, shoyu, kecap manis,
+  coconut aminos, liquid aminos, fish sauce, oyster sauce, hoisin, hoisin sauce, teriyaki, teriyaki sauce, ponzu, mirin,
+  shaoxing wine, cooking wine, stir-fry sauce, black bean sauce, plum sauce, duck sauce, peanut sauce, satay sauce,
+  sweet and sour sauce, tonkatsu sauce, worcestershire, worcestershire sauce, worcester sauce, Lea & Perrins,
+  liquid smoke, marinade, dressing, salad dressing, ranch, ranch dressing, caesar dressing, italian dressing,
+  french dressing, blue cheese dressing, thousand island, thousand island dressing, green goddess dressing, vinaigrette,
+  balsamic vinaigrette, pomegranate molasses, Kikkoman, seasoned rice vinegar, white rice vinegar, chinkiang vinegar,
+  coconut vinegar, cane vinegar, tarragon vinegar, spirit vinegar, aged balsamic vinegar, balsamic reduction, verjus,
+  low-sodium soy sauce, sweet soy sauce, tamari sauce, ponzu sauce, mentsuyu, shaoxing rice wine, chinese cooking wine,
+  cooking sherry, xo sauce, char siu sauce, eel sauce, katsu sauce, okonomiyaki sauce, yakisoba sauce, pad thai sauce,
+  bulgogi sauce, nuoc cham, Maggi seasoning, browning sauce, mojo, russian dressing, greek dressing,
+  honey mustard dressing, sesame dressing, poppy seed dressing, coleslaw dressing, tahini dressing,
+  red wine vinaigrette
+ketchup: ketchup, tomato ketchup, catsup, condiments, mustard, yellow mustard, dijon, dijon mustard, wholegrain mustard,
+  whole grain mustard, english mustard, spicy brown mustard, honey mustard, Grey Poupon, barbecue sauce, bbq sauce,
+  steak sauce, A1 sauce, brown sauce, HP sauce, hot sauce, hot pepper sauce, Tabasco, Tabasco sauce, sriracha,
+  sriracha sauce, Cholula, Tapatío, Frank's Red Hot, buffalo sauce, wing sauce, chili sauce, chilli sauce,
+  sweet chili sauce, sweet chilli sauce, chili garlic sauce, peri peri sauce, piri piri sauce, jerk sauce, taco sauce,
+  burger sauce, cocktail sauce, salad cream, chamoy, brown mustard, dijon-style mustard, stone-ground mustard,
+  grainy mustard, coarse mustard, hot mustard, french mustard, american mustard, curry ketchup, banana ketchup,
+  chile sauce, pepper sauce, chipotle sauce, garlic sauce, fry sauce, yum yum sauce, Valentina
+jar: mayonnaise, mayo, Kewpie mayo, Hellmann's, Miracle Whip, Vegenaise, aioli, remoulade, tartar sauce, tartare sauce,
+  hollandaise, hollandaise sauce, béarnaise, béchamel, horseradish, horseradish sauce, prepared horseradish, wasabi,
+  mint sauce, cranberry sauce, applesauce, apple sauce, tomato sauce, pasta sauce, spaghetti sauce, marinara,
+  marinara sauce, pizza sauce, alfredo, alfredo sauce, vodka sauce, bolognese, bolognese sauce, arrabbiata,
+  cheese sauce, ragù, Prego, Rao's, Dolmio, passata, pesto, basil pesto, green pesto, red pesto, chimichurri, romesco,
+  salsa, salsa verde, enchilada sauce, adobo sauce, mole, sofrito, curry, curry sauce, curry paste, red curry paste,
+  green curry paste, yellow curry paste, thai red curry paste, thai green curry paste, massaman curry paste,
+  tikka masala, tikka masala sauce, korma, korma sauce, tandoori paste, simmer sauce, miso, miso paste, white miso,
+  red miso, gochujang, doenjang, doubanjiang, sambal, sambal oelek, chili paste, chilli paste, chili crisp, harissa,
+  harissa paste, chipotle paste, achiote paste, shrimp paste, tamarind, tamarind paste, tahini, sesame paste, ajvar,
+  garlic paste, ginger paste, ginger garlic paste, minced garlic, chutney, mango chutney, relish, sweet relish,
+  pickle relish, piccalilli, Branston pickle, lime pickle, pickles, dill pickles, bread and butter pickles,
+  pickle spears, gherkins, cornichons, pickled onions, pickled ginger, pickled jalapeños, pickled beets, sauerkraut,
+  giardiniera, pepperoncini, pimentos, roasted red peppers, piquillo peppers, calabrian chiles, sun-dried tomatoes,
+  sundried tomatoes, preserved lemons, grape leaves, vine leaves, maraschino cherries, bacon bits, fried onions,
+  crispy onions, gefilte fish, Cheez Whiz, light mayo, vegan mayo, chipotle mayo, spicy mayo, japanese mayonnaise,
+  sandwich spread, wasabi paste, creamed horseradish, bread sauce, white sauce, peppercorn sauce, parsley sauce,
+  béchamel sauce, béarnaise sauce, carbonara sauce, meat sauce, clam sauce, pesto sauce, arrabbiata sauce,
+  tomato passata, tomato basil sauce, red enchilada sauce, green enchilada sauce, salsa roja, tomatillo salsa,
+  mango salsa, picante sauce, mole sauce, mole paste, recaito, ají amarillo, ají amarillo paste, ají panca, yellow miso,
+  white miso paste, red miso paste, soybean paste, bean paste, red bean paste, black bean paste, chili bean paste,
+  chile paste, chile crisp, red pepper paste, rose harissa, zhug, amba, chermoula, ssamjang, gochujang paste,
+  tahini paste, lemongrass paste, laksa paste, tom yum paste, rendang paste, panang curry paste, tikka paste,
+  korma paste, jerk paste, jalfrezi sauce, butter chicken sauce, curry roux, tamarind concentrate, tamarind pulp,
+  tamarind chutney, mint chutney, onion chutney, tomato chutney, mango pickle, achar, belacan, bagoong, yuzu kosho,
+  umeboshi, takuan, garlic purée, sweet pickles, pickle chips, pickle juice, pickled cucumbers, pickled red onions,
+  pickled cabbage, pickled eggs, pickled beetroot, roasted peppers, pimientos, peppadews, marinated artichokes,
+  marinated artichoke hearts, cocktail onions, cocktail cherries, amarena cherries, fried shallots, crispy shallots,
+  french fried onions, squid ink, truffle paste
+olives: olives, black olives, green olives, kalamata olives, castelvetrano olives, stuffed olives, capers,
+  caper berries, tapenade, pitted olives, niçoise olives, manzanilla olives, oil-cured olives, pitted kalamata olives,
+  olive tapenade
+nut-butter: peanut butter, crunchy peanut butter, creamy peanut butter, smooth peanut butter, almond butter,
+  cashew butter, nut butter, sunflower butter, sunflower seed butter, cookie butter, Nutella, chocolate spread,
+  hazelnut spread, Biscoff spread, Jif, Skippy, Marmite, Vegemite, Bovril, yeast extract, dulce de leche,
+  chunky peanut butter, natural peanut butter, hazelnut butter, pistachio butter, pistachio cream, coconut butter,
+  chocolate hazelnut spread, cajeta
+jam: jam, strawberry jam, raspberry jam, apricot jam, blackcurrant jam, fig jam, jelly, grape jelly, strawberry jelly,
+  redcurrant jelly, mint jelly, pepper jelly, preserves, apricot preserves, conserve, marmalade, orange marmalade,
+  lemon curd, apple butter, fruit spread, compote, quince paste, membrillo, guava paste, Smucker's, cherry jam,
+  blueberry jam, blackberry jam, peach jam, plum jam, lingonberry jam, chili jam, chilli jam, onion jam,
+  onion marmalade, strawberry preserves, fig preserves, peach preserves, apple jelly, quince jelly, kaya
 honey: honey, raw honey, runny honey, manuka honey, hot honey, honeycomb
-flatbread: tacos, taco shells, tostadas, taco kit, fajita kit, poppadoms, papadums, nori, nori sheets, seaweed, kombu, wakame, kelp, bonito flakes, katsuobushi, corn husks, tostada shells, dried seaweed, dulse, hijiki, dried shrimp, dried anchovies, papad
+flatbread: tacos, taco shells, tostadas, taco kit, fajita kit, poppadoms, papadums, nori, nori sheets, seaweed, kombu,
+  wakame, kelp, bonito flakes, katsuobushi, corn husks, tostada shells, dried seaweed, dulse, hijiki, dried shrimp,
+  dried anchovies, papad
 mushroom: dried mushrooms, dried porcini, dried porcini mushrooms, dried shiitake mushrooms, wood ear mushrooms
 `;

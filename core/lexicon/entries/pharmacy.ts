@@ -1,8 +1,52 @@
 export const PHARMACY = `
-pills: pills, medicine, medication, meds, prescription, tablets, painkillers, pain killers, pain reliever, pain relief, ibuprofen, acetaminophen, paracetamol, aspirin, baby aspirin, naproxen, co-codamol, antihistamines, allergy medicine, allergy pills, allergy tablets, hay fever tablets, hayfever tablets, loratadine, cetirizine, fexofenadine, diphenhydramine, decongestant, pseudoephedrine, cold medicine, cold and flu medicine, cold and flu tablets, antacids, heartburn tablets, indigestion tablets, omeprazole, famotidine, loperamide, laxatives, stool softener, senna, suppositories, sleeping pills, sleep aid, motion sickness pills, travel sickness tablets, antibiotics, birth control, lactase, nicotine gum, nicotine patches, pill organizer, cough drops, cough sweets, lozenges, throat lozenges, Tylenol, Tylenol PM, Advil, Motrin, Aleve, Excedrin, Midol, Nurofen, Panadol, Anadin, Benadryl, Claritin, Zyrtec, Allegra, Piriton, Sudafed, Mucinex, Tums, Rolaids, Rennies, Pepcid, Prilosec, Nexium, Imodium, Gas-X, Dulcolax, Dramamine, Alka-Seltzer, Unisom, Nicorette, Plan B, Halls, Ricola, Strepsils, Lemsip, Beechams, Theraflu, headache tablets, headache medicine, pain medicine, pain meds, flu medicine, sinus medicine, allergy meds, heartburn medicine, sleeping tablets, diarrhea medicine, anti-diarrheal, codeine, guaifenesin, meclizine, ranitidine, esomeprazole, simethicone, glucose tablets, caffeine pills, activated charcoal, morning after pill, throat sweets, throat pastilles, cold and flu, children's Tylenol, infant Tylenol, children's ibuprofen, Buscopan, Clarityn, Piriteze, Beano, Fisherman's Friends
-medicine-bottle: cough syrup, cough medicine, cough mixture, throat spray, nasal spray, nose spray, saline, saline spray, saline solution, eye drops, eyedrops, ear drops, eye wash, artificial tears, contact solution, contact lens solution, contact lenses, inhaler, insulin, EpiPen, rubbing alcohol, isopropyl alcohol, surgical spirit, hydrogen peroxide, peroxide, iodine, witch hazel, antiseptic, calamine, calamine lotion, milk of magnesia, castor oil, mineral oil, epsom salts, electrolytes, rehydration salts, lice shampoo, lice treatment, wart remover, insect repellent, mosquito repellent, bug spray, NyQuil, DayQuil, ZzzQuil, Robitussin, Delsym, Benylin, Night Nurse, Calpol, Pepto-Bismol, Pepto, Gaviscon, MiraLAX, Metamucil, Pedialyte, Dioralyte, Flonase, Afrin, Visine, Optrex, Olbas Oil, nose drops, nasal rinse, sinus rinse, eye ointment, lens cleaner, lens wipes, ear wax remover, mouth ulcer gel, head lice treatment, nit comb, bite cream, bug repellent, mosquito spray, tick repellent, elderberry syrup, cbd oil, benzoyl peroxide, TCP, Betadine
-lotion: ointment, antibiotic ointment, antiseptic cream, hydrocortisone, hydrocortisone cream, cortisone cream, anti-itch cream, antifungal cream, athlete's foot cream, hemorrhoid cream, cold sore cream, eczema cream, burn gel, ibuprofen gel, muscle rub, vapor rub, vapour rub, arnica, lubricant, lube, Neosporin, Polysporin, Savlon, Germolene, Vicks, VapoRub, Vicks VapoRub, Icy Hot, Bengay, Biofreeze, Tiger Balm, Deep Heat, Voltaren, Voltarol, Preparation H, Anusol, Monistat, Canesten, Abreva, Orajel, Bonjela
-bandage: bandages, Band-Aids, bandaids, plasters, blister plasters, Compeed, Elastoplast, Ace bandage, elastic bandage, gauze, gauze pads, wound dressings, medical tape, surgical tape, athletic tape, first aid kit, alcohol wipes, antiseptic wipes, ice packs, cold packs, heating pad, heat patches, hot water bottle, knee brace, wrist brace, ankle support, compression socks, insoles, corn pads, nasal strips, surgical masks, n95 masks, latex gloves, nitrile gloves, disposable gloves, earplugs, ear plugs, condoms, Durex, butterfly bandages, liquid bandage, steri-strips, crepe bandage, kinesiology tape, moleskin, eye patch, arm sling, crutches, walking stick, back brace, knee support, shoe inserts, corn plasters, heat pads, heat packs, hand warmers, face coverings, contraceptives
-vitamins: vitamins, multivitamins, multi vitamins, gummy vitamins, prenatal vitamins, prenatals, vitamin a, vitamin b, vitamin b6, vitamin b12, vitamin b complex, b12, vitamin c, vitamin d, vitamin d3, vitamin e, vitamin k, supplements, iron tablets, iron supplements, calcium, magnesium, zinc, potassium, selenium, folic acid, biotin, melatonin, fish oil, cod liver oil, krill oil, evening primrose oil, omega 3, probiotics, fiber supplement, collagen, collagen peptides, glucosamine, coq10, echinacea, ginseng, ginkgo, ashwagandha, valerian, milk thistle, St John's wort, spirulina, creatine, protein powder, whey protein, Emergen-C, Airborne, Berocca, Centrum, One A Day, kids vitamins, children's vitamins, vitamin tablets, b vitamins, vitamin k2, iron pills, calcium tablets, magnesium glycinate, magnesium citrate, zinc tablets, zinc lozenges, melatonin gummies, fiber gummies, fibre supplement, fish oil capsules, turmeric capsules, cranberry pills, prebiotics, digestive enzymes, lutein, lysine, saw palmetto, maca, chlorella, pre-workout, meal replacement shakes, electrolyte powder, electrolyte tablets, iron
-thermometer: thermometer, pregnancy test, ovulation test, covid tests, test strips, lancets, syringes, blood pressure monitor, pulse oximeter, reading glasses, hearing aid batteries, neti pot
+pills: pills, medicine, medication, meds, prescription, tablets, painkillers, pain killers, pain reliever, pain relief,
+  ibuprofen, acetaminophen, paracetamol, aspirin, baby aspirin, naproxen, co-codamol, antihistamines, allergy medicine,
+  allergy pills, allergy tablets, hay fever tablets, hayfever tablets, loratadine, cetirizine, fexofenadine,
+  diphenhydramine, decongestant, pseudoephedrine, cold medicine, cold and flu medicine, cold and flu tablets, antacids,
+  heartburn tablets, indigestion tablets, omeprazole, famotidine, loperamide, laxatives, stool softener, senna,
+  suppositories, sleeping pills, sleep aid, motion sickness pills, travel sickness tablets, antibiotics, birth control,
+  lactase, nicotine gum, nicotine patches, pill organizer, cough drops, cough sweets, lozenges, throat lozenges,
+  Tylenol, Tylenol PM, Advil, Motrin, Aleve, Excedrin, Midol, Nurofen, Panadol, Anadin, Benadryl, Claritin, Zyrtec,
+  Allegra, Piriton, Sudafed, Mucinex, Tums, Rolaids, Rennies, Pepcid, Prilosec, Nexium, Imodium, Gas-X, Dulcolax,
+  Dramamine, Alka-Seltzer, Unisom, Nicorette, Plan B, Halls, Ricola, Strepsils, Lemsip, Beechams, Theraflu,
+  headache tablets, headache medicine, pain medicine, pain meds, flu medicine, sinus medicine, allergy meds,
+  heartburn medicine, sleeping tablets, diarrhea medicine, anti-diarrheal, codeine, guaifenesin, meclizine, ranitidine,
+  esomeprazole, simethicone, glucose tablets, caffeine pills, activated charcoal, morning after pill, throat sweets,
+  throat pastilles, cold and flu, children's Tylenol, infant Tylenol, children's ibuprofen, Buscopan, Clarityn,
+  Piriteze, Beano, Fisherman's Friends
+medicine-bottle: cough syrup, cough medicine, cough mixture, throat spray, nasal spray, nose spray, saline,
+  saline spray, saline solution, eye drops, eyedrops, ear drops, eye wash, artificial tears, contact solution,
+  contact lens solution, contact lenses, inhaler, insulin, EpiPen, rubbing alcohol, isopropyl alcohol, surgical spirit,
+  hydrogen peroxide, peroxide, iodine, witch hazel, antiseptic, calamine, calamine lotion, milk of magnesia, castor oil,
+  mineral oil, epsom salts, electrolytes, rehydration salts, lice shampoo, lice treatment, wart remover,
+  insect repellent, mosquito repellent, bug spray, NyQuil, DayQuil, ZzzQuil, Robitussin, Delsym, Benylin, Night Nurse,
+  Calpol, Pepto-Bismol, Pepto, Gaviscon, MiraLAX, Metamucil, Pedialyte, Dioralyte, Flonase, Afrin, Visine, Optrex,
+  Olbas Oil, nose drops, nasal rinse, sinus rinse, eye ointment, lens cleaner, lens wipes, ear wax remover,
+  mouth ulcer gel, head lice treatment, nit comb, bite cream, bug repellent, mosquito spray, tick repellent,
+  elderberry syrup, cbd oil, benzoyl peroxide, TCP, Betadine
+lotion: ointment, antibiotic ointment, antiseptic cream, hydrocortisone, hydrocortisone cream, cortisone cream,
+  anti-itch cream, antifungal cream, athlete's foot cream, hemorrhoid cream, cold sore cream, eczema cream, burn gel,
+  ibuprofen gel, muscle rub, vapor rub, vapour rub, arnica, lubricant, lube, Neosporin, Polysporin, Savlon, Germolene,
+  Vicks, VapoRub, Vicks VapoRub, Icy Hot, Bengay, Biofreeze, Tiger Balm, Deep Heat, Voltaren, Voltarol, Preparation H,
+  Anusol, Monistat, Canesten, Abreva, Orajel, Bonjela
+bandage: bandages, Band-Aids, bandaids, plasters, blister plasters, Compeed, Elastoplast, Ace bandage, elastic bandage,
+  gauze, gauze pads, wound dressings, medical tape, surgical tape, athletic tape, first aid kit, alcohol wipes,
+  antiseptic wipes, ice packs, cold packs, heating pad, heat patches, hot water bottle, knee brace, wrist brace,
+  ankle support, compression socks, insoles, corn pads, nasal strips, surgical masks, n95 masks, latex gloves,
+  nitrile gloves, disposable gloves, earplugs, ear plugs, condoms, Durex, butterfly bandages, liquid bandage,
+  steri-strips, crepe bandage, kinesiology tape, moleskin, eye patch, arm sling, crutches, walking stick, back brace,
+  knee support, shoe inserts, corn plasters, heat pads, heat packs, hand warmers, face coverings, contraceptives
+vitamins: vitamins, multivitamins, multi vitamins, gummy vitamins, prenatal vitamins, prenatals, vitamin a, vitamin b,
+  vitamin b6, vitamin b12, vitamin b complex, b12, vitamin c, vitamin d, vitamin d3, vitamin e, vitamin k, supplements,
+  iron tablets, iron supplements, calcium, magnesium, zinc, potassium, selenium, folic acid, biotin, melatonin,
+  fish oil, cod liver oil, krill oil, evening primrose oil, omega 3, probiotics, fiber supplement, collagen,
+  collagen peptides, glucosamine, coq10, echinacea, ginseng, ginkgo, ashwagandha, valerian, milk thistle,
+  St John's wort, spirulina, creatine, protein powder, whey protein, Emergen-C, Airborne, Berocca, Centrum, One A Day,
+  kids vitamins, children's vitamins, vitamin tablets, b vitamins, vitamin k2, iron pills, calcium tablets,
+  magnesium glycinate, magnesium citrate, zinc tablets, zinc lozenges, melatonin gummies, fiber gummies,
+  fibre supplement, fish oil capsules, turmeric capsules, cranberry pills, prebiotics, digestive enzymes, lutein,
+  lysine, saw palmetto, maca, chlorella, pre-workout, meal replacement shakes, electrolyte powder, electrolyte tablets,
+  iron
+thermometer: thermometer, pregnancy test, ovulation test, covid tests, test strips, lancets, syringes,
+  blood pressure monitor, pulse oximeter, reading glasses, hearing aid batteries, neti pot
 `;
