@@ -27,7 +27,8 @@ async function park(handover: Handover): Promise<void> {
 /** The last page's worker can outlive its lock by a moment. */
 async function connectOnceFree(triesLeft: number): Promise<Sql> {
   try {
-    return await connect();
+    // Browsers have no shared memory, and SQLite keeps a write-ahead log without it only under this lock.
+    return await connect('EXCLUSIVE');
   } catch (error) {
     if (triesLeft === 0) throw error;
     await new Promise((resolve) => setTimeout(resolve, CONNECT_PAUSE_MS));
