@@ -17,6 +17,7 @@ test('owner, partner and neighbour: nothing private or outside a share travels',
   // The showing tab takes a store's name first, and otherwise the joined notebook does.
   await partner.tab('Costco').click();
   await partner.type('earrings from Costco');
+  await expect(partner.text('Only you see this page')).toBeVisible();
   await partner.tab('All').click();
   await partner.type('butter, flour from Costco, nails from Home Depot, limes from grocer');
   await neighbour.type('pears from grocer, cigars');
@@ -119,9 +120,11 @@ test('new items can be sent back to one’s own notebook, and leaving keeps the 
   await partner.line('New items and stores go into this notebook').click();
   await partner.button('Close').click();
   await partner.type('necklace');
+  await expect(partner.text('Added to All · only me')).toBeVisible();
   await expect(partner.page.getByRole('heading')).toHaveText(['Only me', 'Sam’s notebook']);
 
   await partner.endShare('All', 'Leave');
   await partner.expectLines(['necklace']);
+  await partner.expectTabs(['All']);
   await owner.expectLines(['milk']);
 });

@@ -1,5 +1,5 @@
 import { makeAutoObservable } from 'mobx';
-import type { Notebook, Store } from '../core/list/types';
+import type { Notebook, Place, Store } from '../core/list/types';
 import { storeKey } from '../core/merge/store-key';
 import type { Destination } from '../core/sync/types';
 import { t } from '../translations';
@@ -34,6 +34,11 @@ export class LabelsState {
     return this.outline.storesOf(notebookId).length > 0 || this.lists.linesAt({ notebookId, storeId: null }).length > 0;
   }
 
+  /** Private, in a notebook that lies beside a joined one, where that is worth saying. */
+  isSetApart(place: Place): boolean {
+    return this.isMixed && !this.outline.isShared(place);
+  }
+
   owner(notebookId: string): string {
     return this.outline.notebook(notebookId)?.ownerName ?? t('place.someone');
   }
@@ -61,7 +66,8 @@ export class LabelsState {
     const qualified = (name: string): string => (this.isMixed ? this.withOwner(name, notebookId) : name);
     if ('newStore' in destination) return t('place.newStore', { name: qualified(destination.newStore) });
     const store = this.outline.store(destination.storeId);
-    return store ? this.store(store) : qualified(t('place.all'));
+    if (store) return this.store(store);
+    return this.isSetApart(destination) ? t('place.privateAll') : qualified(t('place.all'));
   }
 
   /** The same, without saying that a store is new. */

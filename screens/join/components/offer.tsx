@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/button';
 import { Checkbox } from '../../../components/controls/checkbox';
-import { FieldInput } from '../../../components/controls/input';
+import { NameInput } from '../../../components/controls/name-input';
 import { Tag } from '../../../components/controls/tag';
 import { Text } from '../../../components/controls/text';
 import { Banner } from '../../../components/layout/banner';
@@ -51,7 +51,7 @@ export const Offer = observer(function Offer({ invitation, preview, onDecline }:
           <OwnLists invitation={invitation} />
         </>
       )}
-      <FieldInput label={t('share.yourName')} field={invitation.memberName} autoCapitalize="words" />
+      <NameInput field={invitation.memberName} />
       {!!invitation.acceptError && <Banner text={invitation.acceptError} />}
       <Button label={t('join.accept')} isBusy={invitation.isAccepting} onPress={invitation.accept} />
       <Button label={t('join.decline')} look="secondary" onPress={onDecline} />

@@ -65,7 +65,7 @@ const WrittenLine = observer(function WrittenLine({ line, isReadOnly }: ItemLine
               </Tappable>
             </>
           )}
-          <View style={[styles.aside, { height: rule }]}>
+          <View style={[styles.aside, { height: rule }, !!strike?.by && styles.covered]}>
             {hasRoomForIcon && <ItemIcon iconKey={face.iconKey} category={face.category} size={size.icon} />}
           </View>
           {!!strike?.by && (
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   amount: { color: color.amountInk },
   struck: { color: color.plumSoft },
   aside: { justifyContent: 'center', paddingRight: space.lg, paddingLeft: space.xs },
+  covered: { opacity: 0 },
   // It lies over the line, since making room for it could rewrap the words.
   ticker: { position: 'absolute', right: space.md, maxWidth: '40%', justifyContent: 'center', pointerEvents: 'none' },
   editor: { padding: space.sm, paddingLeft: space.xl + space.xs },

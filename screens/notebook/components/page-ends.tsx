@@ -57,19 +57,23 @@ export function CopyNote({ notebookId }: { notebookId: string }): ReactNode {
 /** The blank rules under the list, with the share button on them. */
 export const PageFoot = observer(function PageFoot({ height, onShare }: { height: number; onShare(): void }) {
   const { t } = useTranslation();
-  const { pages, sharing } = useAppState();
+  const { pages, sharing, labels } = useAppState();
   const rule = useRule();
   const rules = Math.max(LEAST_FOOT_RULES, Math.floor(height / rule) - (pages.rows.length || HINT_RULES));
   if (pages.showing.kind === 'copy') return <Ruled rules={rules} />;
-  const { company } = sharing;
+  const { company, showingTarget } = sharing;
+  const audience =
+    company.length > 0
+      ? t('notebook.sharedWith', { count: company.length, name: company[0]?.name })
+      : labels.isSetApart(showingTarget) && t('notebook.private');
   return (
     <Ruled rules={rules} style={[styles.foot, { paddingTop: rule / 2 }]}>
       {() => (
         <>
           <Button label={t('notebook.share')} glyph="people" look="outline" bulk="small" onPress={onShare} />
-          {company.length > 0 && (
+          {audience && (
             <Text size="xs" tone="textSoft" centered style={styles.company}>
-              {t('notebook.sharedWith', { count: company.length, name: company[0]?.name })}
+              {audience}
             </Text>
           )}
         </>

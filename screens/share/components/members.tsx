@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FieldInput } from '../../../components/controls/input';
+import { NameInput } from '../../../components/controls/name-input';
 import { Tag } from '../../../components/controls/tag';
 import { Text } from '../../../components/controls/text';
 import type { Member } from '../../../core/list/types';
@@ -40,12 +40,7 @@ export function Members({ members }: { members: readonly Member[] }): ReactNode 
   useEffect(() => () => void sharing.rename(name), [sharing, name]);
   return (
     <>
-      <FieldInput
-        label={t('share.yourName')}
-        field={name}
-        autoCapitalize="words"
-        onBlur={() => void sharing.rename(name)}
-      />
+      <NameInput field={name} onBlur={() => void sharing.rename(name)} />
       <View role="list" aria-label={t('share.members')} style={styles.members}>
         {members.map((member, index) => (
           <MemberRow
