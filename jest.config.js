@@ -15,6 +15,8 @@ const phone = (platform, other) => ({
 });
 
 module.exports = {
+  // The first test of a file also pays for compiling what it imports, which is slow on a cold cache.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'node',

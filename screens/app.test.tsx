@@ -5,20 +5,19 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ItemIcon } from '../components/icon/item-icon';
 import { Navigation } from '../navigation';
 import { AppStateContext } from '../state/context';
-import { openApp } from '../state/testing/open-app';
+import { freshAppForEachTest } from '../state/testing/fresh-app';
 import { t } from '../translations';
 
 // Every line draws one icon, so its calls count the lines that render.
 jest.mock('../components/icon/item-icon', () => ({ ItemIcon: jest.fn(() => null) }));
 jest.mock('expo-linking', () => ({ getLinkingURL: () => null }));
-jest.setTimeout(400_000);
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
-let app;
+const app = freshAppForEachTest();
 
 async function show() {
   await render(
@@ -35,17 +34,6 @@ async function show() {
 
 // The presets double the text size, which leaves no room for icons.
 beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  app = await openApp();
-});
-
-afterEach(() => {
-  jest.clearAllTimers();
-  jest.useRealTimers();
-  app.close();
-});
 
 test('check 7: market mode', async () => {
   await app.openStore('Costco');

@@ -1,20 +1,7 @@
-import { openApp } from './testing/open-app';
-
-jest.setTimeout(120_000);
+import { freshAppForEachTest } from './testing/fresh-app';
 
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
-let app;
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  app = await openApp();
-});
-
-afterEach(() => {
-  jest.clearAllTimers();
-  jest.useRealTimers();
-  app.close();
-});
+const app = freshAppForEachTest();
 
 const lines = () => app.state.pages.rows.filter((row) => row.face);
 const queue = () => app.state.market.queue.map(({ face }) => face.name);

@@ -28,8 +28,8 @@ function createPresence() {
   };
 }
 
-/** The app's state on real SQLite, with stand-ins for the phone. Use fake timers, since notices and strikes set some. */
-export async function openApp() {
+/** The app's state on real SQLite, with stand-ins for the phone. */
+async function openApp() {
   const sql = openNodeSql();
   const server = await openStandIn();
   const replica = await openReplica({
@@ -74,4 +74,19 @@ export async function openApp() {
     setReadOnly: (isReadOnly: boolean) => sql.exec(`PRAGMA query_only = ${isReadOnly}`),
     close: sql.close,
   };
+}
+
+/** Holds a fresh install in each test of the file, on fake timers, since notices and strikes set some. */
+export function freshAppForEachTest() {
+  const app = {} as Awaited<ReturnType<typeof openApp>>;
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    Object.assign(app, await openApp());
+  });
+  afterEach(() => {
+    jest.clearAllTimers();
+    jest.useRealTimers();
+    app.close();
+  });
+  return app;
 }
