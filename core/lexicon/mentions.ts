@@ -3,7 +3,7 @@ import { TELLING_WORDS } from './clues/telling-words';
 import { CLUE_WORDS } from './clues/words';
 import { wordKeys } from './keys';
 import { lazy } from './memo';
-import { PhraseTree, products, type Entry } from './phrase-tree';
+import { isBrand, PhraseTree, products, type Entry } from './phrase-tree';
 
 /** Stands among a name's keys wherever a comma, bracket or dash starts a new clause. */
 export const CLAUSE_BREAK = ',';
@@ -22,7 +22,7 @@ export function covers({ start, end }: Mention, at: number): boolean {
 
 /** Makers that keep to one aisle. */
 export const brands = lazy(() => new PhraseTree(BRANDS));
-const generalBrands = lazy(() => new PhraseTree(GENERAL_BRANDS));
+export const generalBrands = lazy(() => new PhraseTree(GENERAL_BRANDS));
 const tellingWords = lazy(() => new PhraseTree(TELLING_WORDS));
 const clueWords = lazy(() => new PhraseTree(CLUE_WORDS));
 
@@ -66,7 +66,7 @@ function openingBrand(name: string, keys: string[]): Mention | undefined {
 
 function openingMention(name: string, keys: string[]): Mention | undefined {
   const product = longestAt(products(), keys, 0, 'product');
-  if (product && /^[A-Z]/.test(product.entry.phrase)) product.kind = 'brand';
+  if (product && isBrand(product.entry)) product.kind = 'brand';
   const brand = openingBrand(name, keys);
   return brand?.kind === 'brand' ? longer(brand, product) : longer(product, brand);
 }

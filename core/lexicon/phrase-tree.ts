@@ -13,6 +13,9 @@ export interface Entry extends Placement {
   phrase: string;
 }
 
+/** Only brands are written with a capital. */
+export const isBrand = ({ phrase }: Entry): boolean => phrase[0]! >= 'A' && phrase[0]! <= 'Z';
+
 /** Phrases, word by word: `next` is keyed by `wordKey`, and `value` is set where a whole phrase ends. */
 export interface PhraseNode<T = Entry> {
   next: Map<string, PhraseNode<T>> | undefined;

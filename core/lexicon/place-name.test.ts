@@ -11,7 +11,7 @@ const RULES = {
     rhubarb yogurt = dairy yogurt
     taco meat = meat
     tomato seedlings = garden plant
-    hazelnut paste = pantry jar
+    walnut paste = pantry jar
     muffin pans = household pan`,
   'modifiers move a product': `
     frozen okra = frozen

@@ -1,3 +1,5 @@
+import { isFood } from '../lexicon/weights';
+import { modifierKind } from './kinship';
 import { isArticle, mayStartNumber, readNumber, withPart, type Quantity } from './numbers';
 import { entries, matchPhrase, phrasesOf } from './phrases';
 import { isPlural, productAt } from './products';
@@ -34,6 +36,13 @@ function startsProduct(tokens: readonly Token[], at: number, count: number, coun
   return !counted || (count > 1 ? !isPlural(tokens[at]!) : !productAt(tokens, at + 1));
 }
 
+function isPortion(tokens: readonly Token[], at: number, count: number): boolean {
+  let food = skip(tokens, at + 1, 'of');
+  while (!productAt(tokens, food) && isNamePart(tokens[food]) && modifierKind(tokens[food]!)) food++;
+  const product = productAt(tokens, food);
+  return !!product && isFood(product.entry.category) && count > 1 === isPlural(tokens[at]!);
+}
+
 function readUnit(
   tokens: readonly Token[],
   from: number,
@@ -45,6 +54,8 @@ function readUnit(
   const word = wordAt(tokens, at);
   const unit = UNIT_SPELLINGS.get(word);
   if (!unit || (!unit.abbreviated && startsProduct(tokens, at, count, counted))) return undefined;
+  if (unit.kind === 'container' && wordAt(tokens, at + 1) && tokens[at + 1]!.lead === '-') return undefined;
+  if (unit.kind === 'portion' && !isPortion(tokens, at, count)) return undefined;
   const asWritten = word === unit.one || word === unit.many;
   const name = asWritten ? word : count > 1 && word !== 'pk' ? unit.many : unit.one;
   const sizes = at > from ? `${textOf(tokens, from, at, ({ lower }) => lower.replace(/^fluid$|^fl\.$/, 'fl'))} ` : '';
@@ -60,7 +71,7 @@ function readMeasured(tokens: readonly Token[], number: Quantity, counted = true
   const more = withPart(tokens, number, unit.end);
   const text = `${(more ?? number).text} ${unit.text}`;
   const end = more?.end ?? unit.end;
-  if (unit.kind === 'container') return { text, end };
+  if (unit.kind === 'container' || unit.kind === 'portion') return { text, end };
   const container = readUnit(tokens, skip(tokens, end, ')'), 1);
   const holds = container?.kind === 'container' || container?.text.startsWith('cup');
   if (container && holds && isNamePart(tokens[container.end]))
@@ -146,7 +157,12 @@ export function markAmounts(tokens: Token[]): void {
     if (!mayStartAmount(wordAt(tokens, at)) || LABELS.has(wordAt(tokens, from - 1))) continue;
     const amount = readAmount(tokens, at);
     if (!amount) continue;
-    const end = skip(tokens, skip(tokens, amount.end, 'each'), ')');
+    const end = skip(tokens, skip(tokens, skip(tokens, amount.end, 'ea'), 'each'), ')');
+    // "Remind me at 5 to buy eggs" gives a time.
+    if (wordAt(tokens, from - 1) === 'at' && wordAt(tokens, end) === 'to') {
+      claim(tokens, from, end, 'talk');
+      continue;
+    }
     const count = isOwnItem(tokens, from, end) ? readNumber(tokens, at) : undefined;
     if (count) claim(tokens, from, count.end, 'amount', count.text);
     else claim(tokens, from, end, 'amount', amount.text);

@@ -1,30 +1,57 @@
-import type { Entry } from '../lexicon/phrase-tree';
-import { bondOf, isEveryday, isForm, isLink, isWeak, modifies } from './kinship';
+import { brands, generalBrands } from '../lexicon/mentions';
+import { isBrand, type Entry, type PhraseTree } from '../lexicon/phrase-tree';
+import {
+  bondOf,
+  comesInNumbers,
+  isAnimal,
+  isCut,
+  isEveryday,
+  isForm,
+  isHead,
+  isLink,
+  isWeak,
+  modifierKind,
+  modifierPhrases,
+} from './kinship';
+import { matchPhrase } from './phrases';
 import { isPlural, productAt } from './products';
 import { isGlue } from './talk';
 import type { Token } from './tokens';
 
-/** One reading of a few words: as a product of the lexicon, or as a single word of another kind. */
+/** One reading of a few words: as a product of the lexicon, or as words of another kind. */
 interface Term {
   from: number;
   to: number;
   kind: 'product' | 'modifier' | 'form' | 'glue' | 'unknown';
-  entry?: Entry;
+  entry: Entry | undefined;
   /** The cheapest way to read everything up to this term's end, and the cheapest with no boundary in it. */
   cost: number;
   unsplitCost: number;
-  previous?: Term;
+  previous: Term | undefined;
   startsItem: boolean;
 }
 
 /** Costs are like negative log odds. Only their order and rough size matter. */
-const TERM = { product: 2, modifier: 1.9, form: 2.1, glue: 1, unknown: 3.5, weakPhrase: 5.5 };
+const TERM = { product: 2, modifier: 2.05, form: 2.1, glue: 1, unknown: 3.5, weakPhrase: 5.5 };
 const BOUNDARY = 1;
+/** Two terms in one item, from a pair that stays together to one that parts even in a list that has commas. */
+const JOIN = { sure: 0, likely: 0.4, leaning: 0.8, open: 1.15, doubtful: 1.5, unlikely: 3, absurd: 6 };
 const NEVER = 20;
+
+/** An unknown word that has the shape of an adjective, or of a maker's name. */
+const DESCRIBING_END = /(?:...(?:ly|ful|ous|[ai]ble|ish|ian|ese|ing|ic|ical|est|free)|'s|s')$/;
 
 function newTerm(kind: Term['kind'], from: number, to: number, entry?: Entry): Term {
   const cost = entry && isWeak(entry) ? TERM.weakPhrase : TERM[kind];
   return { from, to, kind, entry, cost, unsplitCost: cost, previous: undefined, startsItem: false };
+}
+
+/** Where a maker's name that starts at `from` ends: "Pillsbury", "Hidden Valley". */
+function brandEnd(tree: PhraseTree, tokens: readonly Token[], from: number, limit: number): number | undefined {
+  let end: number | undefined;
+  let node = tree.branch(tokens[from]!.key);
+  for (let at = from + 1; node && at < limit; node = node.next?.get(tokens[at++]!.key)) if (node.value) end = at;
+  return end;
 }
 
 function termsAt(tokens: readonly Token[], from: number, limit: number): Term[] {
@@ -33,53 +60,65 @@ function termsAt(tokens: readonly Token[], from: number, limit: number): Term[] 
   for (let found = productAt(tokens, from, limit); found; found = productAt(tokens, from, found.end - 1)) {
     terms.push(newTerm('product', from, found.end, found.entry));
   }
-  const isProduct = token.branch?.value !== undefined;
-  if (isGlue(token.key) || token.key === 'and' || /^[(/]$/.test(token.key))
-    return [...terms, newTerm('glue', from, from + 1)];
-  const describes = modifies(token.key) && !(isPlural(token) && (isProduct || isForm(token.key)));
-  if (describes || /^\d/.test(token.key)) terms.push(newTerm('modifier', from, from + 1));
-  else if (isForm(token.key)) terms.push(newTerm('form', from, from + 1));
-  else if (!isProduct) terms.push(newTerm('unknown', from, from + 1));
+  if (isGlue(token.key) || token.key === 'and' || token.key === '(' || token.key === '/') {
+    terms.push(newTerm('glue', from, from + 1));
+    return terms;
+  }
+  const phrase = matchPhrase(modifierPhrases(), tokens, from);
+  if (phrase && phrase.end < limit && !isPlural(tokens[phrase.end - 1]!))
+    terms.push(newTerm('modifier', from, phrase.end));
+  const describes = modifierKind(token) !== undefined || /^\d/.test(token.key);
+  if (describes) terms.push(newTerm('modifier', from, from + 1));
+  if (isForm(token.key)) terms.push(newTerm('form', from, from + 1));
+  else if (!describes && !token.branch?.value) {
+    terms.push(newTerm('unknown', from, from + 1));
+    // A word that opens other phrases ("travel mug") can open this one too.
+    const brand = brandEnd(brands(), tokens, from, limit) ?? brandEnd(generalBrands(), tokens, from, limit);
+    const opener = brand ?? (token.branch && !isPlural(token) ? from + 1 : undefined);
+    if (opener) terms.push(newTerm('modifier', from, opener));
+  }
   return terms;
 }
 
-const keyOf = (tokens: readonly Token[], { from, to }: Term): string =>
-  to - from === 1
-    ? tokens[from]!.key
-    : tokens
-        .slice(from, to)
-        .map(({ key }) => key)
-        .join(' ');
+const isOneWord = ({ from, to }: Term): boolean => to === from + 1;
 
-const isBrand = (entry: Entry): boolean => entry.phrase[0] !== entry.phrase[0]!.toLowerCase();
-
-function productsJoinCost(tokens: readonly Token[], left: Term, right: Term): number {
-  const [first, second] = [left.entry!, right.entry!];
-  const single = right.to - right.from === 1;
+function afterProduct(tokens: readonly Token[], left: Term, right: Term): number {
+  const [first, second] = [left.entry!, right.entry];
+  if (right.kind === 'modifier') return JOIN.unlikely;
   const bond = bondOf(first, tokens[right.to - 1]!.key);
-  const everyday = isEveryday(keyOf(tokens, left));
-  if (bond === 'likely' && single) return 0.5;
-  if (single && isBrand(first) && first.iconKey === second.iconKey) return 0.7;
-  if (single && !everyday && first.iconKey === second.iconKey && isEveryday(keyOf(tokens, right))) return 1.3;
+  if (bond === 'likely' && isOneWord(right)) return JOIN.likely;
+  // An animal is followed by a cut.
+  if (!second) return isAnimal(first) ? JOIN.leaning : JOIN.open;
+  const alike = first.iconKey === second.iconKey;
+  if (isBrand(first)) return isBrand(second) ? JOIN.unlikely : alike ? JOIN.leaning : JOIN.doubtful;
+  if (alike && isAnimal(first) && isCut(second)) return JOIN.leaning;
+  if (bond && isOneWord(left) && comesInNumbers(tokens[left.from]!.lower)) return JOIN.leaning;
+  if (bond || (alike && isOneWord(right) && !isEveryday(first))) return JOIN.doubtful;
+  // "Lime" for "limes" may be a flavour, but "milk" before "eggs" is an item.
+  return isEveryday(first) && isEveryday(second) && !first.phrase.endsWith('s') ? JOIN.absurd : JOIN.unlikely;
+}
 
-  if (bond) return single ? 1.4 : 2;
-  if (isBrand(first)) return 2;
-  return everyday && isEveryday(keyOf(tokens, right)) ? 6 : 3;
+/** An unknown word is a variety of the product after it, or else a product too rare for the lexicon. */
+function afterUnknown(tokens: readonly Token[], left: Term, right: Term): number {
+  const next = tokens[right.from]!;
+  if (DESCRIBING_END.test(tokens[left.from]!.lower) || right.kind === 'unknown') return JOIN.likely;
+  // Qualities come first in a name, so one of them starts the next.
+  if (modifierKind(next) === 'quality') return JOIN.doubtful;
+  return isOneWord(right) && isHead(next.key) ? JOIN.likely : JOIN.open;
 }
 
 /** The cost of `right` carrying on the same item as `left`. */
 function joinCost(tokens: readonly Token[], left: Term, right: Term): number {
-  if (tokens[right.from]!.lead !== ' ' || left.kind === 'glue' || right.kind === 'glue') return 0;
-  if (left.kind === 'modifier') return 0;
-  const plural = isPlural(tokens[left.to - 1]!);
-  if (left.kind === 'unknown') return plural ? 2 : right.kind === 'modifier' ? 1.1 : 0.3;
-  if (plural && !(left.entry && isBrand(left.entry) && left.to - left.from === 1))
-    return right.kind === 'unknown' ? 3 : 6;
-  const { key } = tokens[right.from]!;
-  if (right.kind === 'form' || (isLink(key) && right.to === right.from + 1 && tokens[right.to]?.key !== 'range'))
-    return 0.3;
-  if (right.kind === 'unknown') return isPlural(tokens[right.from]!) && !isEveryday(keyOf(tokens, left)) ? 0.9 : 1.2;
-  return left.entry && right.entry ? productsJoinCost(tokens, left, right) : 3;
+  const [last, next] = [tokens[left.to - 1]!, tokens[right.from]!];
+  if (next.lead !== ' ' || left.kind === 'glue' || right.kind === 'glue' || left.kind === 'modifier') return JOIN.sure;
+  const mayBeMaker = isOneWord(left) && (left.entry ? isBrand(left.entry) : left.kind === 'unknown');
+  if (isPlural(last) && !mayBeMaker) return right.kind === 'unknown' ? JOIN.unlikely : JOIN.absurd;
+  if (isPlural(last) && !left.entry) return JOIN.doubtful;
+  if (right.kind === 'form' || (isLink(next.key) && isOneWord(right))) return JOIN.likely;
+  // Hyphens turn a product into a modifier: "sweet-potato noodles".
+  if (last.lead === '-' && !/-| and /.test(left.entry?.phrase ?? '')) return JOIN.leaning;
+  if (left.kind === 'unknown') return afterUnknown(tokens, left, right);
+  return left.entry ? afterProduct(tokens, left, right) : JOIN.unlikely;
 }
 
 /** The cost of an item ending with this term. */
@@ -102,13 +141,16 @@ export function itemStarts(tokens: readonly Token[], from: number, to: number, d
   if (whole?.end === to && !isWeak(whole.entry)) return [from];
 
   const endingAt: Term[][] = [];
+  let inNote = false;
   for (let at = from; at < to; at++) {
+    const { role, key } = tokens[at]!;
+    inNote = role === 'fixed' && (key === '(' || (inNote && tokens[at - 1]!.lower !== ')'));
     for (const term of termsAt(tokens, at, to)) {
       let cost = at === from ? 0 : Infinity;
       let unsplitCost = cost;
       for (const left of endingAt[at - from] ?? []) {
         const join = joinCost(tokens, left, term);
-        const split = boundaryCost(tokens, left, term);
+        const split = inNote ? NEVER : boundaryCost(tokens, left, term);
         unsplitCost = Math.min(unsplitCost, left.unsplitCost + join);
         if (left.cost + Math.min(join, split) >= cost) continue;
         cost = left.cost + Math.min(join, split);

@@ -49,7 +49,12 @@ function trails(tokens: readonly Token[], at: number, previous: Draft): boolean 
 }
 
 function onlyDescribes(tokens: readonly Token[], from: number, to: number): boolean {
-  for (let at = from; at < to; at++) if (!modifies(tokens[at]!.key)) return false;
+  // The rest of "cut into wedges" describes too.
+  for (let at = from; at < to; at++) {
+    if (at > from && at < to - 1 && /^(?:into|in|to|for|at)$/.test(tokens[at]!.lower))
+      return !productAt(tokens, from) && !productAt(tokens, to - 1);
+    if (!modifies(tokens[at]!)) return false;
+  }
   return productAt(tokens, from)?.end !== to;
 }
 
@@ -59,7 +64,7 @@ function nameEnd(tokens: Token[], from: number): number {
   while (isNamePart(tokens[to])) to++;
   const [link, next] = [tokens[to], tokens[to + 1]];
   if (!link || (link.key !== 'and' && link.key !== ',')) return to;
-  if (!isNamePart(next) || !modifies(next.key) || !onlyDescribes(tokens, from, to)) return to;
+  if (!isNamePart(next) || !modifies(next) || !onlyDescribes(tokens, from, to)) return to;
   if (link.key === ',') link.lead = '';
   link.role = 'word';
   return nameEnd(tokens, to + 1);

@@ -59,8 +59,42 @@ test.each([
   ['serial, ground geef', 'serial; ground geef'],
   ['\ufeff“milk”,\u00a0eggs\u200b', 'milk; eggs'],
   ['milk\teggs\t2 limes', 'milk; eggs; limes (2)'],
+  ['\u001b[32mmilk\u001b[0m, \u001b[1;31m1.5 kg\u001b[m eggs', 'milk; eggs (1.5 kg)'],
+  ['```text\n**milk**\n_eggs_\n~~brown bread~~\n`jam`\n```', 'milk; eggs; brown bread; jam'],
+  ['sep=;\nmilk;2\nlemons;3', 'milk (2); lemons (3)'],
+  ['[6/1/27, 10:15:02] Sam: milk\n6/1/27, 10:16 pm - Jo Lee: 2 lemons', 'milk; lemons (2)'],
+  ['a. milk\nb) eggs\n⬜ jam\n➡️ tea\n● rice\no\tfigs\n1️⃣ ham', 'milk; eggs; jam; tea; rice; figs; ham'],
+  ['mac &amp; cheese, ２ jalapen\u0303os', 'mac & cheese; jalapeños (2)'],
+  ['milk $3.49', 'milk $3.49'],
+  [
+    '1 lb shrimp (peeled and deveined), fruit (apples, pears)',
+    'shrimp (peeled and deveined) (1 lb); fruit (apples, pears)',
+  ],
+  ['3 tomatoes, cut into wedges', 'tomatoes (3, cut into wedges)'],
+  ['2 fillets salmon, 2 shot glasses', 'salmon (2 fillets); shot glasses (2)'],
+  ['2 lb head-on shrimp, 4 duck quarters', 'head-on shrimp (2 lb); duck quarters (4)'],
 ])('typed: %s', (text, result) => {
   expect(summary(text)).toBe(result);
+});
+
+test.each([
+  ['kikkoman soy sauce travel toothpaste', 'kikkoman soy sauce; travel toothpaste'],
+  ['rice zorblax fresh dill', 'rice; zorblax; fresh dill'],
+  ['rice zorblax cheese eggs', 'rice; zorblax cheese; eggs'],
+  ['milk salt packed capers cloves', 'milk; salt packed capers; cloves'],
+  ['blueberry bagels blueberries bagels', 'blueberry bagels; blueberries; bagels'],
+  ['Coke Sprite', 'Coke; Sprite'],
+  ['By milk and a bank of rice.', 'milk; rice (1 bag)'],
+  ['At eggs to my shopping list.', 'eggs'],
+  ['Beer for apples and candles for cupcakes.', 'beer; apples (4); candles for cupcakes'],
+  ['Let us, leeks from wall mart.', 'lettuce; leeks @Walmart'],
+  ['tack on some cherrios and chicken breast tenders', 'cherrios; chicken breast tenders'],
+  ['the printer is out of ink', 'ink'],
+  ['google add milk to the list pronto', 'milk'],
+  ['add milk to the list and zorblax', 'milk; zorblax'],
+  ['remind me at 5 to buy eggs on amazon', 'eggs @Amazon'],
+])('spoken: %s', (text, result) => {
+  expect(summary(text, { spoken: true })).toBe(result);
 });
 
 describe('limits', () => {

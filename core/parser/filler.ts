@@ -1,5 +1,5 @@
 import { entries } from './phrases';
-import { modifies } from './kinship';
+import { modifierKind } from './kinship';
 import { productAt } from './products';
 import { isGlue, isGrammarWord, isLoose, talkAt, type TalkKind } from './talk';
 import { claim, isNamePart, wordAt, type Token } from './tokens';
@@ -90,10 +90,24 @@ function leadsToCommand(tokens: Token[], at: number): boolean {
 
 /** Drops the verb before a product, as in "somebody ate all the cookies". */
 function dropVerb(tokens: Token[], from: number, to: number): void {
-  if (productAt(tokens, from) || modifies(tokens[from]!.key)) return;
+  if (productAt(tokens, from) || modifierKind(tokens[from]!)) return;
   let end = from + 1;
   while (end < to && isGrammarWord(tokens[end]!.key)) end++;
   if (end < to && (end > from + 1 || isSubject(tokens[from - 1]))) claim(tokens, from, end, 'talk');
+}
+
+/** "Google add milk", "mom wants apples" and "the printer is out of ink": who is told, or who has the need. */
+function isSpeaker(tokens: Token[], from: number, to: number): boolean {
+  let next = to;
+  let asks = false;
+  for (; tokens[next]?.role === 'talk' && tokens[next]!.key !== 'and'; next++) asks ||= tokens[next]!.value === 'ask';
+  if (!asks || tokens[to]!.value === 'aside' || !tokens[next] || tokens[next]!.role === 'break') return false;
+  if (!hasProduct(tokens, from, to)) return !tokens.slice(0, from).some(({ value }) => value === 'ask');
+  return (
+    /^(?:needs|wants|is|are)$/.test(tokens[to]!.lower) &&
+    /^(?:needs|wants|of|on)$/.test(tokens[next - 1]!.lower) &&
+    !/^(?:to|added)$/.test(tokens[next]!.lower)
+  );
 }
 
 /** Drops what a sentence says besides its items: the verb in "may I suggest", the cake in "because I'm baking a cake". */
@@ -109,12 +123,15 @@ function dropChatter(tokens: Token[]): void {
     if (!isNamePart(tokens[at])) continue;
     let to = at + 1;
     while (isNamePart(tokens[to])) to++;
-    const chatty = isChat(tokens[to]) || isChat(openerOf(tokens, at - 1));
-    const [start, end] = trim(tokens, at, to, chatty);
+    const opener = openerOf(tokens, at - 1);
+    const [start, end] = trim(tokens, at, to, isChat(tokens[to]) || isChat(opener));
     at = to - 1;
     if (start === end) continue;
     const inClause = mood === 'clause' || (mood !== 'ask' && (isSubject(tokens[to]) || leadsToCommand(tokens, to)));
-    if (mood === 'reason' || (inClause && !hasProduct(tokens, start, end))) chatter.push([start, end]);
+    // "Add milk to the list pronto": the command was complete.
+    const isAfterthought = wanted && opener?.role === 'list' && !tokens[to] && tokens[start - 1]!.lower !== ':';
+    const isTalk = (inClause || isAfterthought) && !hasProduct(tokens, start, end);
+    if (mood === 'reason' || isTalk || (!wanted && isSpeaker(tokens, start, to))) chatter.push([start, end]);
     else {
       wanted = true;
       if (mood === 'clause') dropVerb(tokens, start, end);

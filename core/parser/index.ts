@@ -3,8 +3,10 @@ import { markAmounts } from './amounts';
 import { draftItems, type Draft } from './drafts';
 import { markFiller } from './filler';
 import { finishItems } from './items';
+import { withoutMarkup } from './markup';
 import { repairMishearings } from './mishearings';
-import { fixProducts } from './products';
+import { fixNotes, fixProducts } from './products';
+import { repairSlips } from './slips';
 import { markStores } from './stores';
 import { tokenize, type Token } from './tokens';
 import type { ParsedList, ParseOptions } from './types';
@@ -14,6 +16,8 @@ export type { ParsedItem, ParsedList, ParseOptions } from './types';
 
 /** Enough text past the limit to tell whether the item at the limit is whole. */
 const LOOKAHEAD = 80;
+/** Far past the limit, whatever share of it is markup. */
+const READ_AT_MOST = 20 * LIMITS.transcript;
 
 /** Where the first `count` characters end. A run of white space is one, so that line ends don't move the cut. */
 function offsetAfter(text: string, count: number): number {
@@ -25,18 +29,20 @@ function offsetAfter(text: string, count: number): number {
 
 function read(text: string, options: ParseOptions): { tokens: Token[]; drafts: Draft[] } {
   const tokens = tokenize(text);
+  if (options.spoken) repairSlips(tokens);
   markStores(tokens, options);
   if (options.spoken) repairMishearings(tokens);
   fixProducts(tokens);
   markVariants(tokens);
   markAmounts(tokens);
+  fixNotes(tokens);
   markFiller(tokens);
   return { tokens, drafts: draftItems(tokens, options.spoken ?? false) };
 }
 
 /** Turns a spoken, typed or pasted list into items. */
 export function parseList(input: string, options: ParseOptions = {}): ParsedList {
-  const text = input.trim();
+  const text = (withoutMarkup(input.slice(0, READ_AT_MOST)) + input.slice(READ_AT_MOST)).trim();
   let cut = offsetAfter(text, LIMITS.transcript);
   const truncated = cut < text.length;
   let { tokens, drafts } = read(

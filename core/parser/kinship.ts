@@ -1,45 +1,68 @@
+import { keySet, wordKey } from '../lexicon/keys';
 import { lazy } from '../lexicon/memo';
-import { keySet, nameKey, wordKey } from '../lexicon/keys';
 import type { Entry } from '../lexicon/phrase-tree';
 import { entries, phrasesOf } from './phrases';
+import type { Token } from './tokens';
 import { EVERYDAY } from './words/heard';
-import { FLAVOUR_PAIRS, FLAVOURED_HEADS, FORMS, HEADS, KINDS, LINKS, MODIFIERS, WEAK_PHRASES } from './words/kinship';
+import { ANIMALS, FLAVOUR_PAIRS, FLAVOURED_HEADS, FORMS, HEADS, KINDS, NEVER_ONE, WEAK_PHRASES } from './words/kinship';
+import { LINKS, MODIFIER_PHRASES, QUALITIES, SORTS, VARIETIES } from './words/modifiers';
 
 const words = (list: string): string[] => list.trim().split(/\s+/);
-const modifiers = lazy(() => keySet(words(MODIFIERS).join(' ')));
-const forms = lazy(() => keySet(words(FORMS).join(' ')));
+const qualities = lazy(() => new Set(words(QUALITIES)));
+const sorts = lazy(() => new Set(words(SORTS)));
+const varieties = lazy(() => new Set(words(VARIETIES)));
+const links = lazy(() => new Set(words(LINKS)));
+const forms = lazy(() => keySet(FORMS));
+const flavoured = lazy(() => keySet(FLAVOURED_HEADS));
+const animals = lazy(() => new Set(words(ANIMALS)));
+const neverOne = lazy(() => new Set(words(NEVER_ONE)));
 const weak = lazy(() => new Set(entries(WEAK_PHRASES)));
-const everyday = lazy(() => new Set(entries(EVERYDAY).map(nameKey)));
+export const everydayNames = lazy(() => new Set(entries(EVERYDAY)));
 
-const LINK_WORDS = keySet(LINKS);
-const FLAVOURED = keySet(FLAVOURED_HEADS);
+export const flavourPairs = lazy(() => phrasesOf({ pair: FLAVOUR_PAIRS }));
+export const modifierPhrases = lazy(() => phrasesOf({ modifier: MODIFIER_PHRASES }));
 
-type Bond = 'likely' | 'doubtful';
-
-/** For each head word, the pictures of the products that can come before it. */
+/** For each head word, what its lines say can come before it. */
 const heads = lazy(() => {
-  const table = new Map<string, Map<string, Bond>>();
+  const table = new Map<string, string[]>();
   for (const line of entries(HEADS)) {
     const [names = '', kinds = ''] = line.split(':');
-    const bonds = new Map<string, Bond>();
-    for (const kind of words(kinds).reverse()) {
-      const icons = KINDS[kind.replace('?', '') as keyof typeof KINDS];
-      for (const icon of words(icons)) bonds.set(icon, kind[0] === '?' ? 'doubtful' : 'likely');
-    }
-    for (const name of words(names)) table.set(wordKey(name), bonds);
+    for (const key of words(names).map(wordKey)) table.set(key, [...(table.get(key) ?? []), ...words(kinds)]);
   }
   return table;
 });
+const kinds = lazy(() => new Map(Object.entries(KINDS).map(([kind, icons]) => [kind, words(icons)])));
 
-export const modifies = (key: string): boolean => modifiers().has(key) || (key.length > 4 && /[^e]ed$|less$/.test(key));
-export const flavourPairs = lazy(() => phrasesOf({ pair: FLAVOUR_PAIRS }));
-export const takesFlavour = (key: string): boolean => FLAVOURED.has(key);
-export const isLink = (key: string): boolean => LINK_WORDS.has(key);
+export type Modifier = 'quality' | 'sort' | 'variety';
+
+export function modifierKind({ lower, key }: Pick<Token, 'lower' | 'key'>): Modifier | undefined {
+  // A key has no accents, but it also makes "greens" into "green".
+  const word = lower.endsWith('s') ? lower : key;
+  if (qualities().has(word) || (word.length > 4 && /[^e]ed$|less$/.test(word))) return 'quality';
+  if (sorts().has(word)) return 'sort';
+  return varieties().has(word) ? 'variety' : undefined;
+}
+
+/** Whether a word describes a product well enough to do so from a distance: "butter, unsalted". */
+export const modifies = (token: Token): boolean => (modifierKind(token) ?? 'variety') !== 'variety';
+export const takesFlavour = (key: string): boolean => flavoured().has(key);
+export const isLink = (key: string): boolean => links().has(key);
 export const isForm = (key: string): boolean => forms().has(key);
+export const isHead = (key: string): boolean => heads().has(key);
+export const isAnimal = (entry: Entry): boolean => animals().has(entry.phrase);
+export const isCut = (entry: Entry): boolean =>
+  !isEveryday(entry) && entry.phrase.includes(' ') && !words(entry.phrase).some((word) => animals().has(word));
+export const comesInNumbers = (word: string): boolean => neverOne().has(word);
 export const isWeak = (entry: Entry): boolean => weak().has(entry.phrase);
-export const isEveryday = (key: string): boolean => everyday().has(key);
+export const isEveryday = (entry: Entry): boolean => everydayNames().has(entry.phrase);
+
+const isOfKind = ({ iconKey }: Entry, kind: string): boolean =>
+  kind === 'any' || (kinds().get(kind)?.includes(iconKey) ?? kind === iconKey);
 
 /** Whether `product` can be the flavour, ingredient or variety of the word `head`. */
-export function bondOf(product: Entry, head: string): Bond | undefined {
-  return heads().get(head)?.get(product.iconKey);
+export function bondOf(product: Entry, head: string): 'likely' | 'doubtful' | undefined {
+  const kind = heads()
+    .get(head)
+    ?.find((each) => isOfKind(product, each.replace('?', '')));
+  return kind === undefined ? undefined : kind[0] === '?' ? 'doubtful' : 'likely';
 }

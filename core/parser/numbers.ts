@@ -74,7 +74,9 @@ function readOne(tokens: readonly Token[], at: number): Quantity | undefined {
   const word = wordAt(tokens, next);
   const part = PARTS.get(word);
   const top = whole?.value ?? 1;
-  if (part && top < part) return { value: top / part, text: `${top}/${part}`, end: next + 1 };
+  // Alone, "quarters" are a cut of chicken.
+  if (part && top < part && (whole || !word.endsWith('s')))
+    return { value: top / part, text: `${top}/${part}`, end: next + 1 };
   if (whole) return withPart(tokens, whole, next) ?? whole;
   return word === 'couple' ? plain(2, next + 1) : undefined;
 }

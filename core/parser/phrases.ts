@@ -12,6 +12,11 @@ export function entries(list: string): string[] {
   return list.trim().split(/\s*[,\n]\s*/);
 }
 
+/** The entries of a list of `key: value`. */
+export function pairsOf(list: string): Map<string, string> {
+  return new Map(entries(list).map((pair) => pair.split(': ') as [string, string]));
+}
+
 /** Each list's phrases mean the list's name. */
 export function phrasesOf<T extends string>(lists: Record<T, string>): PhraseNode<T> {
   const root = emptyNode<T>();

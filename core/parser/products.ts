@@ -3,7 +3,7 @@ import { flavourPairs, takesFlavour } from './kinship';
 import { mayStartNumber } from './numbers';
 import { matchPhrase } from './phrases';
 import { isGrammarWord } from './talk';
-import { claim, isNamePart, type Token } from './tokens';
+import { claim, isNamePart, wordAt, type Token } from './tokens';
 
 interface Product {
   entry: Entry;
@@ -34,6 +34,16 @@ export function productAt(tokens: readonly Token[], at: number, limit = tokens.l
 }
 
 const isFragile = ({ lower, key }: Token): boolean => mayStartNumber(lower) || isGrammarWord(key);
+
+/** Fixes a note in brackets to the name before it, with its commas and its "and". */
+export function fixNotes(tokens: Token[]): void {
+  for (let at = 1; at < tokens.length; at++) {
+    if (wordAt(tokens, at) !== '(' || !isNamePart(tokens[at - 1])) continue;
+    let end = at + 1;
+    while (tokens[end]?.lower !== ')' && (isNamePart(tokens[end]) || tokens[end]?.lower === ',')) end++;
+    if (wordAt(tokens, end) === ')') claim(tokens, at, end + 1, 'fixed');
+  }
+}
 
 /** Fixes the products that have a number or a word of grammar in them, so that no later stage takes them apart. */
 export function fixProducts(tokens: Token[]): void {

@@ -1,92 +1,129 @@
-import { remembered } from '../lexicon/memo';
+import { lazy, remembered } from '../lexicon/memo';
+import { pairsOf } from './phrases';
+import { RESPELLINGS } from './words/heard';
 
 /** English spelling to rough sounds, applied in order. Capitals are sounds that have no letter of their own. */
 const SPELLINGS: [RegExp, string][] = [
-  [/[^a-z ]/g, ''],
-  [/\b(?:kn|gn)/g, 'n'],
-  [/\bwr/g, 'r'],
+  [/[^a-z \n]/g, ''],
+  [/\b[kg](?=n)|\bw(?=r)|\Bgh\b|gh(?=t)/g, ''],
   [/wh/g, 'w'],
   [/ph/g, 'f'],
   [/t?ch/g, 'C'],
   [/sh/g, 'S'],
   [/th/g, 'T'],
-  [/igh/g, 'i'],
-  [/([aeiou])gh/g, '$1'],
+  [/dg|g(?=e\b)/g, 'j'],
   [/c(?=[eiy])|z/g, 's'],
+  [/qu/g, 'kw'],
   [/ck|c|q/g, 'k'],
   [/x/g, 'ks'],
-  [/([aeiouy][^aeiouy ]+)e(s?)\b/g, '$1$2'],
+  [/([^aeiouy \n])le(s?)\b/g, '$1el$2'],
+  [/([aeiouy][^aeiouy \n]+)e\b|([aeiouy][^aeiouyCSsj \n]+)e(?=s\b)/g, '$1$2'],
   [/ee|ea|ie|ey\b|y\b/g, 'i'],
   [/oo|ou|ow|ew|ue/g, 'u'],
   [/ai|ay|ei/g, 'a'],
   [/oa|oe|au|aw/g, 'o'],
-  [/[eiu]r/g, 'er'],
-  [/ /g, ''],
-  [/(.)\1+/g, '$1'],
+  [/[iu]r/g, 'er'],
 ];
 
-export const soundOf = remembered((text) =>
-  SPELLINGS.reduce((sound, [spelling, as]) => sound.replace(spelling, as), text.normalize('NFD').toLowerCase()),
-);
+const respellings = lazy(() => pairsOf(RESPELLINGS));
 
-/** Sounds in one group are easily taken for each other. */
-const GROUPS = ['aeiouyw', 'pb', 'td', 'kg', 'fvT', 'sSCj', 'mn', 'lr'];
+function pronounce(text: string): string {
+  const spelled = text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[a-z]+/g, (word) => respellings().get(word) ?? word);
+  return SPELLINGS.reduce((sound, [spelling, as]) => sound.replace(spelling, as), spelled);
+}
+
+const runTogether = (sound: string): string => sound.replace(/ /g, '').replace(/(.)\1+/g, '$1');
+const wordSound = remembered(pronounce);
+
+export const soundOf = (words: readonly string[]): string => runTogether(words.map(wordSound).join(''));
+
+/** Sounds in one group are easily taken for each other. The first are the vowels, which count least. */
+const GROUPS = ['aeiouywh', 'pb', 'td', 'kg', 'fvT', 'sSCj', 'mn', 'lr'];
+const VOWELS = 1;
 const GROUP = new Uint8Array(128);
-GROUPS.forEach((group, at) => [...group].forEach((sound) => (GROUP[sound.charCodeAt(0)] = at + 1)));
+GROUPS.forEach((group, at) => group.split('').forEach((sound) => (GROUP[sound.charCodeAt(0)] = at + 1)));
 
-const dropCost = (code: number): number => (GROUP[code] === 1 || code === 104 ? 0.6 : 1);
+const GROUP_SWAP = 0.4;
+const VOWEL_DROP = 0.6;
 
-/** An edit distance for each sound of the longer word, or Infinity once it is past `limit`. */
-function soundDistance(a: string, b: string, limit: number): number {
-  const length = Math.max(a.length, b.length);
-  const budget = limit * length;
-  if (Math.abs(a.length - b.length) * 0.6 > budget) return Infinity;
-  const row = [0];
-  for (let j = 0; j < b.length; j++) row.push(row[j]! + dropCost(b.charCodeAt(j)));
+const dropCost = (code: number): number => (GROUP[code] === VOWELS ? VOWEL_DROP : 1);
+const row = new Float64Array(64);
+
+/** An edit distance, or Infinity once it is past `budget`. */
+function soundDistance(a: string, b: string, budget: number): number {
+  row[0] = 0;
+  for (let j = 0; j < b.length; j++) row[j + 1] = row[j]! + dropCost(b.charCodeAt(j));
   for (let i = 0; i < a.length; i++) {
     const x = a.charCodeAt(i);
-    let diagonal = row[0]!;
-    let least = (row[0] = diagonal + dropCost(x));
+    const drop = dropCost(x);
+    let diagonal: number = row[0]!;
+    let least = (row[0] = diagonal + drop);
     for (let j = 0; j < b.length; j++) {
       const y = b.charCodeAt(j);
-      const swap = x === y ? 0 : GROUP[x] && GROUP[x] === GROUP[y] ? 0.5 : 1;
-      const cost = Math.min(diagonal + swap, row[j + 1]! + dropCost(x), row[j]! + dropCost(y));
+      const swap = x === y ? 0 : GROUP[x] === GROUP[y] ? GROUP_SWAP : 1;
+      const cost = Math.min(diagonal + swap, row[j + 1]! + drop, row[j]! + dropCost(y));
       diagonal = row[j + 1]!;
       least = Math.min(least, (row[j + 1] = cost));
     }
     if (least > budget) return Infinity;
   }
-  return row[b.length]! > budget ? Infinity : row[b.length]! / length;
+  return row[b.length]!;
 }
 
-/** Which groups of consonants a sound has, as bits. */
-const groupsOf = (sound: string): number =>
-  [...sound].reduce((bits, letter) => bits | (1 << GROUP[letter.charCodeAt(0)]!), 3);
+/** Three bits for each group of consonants, set for its first, second and third sound. */
+function consonantsOf(sound: string): number {
+  let bits = 0;
+  for (let at = 0; at < sound.length; at++) {
+    const group = GROUP[sound.charCodeAt(at)]!;
+    if (group <= VOWELS) continue;
+    const shift = 3 * (group - 2);
+    bits |= ((((bits >> shift) << 1) | 1) & 7) << shift;
+  }
+  return bits;
+}
 
-/** Each group that `a` has and `b` lacks takes a whole edit, which rules out most pairs at once. */
-function missing(a: number, b: number): number {
+function countBits(bits: number): number {
   let count = 0;
-  for (let bits = a & ~b; bits; bits &= bits - 1) count++;
+  for (let rest = bits; rest; rest &= rest - 1) count++;
   return count;
 }
 
-const voiced = remembered((phrase) => ({ sound: soundOf(phrase), groups: groupsOf(soundOf(phrase)) }));
-
-interface Likeness {
+/** A phrase that a mishearing can be repaired to. */
+export interface Voiced {
   phrase: string;
+  sound: string;
+  consonants: number;
+}
+
+export function voice(phrases: readonly string[]): Voiced[] {
+  // One pass over them all is far quicker than one each.
+  const sounds = runTogether(pronounce(phrases.map((phrase) => phrase.replace(/\s/g, ' ')).join('\n'))).split('\n');
+  return sounds
+    .map((sound, at) => ({ phrase: phrases[at]!, sound, consonants: consonantsOf(sound) }))
+    .filter(({ sound }) => sound.length < row.length);
+}
+
+export interface Likeness extends Voiced {
+  /** Edits for each sound of the longer phrase. */
   distance: number;
 }
 
-export function closestSound(sound: string, phrases: readonly string[], limit: number): Likeness | undefined {
+export function closestSound(sound: string, candidates: readonly Voiced[], limit: number): Likeness | undefined {
   let best: Likeness | undefined;
   if (!sound) return best;
-  const groups = groupsOf(sound);
-  for (const phrase of phrases) {
-    const other = voiced(phrase);
-    const edits = Math.max(missing(groups, other.groups), missing(other.groups, groups));
-    if (edits > limit * Math.max(sound.length, other.sound.length)) continue;
-    const distance = soundDistance(sound, other.sound, best?.distance ?? limit);
-    if (distance < (best?.distance ?? Infinity)) best = { phrase, distance };
+  const consonants = consonantsOf(sound);
+  for (let at = 0; at < candidates.length; at++) {
+    const other = candidates[at]!;
+    const length = Math.max(sound.length, other.sound.length);
+    const budget = (best?.distance ?? limit) * length;
+    // A consonant that only one side has takes a whole edit, which rules out most pairs at once.
+    if (countBits(consonants & ~other.consonants) > budget || countBits(other.consonants & ~consonants) > budget)
+      continue;
+    const distance = soundDistance(sound, other.sound, budget) / length;
+    if (best ? distance < best.distance : distance <= limit) best = { ...other, distance };
   }
   return best;
 }

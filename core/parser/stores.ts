@@ -3,11 +3,11 @@ import { keySet, wordKeys } from '../lexicon/keys';
 import { mayStartNumber } from './numbers';
 import { entries, type Match } from './phrases';
 import { isPlural, productAt } from './products';
-import { closestSound, soundOf } from './sounds';
+import { closestSound, soundOf, voice } from './sounds';
 import { isGlue, isGrammarWord, talkAt } from './talk';
 import { claim, isNamePart, textOf, wordAt, type Token } from './tokens';
 import type { ParseOptions } from './types';
-import { CHAINS, NOT_STORES, SHOP_WORDS } from './words/stores';
+import { CHAINS, KINDS_OF_SHOP, NOT_STORES, SHOP_WORDS } from './words/stores';
 import { GENERAL_LISTS, LIST_NOUNS, LIST_PREPOSITIONS, OWNERS } from './words/talk';
 
 const MAX_WORDS = 6;
@@ -17,7 +17,7 @@ const DETERMINERS = new Set(entries(OWNERS));
 const GENERAL = new Set(entries(GENERAL_LISTS));
 const PLACES = new Set(entries(NOT_STORES));
 const shopWords = lazy(() => keySet(entries(SHOP_WORDS).join(' ')));
-const chains = lazy(() => entries(CHAINS));
+const wellKnown = lazy(() => voice([...entries(KINDS_OF_SHOP), ...entries(CHAINS)]));
 
 /** Spaces don't count in a store's name, so that "wal mart" is Walmart. */
 const storeKey = remembered((name) =>
@@ -26,7 +26,7 @@ const storeKey = remembered((name) =>
     .join('')
     .replace(/s$/, ''),
 );
-const chainsByKey = lazy(() => new Map(chains().map((name) => [storeKey(name), name])));
+const chainsByKey = lazy(() => new Map(entries(CHAINS).map((name) => [storeKey(name), name])));
 
 /** An existing store or a chain, by the longest name that fits. */
 function knownStore(tokens: readonly Token[], at: number, { stores = [] }: ParseOptions): Match<string> | undefined {
@@ -39,12 +39,25 @@ function knownStore(tokens: readonly Token[], at: number, { stores = [] }: Parse
   return match && /^(?:store|wholesale)$/.test(wordAt(tokens, match.end)) ? { ...match, end: match.end + 1 } : match;
 }
 
-function misheardStore(tokens: readonly Token[], at: number, { stores = [] }: ParseOptions): Match<string> | undefined {
+/** How far a name may be from a tab's and from a well-known store's, in edits for each sound. */
+const NEAR = { tab: 0.3, wellKnown: 0.2, same: 0.07 };
+
+function misheardStore(
+  tokens: readonly Token[],
+  at: number,
+  { stores = [] }: ParseOptions,
+  limit = 1,
+): Match<string> | undefined {
+  const tabs = voice(stores);
+  const words: string[] = [];
   let best: (Match<string> & { distance: number }) | undefined;
-  for (let end = at + 1; end <= at + 3 && isNamePart(tokens[end - 1]); end++) {
-    const sound = soundOf(textOf(tokens, at, end));
-    const close = closestSound(sound, stores, 0.27) ?? closestSound(sound, chains(), 0.13);
-    if (close && close.distance < (best?.distance ?? 1)) best = { value: close.phrase, end, distance: close.distance };
+  // A recognizer may put a comma inside a name that it doesn't know.
+  for (let end = at + 1; end <= at + 4 && (isNamePart(tokens[end - 1]) || tokens[end - 1]?.lower === ','); end++) {
+    words.push(tokens[end - 1]!.lower);
+    const sound = soundOf(words);
+    const close = closestSound(sound, tabs, NEAR.tab) ?? closestSound(sound, wellKnown(), NEAR.wellKnown);
+    if (close && close.distance < (best?.distance ?? limit))
+      best = { value: close.phrase, end, distance: close.distance };
   }
   return best;
 }
@@ -79,7 +92,9 @@ function readStore(tokens: readonly Token[], from: number, options: ParseOptions
   const known = knownStore(tokens, at, options);
   const fresh = newStore(tokens, at, options.spoken ?? false);
   if (known) return fresh?.isShop && fresh.end > known.end + 1 && !productAt(tokens, known.end) ? fresh : known;
-  return (options.spoken && fresh && !fresh.isShop ? misheardStore(tokens, at, options) : undefined) ?? fresh;
+  if (!options.spoken || !fresh) return fresh;
+  const meant = misheardStore(tokens, at, options, fresh.isShop ? NEAR.same : 1);
+  return meant && storeKey(meant.value) !== storeKey(fresh.value) ? meant : fresh;
 }
 
 /** Claims the phrase that ends in the word "list" at `noun`. Its value is the store that it names, if any. */
@@ -102,7 +117,7 @@ function markList(tokens: Token[], noun: number, options: ParseOptions): void {
   if (DETERMINERS.has(wordAt(tokens, start - 1))) start--;
   if (PREPOSITIONS.has(wordAt(tokens, start - 1))) start--;
   // "Basket" and "cart" are things to buy as well.
-  if (tokens[noun]!.key !== 'list' && (store || !PREPOSITIONS.has(wordAt(tokens, start)))) return;
+  if (tokens[noun]!.key !== 'list' && ((store && !known) || !PREPOSITIONS.has(wordAt(tokens, start)))) return;
   let end = noun + 1;
   if (/^(?:for|of|at)$/.test(wordAt(tokens, end))) {
     const named = knownStore(tokens, DETERMINERS.has(wordAt(tokens, end + 1)) ? end + 2 : end + 1, options);
@@ -120,9 +135,11 @@ export function markStores(tokens: Token[], options: ParseOptions): void {
     if (word === 'from' || word === 'at' || word === '@') {
       const store = talkAt(tokens, at) ? undefined : readStore(tokens, at + 1, options);
       if (store) claim(tokens, at, store.end, 'store', store.value);
-    } else if (word === 'to' || word === '(') {
+    } else if (word === 'to' || word === 'on' || word === '(') {
       const store = isGrammarWord(tokens[at + 1]?.key ?? 'a') ? undefined : knownStore(tokens, at + 1, options);
       if (store && word === 'to') claim(tokens, at, store.end, 'list', store.value);
+      else if (store && word === 'on' && !isNamePart(tokens[store.end]))
+        claim(tokens, at, store.end, 'store', store.value);
       else if (store && wordAt(tokens, store.end) === ')') claim(tokens, at, store.end + 1, 'store', store.value);
     } else if (tokens[at]!.lower === ':') {
       let start = at;

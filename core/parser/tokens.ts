@@ -37,10 +37,13 @@ export interface Token {
   value: string;
 }
 
-const LIST_MARKER = /(?:[^\S\n]*(?:[-*+>#•◦▪‣·–—☐☑☒□✓✔✅]\ufe0f?|\[[ xX✓]?\]|\(?\d{1,3}\)|\d{1,3}\.(?!\d)))+/y;
+/** Dashes, arrows, shapes, ticks and boxes. */
+const BULLET = String.raw`[-*+>#•‣⁃·–—←-⇿■-◿☐-☒✅✓-✘❌❏-❒➔-➿⬛⬜⭐\uf0a7\uf0b7]|🔲|🔳|🔘|🔸|🔹|👉`;
+const NUMBERING = String.raw`\(?(?:\d{1,3}|[a-z])\)|\d{1,3}\.(?!\d)|[a-z]\.(?=\s)|o(?=\t)|\d\ufe0f?\u20e3`;
+const LIST_MARKER = new RegExp(String.raw`(?:[^\S\n]*(?:(?:${BULLET})\ufe0f?|\[[ x✓]?\]|${NUMBERING}))+`, 'iy');
 const LETTER = String.raw`[^\s,;:!?.…()[\]{}"“”„«»|•*&×%/⁄\-‐‑–—、，。；¼-¾⅓-⅞\u0000-\u001f\u200b\u200e\u200f\u2060]`;
 const TOKEN = new RegExp(
-  String.raw`https?://\S+|[a-z]\.(?:[a-z\d]\.)+|(?:\d+(?:,\d{3}(?!\d))+|\d*\.\d+|\d+[,/⁄]\d+|\d+)${LETTER}*|${LETTER}+(?:\.com\b)?|[^ ]`,
+  String.raw`https?://\S+|[a-z]\.(?:[a-z\d]\.)+|[$£€]?(?:\d+(?:,\d{3}(?!\d))+|\d*\.\d+|\d+[,/⁄]\d+|\d+)${LETTER}*|${LETTER}+(?:\.com\b)?|[^ ]`,
   'gi',
 );
 const SEPARATOR = /^[,;:!?.…|•、，。；]$/;
@@ -81,10 +84,14 @@ const piecesOf = remembered((written): Piece[] =>
   }),
 );
 
-/** A token that stands in the place of others, with other words. */
-export function rewritten(token: Token, text: string, end: number): Token {
-  const { lower, key, branch } = piecesOf(text)[0]!;
-  return { text, lower, key, branch, lead: ' ', start: token.start, end, role: 'word', value: '' };
+/** Puts the words of `phrase` in the place of some tokens. */
+export function rewrite(tokens: Token[], from: number, to: number, phrase: string): void {
+  const [{ start }, { end }] = [tokens[from]!, tokens[to - 1]!];
+  const words = phrase.split(' ').map((text): Token => {
+    const { lower, key, branch } = piecesOf(text)[0]!;
+    return { text, lower, key, branch, lead: ' ', start, end, role: 'word', value: '' };
+  });
+  tokens.splice(from, to - from, ...words);
 }
 
 function afterMarker(text: string, at: number): number {

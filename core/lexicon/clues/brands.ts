@@ -51,7 +51,8 @@ soup: Swanson, Pacific Foods, College Inn, Baxters, Knorr, Batchelors, Oxo Stock
 pasta: De Cecco, Ronzoni, Mueller's, Banza, Creamette, Pasta Roni, Annie's, San Giorgio, Garofalo, Tinkyada,
   Ancient Harvest, Suddenly Salad, Tuna Helper
 noodles: Nissin, Nongshim, Samyang, Thai Kitchen, Annie Chun's
-rice: Ben's Original, Tilda, Mahatma, Lundberg, Zatarain's, Near East, Nishiki, Idahoan
+rice: Daawat, India Gate, Kohinoor, SunRice, Carolina, Success, Ben's Original, Tilda, Mahatma, Lundberg, Zatarain's,
+  Near East, Nishiki, Idahoan
 jar: Classico, Bertolli, Best Foods, Duke's, Vlasic, Mt Olive, Claussen, Mezzetta, Pace, Herdez, Old El Paso, Ortega,
   Patak's, Sharwood's, Loyd Grossman, Branston, Sacla, Tasty Bite, Frontera, La Victoria, Chi-Chi's, Bubbies, Grillo's,
   Lindsay, Homepride, Maya Kaimal
@@ -62,10 +63,10 @@ oil: Filippo Berio, Pompeian, Colavita, Mazola, Wesson, Bragg
 jam: Bonne Maman, Hartley's, Peter Pan
 nut-butter: Justin's, MaraNatha, Sun-Pat, Whole Earth`,
   baking: `
-spice: McCormick, Schwartz, Simply Organic, Badia, Spice Islands, Tony Chachere's, Morton, Diamond Crystal,
-  Frontier Co-op, Morton & Bassett, Tone's, Penzeys, Saxa, Nielsen-Massey
-flour: King Arthur, Gold Medal, Argo, Clabber Girl, Fleischmann's, Red Star, Maseca, McDougalls, Pillsbury, Rumford,
-  White Lily, Martha White, Doves Farm, Hodgson Mill, Arrowhead Mills
+spice: MDH, Everest, Shan, MasterFoods, Club House, McCormick, Schwartz, Simply Organic, Badia, Spice Islands,
+  Tony Chachere's, Morton, Diamond Crystal, Frontier Co-op, Morton & Bassett, Tone's, Penzeys, Saxa, Nielsen-Massey
+flour: Aashirvaad, Robin Hood, Anthony's, King Arthur, Gold Medal, Argo, Clabber Girl, Fleischmann's, Red Star, Maseca,
+  McDougalls, Pillsbury, Rumford, White Lily, Martha White, Doves Farm, Hodgson Mill, Arrowhead Mills
 sugar: Domino, C&H, Tate & Lyle, Silver Spoon, Billington's
 cake: Betty Crocker, Duncan Hines, Wilton, Jiffy, Toll House, Nestlé Toll House, Baker's, Eagle Brand
 chocolate: Guittard`,
@@ -75,11 +76,13 @@ cereal: Kellogg's, General Mills, Post, Malt-O-Meal, Nature's Path, Cascadian Fa
 oats: Quaker, McCann's, Flahavan's
 pancakes: Pearl Milling Company, Aunt Jemima, Mrs Butterworth's, Log Cabin, Hungry Jack`,
   snacks: `
-chips: Kettle Brand, Cape Cod, Utz, Herr's, Miss Vickie's, Stacy's, Terra, Popchips, Frito-Lay, Tyrrells, McCoy's,
-  Late July, Hippeas, Santitas, Garden of Eatin', Food Should Taste Good, Beanitos, Sensible Portions, Zapp's, Wise,
-  Boulder Canyon, Snack Factory, Harvest Snaps, Gardetto's, Combos, Chester's, Sensations, Pipers
-cookie: Nabisco, Keebler, McVitie's, Fox's, Tate's, Famous Amos, Lotus, Hostess, Tunnock's, LU, Loacker, Bahlsen,
-  Voortman, Lenny & Larry's, Enjoy Life, Maryland, Annie's Bunny, Grandma's
+chips: Haldiram's, Kurkure, Bingo, Calbee, Old Dutch, Smith's, Red Rock Deli, Kettle Brand, Cape Cod, Utz, Herr's,
+  Miss Vickie's, Stacy's, Terra, Popchips, Frito-Lay, Tyrrells, McCoy's, Late July, Hippeas, Santitas, Garden of Eatin',
+  Food Should Taste Good, Beanitos, Sensible Portions, Zapp's, Wise, Boulder Canyon, Snack Factory, Harvest Snaps,
+  Gardetto's, Combos, Chester's, Sensations, Pipers
+cookie: Arnott's, Britannia, Parle, Sunfeast, Dare, Christie, Nabisco, Keebler, McVitie's, Fox's, Tate's, Famous Amos,
+  Lotus, Hostess, Tunnock's, LU, Loacker, Bahlsen, Voortman, Lenny & Larry's, Enjoy Life, Maryland, Annie's Bunny,
+  Grandma's
 crackers: Snyder's, Rold Gold, Dot's, Jacob's, Carr's, Lance, Town House, Mary's Gone Crackers, Crunchmaster,
   Back to Nature, Simple Mills, Cheddar Bunnies
 chocolate: Ghirardelli, Godiva, Galaxy, Kinder, Green & Black's, Tony's Chocolonely, Ritter Sport, Russell Stover,
@@ -97,9 +100,9 @@ dried-fruit: Sunsweet, Stretch Island, Made in Nature, Bare`,
 coffee: Starbucks, Dunkin', Peet's, Green Mountain, Café Bustelo, Illy, Eight O'Clock, Gevalia, Douwe Egberts,
   Seattle's Best, Tassimo, Dunkin' Donuts, Stumptown, Blue Bottle, Intelligentsia, La Colombe, Chameleon,
   Community Coffee, Caribou, Death Wish, Chock Full o'Nuts, McCafé, Yuban, L'Or, Keurig
-tea: Bigelow, Tazo, Celestial Seasonings, Yogi, Traditional Medicinals, Harney & Sons, Pure Leaf, Gold Peak, Arizona,
-  Typhoo, Taylors of Harrogate, Clipper, Stash, Numi, Teavana, Honest Tea, Republic of Tea, Luzianne, Pukka Herbs,
-  Guayakí, Ito En, Brisk, Teapigs
+tea: Brooke Bond, Taj Mahal, Wagh Bakri, Dilmah, Barry's, Red Rose, Bigelow, Tazo, Celestial Seasonings, Yogi,
+  Traditional Medicinals, Harney & Sons, Pure Leaf, Gold Peak, Arizona, Typhoo, Taylors of Harrogate, Clipper, Stash,
+  Numi, Teavana, Honest Tea, Republic of Tea, Luzianne, Pukka Herbs, Guayakí, Ito En, Brisk, Teapigs
 juice: Naked, Innocent, Florida's Natural, Juicy Juice, Apple & Eve, Honest Kids, Martinelli's, Bai, Country Time, Mio,
   Torani, Monin, Ocean Spray, Welch's, Simply Orange, Simply Apple, Simply Lemonade, Bolthouse Farms, Odwalla, Suja,
   Evolution Fresh, R.W. Knudsen, Lakewood, Langers, Old Orchard, Pom Wonderful, Hawaiian Punch, Jumex, Izze, Copella,
@@ -209,10 +212,12 @@ plug: Samsung, Sony, Anker, Logitech, SanDisk, Apple iPhone, Apple iPad, Apple W
 aisle: Marlboro`,
 };
 
-/** Makers of all sorts of things, whose names hold a word that would mislead. They are read past. */
+/** Makers of all sorts of things, whose names say nothing of the aisle or would mislead. They are read past. */
 export const GENERAL_BRANDS: PhraseLists = {
   other: `
 aisle: Arm & Hammer, Good & Gather, Bowl & Basket, Market Pantry, Pepperidge Farm, Honeysuckle White, Dr Oetker,
   Member's Mark, Bob's Red Mill, Black & Decker, Black + Decker, Up & Up, Green Giant, Food Club, Food Lion,
-  Best Choice, Wild Harvest, Whole Foods, Sprouts Farmers Market`,
+  Best Choice, Wild Harvest, Whole Foods, Sprouts Farmers Market, Kraft, Goya, Nestlé, Dole, Del Monte, Hormel,
+  Kirkland, Kirkland Signature, Great Value, Trader Joe's, President's Choice, Signature Select, Simple Truth,
+  Private Selection, Newman's Own, Amul, Patanjali, Tata`,
 };

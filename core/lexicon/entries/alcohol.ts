@@ -4,7 +4,9 @@ beer: beer, lager, ale, pale ale, india pale ale, ipa, stout, porter, pilsner, w
   malt liquor, alcopops, Guinness, Budweiser, Bud Light, Coors, Coors Light, Miller Lite, Michelob Ultra, Corona,
   Modelo, Pacifico, Dos Equis, Heineken, Stella, Stella Artois, Peroni, Carlsberg, Carling, Blue Moon, Sam Adams,
   Yuengling, Pabst Blue Ribbon, Asahi, Sapporo, Strongbow, Magners, Angry Orchard, White Claw, Twisted Tea, dark beer,
-  amber ale, brown ale, golden ale, real ale, lager beer, stout beer, dry cider, pear cider, alcohol-free beer, keg
+  amber ale, brown ale, golden ale, real ale, lager beer, stout beer, dry cider, pear cider, alcohol-free beer, keg,
+  belgian ale, trappist ale, lambic, gueuze, kriek, witbier, doppelbock, märzen, barley wine, milk stout, mexican lager,
+  scrumpy, cidre
 wine: wine, red wine, white wine, dry white wine, dry red wine, rosé, rosé wine, dessert wine, mulled wine, boxed wine,
   plum wine, rice wine, cabernet, cabernet sauvignon, cabernet franc, merlot, pinot, pinot noir, pinot grigio,
   pinot gris, chardonnay, sauvignon blanc, riesling, malbec, shiraz, syrah, zinfandel, tempranillo, rioja, chianti,
@@ -13,7 +15,13 @@ wine: wine, red wine, white wine, dry white wine, dry red wine, rosé, rosé win
   tawny port, ruby port, sherry, dry sherry, marsala, marsala wine, madeira, vermouth, dry vermouth, sweet vermouth,
   sake, mead, Lillet, sweet white wine, sweet wine, fortified wine, table wine, ginger wine, madeira wine, sweet sherry,
   cream sherry, fino sherry, amontillado, oloroso, white port, burgundy, claret, muscadet, gamay, barbera, nebbiolo,
-  valpolicella, soave, pinotage, carménère, verdejo, sémillon, vin santo, makgeolli, umeshu
+  valpolicella, soave, pinotage, carménère, verdejo, sémillon, vin santo, makgeolli, umeshu, red burgundy,
+  white burgundy, pinot blanc, grenache blanc, garnacha, mourvèdre, petite sirah, dolcetto, nero d'avola, amarone,
+  brunello, vermentino, verdicchio, gavi, frascati, orvieto, picpoul, vouvray, txakoli, assyrtiko, retsina, torrontés,
+  silvaner, tokaji, ice wine, muscat, moscatel, banyuls, vin jaune, manzanilla, pedro ximénez, palo cortado,
+  amontillado sherry, oloroso sherry, dry marsala, sweet marsala, white vermouth, red vermouth, bianco vermouth,
+  blanc vermouth, Noilly Prat, Dubonnet, Lillet Blanc, Lillet Rouge, Cocchi Americano, Punt e Mes, Carpano Antica,
+  junmai sake, nigori, glühwein, glögg
 sparkling-wine: champagne, prosecco, cava, sparkling wine, crémant, lambrusco, spumante, buck's fizz, Moët,
   Veuve Clicquot
 spirits: liquor, spirits, alcohol, booze, vodka, gin, sloe gin, rum, white rum, dark rum, light rum, spiced rum,
@@ -29,6 +37,13 @@ spirits: liquor, spirits, alcohol, booze, vodka, gin, sloe gin, rum, white rum, 
   Patrón, Jose Cuervo, Don Julio, london dry gin, pink gin, gold rum, aged rum, silver tequila, canadian whisky,
   apple brandy, cherry brandy, apricot brandy, applejack, eau de vie, slivovitz, genever, cherry liqueur,
   maraschino liqueur, raspberry liqueur, chocolate liqueur, almond liqueur, hazelnut liqueur, cream liqueur, anisette,
-  Bénédictine, Fernet, Galliano, Midori, Tia Maria, Peychaud's bitters, aperitif, martini, negroni, mojito,
-  piña colada
+  Bénédictine, Fernet, Galliano, Midori, Tia Maria, Peychaud's bitters, aperitif, martini, negroni, mojito, piña colada,
+  reposado tequila, añejo tequila, tequila blanco, overproof rum, black rum, golden rum, demerara rum, jamaican rum,
+  rhum agricole, old tom gin, dry gin, plymouth gin, blended scotch, japanese whisky, grain alcohol, aguardiente, sotol,
+  arrack, akvavit, tsipouro, rakia, pálinka, kirschwasser, poire williams, framboise, marc de bourgogne, pear brandy,
+  plum brandy, crème de violette, crème de mûre, crème de framboise, crème de pêche, cassis, orange curaçao,
+  dry curaçao, falernum, allspice dram, Cherry Heering, Cynar, Averna, Amaro Nonino, Amaro Montenegro, Fernet-Branca,
+  Suze, Strega, Licor 43, Tuaca, Ricard, Herbsaint, Everclear, Amarula, RumChata, green Chartreuse, yellow Chartreuse,
+  nocino, kümmel, aromatic bitters, celery bitters, chocolate bitters, peach bitters, grapefruit bitters,
+  cocktail bitters
 `;

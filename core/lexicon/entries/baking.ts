@@ -15,7 +15,26 @@ flour: flour, all-purpose flour, plain flour, white flour, self-raising flour, s
   brown rice flour, maize flour, maize meal, masarepa, yellow cornmeal, wheat starch, sweet potato starch,
   arrowroot starch, Wondra, bread improver, rapid rise yeast, baker's yeast, yeast flakes, gelatin sheets,
   leaf gelatine, powdered gelatin, unflavored gelatin, lecithin, rennet, glycerin, malted milk powder,
-  buttermilk powder, dried milk, coconut milk powder
+  buttermilk powder, dried milk, coconut milk powder, high-gluten flour, graham flour, whole wheat pastry flour,
+  wholemeal bread flour, granary flour, malted flour, sponge flour, soft flour, einkorn flour, kamut flour, emmer flour,
+  dark rye flour, light rye flour, pumpernickel flour, white rice flour, sticky rice flour, mochiko, shiratamako,
+  joshinko, katakuriko, kinako, kuzu, kudzu starch, warabi starch, mung bean starch, mung bean flour,
+  water chestnut flour, lotus root starch, garbanzo flour, garbanzo bean flour, lentil flour, pea flour, lupin flour,
+  quinoa flour, amaranth flour, banana flour, plantain flour, yam flour, manioc flour, manioc starch, polvilho,
+  tigernut flour, peanut flour, pistachio flour, hazelnut meal, pecan meal, nut flour, ragi flour, bajra flour,
+  jowar flour, sattu, sooji, suji, rava, semola, semola rimacinata, fine semolina, coarse semolina, mealie meal,
+  white cornmeal, blue cornmeal, cornmeal mix, harina pan, arepa flour, instant flour, tempura flour, seasoned flour,
+  fish fry, matzo cake meal, matzah meal, wheat gluten, gluten flour, diastatic malt, diastatic malt powder,
+  dough conditioner, levain, poolish, biga, osmotolerant yeast, bread machine yeast, quick yeast, easy-blend yeast,
+  compressed yeast, brewer's yeast, baker's ammonia, ammonium carbonate, lye water, kansui, pickling lime, alum,
+  tartaric acid, ascorbic acid, malic acid, lactic acid, calcium chloride, sodium citrate, sodium alginate, carrageenan,
+  gellan gum, locust bean gum, gum arabic, gum tragacanth, tylose powder, methylcellulose, maltodextrin,
+  transglutaminase, soy lecithin, sunflower lecithin, liquid pectin, fruit pectin, Sure-Jell, Clear Jel, kanten,
+  agar powder, agar flakes, sheet gelatin, gelatine leaves, gelatin powder, rennet tablets, cheese culture,
+  yogurt starter, kefir grains, egg replacer, egg white powder, dried egg whites, nonfat dry milk, skimmed milk powder,
+  dry milk powder, whey powder, cheese powder, tomato powder, beet powder, baobab powder, moringa powder, maca powder,
+  lucuma powder, mesquite powder, spirulina powder, ube powder, taro powder, instant tapioca, quick-cooking tapioca,
+  sago pearls, salep, sahlab, shiro powder, toasted rice powder, ground rice, glycerine
 sugar: sugar, white sugar, granulated sugar, cane sugar, brown sugar, light brown sugar, dark brown sugar,
   soft brown sugar, caster sugar, golden caster sugar, superfine sugar, powdered sugar, icing sugar,
   confectioners' sugar, demerara, demerara sugar, muscovado, muscovado sugar, turbinado sugar, raw sugar, coconut sugar,
@@ -23,15 +42,24 @@ sugar: sugar, white sugar, granulated sugar, cane sugar, brown sugar, light brow
   stevia, erythritol, xylitol, allulose, sucralose, monk fruit sweetener, sugar substitute, Splenda, Truvia,
   Sweet'n Low, Canderel, white granulated sugar, granulated white sugar, light muscovado sugar, dark muscovado sugar,
   soft light brown sugar, light brown soft sugar, dark brown soft sugar, castor sugar, maple sugar, date sugar,
-  preserving sugar, panela, dextrose, fructose, artificial sweetener, saccharin
+  preserving sugar, panela, dextrose, fructose, artificial sweetener, saccharin, golden granulated sugar,
+  golden brown sugar, soft dark brown sugar, unrefined sugar, baker's sugar, gelling sugar, invert sugar, trimoline,
+  isomalt, sparkling sugar, coarse sugar, nib sugar, decorating sugar, black sugar, kokuto, slab sugar,
+  yellow rock sugar, gula melaka, gula jawa, coconut palm sugar, mishri, rapadura, sucanat, chancaca, turbinado,
+  evaporated cane juice, monk fruit, liquid stevia, aspartame, sorbitol, Swerve
 honey: molasses, blackstrap molasses, treacle, black treacle, golden syrup, corn syrup, light corn syrup, glucose syrup,
   rice syrup, date syrup, malt extract, agave, agave nectar, agave syrup, chocolate syrup, chocolate sauce,
   caramel sauce, hot fudge, Karo, dark corn syrup, brown rice syrup, barley malt syrup, cane syrup, liquid glucose,
-  toffee sauce, strawberry syrup, caramel syrup
+  toffee sauce, strawberry syrup, caramel syrup, maltose, malt syrup, barley malt, sorghum syrup, sorghum molasses,
+  coconut nectar, coconut syrup, yacon syrup, birch syrup, invert syrup, oligo syrup, brown sugar syrup, ginger syrup,
+  kithul treacle, fancy molasses, unsulphured molasses, glucose, fudge sauce, hot fudge sauce, butterscotch sauce,
+  salted caramel sauce, caramel topping, ice cream topping, dessert sauce, raspberry coulis
 salt: salt, sea salt, kosher salt, table salt, flaky salt, flaky sea salt, sea salt flakes, rock salt, coarse salt,
   iodized salt, pink salt, himalayan salt, himalayan pink salt, black salt, pickling salt, fleur de sel, Maldon salt,
   garlic salt, onion salt, celery salt, seasoned salt, seasoning salt, msg, fine sea salt, coarse sea salt, fine salt,
-  smoked salt, truffle salt, curing salt, cooking salt, kala namak
+  smoked salt, truffle salt, curing salt, cooking salt, kala namak, coarse kosher salt, flake salt, finishing salt,
+  maldon sea salt, sel gris, grey salt, celtic sea salt, hawaiian salt, pretzel salt, canning salt, pink curing salt,
+  prague powder, saltpeter, salt substitute, sendha namak, monosodium glutamate, Ajinomoto, Aromat, Herbamare
 spice: spices, seasoning, black pepper, ground pepper, ground black pepper, freshly ground black pepper,
   freshly ground pepper, cracked black pepper, white pepper, peppercorns, black peppercorns, pink peppercorns,
   green peppercorns, sichuan peppercorns, szechuan peppercorns, sichuan pepper, lemon pepper, cayenne, cayenne pepper,
@@ -65,41 +93,97 @@ spice: spices, seasoning, black pepper, ground pepper, ground black pepper, fres
   mushroom powder, madras curry powder, sambar powder, chana masala, biryani masala, goda masala, mitmita, suya spice,
   hawaij, advieh, shawarma spice, quatre épices, gingerbread spice, chili seasoning, greek seasoning, chicken seasoning,
   all-purpose seasoning, blackening seasoning, lemon pepper seasoning, montreal steak seasoning, crab boil, gomasio,
-  salt-free seasoning
+  salt-free seasoning, tellicherry peppercorns, mixed peppercorns, szechuan pepper, sichuan pepper powder, timut pepper,
+  cubeb, cubeb pepper, sansho, kampot pepper, pepperberries, grains of selim, ehuru, calabash nutmeg, alligator pepper,
+  uziza, piment d'espelette, espelette, marash pepper, maras pepper, urfa pepper, isot pepper, aleppo chile,
+  turkish pepper flakes, korean chili flakes, korean red pepper flakes, korean chili powder, kochukaru, gochutgaru,
+  chili threads, ichimi togarashi, nanami togarashi, shichimi, peperoncino, merkén, pimentón de la vera,
+  smoked spanish paprika, hungarian sweet paprika, sweet hungarian paprika, deggi mirch, byadgi chillies,
+  guntur chillies, facing heaven chiles, tien tsin chiles, chiles japones, cascabel chiles, mulato chiles, puya chiles,
+  costeño chiles, pequin chiles, chiltepin, chile ancho, chile guajillo, chile pasilla, pasillas, moritas, ñora peppers,
+  choricero peppers, guajillo peppers, ancho peppers, chipotle chile powder, chipotle flakes, ground chipotle,
+  cayenne powder, pepper powder, black pepper powder, white pepper powder, canela, saigon cinnamon, cassia bark,
+  cassia buds, dalchini, elaichi, badi elaichi, laung, javitri, jaiphal, mace blades, blade mace, saunf, sonth,
+  dry ginger, dhana jeera, dhania powder, jeera powder, shah jeera, shahi jeera, kala jeera, black caraway, black seeds,
+  onion seeds, black onion seeds, charnushka, nigella, methi seeds, kasoori methi, blue fenugreek, radhuni, kalpasi,
+  stone flower, dagad phool, marathi moggu, asafetida, amchoor, amchur powder, amchoor powder, dried mango powder,
+  dried pomegranate seeds, kudampuli, goraka, asam gelugur, kesar, ratanjot, annatto seeds, annatto powder,
+  achiote seeds, achiote powder, bijol, safflower, pimento berries, jamaican allspice, star anise pods, anise pods,
+  licorice root, orris root, angelica root, gentian root, cinchona bark, sassafras, sand ginger, galangal powder,
+  tonka beans, mahleb, mastiha, mastic gum, loomi, black limes, limoo amani, golpar, wattleseed, lemon myrtle,
+  bush tomato, sumac powder, korarima, ajowan, lovage seeds, garlic flakes, dried minced onion, dried onion flakes,
+  dehydrated onion, granulated onion, seasoned pepper, mild curry powder, hot curry powder, roasted curry powder,
+  jamaican curry powder, vadouvan, colombo powder, tikka seasoning, pav bhaji masala, chole masala, kitchen king masala,
+  meat masala, chai masala, sambar masala, rasam powder, gunpowder podi, podi, panch puran, chat masala, khmeli suneli,
+  svanetian salt, chubritsa, tabil, lebanese seven spice, kabsa spice, bezar, shawarma seasoning, harissa powder, zatar,
+  zahtar, duqqa, yaji, pepper soup spice, peri peri seasoning, sazón completa, complete seasoning,
+  carne asada seasoning, chili lime seasoning, mesquite seasoning, barbecue seasoning, seafood seasoning,
+  blackened seasoning, pizza seasoning, italian dressing mix, ranch dressing mix, taco seasoning mix, shrimp boil,
+  speculaas spice, chai spice, baking spice, 5 spice, 5 spice powder, chinese 5 spice, gomashio, yukari,
+  Spike seasoning, Beau Monde, Accent seasoning
 herbs: oregano, dried oregano, mexican oregano, marjoram, bay leaves, dried basil, dried thyme, dried rosemary,
   dried parsley, dried sage, dried dill, dill weed, dried mint, dried herbs, mixed herbs, italian herbs,
   herbes de provence, fines herbes, bouquet garni, summer savory, parsley flakes, dried tarragon, dried marjoram,
   dried chives, dried coriander, dried fenugreek leaves, dried lavender, rubbed sage, rose petals, dried rose petals,
-  dried hibiscus, winter savory
+  dried hibiscus, winter savory, bay laurel, laurel leaves, tej patta, indian bay leaves, turkish bay leaves,
+  greek oregano, sicilian oregano, wild oregano, dried savory, dried chervil, dried cilantro, dried epazote,
+  herbs de provence, provençal herbs, culinary lavender, lavender buds, lavender flowers, hibiscus flowers,
+  dried hibiscus flowers, flor de jamaica, rosebuds, dried rosebuds, osmanthus, butterfly pea flowers,
+  chamomile flowers, chrysanthemum flowers, dried sorrel, sachet d'épices
 extract: vanilla, vanilla extract, pure vanilla extract, vanilla essence, vanilla beans, vanilla pods, vanilla paste,
   vanilla bean paste, extract, almond extract, peppermint extract, lemon extract, orange extract, coconut extract,
   maple extract, rose water, rosewater, orange blossom water, food coloring, food colouring, food dye, flavoring,
   flavouring, vanilla powder, vanilla flavoring, mint extract, coffee extract, rum extract, almond essence,
-  pandan extract, orange flower water, kewra water, red food coloring, gel food coloring
+  pandan extract, orange flower water, kewra water, red food coloring, gel food coloring, vanilla bean pods,
+  vanilla seeds, vanillin, anise extract, banana extract, butter extract, butter flavoring, ube extract, pandan paste,
+  rose essence, rose extract, kewra, screwpine essence, fiori di sicilia, bitter almond extract, mixed essence,
+  gel food colouring, gel coloring, paste food coloring, luster dust, lustre dust, gold leaf, silver leaf, vark,
+  red yeast rice, activated charcoal powder
 chocolate: chocolate chips, dark chocolate chips, white chocolate chips, milk chocolate chips,
   semisweet chocolate chips, semi-sweet chocolate chips, chocolate chunks, butterscotch chips, baking chocolate,
   cooking chocolate, bittersweet chocolate, semisweet chocolate, unsweetened chocolate, couverture, candy melts, cocoa,
   cocoa powder, unsweetened cocoa powder, dutch-process cocoa, cacao, cacao powder, cacao nibs, carob, espresso powder,
   ganache, mini chocolate chips, bittersweet chocolate chips, peanut butter chips, toffee bits, chocolate shavings,
-  chocolate sprinkles, plain chocolate, mexican chocolate, unsweetened cocoa, almond bark, choc chips
+  chocolate sprinkles, plain chocolate, mexican chocolate, unsweetened cocoa, almond bark, choc chips,
+  dutch-processed cocoa, dutch-process cocoa powder, dutch cocoa, black cocoa, natural cocoa powder, raw cacao,
+  cocoa nibs, cacao butter, cocoa mass, carob powder, carob chips, couverture chocolate, compound chocolate,
+  german chocolate, ruby chocolate, chocolate callets, chocolate morsels, chocolate curls, chocolate vermicelli,
+  chocolate melts, chocolate coating, candy coating, white baking chocolate, caramel bits, toffee chips,
+  butterscotch morsels, tablea, instant espresso powder, feuilletine, hagelslag
 cake: cake mix, brownie mix, muffin mix, cookie mix, bread mix, cornbread mix, pudding mix, instant pudding, baking mix,
   Bisquick, Jell-O, jello, Angel Delight, frosting, cream cheese frosting, icing, royal icing, buttercream, fondant,
   marzipan, almond paste, sprinkles, hundreds and thousands, nonpareils, cake decorations, cake toppers, edible glitter,
   marshmallow fluff, marshmallow creme, mini marshmallows, meringues, meringue nests, ladyfingers, sponge fingers,
   yellow cake mix, chocolate cake mix, vanilla pudding mix, chocolate frosting, vanilla frosting, fondant icing,
-  writing icing, rainbow sprinkles, sugar paste, jelly cubes, amaretti biscuits, savoiardi
+  writing icing, rainbow sprinkles, sugar paste, jelly cubes, amaretti biscuits, savoiardi, white cake mix,
+  spice cake mix, lemon cake mix, devil's food cake mix, angel food cake mix, red velvet cake mix, corn muffin mix,
+  gingerbread mix, dosa mix, idli mix, falafel mix, instant vanilla pudding, instant chocolate pudding,
+  instant pudding mix, chocolate pudding mix, gelatin mix, jelly crystals, jelly powder, blancmange, Dream Whip,
+  gum paste, modelling chocolate, rolled fondant, ready to roll icing, glacé icing, piping gel, decorating gel, dragées,
+  sugar pearls, sugar flowers, candy eyes, wafer paper, frangipane, pastry cream, crème pâtissière, trifle sponges,
+  boudoir biscuits, flan case, sponge flan case, meringue shells, cannoli shells, miniature marshmallows
 pie: pie crust, pie shells, pie dough, graham cracker crust, graham cracker crumbs, pie filling, cherry pie filling,
-  apple pie filling, mincemeat, tart shells, pastry cases
+  apple pie filling, mincemeat, tart shells, pastry cases, pie pastry, pastry dough, pastry shells, tart dough,
+  tartlet shells, pâte brisée, pâte sucrée, pâte sablée, sweet pastry, choux pastry, cookie crust, cookie crumbs,
+  crumble topping, streusel, blueberry pie filling, pumpkin pie filling, poppy seed filling, empanada discs,
+  empanada dough, empanada wrappers
 muffin: cupcake liners, cupcake cases, muffin liners, muffin cases, baking cups, piping bags
 can: condensed milk, sweetened condensed milk, evaporated milk
-butter: shortening, vegetable shortening, Crisco, suet
+butter: shortening, vegetable shortening, Crisco, suet, beef suet, vegetable suet, baking fat, Trex, Copha
 coconut: shredded coconut, desiccated coconut, coconut flakes, flaked coconut, sweetened shredded coconut,
-  unsweetened shredded coconut, unsweetened coconut flakes, grated coconut, toasted coconut
+  unsweetened shredded coconut, unsweetened coconut flakes, grated coconut, toasted coconut, dessicated coconut,
+  coconut shavings, copra, dry coconut, kerisik, sweetened coconut, unsweetened coconut
 nuts: sliced almonds, slivered almonds, flaked almonds, blanched almonds, pine nuts, pignoli, chopped nuts,
-  chopped walnuts, chopped pecans, almond flakes, ground hazelnuts, candlenuts
+  chopped walnuts, chopped pecans, almond flakes, ground hazelnuts, candlenuts, pine kernels, pinenuts, piñon nuts,
+  nibbed almonds, pistachio kernels, blanched hazelnuts, apricot kernels, bitter almonds, kemiri, kluwak, charoli,
+  chironji, kola nuts, pili nuts, hickory nuts, black walnuts
 seeds: sesame, sesame seeds, black sesame seeds, toasted sesame seeds, poppy seeds, chia, chia seeds, flax, flaxseed,
   flax seeds, ground flaxseed, flaxseed meal, linseed, hemp seeds, hemp hearts, psyllium husk, white sesame seeds,
-  flaxmeal, egusi, melon seeds, lotus seeds, basil seeds
+  flaxmeal, egusi, melon seeds, lotus seeds, basil seeds, benne seeds, khus khus, white poppy seeds, golden flaxseed,
+  flax meal, ground linseed, psyllium, psyllium husk powder, isabgol, sabja seeds, egusi seeds, ogbono,
+  watermelon seeds, perilla seeds, perilla powder, magaz, sunflower kernels
 dried-fruit: candied peel, mixed peel, candied ginger, crystallized ginger, stem ginger, glacé cherries, currants,
-  barberries
+  barberries, candied orange peel, candied lemon peel, candied citron, candied cherries, candied fruit,
+  candied angelica, glacé fruit, crystallised ginger, preserved ginger, zante currants, dried currants, zereshk,
+  tutti frutti, date paste, amardeen
 `;

@@ -7,10 +7,13 @@ milk: milk, whole milk, skim milk, skimmed milk, semi-skimmed milk, semi-skimmed
   egg nog, milkshakes, Lactaid, Fairlife, Oatly, Alpro, Cravendale, Yakult, Actimel, fresh milk, organic milk, uht milk,
   lowfat milk, flavored milk, flavoured milk, sheep's milk, pea milk, flax milk, barista milk, coconutmilk, cashewmilk,
   unsweetened almond milk, vanilla almond milk, coconut milk beverage, cultured milk, sour milk, low-fat buttermilk,
-  dairy products
+  dairy products, homogenized milk, jersey milk, buffalo milk, camel milk, pistachio milk, acidophilus milk, filmjölk,
+  amasi, laban, doogh, chaas, ryazhenka, soured milk
 eggs: eggs, large eggs, brown eggs, free-range eggs, cage-free eggs, pasture-raised eggs, egg whites, egg yolks, yolks,
   liquid eggs, hard-boiled eggs, boiled eggs, duck eggs, quail eggs, egg substitute, Egg Beaters, medium eggs,
-  extra large eggs, jumbo eggs, white eggs, organic eggs, whole eggs, century eggs, salted duck eggs
+  extra large eggs, jumbo eggs, white eggs, organic eggs, whole eggs, century eggs, salted duck eggs, hen's eggs,
+  goose eggs, bantam eggs, pullet eggs, farm eggs, pasteurized eggs, egg wash, salted egg yolks, preserved eggs,
+  soft-boiled eggs, poached eggs, flax eggs
 cheese: cheese, cheddar, cheddar cheese, sharp cheddar, sharp cheddar cheese, mild cheddar, mature cheddar,
   white cheddar, mozzarella, mozzarella cheese, fresh mozzarella, buffalo mozzarella, mozzarella balls, bocconcini,
   burrata, stracciatella, parmesan, parmesan cheese, parm, parmigiano, parmigiano reggiano, grana padano, pecorino,
@@ -33,22 +36,44 @@ cheese: cheese, cheddar, cheddar cheese, sharp cheddar, sharp cheddar cheese, mi
   burrata cheese, blue cheese crumbles, feta crumbles, danish blue, cambozola, saint agur, morbier, tomme, beaufort,
   mimolette, tilsit, leerdammer, maasdam, caciocavallo, kasseri, kefalotyri, mizithra, akkawi, cheshire cheese,
   lancashire cheese, queso oaxaca, queso panela, queso cotija, chihuahua cheese, asadero, processed cheese, soft cheese,
-  hard cheese, smoked cheese, cheese triangles, cheese cubes, cheese board, vegan cream cheese, whipped cream cheese
+  hard cheese, smoked cheese, cheese triangles, cheese cubes, cheese board, vegan cream cheese, whipped cream cheese,
+  abondance, banon, bleu d'auvergne, fourme d'ambert, brillat-savarin, brie de meaux, bûcheron, cantal, chaource,
+  crottin, explorateur, langres, livarot, maroilles, mont d'or, munster, ossau-iraty, pont l'évêque, saint-andré,
+  saint-marcellin, saint-nectaire, vacherin, valençay, tête de moine, sbrinz, bergkäse, butterkäse, harzer, tilsiter,
+  emmenthaler, bel paese, caciotta, castelmagno, crescenza, stracchino, fiore sardo, fontal, fontinella,
+  gorgonzola dolce, gorgonzola piccante, grana, montasio, piave, primo sale, provola, robiola, pecorino sardo,
+  pecorino toscano, mozzarella di bufala, fior di latte mozzarella, ciliegine, sheep's milk ricotta, reggiano, cabrales,
+  valdeón, idiazabal, mahón, garrotxa, tetilla, roncal, zamorano, queijo fresco, queijo coalho, queijo minas, catupiry,
+  requeijão, requesón, queso añejo, queso asadero, queso chihuahua, queso de freír, queso ranchero, quesillo,
+  panela cheese, quesadilla cheese, mexican cheese blend, italian cheese blend, fiesta blend cheese,
+  brick cheese, hoop cheese, longhorn cheese, dry jack, colby-monterey jack, cheddar jack, teleme, humboldt fog,
+  maytag blue, cashel blue, shropshire blue, dubliner, derby cheese, cornish yarg, berkswell, tasty cheese,
+  marble cheese, graviera, kefalograviera, manouri, myzithra, anthotyros, kashkaval, kaşar, sirene, bryndza, telemea,
+  tulum cheese, beyaz peynir, nabulsi, jibneh, shanklish, sulguni, suluguni, oscypek, twaróg, túró, brunost, gjetost,
+  västerbotten, prästost, danbo, esrom, chhena, chenna, khoya, khoa, mawa, ayib, kesong puti, pot cheese, curd cheese,
+  goat's curd, goats' milk cheese, triple cream cheese, melting cheese, grilling cheese, haloumi, vegan parmesan,
+  cashew cheese, light cream cheese, cream cheese spread, garlic and herb cheese, specialty cheese
 butter: butter, unsalted butter, salted butter, spreadable butter, whipped butter, cultured butter, irish butter,
   clarified butter, vegan butter, butter sticks, margarine, marg, buttery spread, lard, Kerrygold, Lurpak, Land O Lakes,
   Country Crock, Earth Balance, I Can't Believe It's Not Butter, sweet cream butter, european butter, brown butter,
-  plant butter, brandy butter, baking block, niter kibbeh
+  plant butter, brandy butter, baking block, niter kibbeh, beurre noisette, beurre manié, compound butter, herb butter,
+  goat butter, drawn butter, oleo, makhan, baking spread, sunflower spread, olive spread, vegan margarine
 yogurt: yogurt, yoghurt, greek yogurt, greek yoghurt, plain yogurt, plain yoghurt, plain greek yogurt, natural yogurt,
   natural yoghurt, vanilla yogurt, strawberry yogurt, coconut yogurt, soy yogurt, drinkable yogurt, yogurt drinks,
   yogurt cups, yogurt tubes, skyr, labneh, dahi, quark, fromage frais, fromage blanc, pudding, pudding cups,
   chocolate pudding, rice pudding, tapioca pudding, custard, mousse, chocolate mousse, flan, crème caramel,
   crème brûlée, panna cotta, trifle, Chobani, Yoplait, Activia, Fage, Oikos, Siggi's, Go-Gurt, Danimals, Petits Filous,
   Frubes, Müller Corners, yogourt, whole milk yogurt, low-fat yogurt, nonfat yogurt, greek-style yogurt,
-  blueberry yogurt, peach yogurt, raspberry yogurt, soya yogurt, labne, vanilla pudding, tvorog
+  blueberry yogurt, peach yogurt, raspberry yogurt, soya yogurt, labne, vanilla pudding, tvorog, set yogurt,
+  strained yogurt, hung curd, live yogurt, bio yogurt, turkish yogurt, bulgarian yogurt, icelandic yogurt, goat yogurt,
+  sheep's yogurt, almond yogurt, oat yogurt, lebneh, matsoni, shrikhand, crème anglaise, vanilla custard, kheer
 cream: cream, heavy cream, heavy whipping cream, whipping cream, whipped cream, double cream, single cream, light cream,
   thickened cream, clotted cream, cooking cream, squirty cream, oat cream, soy cream, sour cream, soured cream,
   crème fraîche, crema, mexican crema, smetana, half and half, creamer, coffee creamer, Coffee Mate, Reddi-wip, Elmlea,
   table cream, pouring cream, sweet cream, fresh cream, full-fat cream, soya cream, cashew cream, spray cream,
-  chantilly cream, schmand, kaymak, malai, non-dairy creamer, oat milk creamer
-croissant: crescent rolls, cookie dough, biscuit dough, canned biscuits
+  chantilly cream, schmand, kaymak, malai, non-dairy creamer, oat milk creamer, extra thick cream, devonshire cream,
+  media crema, crema fresca, crema agria, crema mexicana, salvadoran crema, nata, kajmak, ashta, rømme,
+  all-purpose cream, manufacturing cream, vegan sour cream, vegan cream, brandy cream
+croissant: crescent rolls, cookie dough, biscuit dough, canned biscuits, crescent roll dough, crescent dough,
+  refrigerated biscuits, sugar cookie dough, cinnamon roll dough
 `;

@@ -3,7 +3,8 @@ water: water, bottled water, spring water, mineral water, still water, drinking 
   fizzy water, carbonated water, flavored water, flavoured water, alkaline water, seltzer, seltzer water, club soda,
   soda water, tonic, tonic water, coconut water, LaCroix, La Croix, Perrier, San Pellegrino, Pellegrino, Topo Chico,
   Evian, Volvic, Dasani, Aquafina, Smartwater, Spindrift, Bubly, Vitaminwater, Poland Spring, purified water,
-  filtered water, table water, vitamin water, sparkling mineral water, slimline tonic, ice water, iced water
+  filtered water, table water, vitamin water, sparkling mineral water, slimline tonic, ice water, iced water, hot water,
+  warm water, cold water, boiling water, tap water, lukewarm water, chilled water
 juice: juice, fruit juice, orange juice, oj, apple juice, grape juice, cranberry juice, grapefruit juice,
   pineapple juice, tomato juice, pomegranate juice, prune juice, mango juice, carrot juice, cherry juice,
   vegetable juice, green juice, juice boxes, juice pouches, apple cider, sparkling cider, nectar, lemonade,
@@ -13,7 +14,10 @@ juice: juice, fruit juice, orange juice, oj, apple juice, grape juice, cranberry
   Robinsons, Vimto, Fruit Shoots, protein shakes, protein drinks, blood orange juice, fresh orange juice,
   white grape juice, pear juice, peach juice, guava juice, beet juice, celery juice, passion fruit juice, aloe juice,
   peach nectar, mango nectar, apricot nectar, lime cordial, barley water, rose syrup, vanilla syrup, sugar syrup,
-  mocktails, slushies, Tang, Appletiser, Shloer, J2O
+  mocktails, slushies, Tang, Appletiser, Shloer, J2O, tangerine juice, clementine juice, watermelon juice, lychee juice,
+  tamarind juice, sugarcane juice, passion fruit purée, passion fruit syrup, demerara syrup, raspberry syrup,
+  orgeat syrup, elderflower syrup, sweet and sour mix, ginger cordial, apple juice concentrate,
+  orange juice concentrate, lemonade concentrate, Rooh Afza, chicha morada, mauby, sikhye, Calpico
 soda: soda, soda pop, soft drinks, fizzy drinks, drinks, beverages, diet soda, cola, root beer, ginger ale, ginger beer,
   cream soda, orange soda, bitter lemon, dandelion and burdock, mixers, energy drinks, sports drinks,
   electrolyte drinks, kombucha, kvass, Coke, Diet Coke, Coke Zero, Cherry Coke, Coca-Cola, Pepsi, Diet Pepsi, Pepsi Max,
@@ -34,5 +38,6 @@ tea: tea, tea bags, teabags, tea leaves, loose leaf tea, black tea, green tea, w
   rooibos, rooibos tea, darjeeling, assam, sencha, genmaicha, lapsang souchong, matcha, matcha powder, chai, chai tea,
   chai latte, yerba mate, bubble tea, boba, Lipton, Twinings, Tetley, PG Tips, Yorkshire Tea, Sleepytime tea, peach tea,
   rosehip tea, fennel tea, nettle tea, barley tea, ceylon tea, decaf tea, redbush tea, pu-erh, hojicha, masala chai,
-  loose tea, thai tea
+  loose tea, thai tea, gunpowder tea, kukicha, gyokuro, mugicha, tulsi tea, chrysanthemum tea, earl grey tea bags,
+  black tea bags, green tea bags, green tea powder, orange pekoe
 `;

@@ -34,5 +34,5 @@ soil: soil, potting soil, potting mix, garden soil, topsoil, top soil, compost, 
   river rocks, stepping stones
 charcoal: charcoal, lump charcoal, briquettes, charcoal briquettes, lighter fluid, propane, propane tank, firewood,
   kindling, logs, fire logs, fire starters, coal, wood pellets, grill brush, disposable barbecue, citronella candles,
-  tiki torches, Kingsford
+  tiki torches, Kingsford, hickory chips, mesquite chips, applewood chips, smoking chips, wood chunks
 `;

@@ -19,17 +19,19 @@ spray-bottle: cleaner, cleaning supplies, cleaning products, cleaning spray, all
   hob cleaner, cooktop cleaner, grill cleaner, screen cleaner, jewelry cleaner, carpet shampoo, carpet powder,
   floor polish, wood polish, brass polish, metal polish, drain opener, scouring powder, sugar soap, oil soap,
   mold spray, mould spray, linen spray, ant spray, ant powder, bug killer, plug-in air freshener, car air freshener,
-  dehumidifier, moisture absorber, septic treatment, compressed air
+  dehumidifier, moisture absorber, septic treatment, compressed air, stovetop cleaner, granite cleaner,
+  abrasive cleaner, Lizol
 detergent: detergent, laundry detergent, laundry soap, laundry pods, laundry liquid, laundry powder, laundry sheets,
   washing powder, washing liquid, washing capsules, washing pods, fabric softener, fabric conditioner, dryer sheets,
   dryer balls, scent booster, scent beads, stain remover, bleach, borax, washing soda, soda crystals, color catchers,
   colour catchers, fabric dye, Tide, Tide Pods, Persil, Ariel, Downy, Lenor, Woolite, OxiClean, Calgon,
   liquid detergent, powder detergent, detergent pods, laundry capsules, laundry tablets, laundry bleach,
   laundry booster, laundry sanitizer, washing detergent, washing tablets, washing gel, non-bio, wool wash,
-  oxygen bleach, stain stick, stain spray, soap flakes, soap powder, ironing water
+  oxygen bleach, stain stick, stain spray, soap flakes, soap powder, ironing water, starch spray
 dish-soap: dish soap, dish detergent, dish liquid, dishwashing liquid, dishwashing soap, dishwashing detergent,
   washing-up liquid, dishwasher detergent, dishwasher soap, dishwasher pods, dishwasher tablets, dishwasher tabs,
-  dishwasher salt, rinse aid, Fairy Liquid, Cascade, Palmolive, Jet-Dry
+  dishwasher salt, rinse aid, Fairy Liquid, Cascade, Palmolive, Jet-Dry, dishwash gel, dishwash bar, dishwashing gel,
+  dish cleaner
 sponge: sponges, dish sponges, kitchen sponges, scourers, scouring pads, scrubbers, scrub brush, scrubbing brush,
   dish brush, steel wool, Brillo pads, Magic Erasers, Scrub Daddy, dishcloths, dish cloths, dish towels, tea towels,
   cleaning cloths, microfiber cloths, microfibre cloths, J-cloths, rags, rubber gloves, dish gloves, cleaning gloves,
@@ -46,7 +48,8 @@ foil: foil, aluminum foil, aluminium foil, tin foil, tinfoil, kitchen foil, Reyn
   slow cooker liners, air fryer liners, foil pans, foil trays, cheesecloth, kitchen twine, toothpicks, cocktail sticks,
   skewers, bamboo skewers, twist ties, chip clips, heavy duty foil, press and seal, food wrap, ziplock, zip top bags,
   quart bags, gallon bags, resealable bags, vacuum seal bags, ice cube bags, roasting bags, butcher's twine,
-  kitchen string, wooden skewers, metal skewers, tooth picks, aluminum pans, deli containers, takeout containers
+  kitchen string, wooden skewers, metal skewers, tooth picks, aluminum pans, deli containers, takeout containers,
+  popsicle sticks, lollipop sticks, cedar planks, preserving jars
 broom: broom, mop, mop heads, mop refills, dustpan, dustpan and brush, dusters, feather duster, Swiffer, Swiffer pads,
   Swiffer refills, squeegee, bucket, toilet brush, plunger, lint roller, vacuum, vacuum cleaner, fly swatter, flypaper,
   mouse traps, mousetraps, rat traps, rat poison, ant traps, ant bait, roach bait, moth balls, mothballs, clothespins,
@@ -77,7 +80,9 @@ pan: pans, frying pan, saucepan, skillet, cast iron skillet, wok, dutch oven, st
   pestle and mortar, mandoline, microplane, nutcracker, lemon squeezer, kitchen timer, egg timer, kitchen shears,
   kitchen scissors, knife sharpener, chef's knife, paring knife, steak knives, slotted spoon, fish slice,
   oven thermometer, pepper mill, salt shaker, tea strainer, tea infuser, tea kettle, coffee pot, moka pot,
-  cocktail shaker, wine opener, bread bin, bread box, butter dish, spice rack, cake stand, salt cellar
+  cocktail shaker, wine opener, bread bin, bread box, butter dish, spice rack, cake stand, salt cellar, ricer,
+  bench scraper, piping nozzles, tagine, bamboo steamer, sushi mat, tortilla press, candy thermometer, turkey baster,
+  jigger
 cup: paper cups, plastic cups, disposable cups, Solo cups, coffee cups, mugs, coffee mugs, tumblers, wine glasses,
   drinking glasses, plates, paper plates, plastic plates, bowls, paper bowls, cutlery, plastic cutlery, silverware,
   flatware, forks, plastic forks, spoons, plastic spoons, plastic knives, chopsticks, straws, paper straws,

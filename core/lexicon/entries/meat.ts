@@ -20,8 +20,29 @@ steak: pork, pork chops, chops, pork loin, pork loin chops, pork tenderloin, por
   lamb loin chops, lamb neck fillet, lamb stew meat, diced lamb, lamb kidneys, lamb bones, veal bones, veal scallopini,
   venison steaks, venison loin, beef chuck roast, beef sirloin, beef flank, beef round, beef strips, beef tips,
   beef tendon, beef heart, sirloin tip, sirloin roast, round roast, blade steak, tenderloin steaks, frying steak,
-  sizzle steaks, ox cheeks, fajita meat, bulgogi, galbi, chitterlings, caul fat, hare, game meat
-ham: gammon, gammon steaks, gammon joint, ham hocks, ham steak, spiral ham, ham bone, salt pork, fatback
+  sizzle steaks, ox cheeks, fajita meat, bulgogi, galbi, chitterlings, caul fat, hare, game meat,
+  beef tenderloin steaks, beef fillet steak, eye fillet, scotch fillet, entrecôte, onglet, tournedos, chateaubriand,
+  côte de boeuf, denver steak, delmonico steak, ranch steak, flap steak, flap meat, sirloin flap, strip loin, striploin,
+  shell steak, club steak, swiss steak, top round steak, top sirloin steak, chuck eye steak, top blade steak,
+  teres major, coulotte, featherblade, feather blade, standing rib roast, rib of beef, fillet of beef, shin of beef,
+  prime rib roast, ribeye roast, cross rib roast, blade roast, arm roast, tri-tip roast, eye of round roast,
+  bottom round roast, beef eye of round, beef plate, beef navel, beef knuckle, beef marrow bones, beef back ribs,
+  flanken, flanken ribs, jacob's ladder, gravy beef, stir-fry beef, beef cubes, beef tripe, honeycomb tripe,
+  beef kidney, ox kidney, ox heart, ox liver, cow foot, cow heel, ponmo, shaki, arrachera, cecina, tasajo, carne seca,
+  machaca, barbacoa, lengua, suadero, milanesa, matambre, veal shoulder, veal breast, veal loin, veal escalopes,
+  veal scaloppine, veal liver, veal sweetbreads, scaloppine, venison haunch, haunch of venison, saddle of venison,
+  saddle of lamb, breast of lamb, neck of lamb, best end of lamb, lamb noisettes, lamb riblets, lamb sirloin,
+  lamb fillet, lamb shoulder chops, lamb rib chops, lamb leg steaks, lamb hearts, lamb sweetbreads, barnsley chops,
+  hogget, mutton chops, kid goat, goat shoulder, curry goat, cabrito, boar, buffalo meat, moose meat, reindeer, ostrich,
+  alligator, frog legs, rabbit legs, rabbit saddle, suckling pig, lechon, porchetta, pork collar, pork jowl,
+  pork sirloin, pork blade steaks, pork rib chops, pork rib roast, pork riblets, riblets, rib tips, st louis ribs,
+  pork baby back ribs, pork country ribs, crown roast, picnic shoulder, pork picnic, pork shoulder butt,
+  pork butt roast, pork shank, pork trotters, pig's trotters, pig's tails, pigtails, salted pigtail, pig's cheeks,
+  pig's head, hog jowl, hog maw, pork blood, pork intestines, pork stomach, pork fatback, back fat, pork crackling,
+  side pork, secreto, samgyeopsal, chashu, tocino, al pastor, gyro meat, doner meat, shawarma meat, souvlaki, satay,
+  yakitori
+ham: gammon, gammon steaks, gammon joint, ham hocks, ham steak, spiral ham, ham bone, salt pork, fatback, ham shank,
+  smoked ham hocks, ham joint, picnic ham, fresh ham, bacon joint, gammon hock, smoked neck bones, kassler
 chicken: chicken, whole chicken, poultry, chicken breasts, boneless chicken breasts, boneless skinless chicken breasts,
   chicken breast fillets, chicken fillets, chicken cutlets, chicken tenders, chicken tenderloins, chicken pieces,
   diced chicken, chicken livers, chicken hearts, chicken feet, gizzards, giblets, cornish hens, poussin, capon, turkey,
@@ -29,11 +50,17 @@ chicken: chicken, whole chicken, poultry, chicken breasts, boneless chicken brea
   partridge, guinea fowl, squab, chicken breast halves, bone-in chicken breasts, skinless chicken breasts,
   split chicken breasts, chicken mini fillets, chicken parts, chicken backs, chicken necks, chicken bones,
   chicken carcass, chicken gizzards, roasting chicken, spatchcock chicken, cornish game hens, game hens, whole duck,
-  duck liver, grouse, pigeon
+  duck liver, grouse, pigeon, broiler chicken, fryer chicken, stewing hen, boiling fowl, silkie chicken, spring chicken,
+  chicken supremes, chicken escalopes, chicken crown, chicken frames, chicken skin, chicken giblets, chicken wing tips,
+  turkey tenderloin, turkey breast cutlets, turkey escalopes, turkey giblets, turkey tails, duckling, duck crown,
+  magret, duck gizzards, mallard, wild duck, peking duck, roast duck, goose breast, goose liver, guinea hen,
+  wood pigeon, woodcock, pheasant breasts
 drumstick: drumsticks, chicken drumsticks, chicken thighs, boneless chicken thighs, boneless skinless chicken thighs,
   chicken thigh fillets, thighs, chicken legs, chicken leg quarters, chicken quarters, chicken wings, wings, drumettes,
   turkey legs, turkey thighs, turkey wings, turkey necks, duck legs, duck confit, bone-in chicken thighs,
-  skinless chicken thighs, boneless thighs, thigh fillets, turkey drumsticks, wingettes
+  skinless chicken thighs, boneless thighs, thigh fillets, turkey drumsticks, wingettes, chicken wingettes,
+  chicken drumettes, party wings, chicken maryland, chicken thigh cutlets, leg quarters, confit duck, confit duck legs,
+  smoked turkey wings, smoked turkey legs
 sausage: sausages, pork sausages, beef sausages, chicken sausages, turkey sausage, italian sausage,
   sweet italian sausage, hot italian sausage, breakfast sausage, sausage links, sausage patties, sausage meat,
   smoked sausage, polish sausage, chinese sausage, cumberland sausages, lincolnshire sausages, cocktail sausages,
@@ -43,15 +70,23 @@ sausage: sausages, pork sausages, beef sausages, chicken sausages, turkey sausag
   white pudding, blood sausage, haggis, scrapple, pigs in blankets, italian sausage links, mild italian sausage,
   spicy italian sausage, lamb sausages, toulouse sausages, vegan sausages, mexican chorizo, spanish chorizo,
   soy chorizo, soyrizo, morcilla, salsiccia, cotechino, lorne sausage, little smokies, turkey dogs, veggie dogs,
-  sausage casings
+  sausage casings, pork sausage meat, bulk sausage, country sausage, venison sausages, merguez sausages,
+  kielbasa sausage, bratwurst sausages, chipolata sausages, boudin noir, boudin blanc, andouillette, morteau sausage,
+  luganega, zampone, butifarra, chistorra, chouriço, alheira, calabresa sausage, loukaniko, sucuk, makanek, krakowska,
+  kolbász, debrecziner, bockwurst, currywurst, mettwurst, cervelat, nürnberger, käsekrainer, kishka, kaszanka,
+  lap cheung, lap chong, lap xuong, sai ua, naem, longganisa, soondae, chaurice, goetta, livermush, cocktail wieners,
+  cocktail franks, smokies, cooking chorizo, hog casings, sheep casings
 bacon: bacon, streaky bacon, back bacon, smoked bacon, unsmoked bacon, turkey bacon, canadian bacon, thick-cut bacon,
   slab bacon, bacon rashers, bacon slices, rashers, lardons, bacon lardons, maple bacon, center cut bacon,
-  peameal bacon, smoked streaky bacon, bacon strips
+  peameal bacon, smoked streaky bacon, bacon strips, applewood smoked bacon, hickory smoked bacon, double-smoked bacon,
+  irish bacon, bacon ends, bacon chops, lardoons, ventrèche, lap yuk, chinese bacon
 mince: mince, ground beef, lean ground beef, ground chuck, ground sirloin, ground meat, ground pork, ground turkey,
   ground chicken, ground lamb, ground veal, ground bison, ground sausage, minced beef, minced pork, minced lamb,
   minced meat, beef mince, pork mince, lamb mince, turkey mince, chicken mince, steak mince, keema, hamburgers, burgers,
   beef burgers, turkey burgers, cheeseburgers, hamburger patties, burger patties, beef patties, patties, sliders,
   meatballs, meatloaf, kofta, rissoles, Beyond Meat, Beyond Burgers, Impossible Burgers, hamburger meat, ground round,
   ground venison, minced chicken, minced turkey, minced veal, veal mince, venison mince, lean mince, lamb burgers,
-  chicken burgers, turkey meatballs, beef meatballs, quarter pounders, ćevapi
+  chicken burgers, turkey meatballs, beef meatballs, quarter pounders, ćevapi, ground mutton, ground goat, ground duck,
+  ground elk, ground buffalo, ground turkey breast, meatloaf mix, mutton mince, kheema, qeema, kibbeh, köfte,
+  frikadellen, albondigas, plant-based mince, veggie mince, veggie crumbles, Impossible Meat
 `;

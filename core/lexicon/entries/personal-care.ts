@@ -9,12 +9,11 @@ shampoo: shampoo, conditioner, hair conditioner, dry shampoo, dandruff shampoo, 
 soap: soap, bar soap, soap bars, hand soap, liquid soap, castile soap, hand wash, handwash, hand sanitizer,
   hand sanitiser, sanitizer, hand gel, bath bombs, bath salts, loofah, shower puff, pumice stone, Dove, Irish Spring,
   Softsoap, Carex
-toothbrush: toothbrushes, tooth brush, electric toothbrush, toothbrush heads, floss, dental floss, floss picks,
-  flossers, water flosser, interdental brushes, tongue scraper, Oral-B, Sonicare, Waterpik
-toothpaste: toothpaste, tooth paste, whitening toothpaste, mouthwash, mouth wash, mouth rinse, whitening strips,
-  denture cream, denture adhesive, denture tablets, Colgate, Crest, Sensodyne, Aquafresh, Listerine, Corsodyl, Fixodent,
-  Polident, kids toothpaste, sensitive toothpaste, denture cleaner, retainer cleaner, breath spray, mouth guard,
-  night guard, dental wax
+toothbrush: toothbrushes, electric toothbrush, toothbrush heads, floss, dental floss, floss picks, flossers,
+  water flosser, interdental brushes, tongue scraper, Oral-B, Sonicare, Waterpik
+toothpaste: toothpaste, whitening toothpaste, mouthwash, mouth rinse, whitening strips, denture cream, denture adhesive,
+  denture tablets, Colgate, Crest, Sensodyne, Aquafresh, Listerine, Corsodyl, Fixodent, Polident, kids toothpaste,
+  sensitive toothpaste, denture cleaner, retainer cleaner, breath spray, mouth guard, night guard, dental wax
 razor: razors, razor blades, disposable razors, razor cartridges, shaver, shaving cream, shave cream, shaving foam,
   shaving gel, shave gel, aftershave, after shave, beard oil, beard balm, beard trimmer, hair clippers, wax strips,
   hair removal cream, Gillette, Schick, Nair, Veet, shaving soap, shaving brush, electric razor, electric shaver,
@@ -30,8 +29,8 @@ lotion: lotion, body lotion, hand lotion, hand cream, foot cream, face cream, ey
   CeraVe, Cetaphil, Aveeno, Eucerin, Neutrogena, Olay, E45, face lotion, face oil, face serum, face moisturizer,
   face moisturiser, facial toner, face mist, facial cream, skin cream, body milk, body moisturizer, body moisturiser,
   moisturizing cream, moisturising cream, anti-wrinkle cream, anti-aging cream, acne cream, spot cream, acne patches,
-  cleansing oil, cleansing balm, cleansing milk, clay mask, sugar scrub, make-up remover, eye makeup remover,
-  sun screen, sun block, sun spray, tanning oil, aloe gel, rosehip oil, eucalyptus oil, peppermint oil, niacinamide
+  cleansing oil, cleansing balm, cleansing milk, clay mask, sugar scrub, make-up remover, eye makeup remover, sun block,
+  sun spray, tanning oil, aloe gel, rosehip oil, eucalyptus oil, peppermint oil, niacinamide, kajal
 lipstick: lipstick, lip balm, lip gloss, lip liner, ChapStick, Carmex, Blistex, makeup, cosmetics, mascara, eyeliner,
   eye liner, eyeshadow, eye shadow, eyebrow pencil, brow gel, false eyelashes, eyelash curler, foundation, concealer,
   blush, blusher, bronzer, face powder, setting powder, setting spray, bb cream, makeup brushes, makeup sponges,

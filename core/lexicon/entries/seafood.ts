@@ -5,7 +5,13 @@ fish: fish, seafood, fresh fish, whole fish, trout, rainbow trout, sea trout, se
   catfish, pomfret, milkfish, bluefish, john dory, eel, unagi, smoked mackerel, smoked trout, black sea bass,
   chilean sea bass, whole snapper, steelhead, steelhead trout, brook trout, lake trout, kingfish, king mackerel,
   amberjack, bonito, porgy, croaker, gurnard, rohu, hilsa, pompano, sturgeon, shad, oily fish, smoked fish, fish bones,
-  fish heads
+  fish heads, barracuda, blackfish, tautog, butterfish, cobia, corvina, dogfish, black drum, red drum, flathead,
+  flying fish, garfish, gilthead bream, grey mullet, hogfish, horse mackerel, spanish mackerel, loup de mer, megrim,
+  mulloway, opah, parrotfish, pickerel, pollack, pouting, rascasse, sand dabs, saury, sanma, scad, scorpionfish, scup,
+  sheepshead, snoek, snook, tarakihi, tilefish, trevally, triggerfish, weakfish, wolffish, bangus, galunggong, tinapa,
+  surmai, seer fish, bangda, rawas, katla, bhetki, bombay duck, snakehead, conger eel, anago, smoked eel, elvers,
+  matjes herring, bloaters, buckling, arbroath smokies, finnan haddie, smoked whitefish, fish frames, fish collars,
+  fish maw
 fish-fillet: salmon, salmon fillets, salmon filets, salmon steaks, atlantic salmon, sockeye, sockeye salmon,
   coho salmon, king salmon, wild salmon, smoked salmon, lox, gravlax, cod, cod fillets, cod loin, black cod, salt cod,
   saltfish, bacalao, haddock, haddock fillets, smoked haddock, halibut, halibut fillets, hake, pollock, coley, whiting,
@@ -16,15 +22,27 @@ fish-fillet: salmon, salmon fillets, salmon filets, salmon steaks, atlantic salm
   mackerel fillets, snapper fillets, red snapper fillets, catfish fillets, sole fillets, flounder fillets, hake fillets,
   pollock fillets, plaice fillets, white fish fillets, cod filets, halibut steaks, monkfish tail, skate wings,
   hot smoked salmon, salmon side, salmon burgers, lingcod, pangasius, hoki, brill, wahoo, marlin, redfish, ikura,
-  bottarga, cod roe
+  bottarga, cod roe, chinook salmon, pink salmon, keta salmon, salmon belly, ocean trout, side of salmon,
+  cold smoked salmon, nova lox, gravadlax, scrod, skrei, pacific cod, atlantic cod, cod cheeks, halibut cheeks,
+  bacalhau, baccalà, salted fish, smoked cod, fluke, petrale sole, grey sole, rex sole, bluefin tuna, bigeye tuna,
+  tuna loin, tuna belly, toro, maguro, kampachi, escolar, shark steaks, mako, huss, rock salmon, mentaiko, tarako,
+  tarama, trout roe, lumpfish roe, flying fish roe, shad roe, kamaboko, narutomaki, chikuwa, hanpen, satsuma-age, eomuk,
+  fish paste
 shrimp: shrimp, jumbo shrimp, raw shrimp, cooked shrimp, shrimp cocktail, prawns, king prawns, tiger prawns,
   prawn cocktail, langoustines, crawfish, crayfish, squid, calamari, octopus, cuttlefish, seafood mix, large shrimp,
   peeled shrimp, bay shrimp, rock shrimp, brown shrimp, raw prawns, cooked prawns, jumbo prawns, crawfish tails,
-  squid rings, squid tubes, baby squid, baby octopus, mixed seafood
+  squid rings, squid tubes, baby squid, baby octopus, mixed seafood, gulf shrimp, white shrimp, pink shrimp,
+  tiger shrimp, salad shrimp, spot prawns, banana prawns, dublin bay prawns, carabineros, gambas, crevettes,
+  potted shrimps, yabbies, moreton bay bugs, crayfish tails, calamari rings, octopus tentacles, jellyfish, sea cucumber,
+  marinara mix
 crab: crab, crab meat, crabmeat, lump crabmeat, lump crab meat, crab legs, crab claws, crab cakes, crab sticks,
   imitation crab, king crab, snow crab, blue crab, dungeness crab, soft-shell crabs, surimi, lobster, lobster tails,
-  dressed crab, stone crab, lobster meat, seafood sticks
+  dressed crab, stone crab, lobster meat, seafood sticks, jumbo lump crabmeat, white crab meat, brown crab meat,
+  brown crab, spider crab, mud crab, jonah crab, peekytoe crab, king crab legs, imitation crabmeat, kanikama, krab,
+  spiny lobster, rock lobster, maine lobster, langostinos
 shellfish: shellfish, clams, littleneck clams, manila clams, razor clams, mussels, oysters, scallops, sea scallops,
   bay scallops, cockles, whelks, abalone, conch, sea urchin, escargots, cherrystone clams, steamer clams, quahogs,
-  king scallops, queen scallops, winkles, geoduck
+  king scallops, queen scallops, winkles, geoduck, littlenecks, cherrystones, surf clams, vongole, palourdes, pipis,
+  green-lipped mussels, pei mussels, diver scallops, scallop roe, periwinkles, limpets, percebes, snails,
+  shucked oysters, rock oysters
 `;

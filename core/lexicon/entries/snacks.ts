@@ -7,7 +7,8 @@ chips: chips, potato chips, tortilla chips, corn chips, pita chips, kettle chips
   Takis, Funyuns, Sun Chips, SunChips, Bugles, PopCorners, Pirate's Booty, Walkers, Hula Hoops, Wotsits, Quavers,
   Monster Munch, Twiglets, Pom-Bears, Bamba, salty snacks, savory snacks, savoury snacks, nacho chips, lentil chips,
   sweet potato chips, coconut chips, apple straws, potato sticks, vegetable crisps, pita crisps, shrimp chips, sev,
-  chevda, murukku, Nik Naks, Frazzles
+  chevda, murukku, Nik Naks, Frazzles, bhujia, aloo bhujia, namkeen, boondi, chivda, chakli, khakhra, mathri,
+  cassava chips, taro chips, tostones, chicharrón
 cookie: cookies, chocolate chip cookies, oatmeal cookies, oatmeal raisin cookies, sugar cookies, peanut butter cookies,
   butter cookies, sandwich cookies, fortune cookies, biscuits, chocolate biscuits, digestives, digestive biscuits,
   chocolate digestives, rich tea, rich tea biscuits, custard creams, bourbon biscuits, ginger nuts, gingersnaps,
@@ -17,7 +18,9 @@ cookie: cookies, chocolate chip cookies, oatmeal cookies, oatmeal raisin cookies
   honey buns, ice cream cones, waffle cones, shortbread cookies, gingerbread men, gingerbread cookies, ginger biscuits,
   gingersnap cookies, wafer cookies, Oreo cookies, marie biscuits, malted milk biscuits, garibaldi biscuits,
   pink wafers, florentines, lebkuchen, alfajores, pizzelle, Penguin bars, Wagon Wheels, Girl Scout cookies, Thin Mints,
-  Moon Pies
+  Moon Pies, chocolate wafers, chocolate wafer cookies, maria cookies, galletas maría, speculoos cookies,
+  amaretti cookies, ratafia biscuits, macaroon biscuits, petit beurre, langues de chat, cantucci, pepparkakor,
+  shortbread fingers, arrowroot biscuits, anzac biscuits, Parle-G
 crackers: crackers, saltines, saltine crackers, graham crackers, animal crackers, water crackers, cream crackers,
   oyster crackers, rice crackers, cheese straws, rice cakes, corn cakes, oatcakes, crispbread, Ryvita, Wasa,
   melba toast, crostini, grissini, taralli, matzo, matzah, zwieback, pretzels, pretzel sticks, pretzel crisps, Ritz,
@@ -44,7 +47,8 @@ nuts: nuts, mixed nuts, almonds, roasted almonds, marcona almonds, peanuts, roas
   trail mix, sunflower seeds, pumpkin seeds, pepitas, mixed seeds, raw almonds, whole almonds, smoked almonds,
   raw cashews, roasted cashews, unsalted peanuts, honey roasted peanuts, toasted almonds, toasted pecans,
   toasted walnuts, candied pecans, walnut pieces, shelled pistachios, groundnuts, soy nuts, tiger nuts, cobnuts,
-  makhana
+  makhana, pecan pieces, cashew pieces, spanish peanuts, boiled peanuts, beer nuts, roasted chestnuts, fox nuts,
+  cancha
 popcorn: popcorn, microwave popcorn, popcorn kernels, popping corn, kettle corn, caramel corn, SkinnyPop, Smartfood,
   Cracker Jack
 snack-bar: granola bars, protein bars, energy bars, snack bars, muesli bars, nut bars, Clif Bars, Kind bars, Lärabars,
@@ -53,5 +57,8 @@ snack-bar: granola bars, protein bars, energy bars, snack bars, muesli bars, nut
 dried-fruit: dried fruit, raisins, golden raisins, sultanas, prunes, dates, medjool dates, dried apricots,
   dried cranberries, Craisins, dried mango, dried figs, dried cherries, goji berries, banana chips, apple chips,
   fruit snacks, fruit leather, Fruit Roll-Ups, Gushers, fruit cups, applesauce pouches, dried blueberries, dried apples,
-  dried pineapple, dried plums, pitted dates, deglet noor dates, mixed dried fruit
+  dried pineapple, dried plums, pitted dates, deglet noor dates, mixed dried fruit, red dates, dried jujubes,
+  chinese dates, dried longan, wolfberries, dried persimmons, dried pears, dried peaches, dried mulberries,
+  dried tart cherries, dried sour cherries, muscatel raisins, black raisins, agen prunes, freeze-dried strawberries,
+  freeze-dried raspberries
 `;

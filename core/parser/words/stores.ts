@@ -9,6 +9,8 @@ Starbucks, Tesco, Sainsbury's, Asda, Morrisons, Waitrose, Marks and Spencer, M&S
 Wickes, Screwfix, Homebase, Argos, Poundland, Home Bargains, Holland and Barrett, Pets at Home, Greggs, Spar, Dunnes, SuperValu,
 Loblaws, Sobeys, No Frills, Shoppers Drug Mart, Canadian Tire, Woolworths, Coles, Bunnings, Kmart, IGA, Chemist Warehouse, Carrefour`;
 
+export const KINDS_OF_SHOP = 'pharmacy, bakery, deli, pet store, hardware store, liquor store, farmers market';
+
 /** A store's name can end in one of these, whatever comes before it: "the fish market". */
 export const SHOP_WORDS = `store, shop, market, supermarket, mart, pharmacy, chemist, drugstore, bakery, butcher, grocer, greengrocer,
 fishmonger, deli, nursery, center, centre, stand, stall, station, outlet, warehouse, bodega, mall, newsagent, depot, office, farm`;

@@ -16,6 +16,7 @@ tbsp: tbsps tbs tablespoon tablespoons
 gallon/gallons: gal gals
 quart/quarts: qt qts
 pint/pints: pt pts
+dsp: dessertspoon dessertspoons
 cup/cups: c
 mcg: microgram micrograms
 iu:
@@ -31,27 +32,33 @@ m: meter meters metre metres
 ft: foot feet
 yard/yards: yd yds`;
 
+const regular = (words: string): string => words.replace(/(\w+)\s*/g, '$1/$1s:\n');
+
 const CONTAINERS = `
 package/packages: pkg pkgs
 packet/packets: pkt pkts
 pack/packs: pk pks
 piece/pieces: pc pcs
-loaf/loaves:
+bottle/bottles: btl btls
+loaf/loaves: loafs
 box/boxes:
 bunch/bunches:
 pinch/pinches:
 dash/dashes:
 pouch/pouches:
 splash/splashes:
-${`bag ball bar basket block bottle bucket bulb bundle can canister carton case clove container crate cube drop ear
-envelope handful head jar jug keg knob link log multipack pair pot punnet rack rasher ream rib roll sachet sack scoop
-set sheet slab sleeve slice sprig stalk stem stick strip tin tray tub tube wedge wheel`
-  .split(/\s+/)
-  .map((word) => `${word}/${word}s:`)
-  .join('\n')}`;
+${regular(`bag ball bar basket block bucket bulb bundle can canister carton case clove container crate cube drop ear
+envelope handful head jar jug keg knob link log multipack pair pot punnet rack rasher ream rib roll sachet
+sack scoop set sheet slab sleeve slice sprig stalk stem stick strip tin tray tub tube wedge wheel`)}`;
+
+/** These count only before a food: "2 fillets salmon", but not "2 shot glasses". */
+const PORTIONS = `
+glass/glasses:
+leaf/leaves:
+${regular('blade bowl brick fillet ladle lobe mug pod shot spear spoon spoonful square tablet thumb')}`;
 
 export interface Unit {
-  kind: 'measure' | 'length' | 'container';
+  kind: 'measure' | 'length' | 'container' | 'portion';
   one: string;
   many: string;
   /** A full stop after this spelling ends no sentence. */
@@ -73,6 +80,7 @@ export const UNIT_SPELLINGS: ReadonlyMap<string, Unit> = new Map([
   ...spellings(MEASURES, 'measure'),
   ...spellings(LENGTHS, 'length'),
   ...spellings(CONTAINERS, 'container'),
+  ...spellings(PORTIONS, 'portion'),
 ]);
 
 /** Units that are things to buy as well, and the products that are counted in them. */
