@@ -81,8 +81,11 @@ export function wordKey(word: string): string {
 // A full stop or a comma before a digit is part of a number, and 1.5 must not become 1 5.
 const BETWEEN_WORDS = /(?:[\s\-‐-―_;:!?"“”()[\]{}*…®™]|[.,](?!\d))+/;
 
+const PLAIN_WORDS = /^[a-z]+(?: [a-z]+)*$/;
+
 /** The keys of a name's words, in order. */
 export function wordKeys(name: string): string[] {
+  if (PLAIN_WORDS.test(name)) return name.split(' ').map(singular);
   return name.replace(/&/g, ' and ').split(BETWEEN_WORDS).map(wordKey).filter(Boolean);
 }
 

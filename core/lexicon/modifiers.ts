@@ -11,7 +11,7 @@ interface Modifier {
   move: (head: Placement) => Placement | undefined;
 }
 
-const FRUIT: ReadonlySet<IconKey> = new Set([
+export const FRUIT: ReadonlySet<IconKey> = new Set([
   'apple',
   'pear',
   'banana',

@@ -5,8 +5,10 @@ import { CLUE_WORDS } from './clues/words';
 import { ENTRIES } from './entries';
 import { ITEM_ICON_KEYS } from './icon-keys';
 import { wordKey, wordKeys } from './keys';
-import { products, readEntries } from './phrase-tree';
+import { products, readGroups } from './phrase-tree';
 
+const readEntries = (lists) =>
+  readGroups(lists).flatMap(({ phrases, ...placement }) => phrases.map((phrase) => ({ phrase, ...placement })));
 const entries = readEntries(ENTRIES);
 const keyOf = (phrase: string) => wordKeys(phrase).join(' ');
 const find = (keys: string[]) =>
@@ -39,8 +41,8 @@ test('no clue is hidden by an entry of the same words', () => {
   expect(clues.filter(({ phrase }) => find(wordKeys(phrase))).map(({ phrase }) => phrase)).toEqual([]);
 });
 
-test('holds at least 8,000 entries, and 80 in every aisle', () => {
-  expect(entries.length).toBeGreaterThanOrEqual(8000);
+test('holds at least 11,000 entries, and 80 in every aisle', () => {
+  expect(entries.length).toBeGreaterThanOrEqual(11_000);
   const thin = CATEGORIES.filter((aisle) => entries.filter(({ category }) => category === aisle).length < 80);
   expect(thin).toEqual([]);
 });

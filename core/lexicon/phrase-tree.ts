@@ -41,56 +41,81 @@ export function addPhrase<T>(root: PhraseNode<T>, keys: readonly string[], value
  */
 export type PhraseLists = Partial<Record<Category, string>>;
 
-export function readEntries(lists: PhraseLists): Entry[] {
-  const entries: Entry[] = [];
-  for (const category of CATEGORIES) {
-    for (const group of lists[category]?.trim().split(/\n(?! )/) ?? []) {
+interface Group extends Placement {
+  phrases: string[];
+}
+
+export function readGroups(lists: PhraseLists): Group[] {
+  return CATEGORIES.flatMap((category) =>
+    (lists[category]?.trim().replace(/\n +/g, ' ').split('\n') ?? []).map((group) => {
       const [icon = '', phrases = ''] = group.split(': ');
       const iconKey = (icon === 'aisle' ? `aisle-${category}` : icon) as IconKey;
-      phrases.split(/,\s+/).forEach((phrase) => entries.push({ phrase, category, iconKey }));
-    }
-  }
-  return entries;
+      return { category, iconKey, phrases: phrases.split(', ') };
+    }),
+  );
 }
 
-const FIRST_WORD = /^[^ \-&.!]+/;
+const firstKey = (phrase: string): string => wordKey(/^[^ \-&.!]+/.exec(phrase)![0]);
+const LETTERS = 27;
 
-function pushTo<K>(groups: Map<K, Entry[]>, key: K, entry: Entry): void {
-  const group = groups.get(key);
-  if (group) group.push(entry);
-  else groups.set(key, [entry]);
+/** 1 to 26 for a to z in either case, and 0 for anything else. */
+function letterAt(text: string, at: number): number {
+  const letter = (text.charCodeAt(at) | 32) - 96;
+  return letter > 0 && letter < LETTERS ? letter : 0;
 }
+
+const shelfOf = (key: string): number => letterAt(key, 0) * LETTERS + letterAt(key, 1);
 
 /**
- * Finds phrases by their first word. A list asks for a few words in thousands, so phrases wait by their first letter,
- * then by their first word, and are taken apart only when that word turns up.
+ * Finds phrases by their first word. A list asks for a few words in thousands, so phrases wait on shelves by their
+ * first two letters, then by their first word, and are taken apart only when that word turns up.
  */
 export class PhraseTree {
-  private readonly byLetter = new Map<string, Entry[]>();
-  private readonly byWord = new Map<string, Map<string, Entry[]>>();
+  /** Pairs of a group's number and a phrase's place in it. */
+  private readonly shelves = Array.from({ length: LETTERS ** 2 }, () => [] as number[]);
+  private readonly groups: Group[];
+  private readonly sorted = new Map<number, Map<string, Entry[]>>();
   private readonly root = emptyNode<Entry>();
 
   constructor(lists: PhraseLists) {
-    readEntries(lists).forEach((entry) => {
-      const letter = entry.phrase[0]!;
-      pushTo(this.byLetter, letter >= 'a' && letter <= 'z' ? letter : wordKey(entry.phrase.slice(0, 2))[0]!, entry);
+    const { shelves } = this;
+    this.groups = readGroups(lists);
+    this.groups.forEach(({ phrases }, group) => {
+      // Unrolled, since this runs for every phrase before the engine has warmed up.
+      for (let at = 0; at < phrases.length; at++) {
+        const phrase = phrases[at]!;
+        const first = (phrase.charCodeAt(0) | 32) - 96;
+        const second = (phrase.charCodeAt(1) | 32) - 96;
+        const plain = first > 0 && first < LETTERS && second > 0 && second < LETTERS;
+        shelves[plain ? first * LETTERS + second : shelfOf(firstKey(phrase))]!.push(group, at);
+      }
     });
   }
 
-  /** The phrases that start with a letter, by the key of their first word. */
-  shelf(letter: string): ReadonlyMap<string, Entry[]> | undefined {
-    const entries = this.byLetter.get(letter);
-    if (!entries || this.byWord.has(letter)) return this.byWord.get(letter);
-    const shelf = new Map<string, Entry[]>();
-    entries.forEach((entry) => pushTo(shelf, wordKey(FIRST_WORD.exec(entry.phrase)![0]), entry));
-    this.byWord.set(letter, shelf);
-    return shelf;
+  private byFirstWord(shelf: number): Map<string, Entry[]> {
+    let words = this.sorted.get(shelf);
+    if (words) return words;
+    this.sorted.set(shelf, (words = new Map()));
+    const places = this.shelves[shelf]!;
+    for (let at = 0; at < places.length; at += 2) {
+      const { category, iconKey, phrases } = this.groups[places[at]!]!;
+      const entry = { phrase: phrases[places[at + 1]!]!, category, iconKey };
+      const key = firstKey(entry.phrase);
+      if (!words.get(key)?.push(entry)) words.set(key, [entry]);
+    }
+    return words;
+  }
+
+  /** The keys of the first words that start with the same letter as `key`. */
+  alliterating(key: string): string[] {
+    const first = letterAt(key, 0) * LETTERS;
+    return Array.from({ length: LETTERS }, (_, second) => Array.from(this.byFirstWord(first + second).keys())).flat();
   }
 
   /** All that can follow a first word. */
   branch(key: string): PhraseNode | undefined {
     if (!this.root.next?.has(key)) {
-      const entries = this.shelf(key.charAt(0))?.get(key);
+      const entries = this.byFirstWord(shelfOf(key)).get(key);
       entries?.forEach((entry) => addPhrase(this.root, wordKeys(entry.phrase), entry));
     }
     return this.root.next?.get(key);

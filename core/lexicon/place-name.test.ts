@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { placeName } from '.';
 import { CATEGORIES } from './aisles';
 import { ENTRIES } from './entries';
-import { readEntries } from './phrase-tree';
+import { readGroups } from './phrase-tree';
 
 /** For each rule, lines of `name = aisle` or `name = aisle icon`. */
 const RULES = {
@@ -81,8 +81,10 @@ describe.each(Object.entries(RULES))('%s', (_rule, lines) => {
 });
 
 test('places every entry where the lexicon has it, in any case', () => {
-  const misplaced = readEntries(ENTRIES).filter(({ phrase, category, iconKey }) =>
-    [phrase, phrase.toUpperCase()].map(placeName).some((got) => got.category !== category || got.iconKey !== iconKey),
+  const misplaced = readGroups(ENTRIES).flatMap(({ phrases, category, iconKey }) =>
+    phrases.filter((phrase) =>
+      [phrase, phrase.toUpperCase()].map(placeName).some((got) => got.category !== category || got.iconKey !== iconKey),
+    ),
   );
   expect(misplaced).toEqual([]);
 });

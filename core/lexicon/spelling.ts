@@ -1,4 +1,5 @@
 import { wordKey } from './keys';
+import { remembered } from './memo';
 import { products } from './phrase-tree';
 
 const SHORTEST_TYPO = 5;
@@ -6,6 +7,9 @@ const SHORTEST_TYPO = 5;
 const SHORTEST_WRONG_LETTER = 7;
 const SHORTEST_START = 3;
 const SHORTEST_ENDING = 4;
+
+/** People seldom get the first letter wrong. */
+const firstWords = remembered((letter) => products().alliterating(letter));
 
 /** Whether one letter was left out, added, swapped with the next or mistyped. */
 function isOneSlipFrom(typed: string, known: string): boolean {
@@ -30,9 +34,7 @@ function isProduct(key: string): boolean {
 /** The known words that an unknown one stands for: a typo (brocoli), or words run together (peanutbutter). */
 export function respell(key: string): string[] {
   if (key.length < SHORTEST_TYPO || isProduct(key)) return [key];
-  // People seldom get the first letter wrong.
-  const shelf = Array.from(products().shelf(key.charAt(0))?.keys() ?? []);
-  const meant = shelf.find((known) => isOneSlipFrom(key, known) && isProduct(known));
+  const meant = firstWords(key.charAt(0)).find((known) => isOneSlipFrom(key, known) && isProduct(known));
   if (meant) return [meant];
   for (let at = SHORTEST_START; at <= key.length - SHORTEST_ENDING; at++) {
     if (isProduct(key.slice(at))) return [wordKey(key.slice(0, at)), key.slice(at)];

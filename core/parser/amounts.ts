@@ -1,9 +1,8 @@
 import { isFood } from '../lexicon/weights';
-import { modifierKind } from './kinship';
-import { isArticle, mayStartNumber, readNumber, withPart, type Quantity } from './numbers';
+import { isArticle, readNumber, withPart, type Quantity } from './numbers';
 import { entries, matchPhrase, phrasesOf } from './phrases';
-import { isPlural, productAt } from './products';
-import { isTalkWord, talkAt } from './talk';
+import { productAt } from './products';
+import { talkAt } from './talk';
 import { claim, isNamePart, textOf, wordAt, type Token } from './tokens';
 import {
   APPROXIMATIONS,
@@ -33,14 +32,14 @@ const skip = (tokens: readonly Token[], at: number, word: string): number =>
 /** "2 can openers" and "a pound cake" have no unit, but "1 head lettuce" has. */
 function startsProduct(tokens: readonly Token[], at: number, count: number, counted: boolean): boolean {
   if ((productAt(tokens, at)?.end ?? 0) < at + 2 || wordAt(tokens, at + 1) === 'of') return false;
-  return !counted || (count > 1 ? !isPlural(tokens[at]!) : !productAt(tokens, at + 1));
+  return !counted || (count > 1 ? !tokens[at]!.traits.plural : !productAt(tokens, at + 1));
 }
 
 function isPortion(tokens: readonly Token[], at: number, count: number): boolean {
   let food = skip(tokens, at + 1, 'of');
-  while (!productAt(tokens, food) && isNamePart(tokens[food]) && modifierKind(tokens[food]!)) food++;
+  while (!productAt(tokens, food) && isNamePart(tokens[food]) && tokens[food]!.traits.modifier) food++;
   const product = productAt(tokens, food);
-  return !!product && isFood(product.entry.category) && count > 1 === isPlural(tokens[at]!);
+  return !!product && isFood(product.entry.category) && count > 1 === tokens[at]!.traits.plural;
 }
 
 function readUnit(
@@ -109,7 +108,7 @@ function readUncounted(tokens: readonly Token[], at: number): Amount | undefined
   const measured = from > at && UNIT_SPELLINGS.get(word)?.kind === 'measure';
   const closes = from > at && at > 0 && tokens[at - 1]!.lower === ',' && !isNamePart(tokens[amount.end]);
   if (!measured && !closes && word !== 'dozen' && wordAt(tokens, amount.end) !== 'of') return undefined;
-  return isPlural(tokens[amount.end - 1]!) ? { ...amount, text: amount.text.slice(2) } : amount;
+  return tokens[amount.end - 1]!.traits.plural ? { ...amount, text: amount.text.slice(2) } : amount;
 }
 
 export function readAmount(tokens: readonly Token[], at: number): Amount | undefined {
@@ -126,19 +125,22 @@ export function readAmount(tokens: readonly Token[], at: number): Amount | undef
   return describes || (next && tokens[number.end]!.lead === '-') ? undefined : number;
 }
 
-function mayStartAmount(word: string): boolean {
-  return mayStartNumber(word) || UNIT_SPELLINGS.has(word) || SIZES.has(word) || word === 'few' || word === 'several';
+function mayStartAmount(tokens: readonly Token[], at: number): boolean {
+  const word = wordAt(tokens, at);
+  if (!word) return false;
+  const { startsNumber, unit } = tokens[at]!.traits;
+  return startsNumber || unit !== undefined || SIZES.has(word) || word === 'few' || word === 'several';
 }
 
 /** "6 rolls" is an item after "milk", and an amount after "toilet paper". */
 function isOwnItem(tokens: readonly Token[], from: number, end: number): boolean {
   const unit = tokens[end - 1]!;
-  if (isNamePart(tokens[end]) && !isTalkWord(tokens[end]!.key)) return false;
-  if (wordAt(tokens, end) === 'of' || !UNIT_SPELLINGS.has(unit.lower)) return false;
+  if (isNamePart(tokens[end]) && !tokens[end]!.traits.talk) return false;
+  if (wordAt(tokens, end) === 'of' || !unit.traits.unit) return false;
   const before = tokens.slice(Math.max(0, from - 3), from);
   const counted = COUNTED_IN.get(unit.key);
   if (counted) return !before.some(({ key }) => counted.includes(key));
-  return UNIT_SPELLINGS.get(unit.lower)?.kind === 'container' && !isNamePart(tokens[end]) && from === 0;
+  return unit.traits.unit.kind === 'container' && !isNamePart(tokens[end]) && from === 0;
 }
 
 /** Claims every amount, with the brackets and the "about" or "x" around it. */
@@ -154,7 +156,7 @@ export function markAmounts(tokens: Token[]): void {
     }
     let at = first === '(' || first === '/' || isTimes(first) ? from + 1 : from;
     at = matchPhrase(APPROXIMATE, tokens, at)?.end ?? at;
-    if (!mayStartAmount(wordAt(tokens, at)) || LABELS.has(wordAt(tokens, from - 1))) continue;
+    if (!mayStartAmount(tokens, at) || LABELS.has(wordAt(tokens, from - 1))) continue;
     const amount = readAmount(tokens, at);
     if (!amount) continue;
     const end = skip(tokens, skip(tokens, skip(tokens, amount.end, 'ea'), 'each'), ')');

@@ -1,21 +1,8 @@
 import { brands, generalBrands } from '../lexicon/mentions';
 import { isBrand, type Entry, type PhraseTree } from '../lexicon/phrase-tree';
-import {
-  bondOf,
-  comesInNumbers,
-  isAnimal,
-  isCut,
-  isEveryday,
-  isForm,
-  isHead,
-  isLink,
-  isWeak,
-  modifierKind,
-  modifierPhrases,
-} from './kinship';
+import { bondOf, comesInNumbers, isAnimal, isCut, isEveryday, isHead, modifierPhrases } from './kinship';
 import { matchPhrase } from './phrases';
-import { isPlural, productAt } from './products';
-import { isGlue } from './talk';
+import { productAt } from './products';
 import type { Token } from './tokens';
 
 /** One reading of a few words: as a product of the lexicon, or as words of another kind. */
@@ -32,7 +19,7 @@ interface Term {
 }
 
 /** Costs are like negative log odds. Only their order and rough size matter. */
-const TERM = { product: 2, modifier: 2.05, form: 2.1, glue: 1, unknown: 3.5, weakPhrase: 5.5 };
+const TERM = { product: 2, modifier: 2.05, form: 2.1, glue: 1, unknown: 3.5 };
 const BOUNDARY = 1;
 /** Two terms in one item, from a pair that stays together to one that parts even in a list that has commas. */
 const JOIN = { sure: 0, likely: 0.4, leaning: 0.8, open: 1.15, doubtful: 1.5, unlikely: 3, absurd: 6 };
@@ -42,7 +29,7 @@ const NEVER = 20;
 const DESCRIBING_END = /(?:...(?:ly|ful|ous|[ai]ble|ish|ian|ese|ing|ic|ical|est|free)|'s|s')$/;
 
 function newTerm(kind: Term['kind'], from: number, to: number, entry?: Entry): Term {
-  const cost = entry && isWeak(entry) ? TERM.weakPhrase : TERM[kind];
+  const cost = TERM[kind];
   return { from, to, kind, entry, cost, unsplitCost: cost, previous: undefined, startsItem: false };
 }
 
@@ -60,21 +47,21 @@ function termsAt(tokens: readonly Token[], from: number, limit: number): Term[] 
   for (let found = productAt(tokens, from, limit); found; found = productAt(tokens, from, found.end - 1)) {
     terms.push(newTerm('product', from, found.end, found.entry));
   }
-  if (isGlue(token.key) || token.key === 'and' || token.key === '(' || token.key === '/') {
+  if (token.traits.glue || token.key === 'and' || token.key === '(' || token.key === '/') {
     terms.push(newTerm('glue', from, from + 1));
     return terms;
   }
   const phrase = matchPhrase(modifierPhrases(), tokens, from);
-  if (phrase && phrase.end < limit && !isPlural(tokens[phrase.end - 1]!))
+  if (phrase && phrase.end < limit && !tokens[phrase.end - 1]!.traits.plural)
     terms.push(newTerm('modifier', from, phrase.end));
-  const describes = modifierKind(token) !== undefined || /^\d/.test(token.key);
+  const describes = token.traits.modifier !== undefined || /^\d/.test(token.key);
   if (describes) terms.push(newTerm('modifier', from, from + 1));
-  if (isForm(token.key)) terms.push(newTerm('form', from, from + 1));
+  if (token.traits.form) terms.push(newTerm('form', from, from + 1));
   else if (!describes && !token.branch?.value) {
     terms.push(newTerm('unknown', from, from + 1));
     // A word that opens other phrases ("travel mug") can open this one too.
     const brand = brandEnd(brands(), tokens, from, limit) ?? brandEnd(generalBrands(), tokens, from, limit);
-    const opener = brand ?? (token.branch && !isPlural(token) ? from + 1 : undefined);
+    const opener = brand ?? (token.branch && !token.traits.plural ? from + 1 : undefined);
     if (opener) terms.push(newTerm('modifier', from, opener));
   }
   return terms;
@@ -103,7 +90,7 @@ function afterUnknown(tokens: readonly Token[], left: Term, right: Term): number
   const next = tokens[right.from]!;
   if (DESCRIBING_END.test(tokens[left.from]!.lower) || right.kind === 'unknown') return JOIN.likely;
   // Qualities come first in a name, so one of them starts the next.
-  if (modifierKind(next) === 'quality') return JOIN.doubtful;
+  if (next.traits.modifier === 'quality') return JOIN.doubtful;
   return isOneWord(right) && isHead(next.key) ? JOIN.likely : JOIN.open;
 }
 
@@ -112,9 +99,9 @@ function joinCost(tokens: readonly Token[], left: Term, right: Term): number {
   const [last, next] = [tokens[left.to - 1]!, tokens[right.from]!];
   if (next.lead !== ' ' || left.kind === 'glue' || right.kind === 'glue' || left.kind === 'modifier') return JOIN.sure;
   const mayBeMaker = isOneWord(left) && (left.entry ? isBrand(left.entry) : left.kind === 'unknown');
-  if (isPlural(last) && !mayBeMaker) return right.kind === 'unknown' ? JOIN.unlikely : JOIN.absurd;
-  if (isPlural(last) && !left.entry) return JOIN.doubtful;
-  if (right.kind === 'form' || (isLink(next.key) && isOneWord(right))) return JOIN.likely;
+  if (last.traits.plural && !mayBeMaker) return right.kind === 'unknown' ? JOIN.unlikely : JOIN.absurd;
+  if (last.traits.plural && !left.entry) return JOIN.doubtful;
+  if (right.kind === 'form' || (next.traits.link && isOneWord(right))) return JOIN.likely;
   // Hyphens turn a product into a modifier: "sweet-potato noodles".
   if (last.lead === '-' && !/-| and /.test(left.entry?.phrase ?? '')) return JOIN.leaning;
   if (left.kind === 'unknown') return afterUnknown(tokens, left, right);
@@ -137,8 +124,16 @@ function boundaryCost(tokens: readonly Token[], left: Term, right: Term): number
  */
 export function itemStarts(tokens: readonly Token[], from: number, to: number, doubt: number): number[] {
   if (to - from === 1) return [from];
-  const whole = productAt(tokens, from, to);
-  if (whole?.end === to && !isWeak(whole.entry)) return [from];
+  // Most names are a few qualities and one product.
+  let head = from;
+  while (
+    head < to - 1 &&
+    tokens[head]!.traits.describes &&
+    !tokens[head]!.branch?.value &&
+    productAt(tokens, head, to)?.end !== to
+  )
+    head++;
+  if (productAt(tokens, head, to)?.end === to) return [from];
 
   const endingAt: Term[][] = [];
   let inNote = false;

@@ -1,8 +1,6 @@
 import { itemStarts } from './boundaries';
-import { modifies } from './kinship';
 import { entries } from './phrases';
 import { productAt } from './products';
-import { isGlue } from './talk';
 import { isNamePart, textOf, type Token } from './tokens';
 import { TAKES_PERCENT } from './words/units';
 
@@ -53,18 +51,18 @@ function onlyDescribes(tokens: readonly Token[], from: number, to: number): bool
   for (let at = from; at < to; at++) {
     if (at > from && at < to - 1 && /^(?:into|in|to|for|at)$/.test(tokens[at]!.lower))
       return !productAt(tokens, from) && !productAt(tokens, to - 1);
-    if (!modifies(tokens[at]!)) return false;
+    if (!tokens[at]!.traits.describes) return false;
   }
   return productAt(tokens, from)?.end !== to;
 }
 
-/** "Red and green peppers" and "boneless, skinless thighs" are one name each, so their "and" or comma becomes a word. */
+/** "Red and green peppers" and "boneless, skinless thighs" are one name each, so the "and" or comma is a word. */
 function nameEnd(tokens: Token[], from: number): number {
   let to = from + 1;
   while (isNamePart(tokens[to])) to++;
   const [link, next] = [tokens[to], tokens[to + 1]];
   if (!link || (link.key !== 'and' && link.key !== ',')) return to;
-  if (!isNamePart(next) || !modifies(next) || !onlyDescribes(tokens, from, to)) return to;
+  if (!isNamePart(next) || !next.traits.describes || !onlyDescribes(tokens, from, to)) return to;
   if (link.key === ',') link.lead = '';
   link.role = 'word';
   return nameEnd(tokens, to + 1);
@@ -147,7 +145,7 @@ class Drafter {
     const starts = itemStarts(tokens, from, to, this.doubt);
     starts.forEach((first, index) => {
       const end = starts[index + 1] ?? to;
-      const hasArticle = index > 0 && first < end - 1 && isGlue(tokens[first]!.key);
+      const hasArticle = index > 0 && first < end - 1 && tokens[first]!.traits.glue;
       this.addItem(hasArticle ? first + 1 : first, end);
     });
   }

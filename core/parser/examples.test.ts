@@ -87,6 +87,8 @@ test.each([
   ['By milk and a bank of rice.', 'milk; rice (1 bag)'],
   ['At eggs to my shopping list.', 'eggs'],
   ['Beer for apples and candles for cupcakes.', 'beer; apples (4); candles for cupcakes'],
+  ['dip for carrots and spray free strawberries', 'dip for carrots; spray free strawberries'],
+  ['Tortilla, chips, straw berries, mac, and cheese.', 'tortilla chips; strawberries; mac and cheese'],
   ['Let us, leeks from wall mart.', 'lettuce; leeks @Walmart'],
   ['tack on some cherrios and chicken breast tenders', 'cherrios; chicken breast tenders'],
   ['the printer is out of ink', 'ink'],

@@ -1,11 +1,13 @@
 import { LIMITS } from '../limits';
 import { markAmounts } from './amounts';
+import { dropChatter } from './chatter';
 import { draftItems, type Draft } from './drafts';
 import { markFiller } from './filler';
 import { finishItems } from './items';
 import { withoutMarkup } from './markup';
 import { repairMishearings } from './mishearings';
 import { fixNotes, fixProducts } from './products';
+import { rejoinProducts } from './rejoin';
 import { repairSlips } from './slips';
 import { markStores } from './stores';
 import { tokenize, type Token } from './tokens';
@@ -31,12 +33,16 @@ function read(text: string, options: ParseOptions): { tokens: Token[]; drafts: D
   const tokens = tokenize(text);
   if (options.spoken) repairSlips(tokens);
   markStores(tokens, options);
-  if (options.spoken) repairMishearings(tokens);
+  if (options.spoken) {
+    rejoinProducts(tokens);
+    repairMishearings(tokens);
+  }
   fixProducts(tokens);
   markVariants(tokens);
   markAmounts(tokens);
   fixNotes(tokens);
   markFiller(tokens);
+  dropChatter(tokens);
   return { tokens, drafts: draftItems(tokens, options.spoken ?? false) };
 }
 

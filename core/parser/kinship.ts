@@ -1,22 +1,14 @@
 import { keySet, wordKey } from '../lexicon/keys';
 import { lazy } from '../lexicon/memo';
 import type { Entry } from '../lexicon/phrase-tree';
-import { entries, phrasesOf } from './phrases';
-import type { Token } from './tokens';
+import { entries, phrasesOf, words } from './phrases';
 import { EVERYDAY } from './words/heard';
-import { ANIMALS, FLAVOUR_PAIRS, FLAVOURED_HEADS, FORMS, HEADS, KINDS, NEVER_ONE, WEAK_PHRASES } from './words/kinship';
-import { LINKS, MODIFIER_PHRASES, QUALITIES, SORTS, VARIETIES } from './words/modifiers';
+import { ANIMALS, FLAVOUR_PAIRS, FLAVOURED_HEADS, HEADS, KINDS, NEVER_ONE } from './words/kinship';
+import { MODIFIER_PHRASES } from './words/modifiers';
 
-const words = (list: string): string[] => list.trim().split(/\s+/);
-const qualities = lazy(() => new Set(words(QUALITIES)));
-const sorts = lazy(() => new Set(words(SORTS)));
-const varieties = lazy(() => new Set(words(VARIETIES)));
-const links = lazy(() => new Set(words(LINKS)));
-const forms = lazy(() => keySet(FORMS));
 const flavoured = lazy(() => keySet(FLAVOURED_HEADS));
 const animals = lazy(() => new Set(words(ANIMALS)));
 const neverOne = lazy(() => new Set(words(NEVER_ONE)));
-const weak = lazy(() => new Set(entries(WEAK_PHRASES)));
 export const everydayNames = lazy(() => new Set(entries(EVERYDAY)));
 
 export const flavourPairs = lazy(() => phrasesOf({ pair: FLAVOUR_PAIRS }));
@@ -33,27 +25,12 @@ const heads = lazy(() => {
 });
 const kinds = lazy(() => new Map(Object.entries(KINDS).map(([kind, icons]) => [kind, words(icons)])));
 
-export type Modifier = 'quality' | 'sort' | 'variety';
-
-export function modifierKind({ lower, key }: Pick<Token, 'lower' | 'key'>): Modifier | undefined {
-  // A key has no accents, but it also makes "greens" into "green".
-  const word = lower.endsWith('s') ? lower : key;
-  if (qualities().has(word) || (word.length > 4 && /[^e]ed$|less$/.test(word))) return 'quality';
-  if (sorts().has(word)) return 'sort';
-  return varieties().has(word) ? 'variety' : undefined;
-}
-
-/** Whether a word describes a product well enough to do so from a distance: "butter, unsalted". */
-export const modifies = (token: Token): boolean => (modifierKind(token) ?? 'variety') !== 'variety';
 export const takesFlavour = (key: string): boolean => flavoured().has(key);
-export const isLink = (key: string): boolean => links().has(key);
-export const isForm = (key: string): boolean => forms().has(key);
 export const isHead = (key: string): boolean => heads().has(key);
 export const isAnimal = (entry: Entry): boolean => animals().has(entry.phrase);
 export const isCut = (entry: Entry): boolean =>
   !isEveryday(entry) && entry.phrase.includes(' ') && !words(entry.phrase).some((word) => animals().has(word));
 export const comesInNumbers = (word: string): boolean => neverOne().has(word);
-export const isWeak = (entry: Entry): boolean => weak().has(entry.phrase);
 export const isEveryday = (entry: Entry): boolean => everydayNames().has(entry.phrase);
 
 const isOfKind = ({ iconKey }: Entry, kind: string): boolean =>

@@ -1,6 +1,6 @@
-const MAY_HAVE_MARKUP = /[^ -%'-9;<>-Z\\a-z]/;
+const MAY_HAVE_MARKUP = /[\u001b`~_&=:\u0300-\uffff]/;
 
-/** What comes along when a list is copied from a terminal, a chat, a web page or a spreadsheet, and what replaces it. */
+/** What comes with a list copied from a terminal, a chat, a web page or a spreadsheet, and what replaces it. */
 const MARKUP: [RegExp, string][] = [
   [/\u001b\[[\d;]*[a-z]/gi, ''],
   [/^[^\S\n]*(?:```\w*|sep=.)[^\S\n]*$/gm, ''],

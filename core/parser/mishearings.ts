@@ -1,14 +1,12 @@
 import { wordKeys } from '../lexicon/keys';
 import { lazy, remembered } from '../lexicon/memo';
 import { respell } from '../lexicon/spelling';
-import { everydayNames, isForm, modifierKind } from './kinship';
-import { mayStartNumber } from './numbers';
-import { isPlural, productAt } from './products';
+import { everydayNames } from './kinship';
+import { productAt } from './products';
 import { closesItem, opensItem } from './slips';
-import { closestSound, soundOf, voice, type Likeness } from './sounds';
-import { isGlue, isGrammarWord, isTalkWord, talkAt } from './talk';
-import { rewrite, wordAt, type Token } from './tokens';
-import { UNIT_SPELLINGS } from './words/units';
+import { closestSound, soundOf, voice, type Likeness, type Voiced } from './sounds';
+import { talkAt } from './talk';
+import { rewrite, startsNumber, wordAt, type Token } from './tokens';
 
 /** How far a repair may go, in edits for each sound. */
 const LIMIT = {
@@ -21,21 +19,31 @@ const LIMIT = {
   knownRest: 0.3,
   strangeRest: 0.5,
 };
-const FURTHEST = 0.3;
 const MOST_WORDS = 3;
+const SPELLED = /^[a-z']+$/;
 
 const everyday = lazy(() => voice([...everydayNames()]));
-const closest = remembered((sound) => closestSound(sound, everyday(), FURTHEST) ?? null);
+const closestTo = (limit: number) => remembered((sound) => closestSound(sound, everyday(), limit) ?? null);
+const [closestNear, closestInPieces] = [closestTo(LIMIT.near), closestTo(LIMIT.pieces)];
+
+/** The everyday phrases that have a word. */
+const sharing = lazy(() => {
+  const byKey = new Map<string, Voiced[]>();
+  for (const voiced of everyday()) {
+    if (voiced.phrase.includes(' '))
+      for (const key of wordKeys(voiced.phrase)) byKey.set(key, [...(byKey.get(key) ?? []), voiced]);
+  }
+  return byKey;
+});
 
 /** Neither a modifier, a number nor grammar. */
-function isStrange(token: Token): boolean {
-  const { role, lower, key } = token;
-  if (role !== 'word' || isGrammarWord(key) || mayStartNumber(lower) || UNIT_SPELLINGS.has(lower)) return false;
-  return !isForm(key) && !modifierKind(token) && /^[a-z']+$/.test(lower);
+function isStrange({ role, lower, traits }: Token): boolean {
+  if (role !== 'word' || traits.grammar || traits.startsNumber || traits.unit) return false;
+  return !traits.form && !traits.modifier && SPELLED.test(lower);
 }
 
 const isWhole = (tokens: readonly Token[], from: number, to: number): boolean =>
-  (opensItem(tokens, from) || mayStartNumber(wordAt(tokens, from - 1))) && closesItem(tokens, to);
+  (opensItem(tokens, from) || startsNumber(tokens, from - 1)) && closesItem(tokens, to);
 
 function limitFor(tokens: readonly Token[], from: number, to: number, close: Likeness): number {
   const span = tokens.slice(from, to);
@@ -44,7 +52,7 @@ function limitFor(tokens: readonly Token[], from: number, to: number, close: Lik
   // A stranger beside a product that was heard right is a kind of it, not a slip.
   if (kept.length === words.length) return -1;
   const changed = span.filter((token) => !kept.includes(token));
-  const swallows = changed.some(({ key, branch }) => (isTalkWord(key) ? !isGlue(key) : branch?.value));
+  const swallows = changed.some(({ traits, branch }) => (traits.talk ? !traits.glue : branch?.value));
   const whole = isWhole(tokens, from, to);
   if (kept.length > 0) {
     // The words that were heard right must not pay for the one that wasn't: "foam milk" is no "oat milk".
@@ -69,8 +77,12 @@ interface Repair extends Likeness {
 function repairOf(tokens: readonly Token[], from: number, to: number): Repair | undefined {
   const words: string[] = [];
   for (let at = from; at < to; at++) words.push(wordAt(tokens, at));
-  if (words.includes('') || (talkAt(tokens, from)?.end ?? 0) > from + 1) return undefined;
-  const close = closest(soundOf(words));
+  if (!words.every((word) => SPELLED.test(word)) || (talkAt(tokens, from)?.end ?? 0) > from + 1) return undefined;
+  const sound = soundOf(words);
+  const span = tokens.slice(from, to);
+  const inPieces = span.length > 1 && isWhole(tokens, from, to) && span.some(isStrange);
+  const alike = span.length > 1 ? span.flatMap(({ key }) => sharing().get(key) ?? []) : [];
+  const close = (inPieces ? closestInPieces : closestNear)(sound) ?? closestSound(sound, alike, LIMIT.knownRest);
   return close && close.distance <= limitFor(tokens, from, to, close) ? { ...close, from, to } : undefined;
 }
 
@@ -88,38 +100,15 @@ function repairAround(tokens: readonly Token[], at: number): Repair | undefined 
 
 /** A short item of known words that is no known product: "let us", "brown turkey". */
 function repairItem(tokens: readonly Token[], from: number): Repair | undefined {
-  if (!opensItem(tokens, from) || mayStartNumber(wordAt(tokens, from))) return undefined;
+  if (!opensItem(tokens, from) || startsNumber(tokens, from)) return undefined;
   let to = from + 1;
   while (!closesItem(tokens, to)) if (++to > from + MOST_WORDS) return undefined;
-  return to > from + 1 && productAt(tokens, from)?.end !== to ? repairOf(tokens, from, to) : undefined;
-}
-
-/** "Half in half", "mac, and cheese" and "straw berries": a product that the recognizer broke up. */
-function rejoin(tokens: Token[], at: number): void {
-  const [first, second, third] = [tokens[at]!, tokens[at + 1], tokens[at + 2]];
-  if (first.role !== 'word' || !second) return;
-  const known = productAt(tokens, at)?.end ?? 0;
-  const joined = first.lower + second.lower;
-  if (known < at + 2 && everydayNames().has(joined)) return rewrite(tokens, at, at + 2, joined);
-  if (!third || known > at + 2) return;
-  if (second.lower !== ',' && !/^(?:in|n|'n'|an)$/.test(second.lower)) return;
-  const mended = tokens.slice(at, at + 6);
-  if (second.lower === ',') mended.splice(1, 1);
-  else rewrite(mended, 1, 2, 'and');
-  const product = productAt(mended, 0);
-  if (!product || product.end < 2) return;
-  if (second.lower !== ',') return product.end > 2 ? rewrite(tokens, at + 1, at + 2, 'and') : undefined;
-  // Two products with a comma between them are two, unless the first is seldom bought alone: "tortilla, chips".
-  const isRest = everydayNames().has(product.entry.phrase) && (productAt(tokens, at + 2)?.end ?? 0) <= at + 3;
-  const seldomAlone =
-    !first.branch?.value || (!everydayNames().has(first.lower) && !isPlural(first) && isPlural(third));
-  if (third.key === 'and' ? !first.branch?.value : isRest && seldomAlone && opensItem(tokens, at))
-    tokens.splice(at + 1, 1);
+  const makesSense = productAt(tokens, from)?.end === to || tokens.slice(from, to).every(({ branch }) => branch?.value);
+  return to > from + 1 && !makesSense ? repairOf(tokens, from, to) : undefined;
 }
 
 /** Replaces words that make no sense with the everyday product that they sound like, and leaves them when in doubt. */
 export function repairMishearings(tokens: Token[]): void {
-  for (let at = 0; at < tokens.length; at++) rejoin(tokens, at);
   let knownUntil = 0;
   for (let at = 0; at < tokens.length; at++) {
     const inPhrase = at < knownUntil;

@@ -1,6 +1,5 @@
-import { entries } from './phrases';
-import { wordAt, type Token } from './tokens';
-import { SMALL_NUMBERS, TENS } from './words/units';
+import { startsNumber, wordAt, type Token } from './tokens';
+import { NUMBER_WORDS, PARTS, SCALES } from './words/numbers';
 
 export interface Quantity {
   value: number;
@@ -9,12 +8,6 @@ export interface Quantity {
   end: number;
 }
 
-const NUMBER_WORDS = new Map([
-  ...entries(SMALL_NUMBERS).map((word, at) => [word, at] as const),
-  ...entries(TENS).map((word, at) => [word, 20 + at * 10] as const),
-]);
-const SCALES = new Map(Object.entries({ hundred: 100, thousand: 1000 }));
-const PARTS = new Map(Object.entries({ half: 2, third: 3, thirds: 3, quarter: 4, quarters: 4 }));
 const DECIMAL = /^(?:0|[1-9]\d*)?(?:[.,]\d+)?$/;
 const FRACTION = /^(\d+)[/⁄](\d+)$/;
 
@@ -22,16 +15,10 @@ export const isArticle = (word: string): boolean => word === 'a' || word === 'an
 
 const plain = (value: number, end: number): Quantity => ({ value, text: String(value), end });
 
-export function mayStartNumber(word: string): boolean {
-  const code = word.charCodeAt(0);
-  if (code < 97 || code > 122) return (code >= 46 && code <= 57) || /^[¼-¾⅓-⅞]/.test(word);
-  return NUMBER_WORDS.has(word) || PARTS.has(word) || isArticle(word) || word === 'couple';
-}
-
 function readFraction(tokens: readonly Token[], at: number): Quantity | undefined {
   const word = wordAt(tokens, at);
-  if (!word || (word.length > 1 ? !FRACTION.test(word) : word < '¼')) return undefined;
-  const [, top, bottom] = FRACTION.exec(word.normalize('NFKC')) ?? [];
+  if (!startsNumber(tokens, at)) return undefined;
+  const [, top, bottom] = FRACTION.exec(word < '¼' ? word : word.normalize('NFKC')) ?? [];
   // "80/20" is a kind of beef.
   if (!(Number(top) < Number(bottom))) return undefined;
   return { value: Number(top) / Number(bottom), text: `${top}/${bottom}`, end: at + 1 };
@@ -69,6 +56,7 @@ export function withPart(tokens: readonly Token[], whole: Quantity, at: number):
 }
 
 function readOne(tokens: readonly Token[], at: number): Quantity | undefined {
+  if (!startsNumber(tokens, at)) return undefined;
   const whole = readDigits(tokens, at) ?? readWords(tokens, at);
   const next = whole?.end ?? (isArticle(wordAt(tokens, at)) ? at + 1 : at);
   const word = wordAt(tokens, next);

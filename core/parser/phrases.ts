@@ -12,6 +12,10 @@ export function entries(list: string): string[] {
   return list.trim().split(/\s*[,\n]\s*/);
 }
 
+export function words(list: string): string[] {
+  return list.trim().split(/\s+/);
+}
+
 /** The entries of a list of `key: value`. */
 export function pairsOf(list: string): Map<string, string> {
   return new Map(entries(list).map((pair) => pair.split(': ') as [string, string]));

@@ -1,8 +1,6 @@
 import type { Entry } from '../lexicon/phrase-tree';
 import { flavourPairs, takesFlavour } from './kinship';
-import { mayStartNumber } from './numbers';
 import { matchPhrase } from './phrases';
-import { isGrammarWord } from './talk';
 import { claim, isNamePart, wordAt, type Token } from './tokens';
 
 interface Product {
@@ -10,13 +8,11 @@ interface Product {
   end: number;
 }
 
-export const isPlural = (token: Token): boolean => token.lower.endsWith('s') && !/(?:ss|us|is|'s)$/.test(token.lower);
-
 /** Keys fold plurals, but "strawberries yogurt" is not the entry "strawberry yogurt". */
 function agrees(tokens: readonly Token[], from: number, to: number, entry: Entry): boolean {
   for (let at = from; at < to - 1; at++) {
     const token = tokens[at]!;
-    if (isPlural(token) && !/s'? /i.test(entry.phrase)) return false;
+    if (token.traits.plural && !/s'? /i.test(entry.phrase)) return false;
   }
   return true;
 }
@@ -33,7 +29,7 @@ export function productAt(tokens: readonly Token[], at: number, limit = tokens.l
   return product;
 }
 
-const isFragile = ({ lower, key }: Token): boolean => mayStartNumber(lower) || isGrammarWord(key);
+const isFragile = ({ traits }: Token): boolean => traits.startsNumber || traits.grammar;
 
 /** Fixes a note in brackets to the name before it, with its commas and its "and". */
 export function fixNotes(tokens: Token[]): void {
@@ -48,13 +44,14 @@ export function fixNotes(tokens: Token[]): void {
 /** Fixes the products that have a number or a word of grammar in them, so that no later stage takes them apart. */
 export function fixProducts(tokens: Token[]): void {
   for (let at = 0; at < tokens.length - 1; at++) {
-    const pair = at + 3 < tokens.length ? matchPhrase(flavourPairs(), tokens, at) : undefined;
+    const paired = at + 3 < tokens.length && (tokens[at + 1]!.key === 'and' || tokens[at + 2]!.key === 'and');
+    const pair = paired ? matchPhrase(flavourPairs(), tokens, at) : undefined;
     if (pair && takesFlavour(tokens[pair.end]?.key ?? '')) claim(tokens, at, pair.end + 1, 'fixed');
     const end = productAt(tokens, at)?.end ?? at;
     if (end - at < 2) continue;
     if (!tokens.slice(at, end).some(isFragile)) continue;
     // In "chips and salsa verde", the two sides win over the product.
-    if (tokens[end - 2]!.key === 'and' && isPlural(tokens[at]!) && (productAt(tokens, end - 1)?.end ?? 0) > end)
+    if (tokens[end - 2]!.key === 'and' && tokens[at]!.traits.plural && (productAt(tokens, end - 1)?.end ?? 0) > end)
       continue;
     claim(tokens, at, end, 'fixed');
     at = end - 1;

@@ -3,13 +3,13 @@ import { parseList } from '.';
 import { nameKey } from '../lexicon';
 import { ENTRIES } from '../lexicon/entries';
 import { wordKeys } from '../lexicon/keys';
-import { readEntries } from '../lexicon/phrase-tree';
+import { readGroups } from '../lexicon/phrase-tree';
 import { LIMITS } from '../limits';
 import { summary } from './testing/summary';
 
 const check = (property) => fc.assert(property, { seed: 3, numRuns: 500 });
 const pick = (list) => fc.constantFrom(...list.split('|'));
-const phrases = readEntries(ENTRIES).map(({ phrase }) => phrase);
+const phrases = readGroups(ENTRIES).flatMap(({ phrases }) => phrases);
 const product = fc.nat(phrases.length - 1).map((at) => phrases[at]);
 const unknown = fc.stringMatching(/^zq[a-z]{3,6}k$/);
 const item = fc.tuple(

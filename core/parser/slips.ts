@@ -1,13 +1,19 @@
 import { lazy } from '../lexicon/memo';
-import { isEveryday, isForm, modifies } from './kinship';
-import { mayStartNumber } from './numbers';
+import { isEveryday } from './kinship';
+import { isArticle } from './numbers';
 import { entries, pairsOf } from './phrases';
-import { isPlural, productAt } from './products';
+import { productAt } from './products';
 import { closestSound, soundOf, voice } from './sounds';
-import { isGrammarWord } from './talk';
-import { rewrite, wordAt, type Token } from './tokens';
-import { ADD_ALIKES, AMOUNT_ALIKES, COMMON_UNITS, NUMBER_ALIKES, OPENING_ALIKES, SOUND_ALIKES } from './words/heard';
-import { UNIT_SPELLINGS } from './words/units';
+import { rewrite, startsNumber, wordAt, type Token } from './tokens';
+import {
+  ADD_ALIKES,
+  AMOUNT_ALIKES,
+  BEFORE_AN_ITEM,
+  COMMON_UNITS,
+  NUMBER_ALIKES,
+  OPENING_ALIKES,
+  SOUND_ALIKES,
+} from './words/heard';
 
 const alikes = lazy(() => ({
   opening: pairsOf(OPENING_ALIKES),
@@ -17,12 +23,14 @@ const alikes = lazy(() => ({
   product: pairsOf(SOUND_ALIKES),
 }));
 const commonUnits = lazy(() => voice(entries(COMMON_UNITS)));
+const OPENERS = new Set(entries(BEFORE_AN_ITEM));
+const GOES_WITH_PRODUCE = new Set(['dairy', 'deli', 'pantry', 'baking']);
 const NEAR_A_UNIT = 0.36;
 
 /** Whether nothing of a name comes before `at`. */
 export function opensItem(tokens: readonly Token[], at: number): boolean {
   const before = wordAt(tokens, at - 1);
-  return !before || /^(?:and|then|need|add|buy|get|grab|up|of|some|also)$/.test(before);
+  return !before || OPENERS.has(before);
 }
 
 export function closesItem(tokens: readonly Token[], at: number): boolean {
@@ -51,26 +59,33 @@ function repairOpening(tokens: Token[]): void {
   if (namesList && !hasVerb && alikes().add.has(wordAt(tokens, 0))) rewrite(tokens, 0, 1, 'add');
 }
 
-/** "For tomatoes" counts them. After another word it does so only before produce, unlike "candles for cupcakes". */
+/** Whether "for" in mid-run is a number: in "beer for apples" it is, but not in "dip for carrots". */
+function mayBeFour(tokens: readonly Token[], at: number): boolean {
+  const before = tokens[at - 1]!.branch?.value;
+  const counting = tokens.slice(0, at).some(({ lower, traits }) => traits.startsNumber && !isArticle(lower));
+  return counting || (!!before && isEveryday(before) && !GOES_WITH_PRODUCE.has(before.category));
+}
+
+/** "For tomatoes" counts them. In mid-run it does so only before produce, unlike "candles for cupcakes". */
 function repairNumber(tokens: Token[], at: number): void {
   const word = wordAt(tokens, at);
   const number = alikes().number.get(word);
-  const next = wordAt(tokens, at + 1);
-  if (!number || !next || mayStartNumber(wordAt(tokens, at - 1))) return;
-  const counted = productAt(tokens, at + 1) ?? (modifies(tokens[at + 1]!) ? productAt(tokens, at + 2) : undefined);
-  const several = counted && isPlural(tokens[counted.end - 1]!);
-  const opens = opensItem(tokens, at) && word !== 'free';
-  const follows = opensItem(tokens, at) || !isGrammarWord(tokens[at - 1]!.key);
-  const measured = UNIT_SPELLINGS.has(next) && (opens || (follows && wordAt(tokens, at + 2) === 'of'));
-  if (measured || (several && (opens || (follows && counted.entry.category === 'produce'))))
-    rewrite(tokens, at, at + 1, number);
+  if (!number || !wordAt(tokens, at + 1) || startsNumber(tokens, at - 1)) return;
+  const opens = opensItem(tokens, at);
+  if (!opens && (word === 'free' || tokens[at - 1]!.traits.grammar || (word === 'for' && !mayBeFour(tokens, at))))
+    return;
+  const isSure = opens && word !== 'free';
+  const { describes, unit } = tokens[at + 1]!.traits;
+  const counted = productAt(tokens, at + 1) ?? (describes ? productAt(tokens, at + 2) : undefined);
+  const several = counted && tokens[counted.end - 1]!.traits.plural && (isSure || counted.entry.category === 'produce');
+  if (several || (unit && (isSure || wordAt(tokens, at + 2) === 'of'))) rewrite(tokens, at, at + 1, number);
 }
 
 /** "A bank of rice". */
 function repairUnit(tokens: Token[], at: number): void {
-  const { lower, key, branch } = tokens[at]!;
+  const { lower, traits } = tokens[at]!;
   if (wordAt(tokens, at + 1) !== 'of' || !/^(?:a|the|two|three)$/.test(wordAt(tokens, at - 1))) return;
-  if (UNIT_SPELLINGS.has(lower) || branch?.value || productAt(tokens, at) || isForm(key) || isGrammarWord(key)) return;
+  if (traits.unit || traits.form || traits.grammar || productAt(tokens, at)) return;
   const product = productAt(tokens, at + 2);
   const close = product && isEveryday(product.entry) && closestSound(soundOf([lower]), commonUnits(), NEAR_A_UNIT);
   if (close) rewrite(tokens, at, at + 1, close.phrase);
@@ -85,11 +100,11 @@ function repairProduct(tokens: Token[], at: number): void {
   if (word === 'flower' && opensItem(tokens, at)) return rewrite(tokens, at, at + 1, 'flour');
   if (product && word.endsWith("'s") && isEveryday(product.entry))
     return rewrite(tokens, at, at + 1, product.entry.phrase);
-  if (/^persons?$/.test(word) && mayStartNumber(before) && /^(?:one|1|milk)$/.test(wordAt(tokens, at + 1)))
+  if (/^persons?$/.test(word) && startsNumber(tokens, at - 1) && /^(?:one|1|milk)$/.test(wordAt(tokens, at + 1)))
     return rewrite(tokens, at, at + 1, 'percent');
   const meant = alikes().product.get(word);
   if (!meant || product || !closesItem(tokens, at + 1)) return;
-  const counted = mayStartNumber(before) || alikes().number.has(before);
+  const counted = startsNumber(tokens, at - 1) || alikes().number.has(before);
   if (opensItem(tokens, at) || (counted && word.length > 2)) rewrite(tokens, at, at + 1, meant);
 }
 

@@ -119,6 +119,7 @@ export function closestSound(sound: string, candidates: readonly Voiced[], limit
     const other = candidates[at]!;
     const length = Math.max(sound.length, other.sound.length);
     const budget = (best?.distance ?? limit) * length;
+    if (Math.abs(sound.length - other.sound.length) * VOWEL_DROP > budget) continue;
     // A consonant that only one side has takes a whole edit, which rules out most pairs at once.
     if (countBits(consonants & ~other.consonants) > budget || countBits(other.consonants & ~consonants) > budget)
       continue;

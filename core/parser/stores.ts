@@ -1,11 +1,10 @@
 import { lazy, remembered } from '../lexicon/memo';
 import { keySet, wordKeys } from '../lexicon/keys';
-import { mayStartNumber } from './numbers';
 import { entries, type Match } from './phrases';
-import { isPlural, productAt } from './products';
+import { productAt } from './products';
 import { closestSound, soundOf, voice } from './sounds';
-import { isGlue, isGrammarWord, talkAt } from './talk';
-import { claim, isNamePart, textOf, wordAt, type Token } from './tokens';
+import { talkAt } from './talk';
+import { claim, isNamePart, startsNumber, textOf, wordAt, type Token } from './tokens';
 import type { ParseOptions } from './types';
 import { CHAINS, KINDS_OF_SHOP, NOT_STORES, SHOP_WORDS } from './words/stores';
 import { GENERAL_LISTS, LIST_NOUNS, LIST_PREPOSITIONS, OWNERS } from './words/talk';
@@ -68,16 +67,16 @@ function newStore(
   at: number,
   spoken: boolean,
 ): (Match<string> & { isShop: boolean }) | undefined {
-  if (PLACES.has(wordAt(tokens, at)) || mayStartNumber(wordAt(tokens, at))) return undefined;
+  if (PLACES.has(wordAt(tokens, at)) || startsNumber(tokens, at)) return undefined;
   let end = at;
-  while (isNamePart(tokens[end]) && !talkAt(tokens, end) && !mayStartNumber(tokens[end]!.lower)) {
-    if (isGlue(tokens[end]!.key) && (spoken || end === at || tokens[end]!.key !== 'of')) break;
+  while (isNamePart(tokens[end]) && !talkAt(tokens, end) && !startsNumber(tokens, end)) {
+    if (tokens[end]!.traits.glue && (spoken || end === at || tokens[end]!.key !== 'of')) break;
     end++;
   }
   if (end === at) return undefined;
   // "Juice from lemons" names a product, and so does "at toothpaste", a misheard "add".
   const isProduct = productAt(tokens, at)?.end === end && !shopWords().has(tokens[end - 1]!.key);
-  if (isProduct && (at === 1 || isPlural(tokens[end - 1]!))) return undefined;
+  if (isProduct && (at === 1 || tokens[end - 1]!.traits.plural)) return undefined;
   let shop = at;
   while (shop < end && !shopWords().has(tokens[shop]!.key)) shop++;
   const isShop = shop < end && shop < at + 4;
@@ -92,7 +91,7 @@ function readStore(tokens: readonly Token[], from: number, options: ParseOptions
   const known = knownStore(tokens, at, options);
   const fresh = newStore(tokens, at, options.spoken ?? false);
   if (known) return fresh?.isShop && fresh.end > known.end + 1 && !productAt(tokens, known.end) ? fresh : known;
-  if (!options.spoken || !fresh) return fresh;
+  if (!options.spoken || !fresh || (fresh.isShop && fresh.end === at + 1)) return fresh;
   const meant = misheardStore(tokens, at, options, fresh.isShop ? NEAR.same : 1);
   return meant && storeKey(meant.value) !== storeKey(fresh.value) ? meant : fresh;
 }
@@ -136,7 +135,7 @@ export function markStores(tokens: Token[], options: ParseOptions): void {
       const store = talkAt(tokens, at) ? undefined : readStore(tokens, at + 1, options);
       if (store) claim(tokens, at, store.end, 'store', store.value);
     } else if (word === 'to' || word === 'on' || word === '(') {
-      const store = isGrammarWord(tokens[at + 1]?.key ?? 'a') ? undefined : knownStore(tokens, at + 1, options);
+      const store = tokens[at + 1]?.traits.grammar ? undefined : knownStore(tokens, at + 1, options);
       if (store && word === 'to') claim(tokens, at, store.end, 'list', store.value);
       else if (store && word === 'on' && !isNamePart(tokens[store.end]))
         claim(tokens, at, store.end, 'store', store.value);

@@ -2,6 +2,7 @@ import { remembered } from '../lexicon/memo';
 import { wordKey } from '../lexicon/keys';
 import { products, type PhraseNode } from '../lexicon/phrase-tree';
 import { entries } from './phrases';
+import { traitsOf, type Traits } from './traits';
 import { ABBREVIATED_TITLES, UNIT_SPELLINGS } from './words/units';
 
 /**
@@ -28,6 +29,7 @@ export interface Token {
   key: string;
   /** The lexicon's phrases that start with it. */
   branch: PhraseNode | undefined;
+  traits: Traits;
   /** What joins it to the token before: a space, a hyphen or nothing. */
   lead: string;
   start: number;
@@ -64,7 +66,7 @@ function splitNumber(text: string): string[] {
   return isTimes || UNIT_SPELLINGS.has(rest.toLowerCase()) ? [number, ...splitNumber(rest)] : [text];
 }
 
-type Piece = Pick<Token, 'text' | 'lower' | 'key' | 'branch'> & {
+type Piece = Pick<Token, 'text' | 'lower' | 'key' | 'branch' | 'traits'> & {
   kind: 'word' | 'separator' | 'line' | 'dash' | 'ignored';
 };
 
@@ -80,7 +82,7 @@ const piecesOf = remembered((written): Piece[] =>
     const text = part.replace(/^['‘](.{2,})['’]$/, '$1');
     const lower = text.toLowerCase().replace(/’/g, "'");
     const key = text === '&' ? 'and' : wordKey(text) || lower;
-    return { text, lower, key, branch: products().branch(key), kind: kindOf(text) };
+    return { text, lower, key, branch: products().branch(key), traits: traitsOf(lower, key), kind: kindOf(text) };
   }),
 );
 
@@ -88,8 +90,8 @@ const piecesOf = remembered((written): Piece[] =>
 export function rewrite(tokens: Token[], from: number, to: number, phrase: string): void {
   const [{ start }, { end }] = [tokens[from]!, tokens[to - 1]!];
   const words = phrase.split(' ').map((text): Token => {
-    const { lower, key, branch } = piecesOf(text)[0]!;
-    return { text, lower, key, branch, lead: ' ', start, end, role: 'word', value: '' };
+    const { lower, key, branch, traits } = piecesOf(text)[0]!;
+    return { text, lower, key, branch, traits, lead: ' ', start, end, role: 'word', value: '' };
   });
   tokens.splice(from, to - from, ...words);
 }
@@ -103,7 +105,7 @@ function afterMarker(text: string, at: number): number {
 function absorbStop(tokens: Token[]): boolean {
   const last = tokens[tokens.length - 1];
   if (last?.role !== 'word') return false;
-  if (!TITLES.has(last.lower)) return UNIT_SPELLINGS.get(last.lower)?.abbreviated === true;
+  if (!TITLES.has(last.lower)) return last.traits.unit?.abbreviated === true;
   last.text += '.';
   return true;
 }
@@ -116,7 +118,7 @@ export function tokenize(text: string): Token[] {
   TOKEN.lastIndex = from;
   for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     let start = match.index;
-    for (const { text: written, lower, key, branch, kind } of piecesOf(match[0])) {
+    for (const { text: written, lower, key, branch, traits, kind } of piecesOf(match[0])) {
       if (kind === 'ignored') continue;
       const end = start + written.length;
       const touches = start === from && tokens[tokens.length - 1]?.role === 'word';
@@ -129,7 +131,7 @@ export function tokenize(text: string): Token[] {
       const lead = hyphen ? '-' : touches ? '' : ' ';
       const role = kind === 'word' ? 'word' : 'break';
       const mark = kind === 'line' ? '\n' : kind === 'dash' ? '-' : lower;
-      tokens.push({ text: written, lower: mark, key, branch, lead, start, end, role, value: '' });
+      tokens.push({ text: written, lower: mark, key, branch, traits, lead, start, end, role, value: '' });
       hyphen = false;
       start = end;
       if (kind === 'line') TOKEN.lastIndex = afterMarker(text, end);
@@ -149,6 +151,10 @@ export function claim(tokens: readonly Token[], from: number, to: number, role: 
 export function wordAt(tokens: readonly Token[], at: number): string {
   const token = at >= 0 && at < tokens.length ? tokens[at] : undefined;
   return token?.role === 'word' ? token.lower : '';
+}
+
+export function startsNumber(tokens: readonly Token[], at: number): boolean {
+  return wordAt(tokens, at) !== '' && tokens[at]!.traits.startsNumber;
 }
 
 export function isNamePart(token: Token | undefined): token is Token & { role: 'word' | 'fixed' } {

@@ -1,6 +1,5 @@
 import { readAmount } from './amounts';
 import { entries } from './phrases';
-import { isGrammarWord } from './talk';
 import { claim, textOf, wordAt, type Token } from './tokens';
 import { VARIANT_ENDS } from './words/talk';
 import { UNIT_SPELLINGS } from './words/units';
@@ -9,7 +8,7 @@ const ENDS = new Set(entries(VARIANT_ENDS));
 const MAX_WORDS = 5;
 
 function followsItem(tokens: readonly Token[], at: number): boolean {
-  return tokens.slice(0, at).some(({ role, key }) => role === 'fixed' || (role === 'word' && !isGrammarWord(key)));
+  return tokens.slice(0, at).some(({ role, traits }) => role === 'fixed' || (role === 'word' && !traits.grammar));
 }
 
 const hasAnd = (tokens: readonly Token[], from: number, to: number): boolean =>

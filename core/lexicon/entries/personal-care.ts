@@ -9,7 +9,7 @@ shampoo: shampoo, conditioner, hair conditioner, dry shampoo, dandruff shampoo, 
 soap: soap, bar soap, soap bars, hand soap, liquid soap, castile soap, hand wash, handwash, hand sanitizer,
   hand sanitiser, sanitizer, hand gel, bath bombs, bath salts, loofah, shower puff, pumice stone, Dove, Irish Spring,
   Softsoap, Carex
-toothbrush: toothbrushes, electric toothbrush, toothbrush heads, floss, dental floss, floss picks, flossers,
+toothbrush: toothbrush, electric toothbrush, toothbrush heads, floss, dental floss, floss picks, flossers,
   water flosser, interdental brushes, tongue scraper, Oral-B, Sonicare, Waterpik
 toothpaste: toothpaste, whitening toothpaste, mouthwash, mouth rinse, whitening strips, denture cream, denture adhesive,
   denture tablets, Colgate, Crest, Sensodyne, Aquafresh, Listerine, Corsodyl, Fixodent, Polident, kids toothpaste,

@@ -42,7 +42,7 @@ plum: plums, damsons, greengages, pluots, mirabelles, figs, black mission figs, 
   mangosteens, sloes, jujubes, italian plums, prune plums, victoria plums, sour plums, plumcots, apriums, ume,
   granadilla, maracuya, fresh figs, lucuma, naranjilla, lulo, cupuaçu, jocotes, ambarella, june plums, santol, bilimbi,
   kamias
-melon: melons, cantaloupe, cantaloupe melon, honeydew, honeydew melon, galia melon, rockmelon, muskmelon, canary melon,
+melon: melon, cantaloupe, cantaloupe melon, honeydew, honeydew melon, galia melon, rockmelon, muskmelon, canary melon,
   winter melon, charentais melon, casaba melon, crenshaw melon, korean melon, hami melon, horned melon, kiwano, pepino,
   ash gourd, wax gourd, fuzzy melon
 watermelon: watermelon, seedless watermelon, mini watermelon

@@ -8,7 +8,7 @@ pencil: pencils, colored pencils, coloured pencils, colouring pencils, mechanica
   red pens, highlighter pens, fineliners, paint pens, paint markers, coloring pencils, oil pastels, charcoal pencils,
   paint set, pen refills, ink pad, rubber stamp, pencil erasers, art supplies, craft supplies, modeling clay,
   plasticine
-notebook: notebooks, spiral notebook, composition book, exercise books, notepads, note pads, legal pads, sketchbook,
+notebook: notebook, spiral notebook, composition book, exercise books, notepads, note pads, legal pads, sketchbook,
   sketch pad, journal, diary, planner, calendar, address book, paper, printer paper, copy paper, a4 paper, lined paper,
   graph paper, notebook paper, construction paper, tracing paper, photo paper, crepe paper, cardstock, card stock,
   poster board, index cards, flash cards, sticky notes, Post-its, Post-it notes, folders, file folders, binders,

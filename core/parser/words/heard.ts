@@ -20,6 +20,9 @@ without of: we're out of, i knead: i need, we knead: we need`;
 export const ADD_ALIKES = `
 at, had, ad, as, that, bad`;
 
+/** An item starts after one of these, or after punctuation. */
+export const BEFORE_AN_ITEM = 'and, then, also, need, add, buy, get, grab, up, of, some';
+
 /** Applied where an item starts. */
 export const AMOUNT_ALIKES = `
 ahead of: a head of, have a pound: half a pound, have a dozen: half a dozen, have a gallon: half a gallon,
@@ -55,13 +58,13 @@ salt and vinegar chips, crackers, cookies, pretzels, popcorn, almonds, chocolate
 coffee, tea, orange juice, apple juice, soda, sparkling water, beer, wine, red wine, white wine, toilet paper,
 paper towels, napkins, tissues, trash bags, aluminum foil, dish soap, laundry detergent, detergent, bleach, sponges,
 batteries, light bulbs, shampoo, conditioner, soap, hand soap, body wash, toothpaste, toothbrush, deodorant, razors,
-floss, mouthwash, sunscreen, ibuprofen, aspirin, vitamins, band aids, diapers, baby wipes, dog food, cat food,
-cat litter, chocolate chips, vanilla extract, tea bags, smoked salmon, notebook, pencils, glue sticks, duct tape, plums,
-cherries, mangoes, kiwis, melon, leeks, shallots, scallions, red onions, green onions, peppers, radishes, beets,
-eggplant, arugula, rosemary, thyme, mint, oregano, cumin, paprika, vanilla, yeast, chili powder, feta, brie,
-cheddar cheese, swiss cheese, whipped cream, croissants, english muffins, hot dog buns, hamburger buns, pita bread,
-white bread, waffles, pancake mix, french fries, fish sticks, pizza, pizza dough, salami, pepperoni, chicken wings,
-brown rice, quinoa, beans, soup, tomato paste, coconut milk, vegetable oil, salad dressing, potato chips,
-peanuts, walnuts, cashews, raisins, dark chocolate, lemonade, juice, water, green tea, coffee filters, paper plates,
-plastic wrap, fabric softener, dryer sheets, shaving cream, lotion, cotton balls, bandages, cough drops, cough syrup,
-dog treats, envelopes, stamps, candles`;
+floss, mouthwash, sunscreen, ibuprofen, aspirin, vitamins, diapers, baby wipes, dog food, cat food, cat litter,
+chocolate chips, vanilla extract, tea bags, smoked salmon, notebook, pencils, glue sticks, duct tape, plums, cherries,
+mangoes, kiwis, melon, leeks, shallots, scallions, red onions, green onions, peppers, radishes, beets, eggplant,
+arugula, rosemary, thyme, mint, oregano, cumin, paprika, vanilla, yeast, chili powder, feta, brie, cheddar cheese,
+swiss cheese, whipped cream, croissants, english muffins, hot dog buns, hamburger buns, pita bread, white bread,
+waffles, pancake mix, french fries, fish sticks, pizza, pizza dough, salami, pepperoni, chicken wings, brown rice,
+quinoa, beans, soup, tomato paste, coconut milk, vegetable oil, salad dressing, potato chips, peanuts, walnuts, cashews,
+raisins, dark chocolate, lemonade, juice, water, green tea, coffee filters, paper plates, plastic wrap, fabric softener,
+dryer sheets, shaving cream, lotion, cotton balls, bandages, cough drops, cough syrup, dog treats, envelopes, stamps,
+candles`;

@@ -1,3 +1,5 @@
+import { FRUIT } from '../../lexicon/modifiers';
+
 /** Heads that say what form the product before them takes. They follow nearly anything, and seldom stand alone. */
 export const FORMS = `
 leaves fillets filets breasts legs loin shoulder shanks belly bones powder extract essence paste puree zest peel rind
@@ -17,6 +19,7 @@ bait scraper bands needles freshener roller cover nozzle rinse adhesive guard sc
 timer stand trimmer clippers mist warmer pump carrier rod cord feeder maker connector attachment replacement stirrers
 descaler cutlet pouches sachets flats`;
 
+/** A word after one of these is most likely a cut. */
 export const ANIMALS = 'beef pork lamb veal mutton venison goat rabbit chicken turkey duck goose';
 
 /** Nobody buys one of these, so the singular is a flavour: "blueberry bagels". */
@@ -26,8 +29,7 @@ cashew pistachio nut olive bean pea lentil chickpea oat noodle herb chive vegeta
 
 /** What kind of thing a product is, by its picture. */
 export const KINDS = {
-  fruit: `apple pear banana orange lemon lime grapes strawberry blueberries cherries peach plum melon watermelon
-pineapple mango kiwi coconut dried-fruit`,
+  fruit: [...FRUIT, 'dried-fruit'].join(' '),
   vegetable: `avocado tomato potato sweet-potato onion spring-onion garlic ginger carrot radish broccoli cauliflower
 cabbage lettuce leafy-greens cucumber eggplant bell-pepper chili corn peas mushroom pumpkin celery asparagus beans
 olives`,
@@ -128,10 +130,3 @@ bean and cheese, broccoli and cheese, sage and onion`;
 
 export const FLAVOURED_HEADS = `
 sandwich crisps soup pie quiche ravioli tortellini dip sauce stuffing seasoning burrito toastie squash tea`;
-
-/** In the lexicon, yet far more often two items when they are said without a comma. */
-export const WEAK_PHRASES = `
-cheese bread, egg bread, milk bread, butter bread, bread butter, milk tea, milk coffee, coffee milk, rice beans,
-salt pepper, chicken rice, butter chicken, butter cheese, coffee sugar, salt beef, beer bread, brandy butter,
-beer cheese, coffee yogurt, butter milk, chicken eggs, butter sugar, garlic cheese, tomato basil, chicken pasta,
-beef sausage`;

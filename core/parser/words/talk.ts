@@ -1,4 +1,4 @@
-/** The words around a list that are no part of it. A product with one of them in its name is safe if the lexicon has it. */
+/** The words around a list that are no part of it. They are safe in the name of a product that the lexicon has. */
 export const TALK = {
   /** What follows is wanted. */
   ask: `

@@ -95,8 +95,9 @@ export const UNITS_THAT_ARE_PRODUCTS = {
 export const ABBREVIATED_TITLES = 'dr, mr, mrs, st, approx, fl, jr, lg, sm, med';
 
 /** Words between a number and its unit: "1 large tub". */
-export const UNIT_SIZES = `large, small, medium, big, little, heaped, heaping, level, rounded, generous, scant, thin, thick,
-whole, full, extra, family, size, sized, jumbo, mini, fat, good, huge, tiny, fl, fl., fluid, lg., sm., med.`;
+export const UNIT_SIZES = `
+large, small, medium, big, little, heaped, heaping, level, rounded, generous, scant, thin, thick, whole, full, extra,
+family, size, sized, jumbo, mini, fat, good, huge, tiny, fl, fl., fluid, lg., sm., med.`;
 
 export const APPROXIMATIONS = `about, around, roughly, approx, approximately, at least, at most, up to, another, maybe,
 like, just, only, ~`;
@@ -105,12 +106,9 @@ like, just, only, ~`;
 export const NUMBER_LABELS = 'size, number, spf, factor, stage, step, type, omega, grade, formula, iphone, #';
 
 /** So is the number before one of these: "9 volt battery". */
-export const NUMBER_SUBJECTS = `volt, v, watt, w, amp, ply, grain, spice, seed, layer, hour, day, minute, year, month, way,
-ring, hole, grit, gauge, proof, in, star, blade, prong, tier, pm, am, o'clock, degree`;
+export const NUMBER_SUBJECTS = `
+volt, v, watt, w, amp, ply, grain, spice, seed, layer, hour, day, minute, year, month, way, ring, hole, grit, gauge,
+proof, in, star, blade, prong, tier, pm, am, o'clock, degree`;
 
 /** A percentage straight after one of these describes it, not the next item. */
 export const TAKES_PERCENT = 'milk, yogurt, yoghurt, cream, beef, mince, chocolate';
-
-export const SMALL_NUMBERS = `zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen,
-fourteen, fifteen, sixteen, seventeen, eighteen, nineteen`;
-export const TENS = 'twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety';
