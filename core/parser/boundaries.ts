@@ -1,5 +1,6 @@
 import { brands, generalBrands } from '../lexicon/mentions';
 import { isBrand, type Entry, type PhraseTree } from '../lexicon/phrase-tree';
+import { isFood } from '../lexicon/weights';
 import { bondOf, comesInNumbers, isAnimal, isCut, isEveryday, isHead, modifierPhrases } from './kinship';
 import { matchPhrase } from './phrases';
 import { productAt } from './products';
@@ -21,6 +22,8 @@ interface Term {
 /** Costs are like negative log odds. Only their order and rough size matter. */
 const TERM = { product: 2, modifier: 2.05, form: 2.1, glue: 1, unknown: 3.5 };
 const BOUNDARY = 1;
+const ARTICLE_OPENS = -1.5;
+const FORM_OPENS = 2;
 /** Two terms in one item, from a pair that stays together to one that parts even in a list that has commas. */
 const JOIN = { sure: 0, likely: 0.4, leaning: 0.8, open: 1.15, doubtful: 1.5, unlikely: 3, absurd: 6 };
 const NEVER = 20;
@@ -101,6 +104,8 @@ function joinCost(tokens: readonly Token[], left: Term, right: Term): number {
   const mayBeMaker = isOneWord(left) && (left.entry ? isBrand(left.entry) : left.kind === 'unknown');
   if (last.traits.plural && !mayBeMaker) return right.kind === 'unknown' ? JOIN.unlikely : JOIN.absurd;
   if (last.traits.plural && !left.entry) return JOIN.doubtful;
+  if (right.kind === 'form' && next.traits.form === 'tool' && left.entry && isFood(left.entry.category))
+    return JOIN.doubtful;
   if (right.kind === 'form' || (next.traits.link && isOneWord(right))) return JOIN.likely;
   // Hyphens turn a product into a modifier: "sweet-potato noodles".
   if (last.lead === '-' && !/-| and /.test(left.entry?.phrase ?? '')) return JOIN.leaning;
@@ -112,10 +117,11 @@ function joinCost(tokens: readonly Token[], left: Term, right: Term): number {
 const endCost = ({ kind }: Term): number => (kind === 'glue' ? NEVER : kind === 'modifier' ? 4 : 0);
 
 function boundaryCost(tokens: readonly Token[], left: Term, right: Term): number {
-  const { lead, lower } = tokens[right.from]!;
+  const { lead, lower, traits } = tokens[right.from]!;
   if (lead !== ' ') return NEVER;
-  const opens = right.kind === 'glue' ? (/^(?:a|an|some)$/.test(lower) ? -1.5 : NEVER) : right.kind === 'form' ? 2 : 0;
-  return BOUNDARY + endCost(left) + opens;
+  const cost = BOUNDARY + endCost(left);
+  if (right.kind === 'glue') return /^(?:a|an|some)$/.test(lower) ? cost + ARTICLE_OPENS : NEVER;
+  return right.kind === 'form' && traits.form === 'any' ? cost + FORM_OPENS : cost;
 }
 
 /**

@@ -83,6 +83,7 @@ test.each([
   ['rice zorblax cheese eggs', 'rice; zorblax cheese; eggs'],
   ['milk salt packed capers cloves', 'milk; salt packed capers; cloves'],
   ['blueberry bagels blueberries bagels', 'blueberry bagels; blueberries; bagels'],
+  ['lettuce dressing bread pins razor holder', 'lettuce; dressing; bread; pins; razor holder'],
   ['Coke Sprite', 'Coke; Sprite'],
   ['By milk and a bank of rice.', 'milk; rice (1 bag)'],
   ['At eggs to my shopping list.', 'eggs'],

@@ -2,7 +2,7 @@ import { keySet } from '../lexicon/keys';
 import { lazy } from '../lexicon/memo';
 import { entries, words } from './phrases';
 import { talkPhrases } from './talk';
-import { FORMS } from './words/kinship';
+import { FORMS, TOOLS } from './words/kinship';
 import { LINKS, QUALITIES, SORTS, VARIETIES } from './words/modifiers';
 import { NUMBER_WORDS, PARTS } from './words/numbers';
 import { GLUE, LOOSE } from './words/talk';
@@ -16,7 +16,7 @@ export interface Traits {
   modifier: 'quality' | 'sort' | 'variety' | undefined;
   /** It describes a product well enough to do so from a distance: "butter, unsalted". */
   describes: boolean;
-  form: boolean;
+  form: 'any' | 'tool' | undefined;
   link: boolean;
   glue: boolean;
   loose: boolean;
@@ -32,6 +32,7 @@ const lists = lazy(() => ({
   varieties: new Set(words(VARIETIES)),
   links: new Set(words(LINKS)),
   forms: keySet(words(FORMS).join(' ')),
+  tools: keySet(words(TOOLS).join(' ')),
   glue: keySet(entries(GLUE).join(' ')),
   loose: keySet(entries(LOOSE).join(' ')),
 }));
@@ -56,7 +57,7 @@ export function traitsOf(lower: string, key: string): Traits {
     unit: UNIT_SPELLINGS.get(lower),
     modifier,
     describes: modifier === 'quality' || modifier === 'sort',
-    form: lists().forms.has(key),
+    form: lists().forms.has(key) ? 'any' : lists().tools.has(key) ? 'tool' : undefined,
     link: lists().links.has(key),
     glue,
     loose,

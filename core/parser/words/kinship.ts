@@ -5,19 +5,22 @@ export const FORMS = `
 leaves fillets filets breasts legs loin shoulder shanks belly bones powder extract essence paste puree zest peel rind
 wedges slices halves pieces chunks cubes strips rings flakes crumbs sprigs stalks stems spears tips tops hearts florets
 pods seeds kernels root bulb heads shoots sticks whites yolks skin shells mix blend seasoning concentrate flavoring
-flavouring sheets wrappers spray refills cleaner remover liners filters tablets capsules pills drops gel bags holder
-dispenser kit set supplies products substitute alternative bites balls crumbles shavings meal bran starch fat drippings
-granules nibs curd threads blossoms caps tails claws spread cartridges pads polish food treats pellets bedding tidbits
-blades segments twist wheel wash brine papers fronds quarters necks feet cheeks knuckles trimmings scraps carcass pulp
-flesh pith husks buds petals shards ribbons batons rounds spirals curls strands liquid topping filling dough batter
-crust base rub jus reduction infusion pearls medallions tentacles hock joint rack greens bits morsels coins discs disks
-squares triangles sections slivers shreds matchsticks crowns bottoms ends cores pits stones hulls branches twigs bark
-quills dust crystals pollen arils tendrils nests fingers thins puffs portions parts collars frames confit mash foam
-emulsion mixture replacer flavor flavour solids grounds lees dripping grease brush tray board cloth mask fluid feed case
-killer pins cable clips traps mat lights treatment cutter balm opener ties protector patches repellent wax container
-bait scraper bands needles freshener roller cover nozzle rinse adhesive guard scrub solution support booster catcher
-timer stand trimmer clippers mist warmer pump carrier rod cord feeder maker connector attachment replacement stirrers
-descaler cutlet pouches sachets flats`;
+flavouring sheets wrappers spray refills liners filters tablets capsules pills drops gel bags kit set supplies products
+substitute alternative bites balls crumbles shavings meal bran starch fat drippings granules nibs curd threads blossoms
+caps tails claws spread food treats pellets tidbits blades segments twist wheel wash brine papers fronds quarters necks
+feet cheeks knuckles trimmings scraps carcass pulp flesh pith husks buds petals shards ribbons batons rounds spirals
+curls strands liquid topping filling dough batter crust base rub jus reduction infusion pearls medallions tentacles hock
+joint rack bits morsels coins discs disks squares triangles sections slivers shreds matchsticks crowns bottoms ends
+cores pits stones hulls branches twigs bark quills dust crystals pollen arils tendrils nests fingers thins puffs
+portions parts collars frames confit mash foam emulsion mixture replacer flavor flavour solids grounds lees dripping
+grease feed cutlet pouches sachets flats`;
+
+/** Heads that follow other goods ("razor holder"). After a food, they are more often an item of their own. */
+export const TOOLS = `
+cleaner remover holder dispenser polish cartridges pads bedding brush tray board cloth mask fluid case killer pins cable
+clips traps mat lights treatment cutter balm opener ties protector patches repellent wax container bait scraper bands
+needles freshener roller cover nozzle rinse adhesive guard scrub solution support booster catcher timer stand trimmer
+clippers mist warmer pump carrier rod cord feeder maker connector attachment replacement stirrers descaler`;
 
 /** A word after one of these is most likely a cut. */
 export const ANIMALS = 'beef pork lamb veal mutton venison goat rabbit chicken turkey duck goose';
@@ -63,7 +66,9 @@ granola fudge brittle toffee macaroons biscotti shortbread pancakes: sweet nut ?
 syrup: fruit sweet herb nut
 tea: fruit herb tea
 soup broth stock bouillon chowder stew curry gravy consomme bisque casserole: vegetable meat fish pasta ?cheese
-sauce dressing vinaigrette marinade glaze: any
+sauce vinaigrette marinade glaze: any
+dressing: fruit herb sauce nut cheese ?vegetable
+greens: radish ?vegetable
 dip chutney relish: fruit vegetable herb sauce nut cheese
 salsa pesto: fruit ?vegetable ?herb
 aioli slaw: vegetable herb

@@ -16,7 +16,7 @@ hearty huge jarred juicy larger lukewarm meaty miniature narrow neutral nonstick
 overripe pale petite plump pungent rich robust rustic salty savory savoury seasonal skinny slender smaller smoky sticky
 starchy sturdy sustainable tangy tepid thickly tiny torn traditional ultra underripe wide cut split blanched slightly
 loosely tightly fully partially evenly preferably live uncut superfine keto paleo sugarless lesser milder mellow zesty
-basic generic gourmet authentic genuine real imitation mock faux tart vintage cloudy`;
+basic generic gourmet authentic genuine real imitation mock faux tart vintage cloudy other specialty speciality`;
 
 /** Colours and cuisines, which come after the qualities: "large red onion". */
 export const SORTS = `
