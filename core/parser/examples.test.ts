@@ -65,6 +65,7 @@ test.each([
   ['[6/1/27, 10:15:02] Sam: milk\n6/1/27, 10:16 pm - Jo Lee: 2 lemons', 'milk; lemons (2)'],
   ['a. milk\nb) eggs\n⬜ jam\n➡️ tea\n● rice\no\tfigs\n1️⃣ ham', 'milk; eggs; jam; tea; rice; figs; ham'],
   ['mac &amp; cheese, ２ jalapen\u0303os', 'mac & cheese; jalapeños (2)'],
+  ['flour x1.5, <b>1.5</b>', 'flour (1.5); <b>1.5</b>'],
   ['milk $3.49', 'milk $3.49'],
   [
     '1 lb shrimp (peeled and deveined), fruit (apples, pears)',

@@ -85,6 +85,18 @@ function consonantsOf(sound: string): number {
   return bits;
 }
 
+/** The groups of a sound's first and last consonants, as a bit in each of two bytes. */
+function endsOf(sound: string): number {
+  let [first, last] = [0, 0];
+  for (let at = 0; at < sound.length; at++) {
+    const group = GROUP[sound.charCodeAt(at)]!;
+    if (group <= VOWELS) continue;
+    last = 1 << (group - VOWELS);
+    first ||= last;
+  }
+  return (first << 8) | last;
+}
+
 function countBits(bits: number): number {
   let count = 0;
   for (let rest = bits; rest; rest &= rest - 1) count++;
@@ -96,13 +108,14 @@ export interface Voiced {
   phrase: string;
   sound: string;
   consonants: number;
+  ends: number;
 }
 
 export function voice(phrases: readonly string[]): Voiced[] {
   // One pass over them all is far quicker than one each.
   const sounds = runTogether(pronounce(phrases.map((phrase) => phrase.replace(/\s/g, ' ')).join('\n'))).split('\n');
   return sounds
-    .map((sound, at) => ({ phrase: phrases[at]!, sound, consonants: consonantsOf(sound) }))
+    .map((sound, at) => ({ phrase: phrases[at]!, sound, consonants: consonantsOf(sound), ends: endsOf(sound) }))
     .filter(({ sound }) => sound.length < row.length);
 }
 
@@ -115,8 +128,11 @@ export function closestSound(sound: string, candidates: readonly Voiced[], limit
   let best: Likeness | undefined;
   if (!sound) return best;
   const consonants = consonantsOf(sound);
+  const ends = endsOf(sound);
   for (let at = 0; at < candidates.length; at++) {
     const other = candidates[at]!;
+    // A recognizer seldom gets both ends wrong.
+    if (!(ends & other.ends)) continue;
     const length = Math.max(sound.length, other.sound.length);
     const budget = (best?.distance ?? limit) * length;
     if (Math.abs(sound.length - other.sound.length) * VOWEL_DROP > budget) continue;

@@ -45,7 +45,7 @@ const NUMBERING = String.raw`\(?(?:\d{1,3}|[a-z])\)|\d{1,3}\.(?!\d)|[a-z]\.(?=\s
 const LIST_MARKER = new RegExp(String.raw`(?:[^\S\n]*(?:(?:${BULLET})\ufe0f?|\[[ x✓]?\]|${NUMBERING}))+`, 'iy');
 const LETTER = String.raw`[^\s,;:!?.…()[\]{}"“”„«»|•*&×%/⁄\-‐‑–—、，。；¼-¾⅓-⅞\u0000-\u001f\u200b\u200e\u200f\u2060]`;
 const TOKEN = new RegExp(
-  String.raw`https?://\S+|[a-z]\.(?:[a-z\d]\.)+|[$£€]?(?:\d+(?:,\d{3}(?!\d))+|\d*\.\d+|\d+[,/⁄]\d+|\d+)${LETTER}*|${LETTER}+(?:\.com\b)?|[^ ]`,
+  String.raw`https?://\S+|[a-z]\.(?:[a-z\d]\.)+|[$£€]?(?:\d+(?:,\d{3}(?!\d))+|\d*\.\d+|\d+[,/⁄]\d+|\d+)${LETTER}*|(?:\d\.\d|${LETTER})+(?:\.com\b)?|[^ ]`,
   'gi',
 );
 const SEPARATOR = /^[,;:!?.…|•、，。；]$/;
