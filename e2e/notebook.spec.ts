@@ -147,25 +147,33 @@ test('the end of a long page, with wrapped lines on it, is one scroll away', asy
   await expect(phone.button('Save')).toBeInViewport();
 });
 
-test('a full disk says so, and loses nothing that was shown as saved', async ({ phone, server }) => {
-  await phone.type('milk, eggs');
-  await phone.expectLines(['milk', 'eggs']);
-  const browser = await phone.page.context().newCDPSession(phone.page);
-  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
-  const names = many(75);
-  await phone.type(names.join(','));
-  await expect(phone.page.getByRole('alert')).toContainText('That wasn’t saved.');
-  await phone.expectLines(['milk', 'eggs']);
+for (const keepsProfile of [true, false]) {
+  const where = keepsProfile ? 'an ordinary window' : 'a private window';
+  test(`in ${where}, a full disk says so and loses nothing that was shown as saved`, async ({ newPhone, server }) => {
+    const phone = await newPhone({ keepsProfile });
+    await phone.type('milk, eggs');
+    await phone.expectLines(['milk', 'eggs']);
+    const browser = await phone.page.context().newCDPSession(phone.page);
+    await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
+    // An open file keeps the room that it was given.
+    await phone.restart();
+    await phone.type('apples');
+    await expect(phone.page.getByRole('alert')).toContainText('That wasn’t saved.');
+    await phone.button('Dismiss').click();
+    await phone.line('eggs').click();
+    await expect(phone.page.getByRole('alert')).toContainText('That wasn’t saved.');
+    await expect(phone.line('eggs')).not.toBeChecked();
+    await phone.expectLines(['milk', 'eggs']);
 
-  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url });
-  await phone.button('Type items').click();
-  await expect(phone.field('Items')).toHaveValue(names.join(','));
-  await phone.field('Items').fill('bread');
-  await phone.field('Items').press('Enter');
-  await phone.expectLines(['bread', 'milk', 'eggs']);
-  await phone.restart();
-  await phone.expectLines(['bread', 'milk', 'eggs']);
-});
+    await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+    await phone.button('Type items').click();
+    await expect(phone.field('Items')).toHaveValue('apples');
+    await phone.field('Items').press('Enter');
+    await phone.expectLines(['apples', 'milk', 'eggs']);
+    await phone.restart();
+    await phone.expectLines(['apples', 'milk', 'eggs']);
+  });
+}
 
 test('a second tab takes the lists over, and the first can take them back', async ({ phone, server }) => {
   await phone.type('milk');

@@ -1,4 +1,4 @@
-import { test as base, chromium, expect, type Browser, type BrowserContextOptions } from '@playwright/test';
+import { test as base, chromium, expect, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
 import { startServer } from '../../server/testing/start-server';
 import { chromiumLaunch, microphoneArgs } from './chromium';
 import { Phone, PHONE } from './phone';
@@ -6,6 +6,8 @@ import { Phone, PHONE } from './phone';
 interface PhoneOptions extends BrowserContextOptions {
   /** A file in e2e/audio that its microphone hears. */
   hears?: string;
+  /** Stores its data in files, as an ordinary window does, and not in memory, as a private one does. */
+  keepsProfile?: boolean;
 }
 
 interface Fixtures {
@@ -26,12 +28,15 @@ export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof st
   ],
 
   newPhone: async ({ browser, server }, provide) => {
-    const opened: Pick<Browser, 'close'>[] = [];
+    const opened: BrowserContext[] = [];
     const errors: string[] = [];
-    await provide(async ({ hears, ...options } = {}) => {
-      const host = hears ? await chromium.launch(chromiumLaunch(microphoneArgs(hears))) : browser;
-      const context = await host.newContext({ ...PHONE, ...options });
-      opened.push(hears ? host : context);
+    await provide(async ({ hears, keepsProfile, ...options } = {}) => {
+      const launch = chromiumLaunch(hears ? microphoneArgs(hears) : []);
+      const context =
+        hears || keepsProfile
+          ? await chromium.launchPersistentContext('', { ...launch, ...PHONE, ...options })
+          : await browser.newContext({ ...PHONE, ...options });
+      opened.push(context);
       // Loading the speech model would only slow the flows that do not speak.
       if (!hears) await context.addInitScript(withoutSpeechWorker);
       const phone = new Phone(await context.newPage());
