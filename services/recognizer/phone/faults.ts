@@ -4,10 +4,11 @@ import type { RecognizerFault } from '../types';
 
 /** Android's ERROR_LANGUAGE_UNAVAILABLE: supported, but not downloaded. */
 const NOT_DOWNLOADED = 13;
+/** Android's ERROR_AUDIO, as when a call takes the microphone. */
+const RECORDING_LOST = 3;
 
 /** Null for what the library calls an error but is only the end of speech. */
 export function faultOf({ error, code }: ExpoSpeechRecognitionErrorEvent, isStopping: boolean): RecognizerFault | null {
-  const isAndroid = Platform.OS === 'android';
   switch (error) {
     case 'no-speech':
     case 'speech-timeout':
@@ -18,15 +19,15 @@ export function faultOf({ error, code }: ExpoSpeechRecognitionErrorEvent, isStop
     case 'not-allowed':
       return 'denied';
     case 'service-not-allowed':
-      return isAndroid ? 'denied' : 'unavailable';
+      return Platform.OS === 'android' ? 'denied' : 'unavailable';
     case 'language-not-supported':
       return code === NOT_DOWNLOADED ? 'language-missing' : 'unavailable';
     case 'interrupted':
     case 'busy':
       return 'interrupted';
     case 'audio-capture':
-      // iOS also gives this name to every error that the library does not know.
-      return isAndroid ? 'interrupted' : 'failed';
+      // The library also gives this name to a recognizer that would not start, and to errors that it does not know.
+      return code === RECORDING_LOST ? 'interrupted' : 'failed';
     default:
       return 'failed';
   }

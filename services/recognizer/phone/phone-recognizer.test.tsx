@@ -194,6 +194,8 @@ describe('a capture', () => {
     ['service-not-allowed', undefined, isIos ? 'unavailable' : 'denied'],
     ['language-not-supported', 12, 'unavailable'],
     ['language-not-supported', 13, 'language-missing'],
+    ['audio-capture', 3, 'interrupted'],
+    ['audio-capture', -1, 'failed'],
     ['network', undefined, 'failed'],
     ['client', undefined, 'failed'],
   ])('keeps what was heard at error %s %s, and does not try another way', async (name, code, fault) => {
