@@ -8,5 +8,5 @@ export type EntryCommand =
 
 export interface EntryPoint {
   /** Commands are delivered at least once, those from before this call too, and again later if the handler rejects. */
-  onCommand(handler: (command: EntryCommand) => Promise<void>): () => void;
+  onCommand(handler: (command: EntryCommand) => Promise<void>): void;
 }

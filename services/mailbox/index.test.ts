@@ -34,16 +34,3 @@ test('a rejected message is offered again until it is taken, and only then count
   expect(handler).toHaveBeenCalledTimes(2);
   expect(onHandled).toHaveBeenCalledTimes(1);
 });
-
-test('after unsubscribing, messages wait for the next handler, which a repeated unsubscribe leaves alone', async () => {
-  const mailbox = createMailbox();
-  const [first, second] = [jest.fn(async () => {}), jest.fn(async () => {})];
-  const unsubscribe = mailbox.subscribe(first);
-  unsubscribe();
-  const posted = mailbox.post('a');
-  mailbox.subscribe(second);
-  unsubscribe();
-  await posted;
-  expect(first).not.toHaveBeenCalled();
-  expect(second).toHaveBeenCalledWith('a');
-});

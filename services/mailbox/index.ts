@@ -6,7 +6,7 @@ export interface Mailbox<Message> {
    * `onHandled` runs when a try has succeeded.
    */
   post(message: Message, onHandled?: () => void): Promise<void>;
-  subscribe(handler: Handler<Message>): () => void;
+  subscribe(handler: Handler<Message>): void;
   /** Offers again what a handler rejected. Posting and subscribing do so too. */
   retry(): Promise<void>;
 }
@@ -52,9 +52,6 @@ export function createMailbox<Message>(): Mailbox<Message> {
       current = handler;
       // Not at once, so that a subscriber which is still being built is whole before its handler runs.
       void Promise.resolve().then(retry);
-      return () => {
-        if (current === handler) current = null;
-      };
     },
   };
 }

@@ -57,11 +57,12 @@ async function mayNotify(): Promise<boolean> {
   });
   if (channel?.importance === Notifications.AndroidImportance.NONE) return false;
 
-  const shouldAsk = !askedThisTrip && AppState.currentState === 'active';
-  askedThisTrip ||= shouldAsk;
   // Not `granted`, which stays true when the app's notifications are switched off.
-  const { status } = await (shouldAsk ? Notifications.requestPermissionsAsync() : Notifications.getPermissionsAsync());
-  return status === 'granted';
+  if ((await Notifications.getPermissionsAsync()).status === 'granted') return true;
+  // Asking sends the app to the background for a moment, even when Android shows no prompt.
+  if (askedThisTrip || AppState.currentState !== 'active') return false;
+  askedThisTrip = true;
+  return (await Notifications.requestPermissionsAsync()).status === 'granted';
 }
 
 /**

@@ -4,5 +4,5 @@ import type { MarketActivity } from './types';
 export const marketActivity: MarketActivity = {
   show: async () => false,
   end: async () => {},
-  onGotIt: () => () => {},
+  onGotIt: () => {},
 };

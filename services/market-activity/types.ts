@@ -14,5 +14,5 @@ export interface MarketActivity {
   show(card: MarketCard): Promise<boolean>;
   end(): Promise<void>;
   /** Taps are delivered at least once, those from before this call too. The app is kept awake until the handler settles. */
-  onGotIt(handler: (token: string) => Promise<void>): () => void;
+  onGotIt(handler: (token: string) => Promise<void>): void;
 }

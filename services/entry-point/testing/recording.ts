@@ -6,8 +6,6 @@ export interface RecordingEntryPoint extends EntryPoint {
   handled: EntryCommand[];
   /** Resolves when a handler has settled. Before there is one, the command waits for it. */
   deliver(command: EntryCommand): Promise<void>;
-  /** Delivers again what the handler rejected, as a return to the app does. */
-  retry(): Promise<void>;
 }
 
 export function createRecordingEntryPoint(): RecordingEntryPoint {
@@ -16,7 +14,6 @@ export function createRecordingEntryPoint(): RecordingEntryPoint {
   return {
     handled,
     deliver: commands.post,
-    retry: commands.retry,
     onCommand: (handler) =>
       commands.subscribe(async (command) => {
         await handler(command);

@@ -8,6 +8,7 @@ export function createNotificationPhone() {
   const registered = new Set();
   const posted = new Map();
   const posting = [];
+  const permission = () => ({ status: phone.allowed ? 'granted' : 'denied' });
   let tasks, listeners;
 
   const notifications = {
@@ -17,10 +18,10 @@ export function createNotificationPhone() {
     registerTaskAsync: async (name) => registered.add(name),
     setNotificationChannelAsync: async (_id, channel) =>
       phone.channelBlocked ? { ...channel, importance: AndroidImportance.NONE } : channel,
-    getPermissionsAsync: async () => ({ status: phone.permission }),
+    getPermissionsAsync: async () => permission(),
     async requestPermissionsAsync() {
       phone.prompts++;
-      return { status: phone.permission };
+      return permission();
     },
     setNotificationCategoryAsync: async (id, actions) => categories.set(id, actions),
     // As on Android, the card goes up only some time after this resolves.
@@ -40,13 +41,14 @@ export function createNotificationPhone() {
   }
 
   const phone = {
-    permission: 'granted',
+    allowed: true,
     channelBlocked: false,
     prompts: 0,
     cards() {
       finishPosting();
       return [...posted.values()];
     },
+    captions: () => phone.cards().map(({ request }) => request.content.body),
     launch(state) {
       tasks = new Map();
       listeners = [];
@@ -60,6 +62,12 @@ export function createNotificationPhone() {
       const response = { actionIdentifier, notification: { request } };
       if (to.includes('listener')) listeners.forEach((listener) => listener(response));
       if (to.includes('task')) await Promise.all([...registered].map((name) => tasks.get(name)({ data: response })));
+    },
+    /** Returns a way to ask whether the system still holds the tap. */
+    gotIt() {
+      let isHeld = true;
+      phone.tap(phone.cards()[0], { to: ['task'] }).then(() => (isHeld = false));
+      return () => isHeld;
     },
   };
   return phone;

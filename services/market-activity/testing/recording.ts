@@ -5,8 +5,6 @@ export interface RecordingMarketActivity extends MarketActivity {
   calls: ({ method: 'show'; card: MarketCard } | { method: 'end' })[];
   /** What the Lock Screen shows now. */
   card: MarketCard | null;
-  /** Set to false to act as a phone whose Lock Screen card is switched off. */
-  available: boolean;
   /** Taps "Got it" on the card, or on an earlier one by its token. Resolves when a handler has settled. */
   tap(token?: string): Promise<void>;
 }
@@ -16,11 +14,10 @@ export function createRecordingMarketActivity(): RecordingMarketActivity {
   const activity: RecordingMarketActivity = {
     calls: [],
     card: null,
-    available: true,
     async show(card) {
       activity.calls.push({ method: 'show', card });
-      activity.card = activity.available ? card : null;
-      return activity.available;
+      activity.card = card;
+      return true;
     },
     async end() {
       activity.calls.push({ method: 'end' });
