@@ -1,14 +1,14 @@
-// Builds the web app, speech model included: node scripts/build-web.mjs [--out DIR]
+// Builds the web app into dist/web, speech model included.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
+import { inRoot, root } from './support/project.mjs';
 import { compressFolder } from './web/compress.mjs';
-import { CACHE, ROOT } from './web/files.mjs';
-import { buildServiceWorker, SERVICE_WORKER } from './web/service-worker.mjs';
+import { CACHE } from './web/files.mjs';
+import { buildServiceWorker } from './web/service-worker.mjs';
 import { buildSpeech } from './web/speech.mjs';
 
 const ICONS = ['favicon.png', 'web-icon-192.png', 'web-icon-512.png'];
@@ -16,7 +16,7 @@ const ICONS = ['favicon.png', 'web-icon-192.png', 'web-icon-512.png'];
 async function exportApp(folder) {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
   const expo = spawn(process.execPath, [cli, 'export', '--platform', 'web', '--output-dir', folder], {
-    cwd: ROOT,
+    cwd: root,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -25,12 +25,6 @@ async function exportApp(folder) {
   const [code] = await once(expo, 'close');
   if (code !== 0) throw new Error(`expo export failed.\n${Buffer.concat(output)}`);
   await rm(path.join(folder, 'metadata.json'), { force: true });
-}
-
-/** The folder is replaced whole, so it must not be one that holds anything else. */
-async function checkReplaceable(out) {
-  if (!existsSync(out) || existsSync(path.join(out, SERVICE_WORKER))) return;
-  if ((await readdir(out)).length > 0) throw new Error(`${out} is not empty and is not an earlier web build.`);
 }
 
 /** Swaps by renaming, since a server may be sending the old build. */
@@ -44,7 +38,6 @@ async function replaceFolder(out, source) {
 }
 
 async function build(out) {
-  await checkReplaceable(out);
   await mkdir(CACHE, { recursive: true });
   const staging = await mkdtemp(path.join(CACHE, 'web-'));
   const app = path.join(staging, 'app');
@@ -57,7 +50,7 @@ async function build(out) {
 
     const page = path.join(app, 'index.html');
     await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${headTags}</head>`));
-    for (const icon of ICONS) await cp(path.join(ROOT, 'assets', icon), path.join(app, icon));
+    for (const icon of ICONS) await cp(inRoot('assets', icon), path.join(app, icon));
     await cp(speech, app, { recursive: true });
     await buildServiceWorker(app, onDemand);
     await compressFolder(app);
@@ -69,9 +62,7 @@ async function build(out) {
 }
 
 try {
-  const { values } = parseArgs({ options: { out: { type: 'string', default: path.join(ROOT, 'dist', 'web') } } });
-  await build(path.resolve(values.out));
-  console.log(`Built the web app in ${path.resolve(values.out)}`);
+  await build(inRoot('dist/web'));
 } catch (error) {
   console.error(`Could not build the web app: ${error.message}`);
   process.exitCode = 1;

@@ -2,11 +2,10 @@ import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { inRoot } from '../support/project.mjs';
 
-export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-export const CACHE = path.join(ROOT, '.cache');
+export const CACHE = inRoot('.cache');
 
 /** As long as the hashes in Expo's file names, so that one rule finds every file that never changes. */
 export const contentHash = (bytes) => createHash('sha256').update(bytes).digest('hex').slice(0, 32);
@@ -34,7 +33,7 @@ export async function cached(name, make) {
 /** One script for a worker or worklet, with each of `constants` in place of the global of its name. */
 export async function bundle(entry, { constants = {}, ...options } = {}) {
   const { outputFiles } = await build({
-    entryPoints: [path.join(ROOT, entry)],
+    entryPoints: [inRoot(entry)],
     bundle: true,
     minify: true,
     write: false,

@@ -2,7 +2,6 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { bundle, contentHash, listFiles } from './files.mjs';
 
-export const SERVICE_WORKER = 'service-worker.js';
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 /** Writes the service worker, which keeps every file in `site` but those at the addresses in `except`. */
@@ -14,5 +13,5 @@ export async function buildServiceWorker(site, except) {
     shell.push({ url, revision: HASHED_NAME.test(url) ? null : contentHash(await readFile(file)) });
   }
   const script = await bundle('services/offline-shell/service-worker.ts', { constants: { SHELL_FILES: shell } });
-  await writeFile(path.join(site, SERVICE_WORKER), script);
+  await writeFile(path.join(site, 'service-worker.js'), script);
 }
