@@ -1,4 +1,4 @@
-// Installs the packages if they are missing or differ from the lockfile. Prints nothing on standard output.
+// Installs the packages if they are missing, or differ from the lockfile or patches/. Prints nothing on standard output.
 import { spawnSync } from 'node:child_process';
 
 import { exclusively } from './support/exclusively.mjs';
@@ -16,10 +16,13 @@ function matchesLockfile(installed) {
   });
 }
 
+const succeeds = (...args) => spawnSync(process.execPath, args, { cwd: root }).status === 0;
+
+/** Applies those that are new. False when a package holds an older version of its patch. */
+const patchesApply = () => succeeds('node_modules/patch-package/index.js', '--error-on-fail');
+
 /** False after a change of Node version, since the addon is compiled for one. */
-function sqliteLoads() {
-  return spawnSync(process.execPath, ['-e', 'require("better-sqlite3")(":memory:")'], { cwd: root }).status === 0;
-}
+const sqliteLoads = () => succeeds('-e', 'require("better-sqlite3")(":memory:")');
 
 await exclusively('install', () => {
   // npm's own record of what it put in node_modules.
@@ -30,6 +33,10 @@ await exclusively('install', () => {
   } else if (!matchesLockfile(installed)) {
     console.error('Updating packages.');
     runNpm('install', '--no-save', ...FLAGS);
+  }
+  if (!patchesApply()) {
+    console.error('A patch has changed, so the packages are installed afresh.');
+    runNpm('ci', ...FLAGS);
   }
   if (!sqliteLoads()) {
     console.error(`Compiling SQLite for Node ${process.version}.`);

@@ -7,6 +7,7 @@ const lockfile = (packages) => JSON.stringify({ packages });
 const INSTALLED = {
   'node_modules/.package-lock.json': lockfile({ 'node_modules/a': { version: '1.0.0' } }),
   'node_modules/better-sqlite3/index.js': 'module.exports = () => {};',
+  'node_modules/patch-package/index.js': 'console.log("chatter");',
 };
 
 /** Runs the script in a made-up project, with an npm that only notes its command and chatters. */
@@ -41,6 +42,12 @@ test('installs a fresh clone, also after a run that was killed', () => {
 
 test.each([{}, { 'node_modules/a': { version: '0.9.0' } }])('updates stale packages in place: %j', (packages) => {
   expect(install({ ...INSTALLED, 'node_modules/.package-lock.json': lockfile(packages) })).toEqual(['install']);
+});
+
+test('applies a patch that arrived after the install, and starts afresh if it does not fit', () => {
+  const withPatcher = (script) => install({ ...INSTALLED, 'node_modules/patch-package/index.js': script });
+  expect(withPatcher('require("fs").appendFileSync("calls", "patch");')).toEqual(['patch']);
+  expect(withPatcher('process.exit(1);')).toEqual(['ci']);
 });
 
 test('recompiles SQLite when it was built for another Node', () => {
