@@ -27,8 +27,16 @@ const clock: Clock = {
 export async function serveApi(app: FastifyInstance, engine: Engine, settings: Settings): Promise<void> {
   const repository = createRepository(engine);
   const hub = await explained('Cannot write to the database', () =>
-    openHub({ repository, wakeups: engine.wakeups, hash: (text) => hash('sha256', text), clock, randomBytes }),
+    openHub({
+      repository,
+      wakeups: engine.wakeups,
+      hash: (text) => hash('sha256', text),
+      clock,
+      randomBytes,
+      onBackgroundError: (err) => app.log.warn({ err }, 'could not finish erasing a share'),
+    }),
   );
+  app.addHook('preClose', async () => hub.close());
 
   await app.register(async (api) => {
     // A tick's reply is below the plugin's 1 KB threshold, so only lists are compressed.
@@ -38,6 +46,8 @@ export async function serveApi(app: FastifyInstance, engine: Engine, settings: S
       // Ids are random, so trying harder saves few bytes and keeps a joiner waiting.
       brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
       zlibOptions: { level: 1 },
+      // At these levels a list takes less time to compress in place than to stream through the thread pool.
+      syncThreshold: 1_000_000,
     });
     await limitRates(api, settings);
     readBodiesAsJson(api);

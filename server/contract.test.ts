@@ -62,6 +62,15 @@ describe.each(['the stand-in', ...ENGINES])('the API on %s', (target) => {
     expect((await owner.list()).shares[0].members.map(({ name }) => name)).toEqual(['Ann', 'Member 2']);
   });
 
+  test("a person has one default name in all of a notebook's shares, and nobody else has it", async () => {
+    const { owner, member } = await household();
+    const all = await owner.create(null, 'Ann');
+    await device().accept(all);
+    await member.accept(all);
+    const rosters = (await owner.list()).shares.map(({ members }) => members.map(({ name }) => name).join());
+    expect(rosters.sort()).toEqual(['Ann,Member 2', 'Ann,Member 2,Member 3']);
+  });
+
   test('a tick wakes the other poll with that row alone, and beats a later edit', async () => {
     const { owner, member, milk } = await household();
     const waiting = member.pull(LONG);
@@ -141,6 +150,45 @@ describe.each(['the stand-in', ...ENGINES])('the API on %s', (target) => {
     const { owner, share } = await household();
     await owner.ok('DELETE', `/shares/${share.shareId}?erase=true`);
     expect(await owner.create(null)).toMatchObject({ items: [], stores: [] });
+  });
+
+  test('a long history is erased in batches, around what stays shared, before the notebook is shared again', async () => {
+    const { owner, member, store, milk } = await household();
+    const all = await owner.create(null);
+    for (let push = 0; push < 6; push += 1) {
+      await owner.push(...Array.from({ length: 200 }, newId).flatMap((id) => [add(id, 'present'), tick(id)]));
+    }
+    await owner.push(add(newId(), 'eggs', store.id), {
+      op: 'edit-item',
+      id: milk,
+      fields: { storeId: null },
+      at: Date.now() + 1000,
+    });
+    await owner.ok('DELETE', `/shares/${all.shareId}?erase=true`);
+    await expect(owner.list()).rejects.toThrow(/unknown-share/);
+
+    const { cursor } = await owner.create(null);
+    owner.cursor = cursor.replace(/\.\d+\./, '.0.');
+    for (const caller of [owner, member]) expect(names(await caller.pull())).toEqual(['', 'eggs']);
+  });
+
+  test("a store's members are not told which other stores an item has been in", async () => {
+    const { owner, member, store, share } = await household();
+    const [jeweller, ring] = [newStore('jeweller'), newId()];
+    await owner.create(null);
+    const move = { op: 'edit-item', id: ring, fields: { storeId: store.id }, at: Date.now() + 1000 };
+    const pushed = await owner.push({ op: 'add-store', store: jeweller }, add(ring, 'ring', jeweller.id), move);
+    expect(unpackItem(pushed.items.find(([id]) => id === ring)).formerStoreIds).toEqual([jeweller.id]);
+    expect(JSON.stringify([await member.pull(), await device().accept(share)])).not.toContain(jeweller.id);
+  });
+
+  test('erasing another share does not delete an item whose marks wait for it after a restore', async () => {
+    const { owner, member, store } = await household();
+    const [all, tea] = [await owner.create(null), newId()];
+    await member.push({ op: 'restore-item', item: [tea, [0, ''], [['bob', 1, true]], false] });
+    await owner.ok('DELETE', `/shares/${all.shareId}?erase=true`);
+    await member.push({ ...add(tea, 'tea', store.id), op: 'restore-item' });
+    expect(names(await member.list())).toEqual(['milk', 'tea']);
   });
 
   test('limits are refused clearly', async () => {

@@ -34,6 +34,11 @@ export function isOwner(member: MemberRecord | undefined): boolean {
   return member?.number === 1;
 }
 
+/** Such a share only marks that its rows are still being erased. */
+export function isErased(share: ShareRecord): boolean {
+  return share.members.length === 0;
+}
+
 function holds(share: ShareRecord, caller: Caller): boolean {
   const member = memberOf(share, caller);
   return share.stopped ? isOwner(member) : member !== undefined;
@@ -45,7 +50,7 @@ export function unknownShare(): ApiError {
 
 export function requireShare(head: Head, shareId: string, caller: Caller): { head: ExistingHead; share: ShareRecord } {
   const share = head.shares.find(({ id }) => id === shareId);
-  if (!share || !head.notebook) throw unknownShare();
+  if (!share || isErased(share) || !head.notebook) throw unknownShare();
   if (!holds(share, caller)) throw new ApiError('forbidden', 'You are not a member of this share.');
   return { head: { ...head, notebook: head.notebook }, share };
 }

@@ -1,4 +1,4 @@
-import { packItem, type PackedItem } from '../merge/packed';
+import { packItem, unpackItem, type PackedItem } from '../merge/packed';
 import { stubOf, type ItemRow } from '../merge/rows';
 import { covers, scopeOf, storesOf, type Scope } from '../merge/scope';
 import { formatCursor } from '../wire/cursor';
@@ -35,10 +35,12 @@ function newScope({ shares, scope, cursor }: Access): Scope {
   return new Set([...scope].filter((storeId) => !covers(known, storeId)));
 }
 
-async function openList(reader: NotebookReader, scope: Scope): Promise<PackedItem[]> {
-  if (scope.size === 0) return [];
-  const rows = await reader.openItemData(scope.has(null) ? null : storesOf(scope));
-  return JSON.parse(`[${rows.join(',')}]`) as PackedItem[];
+async function openList(reader: NotebookReader, scope: Scope, fresh: Scope): Promise<PackedItem[]> {
+  if (fresh.size === 0) return [];
+  const rows = await reader.openItemData(fresh.has(null) ? null : storesOf(fresh));
+  const items = JSON.parse(`[${rows.join(',')}]`) as PackedItem[];
+  if (scope.has(null)) return items;
+  return items.flatMap((item) => seenThrough(scope, unpackItem(item)) ?? []).map(packItem);
 }
 
 async function changedItems(
@@ -49,11 +51,12 @@ async function changedItems(
 ): Promise<Map<string, PackedItem>> {
   const items = new Map<string, PackedItem>();
   for (const record of since === null ? [] : await reader.itemsSince(since)) {
-    const row = seenThrough(scope, readItem(record));
+    const row = seenThrough(scope, readItem(record).row);
     if (row) items.set(row.id, packItem(row));
   }
   // An id outside the caller's shares gets the same answer as one that does not exist.
-  for (const [id, item] of named.items) items.set(id, packItem((item && seenThrough(scope, item)) ?? stubOf({ id })));
+  for (const [id, item] of named.items)
+    items.set(id, packItem((item && seenThrough(scope, item.row)) ?? stubOf({ id })));
   return items;
 }
 
@@ -76,7 +79,7 @@ export async function readChanges(
     .filter(({ id, version }) => covers(fresh, id) || named.storeIds.has(id) || (since !== null && version > since));
 
   const changed = await changedItems(reader, scope, since, named);
-  const open = (await openList(reader, fresh)).filter((item) => !changed.has(item[0]));
+  const open = (await openList(reader, scope, fresh)).filter((item) => !changed.has(item[0]));
 
   const shareIds = access.shares.map(({ id }) => id);
   const rosterStands =

@@ -4,10 +4,20 @@ import { randomId } from '../wire/ids';
 import { inviteLink } from '../wire/invite';
 import { isId, readAccept, readCreate, readPull, readPush, readStop, readToken } from '../wire/requests';
 import type { AcceptReply, Changes, CreateReply, DoneReply, PreviewReply, PushReply } from '../wire/types';
-import { accessTo, isOwner, memberOf, requireShare, unknownShare, type Caller, type ExistingHead } from './access';
+import {
+  accessTo,
+  isErased,
+  isOwner,
+  memberOf,
+  requireShare,
+  unknownShare,
+  type Caller,
+  type ExistingHead,
+} from './access';
 import { readChanges } from './changes';
+import { Eraser } from './eraser';
 import { longPoll } from './long-poll';
-import { eraseShare, previewShare, saveShare, saveSharedStore, withMember, withoutMember } from './membership';
+import { previewShare, saveShare, saveSharedStore, withMember, withoutMember } from './membership';
 import { applyPush } from './push';
 import type { Head, Hub, HubParts, NotebookWriter, ShareRecord } from './types';
 
@@ -22,7 +32,10 @@ function invalidInvite(): ApiError {
 }
 
 class Routes implements Hub {
-  constructor(private readonly parts: HubParts) {}
+  constructor(
+    private readonly parts: HubParts,
+    private readonly eraser: Eraser,
+  ) {}
 
   async create(token: string | undefined, body: unknown, origin: string): Promise<CreateReply> {
     const { hash, clock, randomBytes } = this.parts;
@@ -33,7 +46,7 @@ class Routes implements Hub {
     const notebookId = hash(`notebook:${token}:${request.notebookId}`).slice(0, 32);
     const secretOf = (shareId: string): string => hash(`invite:${token}:${shareId}`).slice(0, 32);
 
-    return this.write(notebookId, async (writer, before) => {
+    return this.writeOnceErased(notebookId, async (writer, before) => {
       const existing = before.shares.find((share) => share.storeId === storeId && !share.stopped);
       const shareId = existing?.id ?? randomId(randomBytes, SHARE_ID_LENGTH);
       const secret = secretOf(shareId);
@@ -85,10 +98,23 @@ class Routes implements Hub {
   async stop(token: string | undefined, shareId: string, query: unknown): Promise<Changes | DoneReply> {
     const caller = this.identify(token);
     const { since, erase } = readStop(query);
-    return this.write(await this.notebookOf(shareId), async (writer, stored) => {
-      const { head: before, share } = requireShare(stored, shareId, caller);
-      if (!isOwner(memberOf(share, caller))) throw new ApiError('forbidden', 'Only the owner stops sharing.');
-      if (erase) return eraseShare(writer, before, shareId).then(() => DONE);
+    const notebookId = await this.notebookOf(shareId);
+    const owned = (stored: Head): { head: ExistingHead; share: ShareRecord } => {
+      const held = requireShare(stored, shareId, caller);
+      if (!isOwner(memberOf(held.share, caller))) throw new ApiError('forbidden', 'Only the owner stops sharing.');
+      return held;
+    };
+
+    if (erase) {
+      const progress = await this.write(notebookId, (writer, stored) => {
+        const { head, share } = owned(stored);
+        return this.eraser.begin(writer, head, share);
+      });
+      this.eraser.finishInBackground(notebookId, shareId, progress);
+      return DONE;
+    }
+    return this.write(notebookId, async (writer, stored) => {
+      const { head: before, share } = owned(stored);
       const head = share.stopped ? before : await saveShare(writer, before, { ...share, stopped: true });
       const access = accessTo(head.shares, before.notebook, { caller, shareId, since });
       return readChanges(writer, head, access, this.parts.clock.now());
@@ -124,6 +150,10 @@ class Routes implements Hub {
     return reply;
   }
 
+  close(): void {
+    this.eraser.close();
+  }
+
   private identify(token: string | undefined): Caller {
     const tokenHash = this.parts.hash(readToken(token));
     return { tokenHash, memberId: this.parts.hash(`member:${tokenHash}`).slice(0, 16) };
@@ -144,6 +174,21 @@ class Routes implements Hub {
     return result;
   }
 
+  /** A new share must not take over the rows of one that is still being erased. */
+  private async writeOnceErased<Result>(
+    notebookId: string,
+    work: (writer: NotebookWriter, head: Head) => Promise<Result>,
+  ): Promise<Result> {
+    for (;;) {
+      const outcome = await this.write(notebookId, async (writer, head) => {
+        const erased = head.shares.find(isErased);
+        return erased ? { erased } : { result: await work(writer, head) };
+      });
+      if (!outcome.erased) return outcome.result;
+      await this.eraser.finish(notebookId, outcome.erased.id);
+    }
+  }
+
   /** Adds the caller to a share, unless it is in it already. */
   private async admit(
     writer: NotebookWriter,
@@ -153,12 +198,15 @@ class Routes implements Hub {
     name: string | null,
   ): Promise<ExistingHead> {
     if (memberOf(share, caller)) return requireShare(head, share.id, caller).head;
-    return saveShare(writer, head, withMember(share, caller, name, this.parts.clock.now()));
+    return saveShare(writer, head, withMember(head, share, caller, name, this.parts.clock.now()));
   }
 }
 
 /** Starts a new epoch, by which phones notice a database that was restored from a backup. */
 export async function openHub(parts: HubParts): Promise<Hub> {
   await parts.repository.startEpoch(randomId(parts.randomBytes, EPOCH_LENGTH));
-  return new Routes(parts);
+  const eraser = new Eraser(parts);
+  for (const { notebookId, shareId } of await parts.repository.sharesWithoutMembers())
+    eraser.finishInBackground(notebookId, shareId);
+  return new Routes(parts, eraser);
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import { targetOf, type ItemChange } from '../merge/changes';
 import { pullBackRow } from '../merge/future';
+import { withFormerStores } from '../merge/merge';
 import { packItem, unpackItem } from '../merge/packed';
 import { reduceItem } from '../merge/reducer';
 import { isOpen, isStub, stubOf, type ItemRow } from '../merge/rows';
@@ -8,14 +9,9 @@ import { covers, storesOf } from '../merge/scope';
 import type { ChangeResult } from '../wire/types';
 import type { Batch } from './batch';
 import { pullBackEdit } from './pull-back';
-import { isWithin, wasWithin, type Kept, type Notes } from './records';
+import { isWithin, wasWithin, type Kept } from './records';
 
 type Held = Kept<ItemRow> | undefined;
-
-function withFormerStores(notes: Notes, storeIds: readonly string[]): Notes {
-  if (storeIds.length === 0) return notes;
-  return { ...notes, formerStoreIds: [...new Set([...(notes.formerStoreIds ?? []), ...storeIds])] };
-}
 
 /** Runs the reducer, and keeps the result unless it would leave the caller's shares or pass the limit. */
 function reduce(batch: Batch, held: Held, change: ItemChange, notes = held?.notes ?? {}): ChangeResult {
@@ -30,30 +26,31 @@ function reduce(batch: Batch, held: Held, change: ItemChange, notes = held?.note
   if (from === undefined && isOpen(row) && batch.openItems >= LIMITS.openItems) return 'too-many-items';
 
   batch.openItems += Number(isOpen(row)) - Number(before !== undefined && isOpen(before));
-  batch.putItem({ row, notes: isPlacedAnew && from ? withFormerStores(notes, [from]) : notes });
+  batch.putItem({ row, notes });
   return 'ok';
 }
 
 function putRow(batch: Batch, held: Held, change: Extract<ItemChange, { item: unknown }>): ChangeResult {
   const { scope } = batch.access;
   const offered = pullBackRow(unpackItem(change.item), batch.now);
-  const marks: ItemChange = { op: 'restore-item', item: packItem(stubOf(offered)) };
+  const restore = (row: ItemRow): ChangeResult => reduce(batch, held, { op: 'restore-item', item: packItem(row) });
 
   // Otherwise anyone who knew an item's id could move it into their own share, and read it.
-  if (held && !isStub(held.row) && !isWithin(scope, held))
-    return wasWithin(scope, held) ? reduce(batch, held, marks) : 'ok';
+  if (held && !isStub(held.row) && !isWithin(scope, held.row))
+    return wasWithin(scope, held.row) ? restore(stubOf(offered)) : 'ok';
   if (isStub(offered)) {
     // After a restore the marks may arrive before their item, and then wait for it in a stub.
     const isWaiting = !held || isStub(held.row);
-    return reduce(batch, held, marks, isWaiting ? withFormerStores(held?.notes ?? {}, storesOf(scope)) : held.notes);
+    return restore(withFormerStores(stubOf(offered), isWaiting ? storesOf(scope) : []));
   }
   const { storeId } = offered.fields;
   const fields = { ...offered.fields, storeId: storeId && batch.unalias(storeId) };
-  return reduce(batch, held, { op: change.op, item: packItem({ ...offered, fields }) });
+  const formerStoreIds = offered.formerStoreIds.map((id) => batch.unalias(id)).filter((id) => covers(scope, id));
+  return reduce(batch, held, { op: change.op, item: packItem({ ...offered, fields, formerStoreIds }) });
 }
 
 function editRow(batch: Batch, held: Kept<ItemRow>, change: Extract<ItemChange, { op: 'edit-item' }>): ChangeResult {
-  if (!isWithin(batch.access.scope, held)) return 'not-allowed';
+  if (!isWithin(batch.access.scope, held.row)) return 'not-allowed';
   const timed = pullBackEdit(held, change, batch.access.caller.memberId, batch.now);
   if (!timed) return 'ok';
   const { storeId } = change.fields;
@@ -65,6 +62,6 @@ export function applyItemChange(batch: Batch, change: ItemChange): ChangeResult 
   const held = batch.items.get(targetOf(change));
   if ('item' in change) return putRow(batch, held, change);
   // A tick or a delete follows an item out of the caller's share. An item that was never in it might as well not exist.
-  if (!held || !wasWithin(batch.access.scope, held)) return 'ok';
+  if (!held || !wasWithin(batch.access.scope, held.row)) return 'ok';
   return change.op === 'edit-item' ? editRow(batch, held, change) : reduce(batch, held, change);
 }

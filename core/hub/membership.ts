@@ -1,12 +1,12 @@
 import { LIMITS } from '../limits';
 import { pullBackRow } from '../merge/future';
-import { isLive, isStub, stubOf, type StoreRow } from '../merge/rows';
-import { covers, scopeOf, storesOf } from '../merge/scope';
+import { isLive, type StoreRow } from '../merge/rows';
+import { covers, scopeOf } from '../merge/scope';
 import { ApiError } from '../wire/errors';
 import type { PreviewReply } from '../wire/types';
 import { isOwner, memberOf, nextVersion, withShare, type Caller, type ExistingHead } from './access';
 import { displayName } from './changes';
-import { readItem, readStore, wasWithin, writeItem, writeStore } from './records';
+import { readStore, writeStore } from './records';
 import type { Head, NotebookReader, NotebookWriter, ShareRecord } from './types';
 
 export async function saveShare(writer: NotebookWriter, head: Head, share: ShareRecord): Promise<ExistingHead> {
@@ -16,11 +16,24 @@ export async function saveShare(writer: NotebookWriter, head: Head, share: Share
   return { ...head, notebook, shares: withShare(head.shares, share) };
 }
 
-export function withMember(share: ShareRecord, caller: Caller, name: string | null, now: number): ShareRecord {
+/** A person has one number in all of a notebook's shares, so that no two people are both "Member 2". */
+function numberOf({ shares }: Head, caller: Caller): number {
+  const members = shares.flatMap((share) => share.members);
+  const known = members.find(({ tokenHash }) => tokenHash === caller.tokenHash);
+  return known?.number ?? Math.max(0, ...members.map(({ number }) => number)) + 1;
+}
+
+export function withMember(
+  head: Head,
+  share: ShareRecord,
+  caller: Caller,
+  name: string | null,
+  now: number,
+): ShareRecord {
   if (share.members.length >= LIMITS.members) {
     throw new ApiError('too-many-members', `A share has at most ${LIMITS.members} members.`);
   }
-  const number = Math.max(0, ...share.members.map((member) => member.number)) + 1;
+  const number = numberOf(head, caller);
   const member = { tokenHash: caller.tokenHash, id: caller.memberId, number, name, namedAt: 0, joinedAt: now };
   return { ...share, members: [...share.members, member] };
 }
@@ -61,26 +74,4 @@ export async function previewShare(reader: NotebookReader, share: ShareRecord): 
     ownerName: share.members.filter(isOwner).map(displayName).join(),
     itemCount: await reader.countOpenItems(share.storeId),
   };
-}
-
-/** Forgets a share, and every row that no other share covers. */
-export async function eraseShare(writer: NotebookWriter, head: ExistingHead, shareId: string): Promise<void> {
-  const scope = scopeOf(head.shares.filter(({ id }) => id !== shareId));
-  if (scope.size === 0) return writer.deleteNotebook();
-
-  const notebook = nextVersion(head, { roster: true });
-  await writer.putNotebook(notebook);
-  await writer.deleteShare(shareId);
-  if (scope.has(null)) return;
-
-  // A member who has not yet heard that an item left their store still has to, so that much of it stays.
-  const erased = (await writer.keepOnlyStores(storesOf(scope))).map(readItem);
-  const stubs = erased
-    .filter((item) => wasWithin(scope, item))
-    .map(({ row, notes }) => ({
-      // Marks that wait for their item after a restore must not delete it when it comes.
-      row: isStub(row) ? row : stubOf({ ...row, deleted: true }),
-      notes: { formerStoreIds: notes.formerStoreIds },
-    }));
-  await writer.putItems(stubs.map((stub) => writeItem(stub, notebook.version)));
 }

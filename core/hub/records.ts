@@ -5,8 +5,6 @@ import type { ItemRecord, StoreRecord } from './types';
 
 /** What only the server knows of a row. */
 export interface Notes {
-  /** Stores that the item has left. Their members may hold it, so they still hear of its ticks. */
-  formerStoreIds?: readonly string[];
   /** Edits whose far-future time was pulled back, so that a repeat is not taken for a later edit. */
   pulledBack?: readonly string[];
 }
@@ -41,16 +39,16 @@ export function writeStore({ row, notes }: Kept<StoreRow>, version: number): Sto
   return { id: row.id, version, data: JSON.stringify(row), notes: writeNotes(notes) };
 }
 
-export function isWithin(scope: Scope, item: Kept<ItemRow>): boolean {
-  return !isStub(item.row) && covers(scope, item.row.fields.storeId);
+export function isWithin(scope: Scope, row: ItemRow): boolean {
+  return !isStub(row) && covers(scope, row.fields.storeId);
 }
 
-export function wasWithin(scope: Scope, item: Kept<ItemRow>): boolean {
-  return covers(scope, item.row.fields.storeId) || (item.notes.formerStoreIds ?? []).some((id) => scope.has(id));
+export function wasWithin(scope: Scope, row: ItemRow): boolean {
+  return covers(scope, row.fields.storeId) || row.formerStoreIds.some((id) => scope.has(id));
 }
 
-/** The one gate that changed items leave by: whole inside the scope, a stub once they have left it, else nothing. */
-export function seenThrough(scope: Scope, item: Kept<ItemRow>): ItemRow | null {
-  if (isWithin(scope, item)) return item.row;
-  return wasWithin(scope, item) ? stubOf(item.row, item.row.stamps.storeId) : null;
+/** The one gate that items leave by: whole inside the scope, a stub once they have left it, else nothing. */
+export function seenThrough(scope: Scope, row: ItemRow): ItemRow | null {
+  if (isWithin(scope, row)) return { ...row, formerStoreIds: row.formerStoreIds.filter((id) => covers(scope, id)) };
+  return wasWithin(scope, row) ? stubOf(row, row.stamps.storeId) : null;
 }

@@ -20,7 +20,7 @@ export interface MemberRecord {
   tokenHash: string;
   /** The public id, which others see. */
   id: string;
-  /** The order of joining, from 1, which is the owner. */
+  /** The order of joining the notebook's shares, from 1, which is the owner. */
   number: number;
   name: string | null;
   namedAt: number;
@@ -81,11 +81,10 @@ export interface NotebookWriter extends NotebookReader {
   putItems(items: readonly ItemRecord[]): Promise<void>;
   /** With its members. */
   deleteShare(shareId: string): Promise<void>;
-  /**
-   * Deletes every other store, and every item that is not in one of these, storeless ones too.
-   * Resolves to those of the deleted items whose `notes` are not null.
-   */
-  keepOnlyStores(storeIds: readonly string[]): Promise<ItemRecord[]>;
+  deleteStores(ids: readonly string[]): Promise<void>;
+  deleteItems(ids: readonly string[]): Promise<void>;
+  /** The `count` items that come next after this version, and the rest of the last one's version. */
+  itemBatch(version: number, count: number): Promise<ItemRecord[]>;
   /** With everything in it. */
   deleteNotebook(): Promise<void>;
 }
@@ -94,6 +93,8 @@ export interface Repository {
   /** Makes this the epoch of every process that shares the database. */
   startEpoch(epoch: string): Promise<void>;
   notebookIdOf(shareId: string): Promise<string | null>;
+  /** Called once, at the start. */
+  sharesWithoutMembers(): Promise<{ notebookId: string; shareId: string }[]>;
   /** `work` sees one consistent state. */
   read<Result>(notebookId: string, work: (notebook: NotebookReader) => Promise<Result>): Promise<Result>;
   /**
@@ -118,6 +119,8 @@ export interface HubParts {
   hash(text: string): string;
   clock: Clock;
   randomBytes: RandomBytes;
+  /** Told of a failure that no request was waiting on. The work is tried again. */
+  onBackgroundError(error: unknown): void;
 }
 
 type Token = string | undefined;
@@ -135,4 +138,6 @@ export interface Hub {
   /** Aborting `signal` makes a waiting poll answer at once, for a closed connection or a shutdown. */
   pull(token: Token, shareId: string, query: unknown, signal?: AbortSignal): Promise<Changes>;
   push(token: Token, shareId: string, body: unknown): Promise<PushReply>;
+  /** Stops erasing in the background. The next start carries on. */
+  close(): void;
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { isStub, type ItemRow, type Stamp, type Stamped, type Tick } from './rows';
 
 // Each of these returns the very row that it was given when nothing changes, so callers can compare by identity.
@@ -42,11 +43,28 @@ export function mergeMarks(row: ItemRow, other: ItemRow): ItemRow {
   return other.deleted ? markDeleted(ticked) : ticked;
 }
 
+export function withFormerStores(row: ItemRow, storeIds: readonly (string | null)[]): ItemRow {
+  const news = storeIds.filter((id) => id !== null).filter((id) => !row.formerStoreIds.includes(id));
+  if (news.length === 0) return row;
+  return { ...row, formerStoreIds: [...new Set([...row.formerStoreIds, ...news])].slice(-LIMITS.stores) };
+}
+
+/** Notes the stores in which other versions of the row have it. */
+export function movedFrom(row: ItemRow, ...versions: ItemRow[]): ItemRow {
+  const elsewhere = versions.filter((other) => !isStub(other) && other.fields.storeId !== row.fields.storeId);
+  return withFormerStores(
+    row,
+    elsewhere.map(({ fields }) => fields.storeId),
+  );
+}
+
 export function mergeItems(row: ItemRow, other: ItemRow): ItemRow {
-  if (isStub(other)) return mergeMarks(row, other);
-  const dated = isStub(row) ? { ...row, createdAt: other.createdAt } : row;
-  return mergeMarks(
+  const marked = withFormerStores(mergeMarks(row, other), other.formerStoreIds);
+  if (isStub(other)) return marked;
+  const dated = isStub(row) ? { ...marked, createdAt: other.createdAt } : marked;
+  return movedFrom(
     mergeFields(dated, other.fields, (field) => other.stamps[field]),
+    row,
     other,
   );
 }

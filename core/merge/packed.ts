@@ -14,25 +14,41 @@ type PackedWhole = readonly [
   stamps: string | FieldStamps,
   ticks: readonly Tick[],
   deleted: boolean,
+  formerStoreIds?: readonly string[],
 ];
 
-type PackedStub = readonly [id: string, moved: Stamp, ticks: readonly Tick[], deleted: boolean];
+type PackedStub = readonly [
+  id: string,
+  moved: Stamp,
+  ticks: readonly Tick[],
+  deleted: boolean,
+  /** Only in the server's database. */
+  formerStoreIds?: readonly string[],
+];
 
 /** An item as it travels and as it is stored: about a third of the size of its JSON with names. */
 export type PackedItem = PackedWhole | PackedStub;
 
+function isPackedStub(packed: PackedItem): packed is PackedStub {
+  return Array.isArray(packed[1]);
+}
+
 export function packItem(row: ItemRow): PackedItem {
   const { id, createdAt, fields, stamps, ticks, deleted } = row;
-  if (isStub(row)) return [id, stamps.storeId, ticks, deleted];
+  const former: [] | [readonly string[]] = row.formerStoreIds.length > 0 ? [row.formerStoreIds] : [];
+  if (isStub(row)) return [id, stamps.storeId, ticks, deleted, ...former];
   const each: FieldStamps = [stamps.storeId, stamps.name, stamps.amount, stamps.category, stamps.iconKey];
   const author = stamps.name[1];
   const unedited = each.every((stamp) => stamp[0] === createdAt && stamp[1] === author);
   const { storeId, name, amount, category, iconKey } = fields;
-  return [id, storeId, name, amount, category, iconKey, createdAt, unedited ? author : each, ticks, deleted];
+  return [id, storeId, name, amount, category, iconKey, createdAt, unedited ? author : each, ticks, deleted, ...former];
 }
 
 export function unpackItem(packed: PackedItem): ItemRow {
-  if (packed.length === 4) return stubOf({ id: packed[0], ticks: packed[2], deleted: packed[3] }, packed[1]);
+  if (isPackedStub(packed)) {
+    const [id, moved, ticks, deleted, formerStoreIds = []] = packed;
+    return { ...stubOf({ id, ticks, deleted }, moved), formerStoreIds };
+  }
   // Indexed, because destructuring an array goes through its iterator, and a join does this thousands of times.
   const each = packed[7];
   return {
@@ -45,5 +61,6 @@ export function unpackItem(packed: PackedItem): ItemRow {
         : { storeId: each[0], name: each[1], amount: each[2], category: each[3], iconKey: each[4] },
     ticks: packed[8],
     deleted: packed[9],
+    formerStoreIds: packed[10] ?? [],
   };
 }

@@ -1,5 +1,5 @@
 import type { ItemChange, StoreChange } from './changes';
-import { markDeleted, mergeFields, mergeItems, mergeTick } from './merge';
+import { markDeleted, mergeFields, mergeItems, mergeTick, movedFrom } from './merge';
 import { unpackItem } from './packed';
 import { isStub, type ItemRow, type StoreRow } from './rows';
 
@@ -13,7 +13,12 @@ export function reduceItem(row: ItemRow | undefined, change: ItemChange, by: str
     case 'restore-item':
       return mergeItems(row, unpackItem(change.item));
     case 'edit-item':
-      return isStub(row) ? row : mergeFields(row, change.fields, () => [change.at, by]);
+      return isStub(row)
+        ? row
+        : movedFrom(
+            mergeFields(row, change.fields, () => [change.at, by]),
+            row,
+          );
     case 'tick':
     case 'untick':
       return mergeTick(row, [by, change.at, change.op === 'untick']);

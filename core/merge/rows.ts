@@ -23,6 +23,8 @@ export interface ItemRow extends Stamped<ItemFields> {
   createdAt: number;
   ticks: readonly Tick[];
   deleted: boolean;
+  /** Shared stores that the item has left. Their members may hold it, so their ticks count and they hear of others'. */
+  formerStoreIds: readonly string[];
 }
 
 export interface StoreFields {
@@ -51,7 +53,7 @@ export function itemStamps(stamp: Stamp): ItemRow['stamps'] {
 }
 
 export function newItemRow(id: string, fields: ItemFields, stamp: Stamp): ItemRow {
-  return { id, createdAt: stamp[0], fields, stamps: itemStamps(stamp), ticks: [], deleted: false };
+  return { id, createdAt: stamp[0], fields, stamps: itemStamps(stamp), ticks: [], deleted: false, formerStoreIds: [] };
 }
 
 export function newStoreRow(id: string, fields: StoreFields, stamp: Stamp): StoreRow {
@@ -68,6 +70,7 @@ export function stubOf(row: Pick<ItemRow, 'id'> & Partial<ItemRow>, moved: Stamp
     stamps: { ...itemStamps(NEVER), storeId: moved },
     ticks: row.ticks ?? [],
     deleted: row.deleted ?? false,
+    formerStoreIds: [],
   };
 }
 

@@ -42,8 +42,8 @@ export async function readTables(sql: Sql): Promise<Tables> {
   return { ...(Object.fromEntries(plain) as Omit<Tables, 'items'>), items };
 }
 
-async function readItems(sql: Sql, condition: string, param: SqlValue): Promise<ItemRecord[]> {
-  const [row] = await sql.all<{ json: string }>(itemsWhere(condition), [param]);
+async function readItems(sql: Sql, condition: string, ...params: SqlValue[]): Promise<ItemRecord[]> {
+  const [row] = await sql.all<{ json: string }>(itemsWhere(condition), params);
   return parseItems(row?.json);
 }
 
@@ -54,4 +54,18 @@ export function readItemsById(sql: Sql, ids: readonly string[]): Promise<ItemRec
 /** Finished ones too, so this reads the whole table. */
 export function readSharedItems(sql: Sql, notebookId: string): Promise<ItemRecord[]> {
   return readItems(sql, 'notebook_id = ? AND is_shared = 1', notebookId);
+}
+
+/** Looks at the next `count` rows for those whose notebook has gone. `end` is where to go on from, if anywhere. */
+export async function readOrphans(
+  sql: Sql,
+  after: number,
+  count: number,
+): Promise<{ orphans: ItemRecord[]; end: number | null }> {
+  const [last] = await sql.all<{ n: number }>(
+    'SELECT rowid AS n FROM items WHERE rowid > ? ORDER BY rowid LIMIT 1 OFFSET ?',
+    [after, count - 1],
+  );
+  const condition = 'rowid > ? AND rowid <= ? AND notebook_id NOT IN (SELECT id FROM notebooks)';
+  return { orphans: await readItems(sql, condition, after, last?.n ?? Number.MAX_SAFE_INTEGER), end: last?.n ?? null };
 }

@@ -15,6 +15,8 @@ export interface DeviceRecord {
   /** The server's time less the phone's. */
   clockOffset: number;
   serverEpoch: string | null;
+  /** How far the text of finished items has been cleared since a notebook left the phone, or null when it all has. */
+  sweptTo: number | null;
   /** The latest keys given to `addItems`. */
   onceKeys: readonly string[];
 }
@@ -59,10 +61,13 @@ export interface UndoEntry {
   itemIds: readonly string[];
 }
 
-/** A Leave or a Stop sharing, remembered because a server restored from a backup forgets it. */
+/** The end of a share on this phone, remembered because a server restored from a backup forgets it. */
 export interface Farewell {
   shareId: string;
+  notebookId: string;
   kind: 'leave' | 'stop';
+  /** A cursor at which the server had every tick that the phone has, if there is one. */
+  since: string | null;
   at: number;
   isDue: boolean;
 }
@@ -85,8 +90,8 @@ export type TableName = keyof Records;
 export type Tables = { [Name in TableName]: Map<string, Records[Name]> };
 
 export interface Writes {
-  /** Run first. Takes the finished items too, which are not in memory. */
-  erasedNotebookIds: readonly string[];
+  /** Run first. Deletes every finished item. */
+  forgetsHistory: boolean;
   /** A record, or undefined to delete it. */
   tables: { [Name in TableName]: ReadonlyMap<string, Records[Name] | undefined> };
 }

@@ -28,9 +28,8 @@ function itemPuts(records: ReadonlyMap<string, ItemRecord | undefined>): Stateme
   return [text, rows];
 }
 
-function statementsFor({ erasedNotebookIds, tables }: Writes): Statement[] {
+function statementsFor({ tables }: Writes): Statement[] {
   const statements: Statement[] = [
-    ['DELETE FROM items WHERE notebook_id IN (SELECT value FROM json_each(?))', erasedNotebookIds],
     deletions('items', tables.items),
     itemPuts(tables.items),
     ...PLAIN_TABLES.flatMap((name) => [deletions(name, tables[name]), plainPuts(name, tables[name])]),
@@ -42,9 +41,10 @@ function statementsFor({ erasedNotebookIds, tables }: Writes): Statement[] {
 export async function save(sql: Sql, writes: Writes): Promise<void> {
   const statements = statementsFor(writes);
   const run = async (): Promise<void> => {
+    if (writes.forgetsHistory) await sql.exec('DELETE FROM items WHERE is_open = 0');
     for (const [text, rows] of statements) await sql.run(text, [JSON.stringify(rows)]);
   };
-  if (statements.length > 1) return inTransaction(sql, run);
+  if (statements.length > 1 || writes.forgetsHistory) return inTransaction(sql, run);
   // One statement is a transaction by itself.
   await run().catch((cause: unknown) => {
     throw new Problem('save-failed', { cause });

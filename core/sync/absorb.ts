@@ -8,11 +8,11 @@ import { absorbItems, absorbStores } from './absorb-rows';
 import { keepPrivately } from './copies';
 import type { Draft } from './draft';
 import { endShares } from './ending';
+import { repeatFarewells } from './farewells';
 import { uploadEverything, uploadNewlyShared } from './uploads';
 
 /** Below this, the difference is only the time that a reply takes. */
 const CLOCK_SLACK_MS = 2000;
-const FAREWELL_MEMORY_MS = 365 * 24 * 3600 * 1000;
 
 export interface Exchange {
   notebookId: string;
@@ -36,12 +36,8 @@ function isInOrder(heldCursor: string | null, { since, reply }: Exchange): boole
 function noteServer(draft: Draft, { now, epoch }: Changes): void {
   if (Math.abs(now - draft.now()) > CLOCK_SLACK_MS) draft.setServerTime(now);
   if (epoch === draft.device.serverEpoch) return;
-  // The server has started again, perhaps from a backup in which these shares still stand.
   draft.device = { ...draft.device, serverEpoch: epoch };
-  for (const farewell of draft.farewells.values()) {
-    if (!farewell.isDue && now - farewell.at > FAREWELL_MEMORY_MS) draft.farewells.delete(farewell.shareId);
-    else draft.farewells.set(farewell.shareId, { ...farewell, isDue: true });
-  }
+  repeatFarewells(draft);
 }
 
 function noteShares(draft: Draft, notebook: NotebookRecord, { reply, granted }: Exchange): void {

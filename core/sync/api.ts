@@ -1,5 +1,4 @@
 import type { Change } from '../merge/changes';
-import type { Farewell } from '../storage/records';
 import type { ErrorCode } from '../wire/errors';
 import { errorCodeOf, isReply, type ReplyKind } from '../wire/replies';
 import type {
@@ -56,8 +55,8 @@ export class Api {
     return this.call('accept', { method: 'POST', path: `/shares/${shareId}/accept`, body });
   }
 
-  pull(shareId: string, since: string, wait: number, signal?: AbortSignal): Promise<Changes | null> {
-    const path = `/shares/${shareId}/changes?since=${since}&wait=${wait}`;
+  pull(shareId: string, since: string | null, wait: number, signal?: AbortSignal): Promise<Changes | null> {
+    const path = `/shares/${shareId}/changes?since=${since ?? ''}&wait=${wait}`;
     return unlessGone(this.call<Changes>('changes', { method: 'GET', path, signal }));
   }
 
@@ -70,12 +69,12 @@ export class Api {
     return unlessGone(this.call<Changes>('changes', { method: 'DELETE', path: `/shares/${shareId}?since=${since}` }));
   }
 
-  async sayFarewell({ shareId, kind }: Farewell): Promise<void> {
-    const request: HttpRequest =
-      kind === 'leave'
-        ? { method: 'POST', path: `/shares/${shareId}/leave`, body: {} }
-        : { method: 'DELETE', path: `/shares/${shareId}?erase=true` };
-    await unlessGone(this.call('done', request));
+  async erase(shareId: string): Promise<void> {
+    await unlessGone(this.call('done', { method: 'DELETE', path: `/shares/${shareId}?erase=true` }));
+  }
+
+  async leave(shareId: string): Promise<void> {
+    await unlessGone(this.call('done', { method: 'POST', path: `/shares/${shareId}/leave`, body: {} }));
   }
 
   close(): void {

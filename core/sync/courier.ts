@@ -1,25 +1,15 @@
-import { LIMITS } from '../limits';
-import type { PendingChange } from '../storage/records';
 import type { Api } from './api';
+import { batchLength } from './batches';
 import { receive, routeTo } from './exchange';
+import { dueFarewells, sayFarewells } from './farewells';
 import { Lane } from './lane';
 import type { Ledger } from './ledger';
 import type { Clock } from './ports';
 import { Problem } from './problem';
 import { retryDelay } from './timing';
 
-/** A character takes up to three bytes, and the cursor needs some room too. */
-const BATCH_CHARACTERS = LIMITS.pushBytes / 4;
 /** One lost poll is no news. */
 const FAILED_PULLS_TO_SHOW = 2;
-
-function firstBatch(queue: readonly PendingChange[]): PendingChange[] {
-  let characters = 0;
-  return queue.slice(0, LIMITS.pushChanges).filter(({ change }) => {
-    characters += JSON.stringify(change).length;
-    return characters <= BATCH_CHARACTERS;
-  });
-}
 
 /** Carries changes to and from the server: one push at a time, at once, and after a failure, with backoff. */
 export class Courier {
@@ -56,17 +46,15 @@ export class Courier {
   async deliver(notebookId?: string): Promise<void> {
     for (;;) {
       // These go first: a share that a restored server has brought back must not get anything new.
-      await this.sayFarewells();
+      await sayFarewells(this.ledger, this.api);
       const saved = this.ledger.read();
       const route = notebookId ? routeTo(saved.notebooks.get(notebookId)) : null;
-      const entries = route ? firstBatch(saved.queued(route.notebookId)) : [];
-      if (!route || entries.length === 0) return;
+      const queue = route ? saved.queued(route.notebookId) : [];
+      if (!route || queue.length === 0) return;
 
-      const reply = await this.api.push(
-        route.shareId,
-        route.since,
-        entries.map(({ change }) => change),
-      );
+      const changes = queue.map(({ change }) => change);
+      const entries = queue.slice(0, batchLength(changes));
+      const reply = await this.api.push(route.shareId, route.since, changes.slice(0, entries.length));
       if (reply && !reply.reset && reply.results.length !== entries.length) throw new Problem('offline');
       await this.ledger.transact((draft) => receive(draft, route, reply, { entries, results: reply?.results ?? [] }));
     }
@@ -94,13 +82,7 @@ export class Courier {
   }
 
   private hasWork(): boolean {
-    return (
-      this.ledger.pending > 0 ||
-      this.ledger
-        .read()
-        .farewells.values()
-        .some(({ isDue }) => isDue)
-    );
+    return this.ledger.pending > 0 || dueFarewells(this.ledger.read()).length > 0;
   }
 
   private schedule(): Promise<void> {
@@ -136,31 +118,13 @@ export class Courier {
 
   /** Resolves to whether everything went. One notebook's trouble does not hold up the others. */
   private async deliverAll(): Promise<boolean> {
-    const notebookIds = new Set(
-      this.ledger
-        .read()
-        .queue.values()
-        .map(({ notebookId }) => notebookId),
-    );
+    const { queue } = this.ledger.read();
+    const notebookIds = new Set(queue.values().map(({ notebookId }) => notebookId));
     let delivered = true;
     for (const notebookId of notebookIds.size > 0 ? notebookIds : [undefined]) {
       await this.deliver(notebookId).catch(() => (delivered = false));
     }
     return delivered;
-  }
-
-  private async sayFarewells(): Promise<void> {
-    for (const farewell of this.ledger
-      .read()
-      .farewells.values()
-      .filter(({ isDue }) => isDue)) {
-      await this.api.sayFarewell(farewell);
-      await this.ledger.transact((draft) => {
-        // If it was set again meanwhile, the server has been restarted, and must hear it again.
-        if (draft.farewells.get(farewell.shareId) === farewell)
-          draft.farewells.set(farewell.shareId, { ...farewell, isDue: false });
-      });
-    }
   }
 
   private showHealth(): void {

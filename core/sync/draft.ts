@@ -1,6 +1,6 @@
 import type { Change } from '../merge/changes';
-import { isOpen, type Stamp } from '../merge/rows';
-import { readItemsById, readSharedItems } from '../storage/read';
+import { isOpen, type ItemRow, type Stamp } from '../merge/rows';
+import { readItemsById, readOrphans, readSharedItems } from '../storage/read';
 import type { DeviceRecord, ItemRecord, PendingChange, Records, Tables, Writes } from '../storage/records';
 import { randomId } from '../wire/ids';
 import type { Clock, RandomBytes, Sql } from './ports';
@@ -30,9 +30,10 @@ export class Draft {
   readonly farewells: Table<Records['farewells']>;
   readonly memos: Table<unknown>;
   readonly notices: Notice[] = [];
+  /** Set to delete every finished item. */
+  forgetsHistory = false;
 
   private readonly devices: Table<DeviceRecord>;
-  private readonly erasedNotebookIds: string[] = [];
 
   constructor(private readonly session: Session) {
     const { tables } = session;
@@ -101,24 +102,30 @@ export class Draft {
     if (absent.length > 0) this.remember(await readItemsById(this.session.sql, absent));
   }
 
-  /** Resolves to the ids of all of a notebook's shared items. */
-  async recallShared(notebookId: string): Promise<string[]> {
-    return this.remember(await readSharedItems(this.session.sql, notebookId));
+  /** All of a notebook's shared items, finished ones too. */
+  async recallShared(notebookId: string): Promise<ItemRow[]> {
+    const records = await readSharedItems(this.session.sql, notebookId);
+    this.remember(records);
+    return records.flatMap(({ row }) => this.items.get(row.id)?.row ?? []);
   }
 
-  /** With its stores, its queue and all its items. */
+  readOrphans(after: number, count: number): ReturnType<typeof readOrphans> {
+    return readOrphans(this.session.sql, after, count);
+  }
+
+  /** With its stores, its queue and its open items. */
   eraseNotebook(notebookId: string): void {
-    this.erasedNotebookIds.push(notebookId);
     this.notebooks.delete(notebookId);
     for (const entry of this.queued(notebookId)) this.dequeue(entry);
-    for (const table of [this.stores, this.items]) {
-      for (const record of table.values()) if (record.notebookId === notebookId) table.delete(record.row.id);
+    for (const store of this.stores.values()) if (store.notebookId === notebookId) this.stores.delete(store.row.id);
+    for (const item of this.items.values()) {
+      if (item.notebookId === notebookId && isOpen(item.row)) this.items.delete(item.row.id);
     }
   }
 
   writes(): Writes {
     return {
-      erasedNotebookIds: this.erasedNotebookIds,
+      forgetsHistory: this.forgetsHistory,
       tables: {
         device: this.devices.writes,
         notebooks: this.notebooks.writes,
@@ -147,8 +154,7 @@ export class Draft {
     }
   }
 
-  private remember(records: readonly ItemRecord[]): string[] {
+  private remember(records: readonly ItemRecord[]): void {
     for (const record of records) this.items.recalled.set(record.row.id, record);
-    return records.map((record) => record.row.id);
   }
 }

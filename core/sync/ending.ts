@@ -2,18 +2,31 @@ import { isItemChange, isStoreChange, targetOf } from '../merge/changes';
 import { packItem } from '../merge/packed';
 import { isLive, isOpen, isStub, stubOf } from '../merge/rows';
 import { covers, scopeOf } from '../merge/scope';
-import type { Farewell, ItemRecord, NotebookRecord, PendingChange } from '../storage/records';
+import type { HeldShare, ItemRecord, NotebookRecord, PendingChange } from '../storage/records';
 import { formatCursor, parseCursor } from '../wire/cursor';
 import { copyLists, keepPrivately } from './copies';
 import type { Draft } from './draft';
+import { noteFarewell, repeatFarewells } from './farewells';
 import { copyItem, unshareItem } from './item-writes';
 import { addNotebook, hiddenIds, openItems, ownsShare, unalias } from './places';
+
+type How = 'ended' | 'left';
 
 /** Whether a store, or with null All, is among what the phone no longer shares. */
 type IsLost = (storeId: string | null) => boolean;
 
-function noteFarewell(draft: Draft, shareId: string, kind: Farewell['kind']): void {
-  draft.farewells.set(shareId, { shareId, kind, at: draft.now(), isDue: true });
+function noteFarewells(draft: Draft, notebook: NotebookRecord, ended: readonly HeldShare[], how: How): void {
+  const { id: notebookId, cursor } = notebook;
+  // This may be the last that the phone has to do with the server.
+  repeatFarewells(draft);
+  for (const share of ended) {
+    const kind = ownsShare(draft, share) ? 'stop' : 'leave';
+    // A member whose share has ended says nothing until the phone next hears from the server anyway.
+    const isDue = kind === 'stop' || how === 'left';
+    const since = how === 'left' && draft.queued(notebookId).length === 0 ? cursor : null;
+    noteFarewell(draft, { shareId: share.id, notebookId, kind, since, isDue });
+    if (!isDue) draft.device = { ...draft.device, serverEpoch: null };
+  }
 }
 
 function queuedIds(queue: readonly PendingChange[], picks: (entry: PendingChange) => boolean): Set<string> {
@@ -75,7 +88,7 @@ export async function endShares(
   draft: Draft,
   notebookId: string,
   shareIds: readonly string[],
-  how: 'ended' | 'left',
+  how: How,
 ): Promise<void> {
   const before = draft.notebooks.get(notebookId);
   const position = before?.cursor && parseCursor(before.cursor);
@@ -85,10 +98,7 @@ export async function endShares(
   const cursor = shares.length > 0 ? formatCursor({ ...position, shareIds: shares.map(({ id }) => id) }) : null;
   const notebook = { ...before, shares, cursor };
   draft.notebooks.set(notebookId, notebook);
-  for (const share of ended) {
-    if (ownsShare(draft, share)) noteFarewell(draft, share.id, 'stop');
-    else if (how === 'left') noteFarewell(draft, share.id, 'leave');
-  }
+  noteFarewells(draft, before, ended, how);
 
   const scope = scopeOf(shares);
   if (ended.every(({ storeId }) => covers(scope, storeId))) return;
@@ -107,7 +117,10 @@ export async function endShares(
         draft,
         open.filter(({ row }) => unsent.has(row.id)),
       );
-    if (!cursor) return draft.eraseNotebook(notebookId);
+    if (!cursor) {
+      draft.device = { ...draft.device, sweptTo: 0 };
+      return draft.eraseNotebook(notebookId);
+    }
     for (const item of open) draft.items.set(item.row.id, { ...item, row: stubOf(item.row) });
   }
 

@@ -5,6 +5,7 @@ import { addNotebook } from './places';
 export function startAfresh(draft: Draft, fingerprint: string | null): void {
   for (const { id } of draft.notebooks.values()) draft.eraseNotebook(id);
   for (const table of [draft.undos, draft.farewells, draft.memos]) table.clear();
+  draft.forgetsHistory = true;
   const ownId = addNotebook(draft, draft.newId(), 'own', null);
   draft.device = {
     ownId,
@@ -14,6 +15,7 @@ export function startAfresh(draft: Draft, fingerprint: string | null): void {
     namedAt: 0,
     clockOffset: 0,
     serverEpoch: null,
+    sweptTo: null,
     onceKeys: [],
   };
 }
@@ -28,6 +30,7 @@ function loseShares(draft: Draft): void {
     if (kind === 'own') draft.device = { ...draft.device, ownId: heirId };
   }
   draft.farewells.clear();
+  draft.forgetsHistory = true;
   if (shared.length > 0) draft.notices.push({ kind: 'identity-lost' });
 }
 

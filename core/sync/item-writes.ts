@@ -53,7 +53,7 @@ export function shareItem(draft: Draft, record: ItemRecord): void {
   const place = placeOf(draft, record);
   if (record.isShared || !isShared(draft, place)) return;
   const fields = { ...record.row.fields, storeId: place.storeId };
-  createItem(draft, record.notebookId, { ...record.row, fields, ticks: [] });
+  createItem(draft, record.notebookId, { ...record.row, fields, ticks: [], formerStoreIds: [] });
 }
 
 /** For an item that is back after an untick or an Undo: its place may have become shared or private meanwhile. */

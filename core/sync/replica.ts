@@ -8,6 +8,7 @@ import { requireWritable } from './places';
 import type { Clock, Http, RandomBytes, Sql } from './ports';
 import { renameMe, Sharing } from './sharing';
 import { addStore, deleteStore, editStore } from './store-actions';
+import { Sweeper } from './sweeper';
 import { Trash } from './trash';
 import type { Replica } from './types';
 
@@ -27,10 +28,14 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
   const courier = new Courier(ledger, api, clock);
   const sharing = new Sharing(ledger, api, courier);
   const trash = new Trash(ledger, clock);
+  const sweeper = new Sweeper(ledger, clock);
 
   await trash.empty();
-  ledger.onCommit = () => courier.nudge();
-  courier.nudge();
+  ledger.onCommit = () => {
+    courier.nudge();
+    sweeper.nudge();
+  };
+  ledger.onCommit();
 
   return {
     snapshot: () => ledger.snapshot(),
@@ -71,6 +76,7 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
     erase: () => ledger.transact((draft) => startAfresh(draft, null)),
     close() {
       trash.close();
+      sweeper.close();
       courier.close();
       api.close();
       return ledger.close();

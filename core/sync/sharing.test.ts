@@ -16,6 +16,16 @@ test('a phone that shares nothing makes no request, and keeps order, once-keys a
   expect([ann.list, ann.requests]).toEqual([['All: a', 'All: c'], []]);
 });
 
+test('the stores that an item was in while it was private are not uploaded', async () => {
+  const { home, ann } = await sharedGrocer();
+  await ann.add('jeweller', 'ring');
+  await ann.add('pharmacy', 'soap');
+  await ann.replica.editItems(ann.ids('ring'), { place: ann.place('pharmacy') });
+  await ann.share('pharmacy');
+  await home.sync();
+  expect(JSON.stringify(ann.requests)).not.toContain(ann.place('jeweller').storeId);
+});
+
 test('a delete travels only once its Undo has expired', async () => {
   const { home, ann, bob } = await sharedGrocer('milk');
   await ann.replica.deleteItems(ann.ids('milk'));
@@ -37,6 +47,32 @@ test('stopping keeps last adds, leaves a copy with unsent ones, and empties the 
   await home.sync();
   expect([ann.list, bob.list]).toEqual([['grocer: sent'], ['(copy) grocer: sent', '(copy) grocer: unsent']]);
   expect(home.server.repository.dump()).toBe('[]');
+});
+
+test('an item that its owner unticks after stopping and sharing again reaches the new share', async () => {
+  const { home, ann, bob, share } = await sharedGrocer('milk');
+  const milk = ann.ids('milk');
+  await ann.replica.tick(milk);
+  await home.sync();
+  await ann.replica.stopSharing(share.id);
+  await home.sync();
+  await bob.join(await ann.share('grocer'));
+  await ann.replica.untick(milk);
+  await home.sync();
+  expect([ann.list, bob.list]).toEqual([['grocer: milk'], ['grocer: milk']]);
+});
+
+test('an item that a member moves out of a share that has ended stays in their copy', async () => {
+  const { home, ann, bob } = await sharedGrocer();
+  await ann.add(null, 'soap');
+  const all = await ann.share(null);
+  await bob.join(all);
+  bob.offline = true;
+  await bob.replica.editItems(bob.ids('soap'), { place: bob.place('grocer') });
+  await ann.replica.stopSharing(all.id);
+  bob.offline = false;
+  await home.sync();
+  expect([ann.list, bob.list]).toEqual([['All: soap'], ['(copy) All: soap']]);
 });
 
 test("a captive portal's 403 is only being offline", async () => {
@@ -79,19 +115,17 @@ test('an add past the limit is refused and kept privately', async () => {
   expect(bob.list.filter((line) => line.includes('extra'))).toEqual(['All: extra']);
 }, 60_000);
 
-test('a restored server gets back adds, ticks and a Leave', async () => {
-  const { home, ann, bob } = await sharedGrocer('milk');
-  const all = await ann.share(null);
-  await bob.join(all);
-  const backup = home.server.repository.backup();
-  await bob.replica.leave(all.id);
-  await bob.tick('milk');
-  await bob.add('grocer', 'tea');
-  await home.sync();
-  await home.server.restart(backup);
-  await home.sync();
-  expect([ann.list, bob.list]).toEqual([['grocer: tea'], ['grocer: tea']]);
-  expect(ann.outline.shares.find(({ id }) => id === all.id).members).toHaveLength(1);
+test('leaving clears the text of finished items from the phone, also over a restart', async () => {
+  const names = Array.from({ length: 600 }, (_, n) => `secret ${n}`);
+  const { home, bob, share } = await sharedGrocer(...names);
+  await bob.add(null, 'mine');
+  await bob.tick('mine', ...names.slice(1));
+  await bob.replica.leave(share.id);
+  await home.time.advance(20);
+  await bob.start();
+  await home.time.advance(1000);
+  const stored = JSON.stringify(await bob.sql.all('SELECT data FROM items', []));
+  expect([stored.includes('secret'), stored.includes('mine')]).toEqual([false, true]);
 });
 
 test('a database without its token keeps the lists, and an unreadable token changes nothing', async () => {

@@ -9,6 +9,7 @@ import type { Courier } from './courier';
 import type { Draft } from './draft';
 import { endShares } from './ending';
 import { receive } from './exchange';
+import { noteFarewell, repeatFarewells } from './farewells';
 import type { Ledger } from './ledger';
 import { addNotebook, findShare, ownsShare } from './places';
 import { Problem } from './problem';
@@ -82,7 +83,7 @@ export class Sharing {
   async previewInvite(invite: Invite): Promise<InvitePreview> {
     const { items, outline } = this.ledger.snapshot();
     const share = outline.shares.find(({ id }) => id === invite.shareId);
-    if (!share) return { ...(await this.api.preview(invite)), held: null };
+    if (!share) return { ...(await this.ask(this.api.preview(invite))), held: null };
 
     const { notebookId, storeId } = share;
     const isIn = (place: Place): boolean => place.notebookId === notebookId && covers(scopeOf([share]), place.storeId);
@@ -107,7 +108,7 @@ export class Sharing {
       if (held) return held;
       if (saved.farewells.get(shareId)?.kind === 'stop') throw new Problem('invite-invalid');
       const since = saved.notebooks.get(notebookId)?.cursor ?? null;
-      const reply = await this.api.accept(shareId, { secret, name, since: since ?? undefined });
+      const reply = await this.ask(this.api.accept(shareId, { secret, name, since: since ?? undefined }));
       notebookId = reply.notebookId;
 
       return this.ledger.transact(async (draft) => {
@@ -139,6 +140,14 @@ export class Sharing {
     });
   }
 
+  /** A refusal does not say whether the server has been restored, and may be all that this phone hears from it. */
+  private ask<Reply>(call: Promise<Reply>): Promise<Reply> {
+    return call.catch(async (error: unknown) => {
+      if (error instanceof Problem && error.code !== 'offline') await this.ledger.transact(repeatFarewells);
+      throw error;
+    });
+  }
+
   private async create(storeId: string | null, name: string | null): Promise<Share | undefined> {
     // The server may yet merge this store into another, or still have rows of a share that was stopped.
     await this.courier.deliver(this.ledger.read().device.ownId);
@@ -149,12 +158,12 @@ export class Sharing {
     const notebookId = saved.device.ownId;
     const since = saved.notebooks.get(notebookId)?.cursor ?? null;
     const store = storeId === null ? null : writableStore(saved, storeId).row;
-    const reply = await this.api.create({ notebookId, store, name, since: since ?? undefined });
+    const reply = await this.ask(this.api.create({ notebookId, store, name, since: since ?? undefined }));
     return this.ledger.transact(async (draft) => {
       const { shareId } = reply;
       // A restored server may offer a share that was stopped, with its old members. And the store may be gone by now.
       if (draft.farewells.get(shareId) || (store && !draft.stores.get(store.id))) {
-        draft.farewells.set(shareId, { shareId, kind: 'stop', at: draft.now(), isDue: true });
+        noteFarewell(draft, { shareId, notebookId, kind: 'stop', since: null, isDue: true });
         return undefined;
       }
       await absorb(draft, { notebookId, since, reply, granted: reply });

@@ -40,9 +40,7 @@ export async function uploadEverything(draft: Draft, notebookId: string): Promis
     .sort((a, b) => Number(a.mergedInto !== null) - Number(b.mergedInto !== null) || a.createdAt - b.createdAt);
   for (const store of stores) draft.enqueue(notebookId, { op: 'restore-store', store });
 
-  for (const id of await draft.recallShared(notebookId)) {
-    const row = draft.items.get(id)?.row;
-    if (!row) continue;
+  for (const row of await draft.recallShared(notebookId)) {
     const isWhole = (isOpen(row) || mayReopen(draft, row)) && covers(scope, unalias(draft, row.fields.storeId));
     draft.enqueue(notebookId, { op: 'restore-item', item: packItem(isWhole ? row : stubOf(row)) });
   }

@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { LIMITS } from '../limits';
 import type { Change } from '../merge/changes';
 import * as v from './values';
 
@@ -18,7 +19,7 @@ const fieldStamps = tuple(stamp, stamp, stamp, stamp, stamp);
 const aisleOrder = v.listOf(v.key, MAX_AISLES);
 
 const stub = tuple(v.id, stamp, ticks, v.flag);
-const whole = tuple(
+const wholeEntries = [
   v.id,
   v.id.nullable(),
   v.itemName,
@@ -29,7 +30,13 @@ const whole = tuple(
   yup.lazy((value) => (typeof value === 'string' ? author : fieldStamps)),
   ticks,
   v.flag,
-);
+] as const;
+const unmoved = tuple(...wholeEntries);
+const moved = tuple(...wholeEntries, v.listOf(v.id, LIMITS.stores));
+
+function whole(item: unknown): yup.Schema {
+  return Array.isArray(item) && item.length > wholeEntries.length ? moved : unmoved;
+}
 
 export const storeRow = v.exactRecord({
   id: v.id,
@@ -55,8 +62,10 @@ const storeEdit = v.exactRecord({
 });
 
 const byOp = {
-  'add-item': v.record({ item: whole }),
-  'restore-item': v.record({ item: yup.lazy((item) => (Array.isArray(item) && item.length === 4 ? stub : whole)) }),
+  'add-item': v.record({ item: yup.lazy(whole) }),
+  'restore-item': v.record({
+    item: yup.lazy((item) => (Array.isArray(item) && item.length === 4 ? stub : whole(item))),
+  }),
   'edit-item': v.record({ id: v.id, fields: itemEdit, at: v.time }),
   tick: v.record({ id: v.id, at: v.time }),
   untick: v.record({ id: v.id, at: v.time }),

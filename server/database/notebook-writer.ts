@@ -43,8 +43,11 @@ async function put<Table extends keyof typeof KEYS>(
 export function notebookWriter(session: Session, notebookId: string): NotebookWriter {
   const { db } = session;
   const owned = { notebook_id: notebookId };
-  const deleteFrom = (table: 'shares' | 'stores') => db.deleteFrom(table).where('notebook_id', '=', notebookId);
-  const deleteItems = () => db.deleteFrom('items').where('notebook_id', '=', notebookId).where(BY_VERSION);
+  const deleteFrom = (table: 'shares' | 'stores' | 'items') =>
+    db.deleteFrom(table).where('notebook_id', '=', notebookId);
+  const deleteRows = async (table: 'stores' | 'items', ids: readonly string[]): Promise<void> => {
+    for (const some of chunks(ids, ROWS_A_STATEMENT)) await deleteFrom(table).where('id', 'in', some).execute();
+  };
 
   return {
     ...notebookReader(session, notebookId),
@@ -80,20 +83,27 @@ export function notebookWriter(session: Session, notebookId: string): NotebookWr
     async deleteShare(shareId) {
       await deleteFrom('shares').where('id', '=', shareId).execute();
     },
-    async keepOnlyStores(storeIds) {
-      const keepsSome = storeIds.length > 0;
-      await deleteFrom('stores')
-        .$if(keepsSome, (query) => query.where('id', 'not in', storeIds))
-        .execute();
-      const others = deleteItems().where((eb) =>
-        keepsSome ? eb('store_id', 'is', null).or('store_id', 'not in', storeIds) : eb.lit(true),
+    deleteStores: (ids) => deleteRows('stores', ids),
+    deleteItems: (ids) => deleteRows('items', ids),
+    async itemBatch(version, count) {
+      const later = db
+        .selectFrom('items')
+        .where('notebook_id', '=', notebookId)
+        .where('version', '>', version)
+        .where(BY_VERSION);
+      const last = await later
+        .select('version')
+        .orderBy('version')
+        .limit(1)
+        .offset(count - 1)
+        .executeTakeFirst();
+      return (await (last ? later.where('version', '<=', last.version) : later).select(ITEM_COLUMNS).execute()).map(
+        toItem,
       );
-      const noted = await others.where('notes', 'is not', null).returning(ITEM_COLUMNS).execute();
-      await others.execute();
-      return noted.map(toItem);
     },
     async deleteNotebook() {
-      for (const query of [deleteItems(), deleteFrom('stores'), deleteFrom('shares')]) await query.execute();
+      for (const query of [deleteFrom('items').where(BY_VERSION), deleteFrom('stores'), deleteFrom('shares')])
+        await query.execute();
       await db.deleteFrom('notebooks').where('id', '=', notebookId).execute();
     },
   };

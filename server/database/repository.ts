@@ -28,6 +28,12 @@ export function createRepository({ db, exclusively }: Engine): Repository {
       notebookIds.set(shareId, share.notebook_id);
       return share.notebook_id;
     },
+    sharesWithoutMembers: () =>
+      db
+        .selectFrom('shares')
+        .select(['notebook_id as notebookId', 'id as shareId'])
+        .where('members', '=', '[]')
+        .execute(),
     // Most reads are polls that find nothing new, where a transaction would triple the round trips. Every write changes
     // the head, so rows read between two equal heads are of one state, and only a read that met a write needs one.
     async read(notebookId, work) {

@@ -36,11 +36,11 @@ function writerOn(tables: Tables, epoch: string): NotebookWriter {
     putStores: async (records) => records.forEach((store) => stores.set(store.id, store)),
     putItems: async (records) => records.forEach((item) => items.set(item.id, item)),
     deleteShare: async (shareId) => void shares.delete(shareId),
-    async keepOnlyStores(storeIds) {
-      const erased = [...items.values()].filter((item) => item.storeId === null || !storeIds.includes(item.storeId));
-      for (const { id } of erased) items.delete(id);
-      for (const id of [...stores.keys()]) if (!storeIds.includes(id)) stores.delete(id);
-      return erased.filter((item) => item.notes !== null);
+    deleteStores: async (ids) => ids.forEach((id) => stores.delete(id)),
+    deleteItems: async (ids) => ids.forEach((id) => items.delete(id)),
+    async itemBatch(version, count) {
+      const later = [...items.values()].filter((item) => item.version > version).sort((a, b) => a.version - b.version);
+      return later.filter((item) => item.version <= (later[count - 1]?.version ?? Infinity));
     },
     deleteNotebook: async () => void (tables.notebook = null),
   };
@@ -57,6 +57,12 @@ export class MemoryRepository implements Repository {
 
   async notebookIdOf(shareId: string): Promise<string | null> {
     return [...this.notebooks].find(([, tables]) => tables.shares.has(shareId))?.[0] ?? null;
+  }
+
+  async sharesWithoutMembers() {
+    return [...this.notebooks].flatMap(([notebookId, { shares }]) =>
+      [...shares.values()].filter(({ members }) => members.length === 0).map(({ id }) => ({ notebookId, shareId: id })),
+    );
   }
 
   read<Result>(notebookId: string, work: (notebook: NotebookWriter) => Promise<Result>): Promise<Result> {

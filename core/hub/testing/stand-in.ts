@@ -23,6 +23,7 @@ export interface Faults {
 export interface StandIn {
   faults: Faults;
   repository: MemoryRepository;
+  backgroundErrors: unknown[];
   http(token: string | undefined): Http;
   /** Starts the server again, from a backup if one is given. */
   restart(backup?: Backup): Promise<void>;
@@ -57,12 +58,15 @@ export async function openStandIn(options: { clock?: Clock; randomBytes?: Random
   const { clock = systemClock, randomBytes = systemRandomBytes } = options;
   const repository = new MemoryRepository();
   const hash = (text: string) => createHash('sha256').update(text).digest('hex');
-  const parts = { repository, wakeups: localWakeups(), hash, clock, randomBytes };
+  const backgroundErrors: unknown[] = [];
+  const onBackgroundError = (error: unknown) => void backgroundErrors.push(error);
+  const parts = { repository, wakeups: localWakeups(), hash, clock, randomBytes, onBackgroundError };
   let hub = await openHub(parts);
 
   const standIn: StandIn = {
     faults: {},
     repository,
+    backgroundErrors,
     http: (token) => async (request) => {
       const { delayMs, fail, refuse } = standIn.faults;
       if (delayMs) await new Promise<void>((resolve) => clock.after(delayMs, resolve));
@@ -76,6 +80,7 @@ export async function openStandIn(options: { clock?: Clock; randomBytes?: Random
       }
     },
     async restart(backup) {
+      hub.close();
       if (backup) repository.restore(backup);
       hub = await openHub(parts);
     },

@@ -1,6 +1,6 @@
 -- A phone database as version 1 wrote it. Every later version must open it, so it is never changed.
 CREATE TABLE device (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
-INSERT INTO device VALUES ('device', '{"ownId":"FnsmpYDFmJDyzoQDVtaHee","intakeId":"FnsmpYDFmJDyzoQDVtaHee","fingerprint":"5070da1c","memberId":"7f49af3f1466f258","namedAt":0,"clockOffset":0,"serverEpoch":"9iYb2f5h","onceKeys":[]}');
+INSERT INTO device VALUES ('device', '{"ownId":"FnsmpYDFmJDyzoQDVtaHee","intakeId":"FnsmpYDFmJDyzoQDVtaHee","fingerprint":"5070da1c","memberId":"7f49af3f1466f258","namedAt":0,"clockOffset":0,"serverEpoch":"9iYb2f5h","sweptTo":null,"onceKeys":[]}');
 CREATE TABLE notebooks (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
 INSERT INTO notebooks VALUES ('FnsmpYDFmJDyzoQDVtaHee', '{"id":"FnsmpYDFmJDyzoQDVtaHee","kind":"own","ownerName":null,"position":0,"cursor":"9iYb2f5h.4.QRawPP9p92Nw","shares":[{"id":"QRawPP9p92Nw","storeId":"DeA4-HOgpkVQ7b0UTLL8An","stopped":false,"members":[{"id":"7f49af3f1466f258","name":"Ann","role":"owner","joinedAt":1798761600000},{"id":"8ddc89e43788059a","name":"Bob","role":"member","joinedAt":1798761600000}],"inviteLink":"https://lists.example/join/QRawPP9p92Nw#f6e995f3d2e0eba93cf21c86aa5cc95e"}]}');
 CREATE TABLE stores (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;

@@ -9,13 +9,18 @@ async function main(count: number, first: number): Promise<void> {
     process.exit(2);
   }
   let broken = 0;
+  const excused: number[] = [];
   for (let seed = first; seed < first + count; seed += 1) {
-    const [failure] = await new World(seed, count === 1 ? console.log : undefined).run();
+    const world = new World(seed, count === 1 ? console.log : undefined);
+    const [failure] = await world.run();
+    if (world.oracle.unrecoverableTicks > 0) excused.push(seed);
     if (!failure) continue;
     broken += 1;
     console.log(`seed ${seed}: ${failure.slice(0, 160)}`);
   }
   console.log(`${count} seeds, ${broken} with a broken promise`);
+  if (excused.length > 0)
+    console.log(`${excused.length} lost a tick that no phone could send again: ${excused.join(', ')}`);
   process.exitCode = broken > 0 ? 1 : 0;
 }
 

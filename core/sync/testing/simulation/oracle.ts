@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { Item, Place } from '../../../list/types';
 import type { Changes } from '../../../wire/types';
 import type { HttpReply, HttpRequest } from '../../ports';
@@ -24,6 +23,11 @@ function textsIn(value: unknown): string[] {
   return JSON.stringify(value ?? null).match(/(?<=[" ])text\d+(?=")/g) ?? [];
 }
 
+interface Shown {
+  items: Map<string, Item>;
+  outline: Outline;
+}
+
 /** What one person did and saw. */
 class Witness {
   /** Texts that this phone may send: it has shown them in a shared place, or the server sent them. */
@@ -33,9 +37,13 @@ class Witness {
   readonly offered = new Set<string | null>();
   wantsToBringOwn = false;
   /** Items seen ticked, and by whom if the screen said so. */
-  readonly seenTicked = new Map<string, { key: string; by: string | null }>();
+  readonly seenTicked = new Map<string, { key: string | null; by: string | null }>();
   /** The person's own ticks that stand. */
   readonly ticks = new Set<string>();
+  /** The ids of all items that the phone has shown as ticked, kept when a share ends. */
+  readonly everTicked = new Set<string>();
+  /** The number of restores that the server had been through when it last answered this phone, farewells aside. */
+  restoresHeardOf = 0;
 }
 
 /** Checks the four promises from what the screens showed and what travelled, never from the replica's insides. */
@@ -49,6 +57,11 @@ export class Oracle {
   readonly untickers = new Map<string, Set<string>>();
   /** Items that a phone gave up, and so could not hand back to a restored server. */
   readonly givenUp = new Set<string>();
+
+  /** Shares whose owner has seen them end. */
+  readonly stoppedShareIds = new Set<string>();
+  /** Ticks that a restore lost, and that no phone was in a position to send again. */
+  unrecoverableTicks = 0;
 
   private readonly witnesses = new Map<Phone, Witness>();
 
@@ -68,7 +81,7 @@ export class Oracle {
     this.excuses.set(key, (this.excuses.get(key) ?? 0) + by);
   }
 
-  sawUpdate(phone: Phone, update: Update, before: { items: Map<string, Item>; outline: Outline }): void {
+  sawUpdate(phone: Phone, update: Update, before: Shown): void {
     this.world.logUpdate(phone, update, before.items);
     const witness = this.of(phone);
     for (const notice of update.notices) {
@@ -77,14 +90,16 @@ export class Oracle {
     for (const { id, tickedBy } of update.closed) {
       const item = before.items.get(id);
       if (!item) this.fail('screen', `${phone.name} was told to close what it did not show`);
-      else if (tickedBy)
-        witness.seenTicked.set(id, { key: keyOf(item), by: tickedBy.isMe ? phone.name : tickedBy.name });
+      if (!item || !tickedBy) continue;
+      witness.seenTicked.set(id, { key: keyOf(item), by: tickedBy.isMe ? phone.name : tickedBy.name });
+      witness.everTicked.add(id);
     }
     for (const item of update.items) {
       this.added.add(keyOf(item));
       // A line that was on screen all along, such as one in an earlier copy, has not come back.
       if (!before.items.has(item.id)) this.checkStaysTicked(phone, item);
     }
+    this.noteBroughtIn(phone, update, before);
     this.forgetEndedShares(phone, before);
     this.notePrivacy(phone, update);
   }
@@ -110,12 +125,11 @@ export class Oracle {
     const { cursor, items, stores } = reply.body as Partial<Changes>;
     if (!cursor || !items || !stores) return;
 
-    const tokenHash = createHash('sha256').update(phone.token).digest('hex');
     const granted = this.world
       .serverShares()
       .filter(({ id }) => cursor.split('.').includes(id))
       .filter(({ members, stopped }) =>
-        members.some((member) => member.tokenHash === tokenHash && (!stopped || member.number === 1)),
+        members.some((member) => member.tokenHash === phone.tokenHash && (!stopped || member.number === 1)),
       )
       .map(({ storeId }) => storeId);
     const places = [...items.filter((item) => item.length > 4).map((item) => item[1]), ...stores.map(({ id }) => id)];
@@ -136,11 +150,22 @@ export class Oracle {
     }
   }
 
-  /** A tick that had not arrived when a member's share ended stays unknown to the owner, who may share the item again. */
-  private forgetEndedShares(phone: Phone, before: { items: Map<string, Item>; outline: Outline }): void {
+  /** Bringing one's own lists into a joined notebook moves each of their items. */
+  private noteBroughtIn(phone: Phone, update: Update, before: Shown): void {
+    if (!this.of(phone).wantsToBringOwn) return;
+    const arrived = update.items.filter(({ notebookId }) => kindOf(phone.outline, notebookId) === 'joined').map(keyOf);
+    for (const item of update.closed.flatMap(({ id }) => before.items.get(id) ?? [])) {
+      if (kindOf(before.outline, item.notebookId) === 'own' && arrived.includes(keyOf(item)))
+        this.forked.add(keyOf(item));
+    }
+  }
+
+  /** A tick that had not arrived when a member's share ended stays unknown to the owner, who may share the item again under a new id. */
+  private forgetEndedShares(phone: Phone, before: Shown): void {
     const ended = before.outline.shares.filter((share) => !phone.outline.shares.some(({ id }) => id === share.id));
+    for (const { id, role } of ended) if (role === 'owner') this.stoppedShareIds.add(id);
     if (!ended.some(({ role }) => role === 'member')) return;
-    this.of(phone).seenTicked.clear();
+    for (const seen of this.of(phone).seenTicked.values()) seen.key = null;
     this.of(phone).ticks.clear();
     for (const item of before.items.values()) if (!phone.items.has(item.id)) this.givenUp.add(keyOf(item));
   }

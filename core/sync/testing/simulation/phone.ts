@@ -1,6 +1,7 @@
+import { createHash } from 'node:crypto';
 import type { Item } from '../../../list/types';
 import { openNodeSql } from '../../../storage/testing/node-sql';
-import type { Http, Sql } from '../../ports';
+import type { Http, HttpReply, Sql } from '../../ports';
 import { Problem } from '../../problem';
 import { openReplica } from '../../replica';
 import type { Outline, Replica } from '../../types';
@@ -19,6 +20,7 @@ export class Phone {
   /** Kills the app after this many more database calls, which may be in the middle of a transaction. */
   callsToLive = Infinity;
   readonly token: string;
+  readonly tokenHash: string;
 
   private readonly database = openNodeSql();
 
@@ -27,6 +29,7 @@ export class Phone {
     readonly name: string,
   ) {
     this.token = Buffer.from(world.dice.bytes(32)).toString('hex');
+    this.tokenHash = createHash('sha256').update(this.token).digest('hex');
   }
 
   async start(): Promise<void> {
@@ -79,15 +82,24 @@ export class Phone {
 
   private link(): Http {
     const { server, time, dice, weather, oracle } = this.world;
+    const restoresBefore = new WeakMap<HttpReply, number>();
     const watched: Http = async (request) => {
+      const { restores } = this.world;
       const reply = await server.http(this.token)(request);
       oracle.sawReply(this, request, reply);
+      restoresBefore.set(reply, restores);
       return reply;
     };
     const send = unreliable(watched, time, dice, weather, () => this.isOffline);
-    return (request) => {
+    return async (request) => {
       oracle.sawRequest(this, request);
-      return send(request);
+      const [, , shareId, action] = request.path.split(/[/?]/);
+      const isFarewell = shareId && action !== 'accept' && !this.outline.shares.some(({ id }) => id === shareId);
+      const reply = await send(request);
+      if (isFarewell) return reply;
+      const witness = oracle.of(this);
+      witness.restoresHeardOf = Math.max(witness.restoresHeardOf, restoresBefore.get(reply) ?? 0);
+      return reply;
     };
   }
 

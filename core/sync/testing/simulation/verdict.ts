@@ -1,12 +1,15 @@
-import type { Place } from '../../../list/types';
+import type { Item, Place } from '../../../list/types';
 import { keyOf } from './oracle';
 import type { Phone } from './phone';
 import type { World } from './world';
 
+function isIn(share: Place, place: Place): boolean {
+  return place.notebookId === share.notebookId && [null, place.storeId].includes(share.storeId);
+}
+
 function listOn(phone: Phone, share: Place): string {
-  const isIn = (place: Place) => place.notebookId === share.notebookId && [null, place.storeId].includes(share.storeId);
-  const stores = phone.outline.stores.filter(({ id, notebookId }) => isIn({ notebookId, storeId: id }));
-  const items = [...phone.items.values()].filter(isIn).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const stores = phone.outline.stores.filter(({ id, notebookId }) => isIn(share, { notebookId, storeId: id }));
+  const items = [...phone.items.values()].filter((item) => isIn(share, item)).sort((a, b) => (a.id < b.id ? -1 : 1));
   return JSON.stringify([stores, items], (key, value) => (key === 'notebookId' ? undefined : value));
 }
 
@@ -32,9 +35,42 @@ function checkSameLists({ phones, oracle }: World, openOnServer: (shareId: strin
   }
 }
 
+/**
+ * The one loss that no design prevents while a phone that shares nothing is silent: a restore has revived a stopped
+ * share, and every phone that knows of the tick has either not heard from the server since, or is a stranger to it.
+ */
+function isUnrecoverable({ phones, oracle, restored, restores }: World, viewer: Phone, item: Item): boolean {
+  const through = viewer.outline.shares.filter((share) => isIn(share, item));
+  if (through.length === 0 || !through.every(({ id }) => oracle.stoppedShareIds.has(id))) return false;
+  const revived = [...(restored?.values() ?? [])].find(({ shares }) => through.every(({ id }) => shares.has(id)));
+  if (!revived) return false;
+  const members = [...revived.shares.values()]
+    .filter(({ storeId }) => [null, item.storeId].includes(storeId))
+    .flatMap((share) => share.members);
+  return phones
+    .filter((phone) => oracle.of(phone).everTicked.has(item.id))
+    .every((phone) => {
+      const isMember = members.some(({ tokenHash }) => tokenHash === phone.tokenHash);
+      return !phone.items.has(item.id) && (!isMember || oracle.of(phone).restoresHeardOf < restores);
+    });
+}
+
+function checkTicksStand(world: World): void {
+  const { phones, oracle } = world;
+  for (const viewer of phones) {
+    for (const item of viewer.items.values()) {
+      const ticker = phones.find((phone) => oracle.of(phone).ticks.has(item.id));
+      if (!ticker) continue;
+      if (isUnrecoverable(world, viewer, item)) oracle.unrecoverableTicks += 1;
+      else oracle.fail('promise 3', `${ticker.name}'s tick of ${item.name} is lost`);
+    }
+  }
+}
+
 /** What must hold once the network has healed and everyone has caught up. */
 export function checkAtRest(world: World): void {
   const { phones, oracle, server } = world;
+  for (const error of server.backgroundErrors) oracle.fail('crash', String(error));
   checkSameLists(world, (shareId) => {
     const tables = [...server.repository.backup().values()].find(({ shares }) => shares.has(shareId));
     const storeId = tables?.shares.get(shareId)?.storeId;
@@ -49,8 +85,5 @@ export function checkAtRest(world: World): void {
     const isExcused = (oracle.excuses.get(key) ?? 0) > 0 || (world.restores > 0 && oracle.givenUp.has(key));
     if (!isExcused && !shown.some((item) => keyOf(item) === key)) oracle.fail('promise 2', `${key} is lost`);
   }
-  for (const phone of phones) {
-    const reopened = shown.find(({ id }) => oracle.of(phone).ticks.has(id));
-    if (reopened) oracle.fail('promise 3', `${phone.name}'s tick of ${reopened.name} is lost`);
-  }
+  checkTicksStand(world);
 }

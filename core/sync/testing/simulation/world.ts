@@ -22,6 +22,8 @@ export class World {
   readonly phones: Phone[];
   server!: StandIn;
   restores = 0;
+  /** The last one. */
+  restored: Backup | null = null;
 
   private backup: Backup | null = null;
   private texts = 0;
@@ -67,6 +69,7 @@ export class World {
   restartServer(): Promise<void> {
     const backup = this.seed % 2 === 1 && this.dice.chance(60) ? this.backup : null;
     this.log(backup ? 'the server is restored' : 'the server is backed up and restarted');
+    this.restored = backup ?? this.restored;
     if (backup) this.restores += 1;
     else this.backup = this.server.repository.backup();
     return this.server.restart(backup ?? undefined);

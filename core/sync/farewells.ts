@@ -1,0 +1,59 @@
+import type { Change } from '../merge/changes';
+import { packItem } from '../merge/packed';
+import { stubOf } from '../merge/rows';
+import type { Farewell } from '../storage/records';
+import type { Api } from './api';
+import { batchLength } from './batches';
+import type { Draft } from './draft';
+import type { Ledger } from './ledger';
+import { Problem } from './problem';
+
+const MEMORY_MS = 365 * 24 * 3600 * 1000;
+
+export function noteFarewell(draft: Draft, farewell: Omit<Farewell, 'at'>): void {
+  draft.farewells.set(farewell.shareId, { ...farewell, at: draft.now() });
+}
+
+export function dueFarewells(draft: Draft): Farewell[] {
+  return draft.farewells.values().filter(({ isDue }) => isDue);
+}
+
+/** For a server that may have been restored from a backup in which these shares still stand. */
+export function repeatFarewells(draft: Draft): void {
+  for (const farewell of draft.farewells.values()) {
+    if (!farewell.isDue && draft.now() - farewell.at > MEMORY_MS) draft.farewells.delete(farewell.shareId);
+    else draft.farewells.set(farewell.shareId, { ...farewell, isDue: true });
+  }
+}
+
+/** A restored server may hear of these ticks from nobody else, since an owner who shares nothing is silent. */
+async function leave(ledger: Ledger, api: Api, { shareId, notebookId, since }: Farewell): Promise<void> {
+  const standing = await api.pull(shareId, since, 0);
+  if (!standing) return;
+  if (since === null || standing.reset) {
+    const rows = await ledger.transact((draft) => draft.recallShared(notebookId));
+    const marks = rows
+      .filter(({ ticks, deleted }) => deleted || ticks.length > 0)
+      .map((row): Change => ({ op: 'restore-item', item: packItem(stubOf(row)) }));
+    let { cursor } = standing;
+    while (marks.length > 0) {
+      const reply = await api.push(shareId, cursor, marks.splice(0, batchLength(marks)));
+      if (!reply) return;
+      if (reply.reset) throw new Problem('offline');
+      cursor = reply.cursor;
+    }
+  }
+  await api.leave(shareId);
+}
+
+/** Rejects at the first failure. */
+export async function sayFarewells(ledger: Ledger, api: Api): Promise<void> {
+  for (const farewell of dueFarewells(ledger.read())) {
+    const { shareId } = farewell;
+    await (farewell.kind === 'stop' ? api.erase(shareId) : leave(ledger, api, farewell));
+    await ledger.transact((draft) => {
+      // If it was set again meanwhile, the server has been restarted, and must hear it again.
+      if (draft.farewells.get(shareId) === farewell) draft.farewells.set(shareId, { ...farewell, isDue: false });
+    });
+  }
+}
