@@ -166,13 +166,15 @@ class Drafter {
 
   private takeStore(name: string, from: number, to: number): void {
     this.settleAmounts(from);
-    const { previous } = this;
-    if (!previous || (previous.store && !this.cue)) {
+    const { previous, tokens } = this;
+    // One that ends an item's own segment beats one that came before the item.
+    const endsSegment = previous?.end === tokens[from - 1]?.end && (tokens[to]?.role ?? 'break') === 'break';
+    if (!previous || (previous.store && !this.cue && !endsSegment)) {
       this.store = name;
       return;
     }
     previous.store = name;
-    previous.end = this.tokens[to - 1]!.end;
+    previous.end = tokens[to - 1]!.end;
     this.cue = undefined;
   }
 

@@ -52,6 +52,7 @@ test.each([
   ['Dr. Pepper. 1 1/2 lb. ham', 'Dr. Pepper; ham (1 1/2 lb)'],
   ['boneless, skinless chicken thighs', 'boneless, skinless chicken thighs'],
   ['tape from Target, no, from Costco', 'tape @Costco'],
+  ['from Costco, tape from Target, eggs from Walmart', 'tape @Target; eggs @Walmart'],
   ['ham and cheese sandwich, ham and cheese', 'ham and cheese sandwich; ham; cheese'],
   ['chips, the salt and vinegar ones', 'chips (salt and vinegar)'],
   ["don't get milk, get juice", 'juice'],
