@@ -48,8 +48,8 @@ async function publishNewVersion(folder: string, script: string): Promise<string
   renameSync(path.join(folder, script), path.join(folder, renamed));
   const index = path.join(folder, 'index.html');
   writeFileSync(index, readFileSync(index, 'utf8').replace(script, renamed));
-  const { buildServiceWorker, SERVICE_WORKER } = await import('../scripts/web/service-worker.mjs');
-  rmSync(path.join(folder, SERVICE_WORKER));
+  const { buildServiceWorker } = await import('../scripts/web/service-worker.mjs');
+  rmSync(path.join(folder, 'service-worker.js'));
   await buildServiceWorker(folder, speechFiles(folder));
   return renamed;
 }
