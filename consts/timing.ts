@@ -8,6 +8,8 @@ export const TIMING = {
   releaseTail: 300,
   /** A shorter press is a tap, which starts hands-free capture. */
   tap: 350,
+  /** Two taps closer than this were one intention. */
+  doubleTap: 300,
   /** A microphone that took longer than this to open was probably behind a permission prompt. */
   prompt: 1500,
   /** Hands-free capture ends after this much quiet. */
@@ -16,6 +18,8 @@ export const TIMING = {
   /** Noise that yields no words keeps hands-free capture open for no longer than this. */
   noise: 12_000,
   notice: 3500,
+  /** A warning that the next moment may make untrue. */
+  passingWarning: 8000,
   /** A push that is answered sooner never shows the cloud-off icon. */
   pendingGrace: 700,
   /** A tap is reported just after the finger lifts, and must still find its row in place. */

@@ -83,6 +83,17 @@ test('a store is renamed and deleted from its tab, and its items move to All', a
   await phone.expectLines(['lemons', 'soap']);
 });
 
+test('a tab’s menu stays open when the finger that held the tab lifts', async ({ phone }) => {
+  await phone.type('lemons from grocer');
+  const screen = await phone.page.context().newCDPSession(phone.page);
+  const touchPoints = [await phone.pointAt(phone.tab('grocer'))];
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await phone.button('Rename').click({ trial: true });
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await phone.button('Rename').tap();
+  await expect(phone.field('Store name')).toHaveValue('grocer');
+});
+
 test('the walking order is set by buttons and by dragging', async ({ phone }) => {
   await phone.type('add apples, bread and ham to my grocer list');
   await phone.storeMenu('grocer', 'Walking order');
@@ -174,6 +185,35 @@ for (const keepsProfile of [true, false]) {
     await phone.expectLines(['apples', 'milk', 'eggs']);
   });
 }
+
+test('a double tap does not act on what its first half brought under the finger', async ({ phone }) => {
+  await phone.type('apples, bread, milk, rice, tea, soap, aspirin');
+  await phone.line('apples').waitFor();
+  await phone.button('Start shopping').dblclick();
+  await expect(phone.text('remaining 7')).toBeVisible();
+  await phone.button('Got it').dblclick();
+  await expect(phone.text('remaining 6')).toBeVisible();
+  await phone.button('End').click();
+  await phone.button('Edit bread').click();
+  const trash = await phone.pointAt(phone.button('Delete item'));
+  await phone.page.mouse.dblclick(trash.x, trash.y);
+  await phone.expectLines(['milk', 'rice', 'tea', 'soap', 'aspirin']);
+  await phone.restart();
+  await phone.expectLines(['milk', 'rice', 'tea', 'soap', 'aspirin']);
+  await phone.button('New store').dblclick();
+  await expect(phone.field('Store name')).toBeVisible();
+});
+
+test('no store is called All', async ({ phone }) => {
+  await phone.type('add milk to my All list');
+  await phone.expectLines(['milk']);
+  await phone.button('New store').click();
+  await phone.field('Store name').fill('all');
+  await phone.button('Add store').click();
+  await expect(phone.text('There is already a store with that name.')).toBeVisible();
+  await phone.button('Cancel').click();
+  await phone.expectTabs(['All']);
+});
 
 test('a second tab takes the lists over, and the first can take them back', async ({ phone, server }) => {
   await phone.type('milk');

@@ -108,6 +108,32 @@ test('an invite can be pasted, declined, or opened twice; one for another server
   }
 });
 
+test('an invite that was cut short can be given again, in the sheet or in the address bar', async ({
+  phone,
+  newPhone,
+}) => {
+  await phone.type('milk from grocer');
+  const link = await phone.share('grocer');
+  const partner = await newPhone();
+  await partner.page.goto(link.split('#')[0]);
+  await expect(partner.text('That isn’t a whole invite link.')).toBeVisible();
+  await expect(partner.field('Paste the invite link')).toBeVisible();
+  await partner.page.goto(link);
+  await partner.button('Accept').click();
+  await partner.expectLines(['milk']);
+});
+
+test('going forward in the browser after Stop sharing does not share again', async ({ phone }) => {
+  await phone.type('milk');
+  await phone.share('All');
+  await phone.endShare('All', 'Stop sharing');
+  const traffic = phone.recordTraffic();
+  await phone.page.goForward();
+  await phone.type('eggs');
+  await phone.expectLines(['milk', 'eggs']);
+  expect(traffic.sent.join()).not.toMatch(/milk|eggs/);
+});
+
 test('a refused token asks the person to sign in, and the list stays', async ({ phone }) => {
   await phone.type('milk');
   await phone.page.route('**/shares', (route) =>

@@ -60,6 +60,7 @@ export const Navigation = observer(function Navigation() {
           ref={navigation}
           theme={theme}
           linking={linking}
+          onStateChange={dialogs.close}
           documentTitle={{ formatter: () => t('appName') }}
         >
           <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>

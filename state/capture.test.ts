@@ -112,3 +112,22 @@ test('chips that cannot be saved stay in the strip', async () => {
   await app.state.review.commit();
   expect(app.saved()).toEqual(['milk']);
 });
+
+test('chips are added at the next start if the app is killed first, and only once', async () => {
+  await speak('milk and eggs');
+  for (let starts = 0; starts < 2; starts++) {
+    await app.restart();
+    await pass();
+    expect(app.saved()).toEqual(['eggs', 'milk']);
+  }
+});
+
+test('cancelled chips, and a link’s, are not added at the next start', async () => {
+  await speak('milk');
+  app.state.capture.cancel();
+  app.state.review.offer(app.state.intake.understand('eggs', { spoken: false }));
+  await pass();
+  await app.restart();
+  await pass();
+  expect(app.saved()).toEqual([]);
+});

@@ -131,7 +131,7 @@ export class CaptureState {
     this.reset();
     this.transcript = transcript;
     const batch = this.forming;
-    if (batch.items.length > 0) this.review.present(batch, { countDown: true });
+    if (batch.items.length > 0) this.review.hear(batch);
     else if (fault && fault !== 'interrupted') this.blocker = fault;
     else this.notices.show({ text: t(transcript ? 'capture.noItems' : 'capture.silence'), quote: transcript });
 

@@ -6,9 +6,16 @@ export interface DialogChoice {
   run(): unknown;
 }
 
+export interface StoreNameRequest {
+  kind: 'store-name';
+  title: string;
+  submitLabel: string;
+  initial: string;
+  save(name: string): Promise<void>;
+}
+
 export type DialogRequest =
-  | { kind: 'choices'; title: string; message?: string; choices: readonly DialogChoice[] }
-  | { kind: 'store-name'; title: string; submitLabel: string; initial: string; save(name: string): Promise<void> };
+  { kind: 'choices'; title: string; message?: string; choices: readonly DialogChoice[] } | StoreNameRequest;
 
 /** The one dialog that is open. */
 export class DialogsState {

@@ -10,6 +10,8 @@ import type { NoticesState } from './notices';
 /** The one line that is being edited in place. Its text lives here, so that scrolling or a remote change cannot lose it. */
 export class EditorState {
   open: { line: Line; form: ItemForm } | null = null;
+  /** The line whose editor has closed, making the rows below it jump. Null while another is open. */
+  closedId: string | null = null;
 
   constructor(
     private readonly replica: Replica,
@@ -25,7 +27,10 @@ export class EditorState {
     if (this.open && !(await this.save())) return;
     const { notebookId, storeId } = line.face;
     const form = new ItemForm({ ...line.face, destination: { notebookId, storeId } }, this.aisles);
-    runInAction(() => (this.open = { line, form }));
+    runInAction(() => {
+      this.open = { line, form };
+      this.closedId = null;
+    });
   }
 
   /** Resolves to whether no editor is left open. */
@@ -39,6 +44,7 @@ export class EditorState {
   }
 
   cancel(): void {
+    this.closedId = this.open?.line.id ?? null;
     this.open = null;
   }
 

@@ -1,6 +1,7 @@
 import type { Replica } from '../core/sync/types';
 import { t } from '../translations';
 import type { DialogsState } from './dialogs';
+import type { IntakeState } from './intake';
 import type { NoticesState } from './notices';
 import type { OutlineState } from './outline';
 import type { SettingsState } from './settings';
@@ -12,6 +13,7 @@ export class Eraser {
   constructor(
     private readonly replica: Replica,
     private readonly outline: OutlineState,
+    private readonly intake: IntakeState,
     private readonly sharing: SharingState,
     private readonly sync: SyncStatusState,
     private readonly settings: SettingsState,
@@ -42,6 +44,8 @@ export class Eraser {
 
   private async erase(): Promise<void> {
     if (!(await this.notices.attempt(this.replica.erase()))) return;
+    this.intake.setTyped('');
+    this.notices.clear();
     await this.settings.reset();
     this.notices.show({ text: t('clear.done') });
   }

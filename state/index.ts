@@ -56,7 +56,7 @@ function assemble(services: Services): AppState {
   const labels = new LabelsState(outline, lists);
   const pages = new PagesState(outline, lists, labels);
   const intake = new IntakeState(replica, outline, lists, pages, labels, aisles, notices);
-  const review = new ReviewState(intake, aisles, notices);
+  const review = new ReviewState(replica, intake, aisles, notices);
   const sharing = new SharingState(replica, server, outline, lists, pages, labels, settings, dialogs, notices);
   return {
     ...{ notices, dialogs, settings, sync, outline, lists, labels, pages, intake, review, sharing },
@@ -73,7 +73,7 @@ function assemble(services: Services): AppState {
       notices,
     ),
     stores: new StoresState(replica, outline, pages, sharing, dialogs, notices),
-    eraser: new Eraser(replica, outline, sharing, sync, settings, dialogs, notices),
+    eraser: new Eraser(replica, outline, intake, sharing, sync, settings, dialogs, notices),
     newInvitation: () => new Invitation(replica, server, pages, settings),
   };
 }
@@ -94,13 +94,13 @@ function announce({ notices, labels, pages, market }: AppState, notice: Notice):
   }
 }
 
-async function obey({ capture, intake, review }: AppState, command: EntryCommand): Promise<void> {
+async function obey({ capture, intake, review, notices }: AppState, command: EntryCommand): Promise<void> {
   if (command.kind === 'capture') return capture.startHandsFree();
   const batch = intake.understand(command.text, { spoken: command.kind === 'add' });
-  if (command.kind === 'add') return intake.add(batch, command.id);
+  if (command.kind === 'add') return notices.report(intake.add(batch, command.id));
   // A link's items must not ride along with a strip that is about to commit.
   await review.commit();
-  review.present(batch, { countDown: false });
+  review.offer(batch);
 }
 
 /** Builds the state and keeps it following the lists and the outside entry points. It needs no screen. */
@@ -117,6 +117,8 @@ export function createAppState(services: Services): AppState {
       for (const notice of update.notices) announce(state, notice);
     }),
   );
+  // What was heard just before the app last ended.
+  void state.review.commit();
   services.entryPoint.onCommand((command) => obey(state, command));
   return state;
 }

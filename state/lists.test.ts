@@ -51,6 +51,13 @@ test('an assistant command that is delivered twice adds once', async () => {
   expect(app.saved()).toEqual([]);
 });
 
+test('an assistant command that cannot be saved says so', async () => {
+  await app.setReadOnly(true);
+  await app.entryPoint.deliver({ kind: 'add', id: 'request-1', text: 'milk' });
+  expect(app.entryPoint.handled).toEqual([]);
+  expect(app.state.notices.shown).toMatchObject([{ tone: 'warning' }]);
+});
+
 test('on a trip, a skipped line goes last and a new one follows it', async () => {
   await app.openStore('Costco');
   await app.type('milk, eggs, bread');
@@ -60,4 +67,28 @@ test('on a trip, a skipped line goes last and a new one follows it', async () =>
   await app.type('apples');
   expect(queue()).toEqual([second, third, first, 'apples']);
   expect(app.marketActivity.card).toMatchObject({ name: second, caption: expect.stringContaining('remaining 4') });
+});
+
+test.each([
+  ['its last item is ticked', () => app.state.lists.tick(lines()[0]), ['That’s everything.']],
+  ['its store is deleted', () => app.replica.deleteStore(app.state.pages.showingStoreId), []],
+])('a trip ends when %s', async (_cause, act, said) => {
+  await app.openStore('Costco');
+  await app.type('milk');
+  await app.state.market.start();
+  app.state.notices.clear();
+  await act();
+  await pass();
+  expect(app.marketActivity.card).toBeNull();
+  expect(app.state.notices.shown.map(({ text }) => text)).toEqual(said);
+});
+
+test('clearing local data leaves no typed text and no Undo', async () => {
+  await app.type('milk');
+  await app.state.lists.delete(lines()[0]);
+  app.state.intake.setTyped('surprise');
+  app.state.eraser.ask();
+  await app.state.dialogs.current.choices[0].run();
+  expect(app.state.intake.typed).toBe('');
+  expect(app.state.notices.shown.map(({ text }) => text)).toEqual(['Local data cleared']);
 });

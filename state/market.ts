@@ -39,7 +39,7 @@ export class MarketState {
     this.trip = (replica.memo(TRIP_MEMO) ?? null) as Trip | null;
     makeAutoObservable<this, 'trip' | 'cardWork'>(this, { trip: observable.ref, cardWork: false }, { autoBind: true });
     reaction(() => this.card, this.showCard, { equals: comparer.structural, fireImmediately: true });
-    reaction(() => this.trip !== null && !this.current, this.onEmptyChange, { fireImmediately: true });
+    reaction(() => this.trip && this.current, this.onTurn, { fireImmediately: true });
     // iOS lets a card be started only from the front.
     presence.onFrontChange((inFront) => inFront && this.showCard(this.card));
     activity.onGotIt(this.gotItOnLockScreen);
@@ -100,9 +100,10 @@ export class MarketState {
     await this.notices.attempt(this.replica.saveMemo(TRIP_MEMO, trip));
   }
 
-  private onEmptyChange(isEmpty: boolean): void {
-    if (!isEmpty) return;
-    this.notices.show({ text: t('market.done') });
+  private onTurn(_next: unknown, previous: Line | null | undefined): void {
+    if (!this.trip || this.current) return;
+    // A trip also runs out when its store is deleted or its share ends.
+    if (previous?.strike) this.notices.show({ text: t('market.done') });
     void this.end();
   }
 
@@ -115,7 +116,7 @@ export class MarketState {
   /** The app may be suspended once this settles: so save, update the card, and then sync. */
   private async gotItOnLockScreen(token: string): Promise<void> {
     const stillOpen = token.split(',').filter((id) => this.lists.index.lineOf(id)?.strike === null);
-    if (stillOpen.length > 0) await this.replica.tick(stillOpen);
+    if (stillOpen.length > 0) await this.notices.report(this.replica.tick(stillOpen));
     await this.cardWork;
     await this.replica.flush();
   }

@@ -48,14 +48,26 @@ export class NoticesState {
     this.shown = this.shown.filter((notice) => notice.id !== id);
   }
 
-  /** Resolves to whether the work succeeded, having told the person if it did not. */
-  async attempt(work: Promise<unknown>): Promise<boolean> {
+  clear(): void {
+    this.shown = [];
+  }
+
+  /** Tells the person if the work fails, and then rejects as it did. */
+  async report(work: Promise<unknown>): Promise<void> {
     try {
       await work;
-      return true;
     } catch (error) {
-      this.warn(explain(error));
-      return false;
+      const isPassing = error instanceof Problem && error.code === 'offline';
+      this.warn(explain(error), { duration: isPassing ? TIMING.passingWarning : null });
+      throw error;
     }
+  }
+
+  /** Resolves to whether the work succeeded, having told the person if it did not. */
+  attempt(work: Promise<unknown>): Promise<boolean> {
+    return this.report(work).then(
+      () => true,
+      () => false,
+    );
   }
 }

@@ -1,30 +1,40 @@
-import { makeAutoObservable, observable, runInAction } from 'mobx';
+import { makeAutoObservable, observable, reaction, runInAction } from 'mobx';
 import { TIMING } from '../consts/timing';
 import { destinationKey, namesStore } from '../core/list/destination';
-import type { Destination, NewItem } from '../core/sync/types';
+import type { Destination, NewItem, Replica } from '../core/sync/types';
 import type { AisleMemory } from './aisle-memory';
 import { EMPTY_BATCH, type Batch, type IntakeState } from './intake';
 import { ItemForm } from './item-form';
 import type { NoticesState } from './notices';
 
+const HEARD_MEMO = 'heard';
+
 /** The strip of chips between hearing a list and saving it. */
 export class ReviewState {
-  batch = EMPTY_BATCH;
+  batch: Batch;
+  /** The person said these, so they are kept on disk in case the app ends first. A link's items are not. */
+  private wasHeard: boolean;
   /** The strip will commit by itself. */
   isCountingDown = false;
   form: ItemForm | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined = undefined;
 
   constructor(
+    replica: Replica,
     private readonly intake: IntakeState,
     private readonly aisles: AisleMemory,
     private readonly notices: NoticesState,
   ) {
+    this.batch = (replica.memo(HEARD_MEMO) ?? EMPTY_BATCH) as Batch;
+    this.wasHeard = this.batch.items.length > 0;
     makeAutoObservable<this, 'timer'>(
       this,
       { batch: observable.ref, form: observable.ref, timer: false },
       { autoBind: true },
     );
+    // If this fails, so does the commit, which says so.
+    const keep = (batch: Batch | null): Promise<void> => replica.saveMemo(HEARD_MEMO, batch).catch(() => {});
+    reaction(() => (this.wasHeard ? this.batch : null), keep);
   }
 
   get isOpen(): boolean {
@@ -38,8 +48,15 @@ export class ReviewState {
     return isSole ? named[0]! : null;
   }
 
-  /** Chips that could not be saved are still here, and stay ahead of the new ones. */
-  present(batch: Batch, { countDown }: { countDown: boolean }): void {
+  /** Shows what was said, to be added unless the person steps in. */
+  hear(batch: Batch): void {
+    this.offer(batch);
+    this.wasHeard = true;
+    this.countDown();
+  }
+
+  /** Shows items that wait for a tap. Chips that could not be saved are still here, and stay ahead of the new ones. */
+  offer(batch: Batch): void {
     const { items, leftOut, clipped } = this.batch;
     this.pause();
     this.batch = {
@@ -47,7 +64,6 @@ export class ReviewState {
       leftOut: `${leftOut}\n${batch.leftOut}`.trim(),
       clipped: [...clipped, ...batch.clipped],
     };
-    if (countDown) this.countDown();
   }
 
   pause(): void {
@@ -89,15 +105,21 @@ export class ReviewState {
   async commit(): Promise<void> {
     if (!this.isOpen) return;
     this.saveEdit();
-    const { batch } = this;
+    const { batch, wasHeard } = this;
+    // The items reach the disk before the strip's own copy leaves it.
+    const saving = this.notices.attempt(this.intake.add(batch));
     this.cancel();
-    const saved = await this.notices.attempt(this.intake.add(batch));
-    if (!saved) runInAction(() => this.present(batch, { countDown: false }));
+    if (await saving) return;
+    runInAction(() => {
+      this.offer(batch);
+      this.wasHeard ||= wasHeard;
+    });
   }
 
   cancel(): void {
     this.pause();
     this.batch = EMPTY_BATCH;
+    this.wasHeard = false;
     this.form = null;
   }
 

@@ -1,3 +1,4 @@
+import { makeObservable, observable, runInAction } from 'mobx';
 import { placeOf } from '../core/list/line';
 import type { Member, Place, Share } from '../core/list/types';
 import type { Replica } from '../core/sync/types';
@@ -5,7 +6,7 @@ import { t } from '../translations';
 import type { DialogsState } from './dialogs';
 import type { LabelsState } from './labels';
 import type { ListsState } from './lists';
-import type { NoticesState } from './notices';
+import { explain, type NoticesState } from './notices';
 import type { OutlineState } from './outline';
 import type { PagesState } from './pages';
 import type { SettingsState } from './settings';
@@ -18,6 +19,9 @@ function namesOnlyIn(members: readonly Member[], others: readonly Member[]): str
 
 /** Starting and ending shares, and what is left of ended ones. */
 export class SharingState {
+  /** Set while a share is being made, and after that has failed. */
+  creation: { error: string | null } | null = null;
+
   constructor(
     private readonly replica: Replica,
     readonly server: string | null,
@@ -28,7 +32,9 @@ export class SharingState {
     private readonly settings: SettingsState,
     private readonly dialogs: DialogsState,
     private readonly notices: NoticesState,
-  ) {}
+  ) {
+    makeObservable(this, { creation: observable.ref });
+  }
 
   /** What Share means on the page that shows. A joined notebook comes before one's own, which takes a second tap. */
   get showingTarget(): Place {
@@ -59,9 +65,17 @@ export class SharingState {
     return places.filter((place) => !this.outline.isShared(place)).map((place) => this.labels.name(place));
   }
 
-  /** Rejects if the server cannot be reached or refuses. */
-  async create({ storeId }: Place): Promise<void> {
-    await this.replica.share(storeId, this.settings.current.memberName);
+  /** Makes the share of one's own place, if there is none. Only a tap may call this, since it uploads the list. */
+  async ensure(place: Place): Promise<void> {
+    const reach = (creation: SharingState['creation']): void => void runInAction(() => (this.creation = creation));
+    if (!this.server || place.notebookId !== this.outline.ownId || this.outline.shareOf(place)) return reach(null);
+    reach({ error: null });
+    try {
+      await this.replica.share(place.storeId, this.settings.current.memberName);
+      reach(null);
+    } catch (error) {
+      reach({ error: explain(error) });
+    }
   }
 
   /** Other people who see some or all of this share's items through another share. */

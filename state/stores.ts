@@ -1,10 +1,12 @@
 import type { Aisle } from '../core/lexicon/aisles';
+import { meansAll } from '../core/list/destination';
 import { placeOf } from '../core/list/line';
 import { moved } from '../core/list/moved';
 import type { Store } from '../core/list/types';
+import { Problem } from '../core/sync/problem';
 import type { Replica } from '../core/sync/types';
 import { t } from '../translations';
-import type { DialogChoice, DialogsState } from './dialogs';
+import type { DialogChoice, DialogsState, StoreNameRequest } from './dialogs';
 import type { NoticesState } from './notices';
 import type { OutlineState } from './outline';
 import type { PagesState } from './pages';
@@ -24,12 +26,12 @@ export class StoresState {
   askForNew(): void {
     const save = async (name: string): Promise<void> =>
       this.pages.show(await this.replica.addStore(this.outline.intakeId, name));
-    this.dialogs.open({ kind: 'store-name', title: t('store.new'), submitLabel: t('store.add'), initial: '', save });
+    this.askForName({ title: t('store.new'), submitLabel: t('store.add'), initial: '', save });
   }
 
   openMenu(store: Store, editOrder: () => void): void {
     const choices = [
-      { label: t('store.rename'), run: () => this.askForName(store) },
+      { label: t('store.rename'), run: () => this.askToRename(store) },
       { label: t('store.order'), run: editOrder },
       ...this.moves(store),
       ...this.removal(store),
@@ -41,15 +43,15 @@ export class StoresState {
     return this.notices.attempt(this.replica.editStore(id, { aisleOrder }));
   }
 
-  private askForName({ id, name: initial }: Store): void {
+  private askToRename({ id, name: initial }: Store): void {
     const save = (name: string): Promise<void> => this.replica.editStore(id, { name });
-    this.dialogs.open({
-      kind: 'store-name',
-      title: t('store.renameTitle'),
-      submitLabel: t('common.save'),
-      initial,
-      save,
-    });
+    this.askForName({ title: t('store.renameTitle'), submitLabel: t('common.save'), initial, save });
+  }
+
+  private askForName(request: Omit<StoreNameRequest, 'kind'>): void {
+    const save = (name: string): Promise<void> =>
+      meansAll(name) ? Promise.reject(new Problem('store-exists')) : request.save(name);
+    this.dialogs.open({ ...request, kind: 'store-name', save });
   }
 
   /** Tabs are ordered within their notebook, by those who hold all of it. */

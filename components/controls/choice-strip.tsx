@@ -1,7 +1,8 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { color, radius, size, space } from '../../styles/theme';
 import { Glyph } from '../icon/glyph';
+import { SideScroller } from '../layout/side-scroller';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
@@ -27,7 +28,7 @@ export function ChoiceStrip({ label, choices, chosenKey }: ChoiceStripProps): Re
       <Text size="xs" weight="medium" tone="textSoft" aria-hidden>
         {label}
       </Text>
-      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always">
+      <SideScroller ref={strip} keyboardShouldPersistTaps="always">
         {choices.map((choice) => (
           <Tappable
             key={choice.key}
@@ -45,7 +46,7 @@ export function ChoiceStrip({ label, choices, chosenKey }: ChoiceStripProps): Re
             </View>
           </Tappable>
         ))}
-      </ScrollView>
+      </SideScroller>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, MD3LightTheme, ThemeProvider } from 'react-native-paper';
 import { useEscape } from '../../hooks/use-escape';
 import { useAppState } from '../../state/context';
@@ -10,6 +10,7 @@ import { color, radius, size, space } from '../../styles/theme';
 import { Button } from '../controls/button';
 import { Text, Title } from '../controls/text';
 import { AboveKeyboard } from '../layout/above-keyboard';
+import { Settling } from '../layout/settling';
 import { StoreNameForm } from './store-name-form';
 
 const paperTheme = { ...MD3LightTheme, colors: { ...MD3LightTheme.colors, backdrop: color.scrim } };
@@ -58,11 +59,11 @@ export const DialogHost = observer(function DialogHost() {
   if (!dialogs.current) return null;
   return (
     <AboveKeyboard style={StyleSheet.absoluteFill}>
-      <View style={styles.room}>
+      <Settling subject={dialogs.current.title} style={styles.room}>
         <ThemeProvider theme={paperTheme}>
           <OpenDialog request={dialogs.current} />
         </ThemeProvider>
-      </View>
+      </Settling>
     </AboveKeyboard>
   );
 });

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../core/limits';
 import { useAppState } from '../../state/context';
-import type { DialogRequest } from '../../state/dialogs';
+import type { StoreNameRequest } from '../../state/dialogs';
 import { explain } from '../../state/notices';
 import { TextField } from '../../state/text-field';
 import { Button } from '../controls/button';
 import { FieldInput } from '../controls/input';
 
-export const StoreNameForm = observer(function StoreNameForm(request: Extract<DialogRequest, { kind: 'store-name' }>) {
+export const StoreNameForm = observer(function StoreNameForm(request: StoreNameRequest) {
   const { t } = useTranslation();
   const { dialogs } = useAppState();
   const [name] = useState(() => new TextField(request.initial, { limit: LIMITS.storeName, required: true }));

@@ -8,6 +8,7 @@ import { color, motion, radius, size, space } from '../../styles/theme';
 import { IconButton } from '../controls/icon-button';
 import { Title } from '../controls/text';
 import { AboveKeyboard } from './above-keyboard';
+import { Settling } from './settling';
 
 interface SheetProps {
   title: string;
@@ -25,12 +26,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   useEscape(onClose);
   return (
     <AboveKeyboard style={styles.scrim}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[styles.outside, { minHeight: insets.top + space.xl }]}
-      />
+      <Settling style={[styles.outside, { minHeight: insets.top + space.xl }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </Settling>
       <Animated.View
         role="dialog"
         aria-label={title}

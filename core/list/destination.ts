@@ -11,9 +11,14 @@ interface Surroundings {
   intakeId: string;
 }
 
+/** All is a tab, but no store. */
+export function meansAll(name: string): boolean {
+  return storeKey(name) === 'all';
+}
+
 /** Where a named store sends an item. Among stores of one name: the showing tab, then the intake's, then the oldest. */
 export function destinationFor(storeName: string | null, { stores, showingId, intakeId }: Surroundings): Destination {
-  if (storeName === null) return { notebookId: intakeId, storeId: null };
+  if (storeName === null || meansAll(storeName)) return { notebookId: intakeId, storeId: null };
   const key = storeKey(storeName);
   const named = stores.filter((store) => storeKey(store.name) === key).sort((a, b) => a.createdAt - b.createdAt);
   const store =

@@ -17,6 +17,8 @@ export const JoinScreen = observer(function JoinScreen({ navigation, route }: Sc
   const [invitation] = useState(useAppState().newInvitation);
   const { step } = invitation;
   const link = route.params?.link;
+  const asksForLink =
+    !link || (step.kind !== 'empty' && invitation.link !== link) || (step.kind === 'failed' && !step.canRetry);
   useEffect(() => {
     if (!link) return;
     // Android would otherwise open this invite again each time that the app's screen is recreated.
@@ -35,14 +37,14 @@ export const JoinScreen = observer(function JoinScreen({ navigation, route }: Sc
   }
   return (
     <Sheet title={t('join.title')} onClose={navigation.goBack}>
-      {!link && (
+      {asksForLink && step.kind !== 'joined' && (
         <Input
           label={t('join.paste')}
           value={invitation.link}
           onChangeText={invitation.open}
           inputMode="url"
           autoCorrect={false}
-          autoFocus
+          autoFocus={!link}
         />
       )}
       {step.kind === 'loading' && <ActivityIndicator color={color.plum} aria-label={t('common.loading')} />}

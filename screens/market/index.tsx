@@ -8,6 +8,8 @@ import { Text } from '../../components/controls/text';
 import { ItemIcon } from '../../components/icon/item-icon';
 import { Banner } from '../../components/layout/banner';
 import { Column } from '../../components/layout/column';
+import { PendingMark } from '../../components/layout/pending-mark';
+import { Settling } from '../../components/layout/settling';
 import { PLATFORM } from '../../consts/platform';
 import { useTextScale } from '../../hooks/use-text-scale';
 import { useAppState } from '../../state/context';
@@ -32,6 +34,7 @@ export const MarketScreen = observer(function MarketScreen({ line }: { line: Lin
           <Text role="heading" weight="medium" tone="plum" style={styles.caption}>
             {market.caption}
           </Text>
+          <PendingMark />
           <Button label={t('market.end')} look="plain" bulk="small" onPress={market.end} />
         </View>
         <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
@@ -52,10 +55,10 @@ export const MarketScreen = observer(function MarketScreen({ line }: { line: Lin
           </View>
           {!market.hasLockScreen && <Banner text={t(`market.noLockScreen.${PLATFORM}`)} />}
         </ScrollView>
-        <View style={styles.actions}>
+        <Settling subject={line.id} style={styles.actions}>
           <Button label={t('market.gotIt')} bulk="big" onPress={() => lists.tick(line)} />
           <Button label={t('market.skip')} look="secondary" onPress={market.skip} />
-        </View>
+        </Settling>
       </Column>
     </View>
   );

@@ -2,25 +2,15 @@ import { observer } from 'mobx-react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/controls/icon-button';
-import { Glyph } from '../../components/icon/glyph';
 import { AboveKeyboard } from '../../components/layout/above-keyboard';
 import { Column } from '../../components/layout/column';
+import { PendingMark } from '../../components/layout/pending-mark';
 import type { ScreenProps } from '../../consts/routes';
 import type { Store } from '../../core/list/types';
 import { useAppState } from '../../state/context';
 import { color, radius, shadow, size, space } from '../../styles/theme';
 import { Page } from './components/page';
 import { TabStrip } from './components/tab-strip';
-
-const PendingMark = observer(function PendingMark() {
-  const { t } = useTranslation();
-  if (!useAppState().sync.isStalled) return null;
-  return (
-    <View accessible role="img" aria-label={t('notebook.pending')} style={styles.pending}>
-      <Glyph name="cloudOff" color={color.plumSoft} />
-    </View>
-  );
-});
 
 export const NotebookScreen = observer(function NotebookScreen({
   navigation,
@@ -30,6 +20,10 @@ export const NotebookScreen = observer(function NotebookScreen({
   const { showing } = pages;
   const openMenu = (store: Store): void =>
     stores.openMenu(store, () => navigation.navigate('Order', { storeId: store.id }));
+  const share = (): void => {
+    void sharing.ensure(sharing.showingTarget);
+    navigation.navigate('Share', sharing.showingTarget);
+  };
   return (
     <AboveKeyboard>
       <Column>
@@ -41,7 +35,7 @@ export const NotebookScreen = observer(function NotebookScreen({
           <IconButton label={t('notebook.settings')} glyph="settings" onPress={() => navigation.navigate('Settings')} />
         </View>
         <TabStrip onMenu={openMenu} />
-        <Page onShare={() => navigation.navigate('Share', sharing.showingTarget)} />
+        <Page onShare={share} />
         <View style={styles.bar}>
           <IconButton label={t('notebook.type')} glyph="keyboard" onPress={() => navigation.navigate('Typing')} />
           <IconButton
@@ -64,7 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingTop: space.xs,
   },
-  pending: { paddingHorizontal: space.md },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

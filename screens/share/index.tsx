@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/controls/button';
@@ -7,40 +7,33 @@ import { Text } from '../../components/controls/text';
 import { Banner } from '../../components/layout/banner';
 import { Sheet } from '../../components/layout/sheet';
 import type { ScreenProps } from '../../consts/routes';
+import type { Place } from '../../core/list/types';
 import { useAppState } from '../../state/context';
-import { explain } from '../../state/notices';
 import { color } from '../../styles/theme';
 import { InviteLink } from './components/invite-link';
 import { Members } from './components/members';
 import { NotebookChoices } from './components/notebook-choices';
 
-/** Opening it makes the share, if there is none. */
 export const ShareScreen = observer(function ShareScreen({
   navigation,
   route: { params: place },
 }: ScreenProps<'Share'>) {
   const { t } = useTranslation();
   const { sharing, outline, labels } = useAppState();
-  const [error, setError] = useState<string | null>(null);
   const share = outline.shareOf(place);
   const store = outline.store(place.storeId);
   const isOwn = place.notebookId === outline.ownId;
+  const error = sharing.creation?.error;
 
-  const create = (): void => void sharing.create(place).catch((cause: unknown) => setError(explain(cause)));
-  const createIfNeeded = useEffectEvent(() => !share && isOwn && sharing.server && create());
-  useEffect(() => void createIfNeeded(), []);
-
-  // The sheet closes when its share ends, whoever ended it.
-  const isShared = share !== undefined;
-  const [wasShared, setWasShared] = useState(isShared);
-  if (isShared && !wasShared) setWasShared(true);
-  useEffect(() => void (wasShared && !isShared && navigation.goBack()), [wasShared, isShared, navigation]);
+  // The sheet closes when its share ends, whoever ended it, and when a browser's Forward button returns to it after.
+  const isOver = !share && !sharing.creation && sharing.server !== null;
+  useEffect(() => void (isOver && navigation.goBack()), [isOver, navigation]);
 
   const tabs = [t('place.all'), ...outline.storesOf(place.notebookId).map(({ name }) => name)].join(', ');
   const notebookTitle = isOwn ? t('share.notebookTitle') : labels.notebook(place.notebookId);
-  const retry = (): void => {
-    setError(null);
-    create();
+  const open = (other: Place): void => {
+    void sharing.ensure(other);
+    navigation.replace('Share', other);
   };
   return (
     <Sheet title={store ? t('share.storeTitle', { name: store.name }) : notebookTitle} onClose={navigation.goBack}>
@@ -50,7 +43,7 @@ export const ShareScreen = observer(function ShareScreen({
       {!share && error && (
         <>
           <Banner text={error} />
-          <Button label={t('common.retry')} onPress={retry} />
+          <Button label={t('common.retry')} onPress={() => sharing.ensure(place)} />
         </>
       )}
       {share && (
@@ -60,9 +53,7 @@ export const ShareScreen = observer(function ShareScreen({
           ))}
           <InviteLink link={share.inviteLink} />
           <Members members={share.members} />
-          {!store && (
-            <NotebookChoices notebookId={place.notebookId} onOpen={(other) => navigation.replace('Share', other)} />
-          )}
+          {!store && <NotebookChoices notebookId={place.notebookId} onOpen={open} />}
           <Button
             label={t(isOwn ? 'share.stop' : 'share.leave')}
             look="danger"

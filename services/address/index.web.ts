@@ -6,3 +6,6 @@ export const address: Address = {
   openInApp: (inviteLink) => location.assign(`voiceshoppinglist://join?link=${encodeURIComponent(inviteLink)}`),
   openSettings: null,
 };
+
+// An invite's secret is in the fragment, and a browser loads nothing when only that changes.
+addEventListener('hashchange', () => location.reload());

@@ -29,8 +29,7 @@ function createPresence() {
 }
 
 /** The app's state on real SQLite, with stand-ins for the phone. */
-async function openApp() {
-  const sql = openNodeSql();
+async function openApp(sql = openNodeSql()) {
   const server = await openStandIn();
   const replica = await openReplica({
     sql,
@@ -72,7 +71,7 @@ async function openApp() {
     },
     /** Makes SQLite refuse writes, or take them again. */
     setReadOnly: (isReadOnly: boolean) => sql.exec(`PRAGMA query_only = ${isReadOnly}`),
-    close: sql.close,
+    sql,
   };
 }
 
@@ -86,7 +85,12 @@ export function freshAppForEachTest() {
   afterEach(() => {
     jest.clearAllTimers();
     jest.useRealTimers();
-    app.close();
+    app.sql.close();
   });
-  return app;
+  /** Ends the app with no warning, and starts it on the same database. */
+  async function restart() {
+    jest.clearAllTimers();
+    Object.assign(app, await openApp(app.sql));
+  }
+  return Object.assign(app, { restart });
 }

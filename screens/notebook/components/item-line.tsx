@@ -70,7 +70,7 @@ const WrittenLine = observer(function WrittenLine({ line, isReadOnly }: ItemLine
           </View>
           {!!strike?.by && (
             <View style={[styles.ticker, { height: rule }]}>
-              <Tag text={strike.by} />
+              <Tag text={strike.by} lines={1} />
             </View>
           )}
         </>

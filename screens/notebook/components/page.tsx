@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Settling } from '../../../components/layout/settling';
 import { useAppState } from '../../../state/context';
 import { Line } from '../../../state/line';
 import type { Row } from '../../../state/pages';
@@ -69,11 +70,13 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
 
 /** The page that shows. No other is mounted. */
 export const Page = observer(function Page({ onShare }: { onShare(): void }) {
-  const { showing } = useAppState().pages;
+  const { pages, editor } = useAppState();
+  const { showing } = pages;
   const [height, setHeight] = useState(0);
   return (
     <Paper height={height}>
-      <View
+      <Settling
+        subject={editor.closedId}
         role="tabpanel"
         aria-label={showing.label}
         style={styles.panel}
@@ -82,7 +85,7 @@ export const Page = observer(function Page({ onShare }: { onShare(): void }) {
         <PageTurner>
           <Rows key={showing.id} height={height} onShare={onShare} />
         </PageTurner>
-      </View>
+      </Settling>
     </Paper>
   );
 });

@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { Handwriting } from '../../../components/controls/handwriting';
 import { Tappable } from '../../../components/controls/tappable';
 import { Glyph } from '../../../components/icon/glyph';
+import { SideScroller } from '../../../components/layout/side-scroller';
 import type { Store } from '../../../core/list/types';
 import { useAppState } from '../../../state/context';
 import type { Tab } from '../../../state/pages';
@@ -23,7 +24,7 @@ interface PaperTabProps extends TabStripProps {
 
 function PaperTab({ tab, tint, isShowing, reveal, onMenu }: PaperTabProps): ReactNode {
   const { t } = useTranslation();
-  const { pages } = useAppState();
+  const { pages, dialogs } = useAppState();
   const [x, setX] = useState(0);
   useEffect(() => void (isShowing && reveal(x)), [isShowing, reveal, x]);
   return (
@@ -34,6 +35,8 @@ function PaperTab({ tab, tint, isShowing, reveal, onMenu }: PaperTabProps): Reac
       accessibilityHint={tab.isShared ? t('common.shared') : undefined}
       onPress={() => pages.show(tab.id)}
       onLongPress={tab.kind === 'store' ? () => onMenu(tab.store) : undefined}
+      // A browser would end the long press with a click on the menu that it opened.
+      onTouchEnd={(event) => dialogs.current && event.preventDefault()}
       onLayout={({ nativeEvent }) => setX(nativeEvent.layout.x)}
       style={styles.target}
     >
@@ -53,13 +56,7 @@ export const TabStrip = observer(function TabStrip({ onMenu }: TabStripProps) {
   const strip = useRef<ScrollViewInstance>(null);
   const [reveal] = useState(() => (x: number) => strip.current?.scrollTo({ x: x - size.bigButton }));
   return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.row}
-    >
+    <SideScroller ref={strip} style={styles.strip} contentContainerStyle={styles.row}>
       <View role="tablist" aria-label={t('notebook.tabs')} style={styles.tabs}>
         {pages.tabs.map((tab, index) => (
           <PaperTab
@@ -77,7 +74,7 @@ export const TabStrip = observer(function TabStrip({ onMenu }: TabStripProps) {
           <Glyph name="plus" size={size.smallGlyph + space.xs} />
         </View>
       </Tappable>
-    </ScrollView>
+    </SideScroller>
   );
 });
 

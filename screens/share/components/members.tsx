@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   members: { gap: space.sm },
   member: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1, minWidth: '40%' },
 });
