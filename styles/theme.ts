@@ -2,7 +2,6 @@
 
 export const color = {
   lime: '#C1E300',
-  limePressed: '#A9C800',
   plum: '#4E2E53',
   plumSoft: '#75607A',
   white: '#FFFFFF',
@@ -15,7 +14,6 @@ export const color = {
   warningFill: '#FFF0CC',
   tick: '#0E8F2B',
   paper: '#FFFDF0',
-  paperEdge: '#E9E2C8',
   paperShade: ['rgba(120, 98, 40, 0.14)', 'rgba(120, 98, 40, 0)'],
   rule: '#CFE0EE',
   margin: '#F2B8B5',
@@ -36,7 +34,7 @@ export const font = {
   print: 'PatrickHand_400Regular',
 } as const;
 
-export const typeSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, display: 30 } as const;
+export const typeSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24 } as const;
 
 /** Caveat's sizes. Patrick Hand runs larger, so it is set at `printRatio` of them. */
 export const handSize = { small: 23, line: 28, hint: 32, amount: 44, poster: 68, printRatio: 0.86 } as const;

@@ -1,6 +1,6 @@
 import { withoutLoop } from './repetition';
 
-export const START = 1;
+const START = 1;
 export const END = 2;
 
 /** Guesses at the transcript that are followed together. One run of the model takes four nearly as fast as one. */
