@@ -38,7 +38,7 @@ function newScope({ shares, scope, cursor }: Access): Scope {
 async function openList(reader: NotebookReader, scope: Scope, fresh: Scope): Promise<PackedItem[]> {
   if (fresh.size === 0) return [];
   const rows = await reader.openItemData(fresh.has(null) ? null : storesOf(fresh));
-  const items = JSON.parse(`[${rows.join(',')}]`) as PackedItem[];
+  const items = JSON.parse(`[${rows}]`) as PackedItem[];
   if (scope.has(null)) return items;
   return items.flatMap((item) => seenThrough(scope, unpackItem(item)) ?? []).map(packItem);
 }

@@ -25,6 +25,8 @@ import type { Head, Hub, HubParts, NotebookWriter, ShareRecord } from './types';
 const EPOCH_LENGTH = 8;
 const SHARE_ID_LENGTH = 12;
 
+const ROSTER_DELAY_MS = 20;
+
 const DONE: DoneReply = { ok: true };
 
 function invalidInvite(): ApiError {
@@ -66,7 +68,7 @@ class Routes implements Hub {
   }
 
   async accept(token: string | undefined, shareId: string, body: unknown): Promise<AcceptReply | PreviewReply> {
-    const { repository, hash, clock } = this.parts;
+    const { repository, wakeups, hash, clock } = this.parts;
     const caller = this.identify(token);
     const { secret, preview, name = null, since } = readAccept(body);
     const notebookId = await this.notebookOf(shareId, invalidInvite);
@@ -78,12 +80,16 @@ class Routes implements Hub {
 
     if (preview)
       return repository.read(notebookId, async (reader) => previewShare(reader, invitedTo(await reader.head())));
-    return this.write(notebookId, async (writer, before) => {
+    const reply = await repository.write(notebookId, async (writer) => {
+      const before = await writer.head();
       const head = await this.admit(writer, before, invitedTo(before), caller, name);
       const access = accessTo(head.shares, before.notebook, { caller, shareId, since });
       const changes = await readChanges(writer, head, access, clock.now());
       return { ...changes, shareId, notebookId, memberId: caller.memberId };
     });
+    // The joiner is waiting for a list and the others only for a name, so their polls are answered afterwards.
+    clock.after(ROSTER_DELAY_MS, () => wakeups.notify(notebookId));
+    return reply;
   }
 
   async leave(token: string | undefined, shareId: string): Promise<DoneReply> {

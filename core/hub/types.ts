@@ -65,8 +65,8 @@ export interface NotebookReader {
   itemsSince(version: number): Promise<ItemRecord[]>;
   /** At most 500 ids. Unknown ones are left out. */
   itemsById(ids: readonly string[]): Promise<ItemRecord[]>;
-  /** Only the `data` of the open items in these stores, or with null, in the whole notebook. A join waits on this. */
-  openItemData(storeIds: readonly string[] | null): Promise<string[]>;
+  /** The `data` of the open items in these stores, or with null, in the whole notebook, joined by commas. */
+  openItemData(storeIds: readonly string[] | null): Promise<string>;
   /** In one store, or with null, in the whole notebook. */
   countOpenItems(storeId: string | null): Promise<number>;
 }

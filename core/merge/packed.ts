@@ -33,15 +33,19 @@ function isPackedStub(packed: PackedItem): packed is PackedStub {
   return Array.isArray(packed[1]);
 }
 
-export function packItem(row: ItemRow): PackedItem {
-  const { id, createdAt, fields, stamps, ticks, deleted } = row;
-  const former: [] | [readonly string[]] = row.formerStoreIds.length > 0 ? [row.formerStoreIds] : [];
-  if (isStub(row)) return [id, stamps.storeId, ticks, deleted, ...former];
+function packStamps({ createdAt, stamps }: ItemRow): string | FieldStamps {
   const each: FieldStamps = [stamps.storeId, stamps.name, stamps.amount, stamps.category, stamps.iconKey];
   const author = stamps.name[1];
-  const unedited = each.every((stamp) => stamp[0] === createdAt && stamp[1] === author);
-  const { storeId, name, amount, category, iconKey } = fields;
-  return [id, storeId, name, amount, category, iconKey, createdAt, unedited ? author : each, ticks, deleted, ...former];
+  return each.every((stamp) => stamp[0] === createdAt && stamp[1] === author) ? author : each;
+}
+
+export function packItem(row: ItemRow): PackedItem {
+  const { id, createdAt, ticks, deleted, formerStoreIds } = row;
+  const { storeId, name, amount, category, iconKey } = row.fields;
+  const packed = isStub(row)
+    ? ([id, row.stamps.storeId, ticks, deleted] as const)
+    : ([id, storeId, name, amount, category, iconKey, createdAt, packStamps(row), ticks, deleted] as const);
+  return formerStoreIds.length === 0 ? packed : [...packed, formerStoreIds];
 }
 
 export function unpackItem(packed: PackedItem): ItemRow {

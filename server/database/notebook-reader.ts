@@ -43,9 +43,10 @@ async function readHead({ db, cached }: Session, notebookId: string): Promise<He
 export function notebookReader(session: Session, notebookId: string): NotebookReader {
   const { db, cached } = session;
   const items = (notebook: string) => db.selectFrom('items').where('notebook_id', '=', notebook);
-  const openItems = (storeIds: readonly string[] | null) => {
-    const open = items(notebookId).where(IS_OPEN);
-    return storeIds ? open.where('store_id', 'in', storeIds) : open;
+  /** With no stores, in the whole notebook. */
+  const openItems = (notebook: string, storeIds: readonly string[]) => {
+    const open = items(notebook).where(IS_OPEN);
+    return storeIds.length > 0 ? open.where('store_id', 'in', storeIds) : open;
   };
 
   return {
@@ -72,14 +73,19 @@ export function notebookReader(session: Session, notebookId: string): NotebookRe
       return rows.map(toItem);
     },
     async openItemData(storeIds) {
-      if (storeIds?.length === 0) return [];
-      return (await openItems(storeIds).select('data').execute()).map(({ data }) => data);
+      if (storeIds?.length === 0) return '';
+      const [row] = await cached('open items', [notebookId, ...(storeIds ?? [])], ([notebook, ...stores]) =>
+        openItems(notebook, stores).select(sql<string | null>`string_agg(data, ',')`.as('data')),
+      );
+      return row?.data ?? '';
     },
     async countOpenItems(storeId) {
-      const { count } = await openItems(storeId === null ? null : [storeId])
-        .select(({ fn }) => fn.countAll<number>().as('count'))
-        .executeTakeFirstOrThrow();
-      return count;
+      const [row] = await cached(
+        'open count',
+        [notebookId, ...(storeId === null ? [] : [storeId])],
+        ([notebook, ...stores]) => openItems(notebook, stores).select(({ fn }) => fn.countAll<number>().as('count')),
+      );
+      return row?.count ?? 0;
     },
   };
 }

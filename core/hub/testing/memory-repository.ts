@@ -29,7 +29,10 @@ function writerOn(tables: Tables, epoch: string): NotebookWriter {
     storesSince: async (version) => [...stores.values()].filter((store) => store.version > version),
     itemsSince: async (version) => [...items.values()].filter((item) => item.version > version),
     itemsById: async (ids) => ids.flatMap((id) => items.get(id) ?? []),
-    openItemData: async (storeIds) => openIn(storeIds).map((item) => item.data),
+    openItemData: async (storeIds) =>
+      openIn(storeIds)
+        .map((item) => item.data)
+        .join(),
     countOpenItems: async (storeId) => openIn(storeId === null ? null : [storeId]).length,
     putNotebook: async (notebook) => void (tables.notebook = notebook),
     putShare: async (share) => void shares.set(share.id, share),
