@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { replyText } from '../core/hub/reply-text';
 import type { Hub } from '../core/hub/types';
 import { ApiError } from '../core/wire/errors';
 import { readToken } from '../core/wire/requests';
@@ -51,6 +52,7 @@ function pollSignals(api: FastifyInstance): (reply: FastifyReply) => AbortSignal
 
 export function routeShares(api: FastifyInstance, hub: Hub, { publicUrl }: Settings): void {
   const signalFor = pollSignals(api);
+  api.setReplySerializer(replyText);
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     // The hub checks it too, but only after the body has been read.

@@ -5,6 +5,7 @@ import { formatCursor } from '../wire/cursor';
 import type { Changes, MemberInfo, ShareInfo } from '../wire/types';
 import { isOwner, type Access, type ExistingHead } from './access';
 import { readItem, readStore, seenThrough, type Kept } from './records';
+import type { Unsent } from './reply-text';
 import type { MemberRecord, NotebookReader, ShareRecord } from './types';
 
 /** Rows that a push named, as they are now. An id with no row maps to undefined. */
@@ -35,12 +36,19 @@ function newScope({ shares, scope, cursor }: Access): Scope {
   return new Set([...scope].filter((storeId) => !covers(known, storeId)));
 }
 
-async function openList(reader: NotebookReader, scope: Scope, fresh: Scope): Promise<PackedItem[]> {
-  if (fresh.size === 0) return [];
-  const rows = await reader.openItemData(fresh.has(null) ? null : storesOf(fresh));
-  const items = JSON.parse(`[${rows}]`) as PackedItem[];
-  if (scope.has(null)) return items;
-  return items.flatMap((item) => seenThrough(scope, unpackItem(item)) ?? []).map(packItem);
+/** The open items of `fresh`, and the changed ones. */
+async function itemsJson(
+  reader: NotebookReader,
+  scope: Scope,
+  fresh: Scope,
+  changed: ReadonlyMap<string, PackedItem>,
+): Promise<string> {
+  const stored = fresh.size === 0 ? '' : await reader.openItemData(fresh.has(null) ? null : storesOf(fresh));
+  if (scope.has(null) && changed.size === 0) return stored;
+  const open = (JSON.parse(`[${stored}]`) as PackedItem[])
+    .filter((item) => !changed.has(item[0]))
+    .flatMap((item) => seenThrough(scope, unpackItem(item)) ?? []);
+  return JSON.stringify([...open.map(packItem), ...changed.values()]).slice(1, -1);
 }
 
 async function changedItems(
@@ -67,7 +75,7 @@ export async function readChanges(
   access: Access,
   now: number,
   named = NOTHING_NAMED,
-): Promise<Changes> {
+): Promise<Unsent<Changes>> {
   const { notebook } = head;
   const { cursor, scope } = access;
   const fresh = newScope(access);
@@ -79,7 +87,6 @@ export async function readChanges(
     .filter(({ id, version }) => covers(fresh, id) || named.storeIds.has(id) || (since !== null && version > since));
 
   const changed = await changedItems(reader, scope, since, named);
-  const open = (await openList(reader, scope, fresh)).filter((item) => !changed.has(item[0]));
 
   const shareIds = access.shares.map(({ id }) => id);
   const rosterStands =
@@ -95,6 +102,6 @@ export async function readChanges(
     reset: access.reset,
     shares: rosterStands ? null : access.shares.map(describeShare),
     stores: stores.map((record) => readStore(record).row),
-    items: [...open, ...changed.values()],
+    itemsJson: await itemsJson(reader, scope, fresh, changed),
   };
 }

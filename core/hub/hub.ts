@@ -19,6 +19,7 @@ import { Eraser } from './eraser';
 import { longPoll } from './long-poll';
 import { previewShare, saveShare, saveSharedStore, withMember, withoutMember } from './membership';
 import { applyPush } from './push';
+import type { Unsent } from './reply-text';
 import type { Head, Hub, HubParts, NotebookWriter, ShareRecord } from './types';
 
 // Short, because every cursor carries them. Neither grants anything.
@@ -39,7 +40,7 @@ class Routes implements Hub {
     private readonly eraser: Eraser,
   ) {}
 
-  async create(token: string | undefined, body: unknown, origin: string): Promise<CreateReply> {
+  async create(token: string | undefined, body: unknown, origin: string): Promise<Unsent<CreateReply>> {
     const { hash, clock, randomBytes } = this.parts;
     const caller = this.identify(token);
     const { store, name = null, since, ...request } = readCreate(body);
@@ -67,7 +68,7 @@ class Routes implements Hub {
     });
   }
 
-  async accept(token: string | undefined, shareId: string, body: unknown): Promise<AcceptReply | PreviewReply> {
+  async accept(token: string | undefined, shareId: string, body: unknown): Promise<Unsent<AcceptReply> | PreviewReply> {
     const { repository, wakeups, hash, clock } = this.parts;
     const caller = this.identify(token);
     const { secret, preview, name = null, since } = readAccept(body);
@@ -101,7 +102,7 @@ class Routes implements Hub {
     return DONE;
   }
 
-  async stop(token: string | undefined, shareId: string, query: unknown): Promise<Changes | DoneReply> {
+  async stop(token: string | undefined, shareId: string, query: unknown): Promise<Unsent<Changes> | DoneReply> {
     const caller = this.identify(token);
     const { since, erase } = readStop(query);
     const notebookId = await this.notebookOf(shareId);
@@ -127,7 +128,12 @@ class Routes implements Hub {
     });
   }
 
-  async pull(token: string | undefined, shareId: string, query: unknown, signal?: AbortSignal): Promise<Changes> {
+  async pull(
+    token: string | undefined,
+    shareId: string,
+    query: unknown,
+    signal?: AbortSignal,
+  ): Promise<Unsent<Changes>> {
     const { repository, clock } = this.parts;
     const caller = this.identify(token);
     const { since, wait = 0 } = readPull(query);
@@ -141,7 +147,7 @@ class Routes implements Hub {
     );
   }
 
-  async push(token: string | undefined, shareId: string, body: unknown): Promise<PushReply> {
+  async push(token: string | undefined, shareId: string, body: unknown): Promise<Unsent<PushReply>> {
     const { repository, wakeups, clock } = this.parts;
     const caller = this.identify(token);
     const { since, changes } = readPush(body);

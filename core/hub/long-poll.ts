@@ -1,16 +1,17 @@
 import type { Changes } from '../wire/types';
+import type { Unsent } from './reply-text';
 import type { HubParts } from './types';
 
-function hasNews(changes: Changes): boolean {
-  return changes.shares !== null || changes.stores.length > 0 || changes.items.length > 0;
+function hasNews(changes: Unsent<Changes>): boolean {
+  return changes.shares !== null || changes.stores.length > 0 || changes.itemsJson !== '';
 }
 
 /** Reads, and reads again at each wake-up, until there is something to tell or the time is up. */
 export async function longPoll(
   { wakeups, clock }: HubParts,
   poll: { notebookId: string; seconds: number; signal?: AbortSignal },
-  read: () => Promise<Changes>,
-): Promise<Changes> {
+  read: () => Promise<Unsent<Changes>>,
+): Promise<Unsent<Changes>> {
   if (poll.seconds === 0 || poll.signal?.aborted) return read();
 
   let isStale = false;

@@ -5,6 +5,7 @@ import { Batch } from './batch';
 import { readChanges } from './changes';
 import { applyItemChange } from './item-rules';
 import { applyStoreChange } from './store-rules';
+import type { Unsent } from './reply-text';
 import type { NotebookWriter } from './types';
 
 function renameCaller(batch: Batch, { name, at }: NameChange): ChangeResult {
@@ -30,7 +31,7 @@ export async function applyPush(
   access: Access,
   changes: readonly (Change | null)[],
   now: number,
-): Promise<{ reply: PushReply; changed: boolean }> {
+): Promise<{ reply: Unsent<PushReply>; changed: boolean }> {
   if (access.reset)
     return { reply: { ...(await readChanges(writer, head, access, now)), results: [] }, changed: false };
 

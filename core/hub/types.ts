@@ -1,5 +1,6 @@
 import type { Clock, RandomBytes } from '../sync/ports';
 import type { AcceptReply, Changes, CreateReply, DoneReply, PreviewReply, PushReply } from '../wire/types';
+import type { Unsent } from './reply-text';
 
 // Times are milliseconds and need 64 bits. `data` and `notes` are JSON text that a repository stores as it is.
 // Store and item ids are unique only within their notebook. Any list passed to a repository may be empty.
@@ -127,17 +128,17 @@ type Token = string | undefined;
 
 /**
  * The API, one method a route. Each takes the bearer token and the parsed body or query string as they came, checks
- * them, and resolves to the body of a 200 or rejects with an `ApiError`.
+ * them, and resolves to what `replyText` makes a 200 of, or rejects with an `ApiError`.
  */
 export interface Hub {
   /** `origin` is the public address that the invite link starts with. */
-  create(token: Token, body: unknown, origin: string): Promise<CreateReply>;
-  accept(token: Token, shareId: string, body: unknown): Promise<AcceptReply | PreviewReply>;
+  create(token: Token, body: unknown, origin: string): Promise<Unsent<CreateReply>>;
+  accept(token: Token, shareId: string, body: unknown): Promise<Unsent<AcceptReply> | PreviewReply>;
   leave(token: Token, shareId: string): Promise<DoneReply>;
-  stop(token: Token, shareId: string, query: unknown): Promise<Changes | DoneReply>;
+  stop(token: Token, shareId: string, query: unknown): Promise<Unsent<Changes> | DoneReply>;
   /** Aborting `signal` makes a waiting poll answer at once, for a closed connection or a shutdown. */
-  pull(token: Token, shareId: string, query: unknown, signal?: AbortSignal): Promise<Changes>;
-  push(token: Token, shareId: string, body: unknown): Promise<PushReply>;
+  pull(token: Token, shareId: string, query: unknown, signal?: AbortSignal): Promise<Unsent<Changes>>;
+  push(token: Token, shareId: string, body: unknown): Promise<Unsent<PushReply>>;
   /** Stops erasing in the background. The next start carries on. */
   close(): void;
 }

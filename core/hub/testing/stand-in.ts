@@ -4,6 +4,7 @@ import type { Clock, Http, HttpReply, HttpRequest, RandomBytes } from '../../syn
 import { systemClock } from '../../sync/testing/system-clock';
 import { ApiError } from '../../wire/errors';
 import { openHub } from '../hub';
+import { replyText } from '../reply-text';
 import type { Hub } from '../types';
 import { localWakeups } from '../wakeups';
 import { MemoryRepository, type Backup } from './memory-repository';
@@ -73,7 +74,7 @@ export async function openStandIn(options: { clock?: Clock; randomBytes?: Random
       if (fail) throw new Error('The server cannot be reached.');
       if (refuse) return refuse;
       try {
-        return { status: 200, body: JSON.parse(JSON.stringify(await route(hub, token, request))) };
+        return { status: 200, body: JSON.parse(replyText(await route(hub, token, request))) };
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         return { status: error.status, body: error.body };
