@@ -1,8 +1,9 @@
 import { getRandomBytes } from 'expo-crypto';
-import { hasLists } from './core/storage';
-import type { Clock, Sql } from './core/sync/ports';
+import { hasLists } from './core/storage/migrations';
+import type { Sql } from './core/sync/ports';
 import { Problem } from './core/sync/problem';
 import { openReplica } from './core/sync/replica';
+import { systemClock } from './core/sync/system-clock';
 import type { Replica } from './core/sync/types';
 import { address } from './services/address';
 import { createHttp } from './services/api';
@@ -23,14 +24,6 @@ import { t } from './translations';
 
 export const launch = new LaunchState();
 
-const clock: Clock = {
-  now: Date.now,
-  after(ms, run) {
-    const timer = setTimeout(run, ms);
-    return () => clearTimeout(timer);
-  },
-};
-
 let sql: Sql | undefined;
 let replica: Replica | undefined;
 
@@ -44,7 +37,7 @@ async function openState(): Promise<AppState> {
   const { server } = address;
   let state: AppState | null = null;
   const http = createHttp({ server, token: identity.token, installId: () => state?.settings.installId ?? null });
-  replica = await openReplica({ sql, http, clock, identity, randomBytes: getRandomBytes });
+  replica = await openReplica({ sql, http, clock: systemClock, identity, randomBytes: getRandomBytes });
   state = createAppState({
     replica,
     recognizer,

@@ -5,7 +5,7 @@ import fastifyCompress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 
 import { openHub } from '../core/hub/hub';
-import type { Clock } from '../core/sync/ports';
+import { systemClock } from '../core/sync/system-clock';
 import type { Engine } from './database/engine';
 import { createRepository } from './database/repository';
 import { recordInstalls } from './installs';
@@ -15,14 +15,6 @@ import type { Settings } from './settings';
 import { routeShares } from './share-routes';
 import { explained } from './startup-error';
 
-const clock: Clock = {
-  now: Date.now,
-  after(ms, run) {
-    const timer = setTimeout(run, ms);
-    return () => clearTimeout(timer);
-  },
-};
-
 /** The routes under /shares, in a scope of their own so that the web app's files are not limited or recompressed. */
 export async function serveApi(app: FastifyInstance, engine: Engine, settings: Settings): Promise<void> {
   const repository = createRepository(engine);
@@ -31,7 +23,7 @@ export async function serveApi(app: FastifyInstance, engine: Engine, settings: S
       repository,
       wakeups: engine.wakeups,
       hash: (text) => hash('sha256', text),
-      clock,
+      clock: systemClock,
       randomBytes,
       onBackgroundError: (err) => app.log.warn({ err }, 'could not finish erasing a share'),
     }),

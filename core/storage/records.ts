@@ -56,7 +56,7 @@ export interface PendingChange {
   from?: string | null;
 }
 
-export interface UndoEntry {
+interface UndoEntry {
   id: string;
   itemIds: readonly string[];
 }

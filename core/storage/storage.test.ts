@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { Household, TestPhone } from '../sync/testing/household';
-import { hasLists } from '.';
+import { hasLists } from './migrations';
 import { openNodeSql } from './testing/node-sql';
 
 test('opens what version 1 stored: private, shared, queued and finished rows', async () => {

@@ -78,14 +78,9 @@ export async function absorb(draft: Draft, exchange: Exchange): Promise<boolean>
   if (!notebook || !isInOrder(notebook.cursor, exchange)) return false;
 
   // First and by itself, so that the copy is made while it still has the adds that the server has just refused.
-  const gone = notebook.shares.filter((held) => reply.shares?.every(({ id }) => id !== held.id));
+  const gone = notebook.shares.map(({ id }) => id).filter((held) => reply.shares?.every(({ id }) => id !== held));
   if (gone.length > 0) {
-    await endShares(
-      draft,
-      notebookId,
-      gone.map(({ id }) => id),
-      'ended',
-    );
+    await endShares(draft, notebookId, gone, 'ended');
     return false;
   }
 

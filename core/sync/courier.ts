@@ -1,7 +1,7 @@
 import type { Api } from './api';
 import { batchLength } from './batches';
 import { receive, routeTo } from './exchange';
-import { dueFarewells, sayFarewells } from './farewells';
+import { dueFarewells, sayFarewell } from './farewells';
 import { Lane } from './lane';
 import type { Ledger } from './ledger';
 import type { Clock } from './ports';
@@ -46,7 +46,7 @@ export class Courier {
   async deliver(notebookId?: string): Promise<void> {
     for (;;) {
       // These go first: a share that a restored server has brought back must not get anything new.
-      await sayFarewells(this.ledger, this.api);
+      for (const { shareId } of dueFarewells(this.ledger.read())) await sayFarewell(this.ledger, this.api, shareId);
       const saved = this.ledger.read();
       const route = notebookId ? routeTo(saved.notebooks.get(notebookId)) : null;
       const queue = route ? saved.queued(route.notebookId) : [];

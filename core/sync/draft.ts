@@ -141,17 +141,8 @@ export class Draft {
 
   commit(): void {
     this.items.commit((item) => isOpen(item.row));
-    for (const table of [
-      this.devices,
-      this.notebooks,
-      this.stores,
-      this.queue,
-      this.undos,
-      this.farewells,
-      this.memos,
-    ]) {
-      table.commit();
-    }
+    const { devices, notebooks, stores, queue, undos, farewells, memos } = this;
+    for (const table of [devices, notebooks, stores, queue, undos, farewells, memos]) table.commit();
   }
 
   private remember(records: readonly ItemRecord[]): void {

@@ -110,13 +110,10 @@ export async function endShares(
   if (isOwn) {
     for (const item of open) unshareItem(draft, item);
   } else {
-    const unsent = queuedIds(draft.queued(notebookId), ({ change }) => change.op === 'add-item');
+    const unsentIds = queuedIds(draft.queued(notebookId), ({ change }) => change.op === 'add-item');
+    const unsent = open.filter(({ row }) => unsentIds.has(row.id));
     if (how === 'ended') keepCopy(draft, notebook, isLost);
-    else
-      keepPrivately(
-        draft,
-        open.filter(({ row }) => unsent.has(row.id)),
-      );
+    else keepPrivately(draft, unsent);
     if (!cursor) {
       draft.device = { ...draft.device, sweptTo: 0 };
       return draft.eraseNotebook(notebookId);

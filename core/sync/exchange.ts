@@ -5,7 +5,7 @@ import type { Draft } from './draft';
 import { endShares } from './ending';
 
 /** What a request about a notebook carries. */
-export interface Route {
+interface Route {
   notebookId: string;
   shareId: string;
   since: string;

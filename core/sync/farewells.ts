@@ -46,14 +46,12 @@ async function leave(ledger: Ledger, api: Api, { shareId, notebookId, since }: F
   await api.leave(shareId);
 }
 
-/** Rejects at the first failure. */
-export async function sayFarewells(ledger: Ledger, api: Api): Promise<void> {
-  for (const farewell of dueFarewells(ledger.read())) {
-    const { shareId } = farewell;
-    await (farewell.kind === 'stop' ? api.erase(shareId) : leave(ledger, api, farewell));
-    await ledger.transact((draft) => {
-      // If it was set again meanwhile, the server has been restarted, and must hear it again.
-      if (draft.farewells.get(shareId) === farewell) draft.farewells.set(shareId, { ...farewell, isDue: false });
-    });
-  }
+export async function sayFarewell(ledger: Ledger, api: Api, shareId: string): Promise<void> {
+  const farewell = ledger.read().farewells.get(shareId);
+  if (!farewell?.isDue) return;
+  await (farewell.kind === 'stop' ? api.erase(shareId) : leave(ledger, api, farewell));
+  await ledger.transact((draft) => {
+    // If it was set again meanwhile, the server has been restarted, and must hear it again.
+    if (draft.farewells.get(shareId) === farewell) draft.farewells.set(shareId, { ...farewell, isDue: false });
+  });
 }

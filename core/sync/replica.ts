@@ -12,7 +12,7 @@ import { Sweeper } from './sweeper';
 import { Trash } from './trash';
 import type { Replica } from './types';
 
-export interface ReplicaParts {
+interface ReplicaParts {
   sql: Sql;
   http: Http;
   clock: Clock;

@@ -76,8 +76,8 @@ test('an item that a member moves out of a share that has ended stays in their c
 });
 
 test("a captive portal's 403 is only being offline", async () => {
-  const { home, bob } = await sharedGrocer('milk');
-  home.server.faults.refuse = { status: 403, body: '<h1>Log in</h1>' };
+  const { bob } = await sharedGrocer('milk');
+  bob.intercept = async () => ({ status: 403, body: '<h1>Log in</h1>' });
   await expect(bob.pull()).rejects.toMatchObject({ code: 'offline' });
   expect(bob.list).toEqual(['grocer: milk']);
 });

@@ -9,7 +9,7 @@ import type { Courier } from './courier';
 import type { Draft } from './draft';
 import { endShares } from './ending';
 import { receive } from './exchange';
-import { noteFarewell, repeatFarewells } from './farewells';
+import { noteFarewell, repeatFarewells, sayFarewell } from './farewells';
 import type { Ledger } from './ledger';
 import { addNotebook, findShare, ownsShare } from './places';
 import { Problem } from './problem';
@@ -190,7 +190,7 @@ export class Sharing {
         return findShare(this.ledger.read(), shareId) ? undefined : true;
       });
       // It has ended on this phone. If the server cannot be told just now, the courier keeps trying.
-      await this.courier.deliver().catch(() => {});
+      await sayFarewell(this.ledger, this.api, shareId).catch(() => {});
     });
   }
 }

@@ -1,9 +1,10 @@
+import { exceeds, tidy } from '../list/text';
 import { Problem } from './problem';
 
-/** One line with single spaces, or null if nothing is left. The server takes whatever this lets through. */
+/** Tidied, or null if nothing is left. The server takes whatever this lets through. */
 export function optionalText(text: string | null, limit: number): string | null {
-  const clean = (text ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  if ([...clean].length > limit) throw new Problem('invalid');
+  const clean = tidy(text ?? '');
+  if (exceeds(clean, limit)) throw new Problem('invalid');
   return clean || null;
 }
 

@@ -36,11 +36,9 @@ export class Trash {
   }
 
   private expireLater(undoId: string): void {
-    if (!this.isClosed)
-      this.timers.set(
-        undoId,
-        this.clock.after(UNDO_MS, () => void this.expire(undoId)),
-      );
+    if (this.isClosed) return;
+    const cancel = this.clock.after(UNDO_MS, () => void this.expire(undoId));
+    this.timers.set(undoId, cancel);
   }
 
   /** If the disk is full, the items stay hidden and it is tried again. */

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
+import { exceeds } from '../list/text';
 
 // yup's own type errors print the value, which would repeat a caller's text and be slow for a deeply nested one.
 export const WRONG_TYPE = '${path} has the wrong type';
@@ -23,8 +24,7 @@ function text(limit: number): yup.StringSchema<string> {
     'text',
     `\${path} must be 1 to ${limit} characters on one line`,
     (value: string | null | undefined) =>
-      typeof value !== 'string' ||
-      (value.length <= 2 * limit && [...value].length <= limit && value.trim() !== '' && !/\p{Cc}/u.test(value)),
+      typeof value !== 'string' || (!exceeds(value, limit) && value.trim() !== '' && !/\p{Cc}/u.test(value)),
   );
 }
 

@@ -1,7 +1,7 @@
 import { createDatabase, TEST_DATABASE_URL, type TestDatabase } from './postgres';
 import { startServer, type TestServer } from './start-server';
 
-export type EngineName = 'SQLite' | 'PostgreSQL';
+type EngineName = 'SQLite' | 'PostgreSQL';
 
 export const ENGINES: readonly EngineName[] = TEST_DATABASE_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
 

@@ -1,14 +1,24 @@
 import { randomBytes } from 'node:crypto';
+import type { Agent } from 'node:http';
 
 import { openNodeSql } from '../../core/storage/testing/node-sql';
+import type { Sql } from '../../core/sync/ports';
 import { openReplica } from '../../core/sync/replica';
-import { systemClock } from '../../core/sync/testing/system-clock';
-import type { Replica } from '../../core/sync/types';
+import { systemClock } from '../../core/sync/system-clock';
+import type { Invite, Replica } from '../../core/sync/types';
+import { parseInvite } from '../../core/wire/invite';
 import { newToken } from './device';
 import { httpTo } from './raw-request';
 
 /** The app's real sync code, on its own SQLite, talking to a real server. */
-export function openPhone(url: string): Promise<Replica> {
-  const http = httpTo(url, newToken());
-  return openReplica({ sql: openNodeSql(), http, clock: systemClock, randomBytes, identity: { fingerprint: 'test' } });
+export function openPhone(url: string, options: { token?: string; sql?: Sql; agent?: Agent } = {}): Promise<Replica> {
+  const { token = newToken(), sql = openNodeSql(), agent } = options;
+  const http = httpTo(url, token, { agent });
+  return openReplica({ sql, http, clock: systemClock, randomBytes, identity: { fingerprint: 'test' } });
+}
+
+export async function shareAll(owner: Replica): Promise<Invite> {
+  const invite = parseInvite((await owner.share(null, null)).inviteLink);
+  if (!invite) throw new Error('The server gave no invite.');
+  return invite;
 }

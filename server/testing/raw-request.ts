@@ -3,7 +3,7 @@ import { brotliDecompressSync } from 'node:zlib';
 
 import type { Http } from '../../core/sync/ports';
 
-export interface RawReply {
+interface RawReply {
   status: number;
   headers: IncomingHttpHeaders;
   bytes: Buffer;
@@ -30,7 +30,7 @@ export function rawRequest(
   });
 }
 
-export interface HttpOptions extends Pick<RequestOptions, 'agent'> {
+interface HttpOptions extends Pick<RequestOptions, 'agent'> {
   headers?: Record<string, string>;
   /** Told the size of both bodies as they travelled. */
   onBytes?(sent: number, received: number): void;

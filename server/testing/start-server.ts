@@ -7,7 +7,7 @@ import path from 'node:path';
 const ROOT = path.resolve(__dirname, '../..');
 const SETTINGS = /^(PORT|HOST|DATA_DIR|WEB_DIR|PUBLIC_URL|DATABASE_URL|TRUST_PROXY|RATE_LIMIT|LOG_LEVEL)$/;
 
-export interface ServerOptions {
+interface ServerOptions {
   /** Settings. Those of the surrounding environment are never used. */
   env?: Record<string, string>;
   /** The command line, if not this checkout's own server. */

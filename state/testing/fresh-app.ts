@@ -3,7 +3,7 @@ import { createAppState } from '..';
 import { openStandIn, STAND_IN_ORIGIN } from '../../core/hub/testing/stand-in';
 import { openNodeSql } from '../../core/storage/testing/node-sql';
 import { openReplica } from '../../core/sync/replica';
-import { systemClock } from '../../core/sync/testing/system-clock';
+import { systemClock } from '../../core/sync/system-clock';
 import { createRecordingEntryPoint } from '../../services/entry-point/testing/recording';
 import { createRecordingMarketActivity } from '../../services/market-activity/testing/recording';
 import type { Preferences } from '../../services/preferences/types';

@@ -3,7 +3,7 @@ import type { Dice } from './dice';
 
 const TIMEOUT_MS = 10_000;
 
-export interface Weather {
+interface Weather {
   /** The chance, in percent, of each kind of trouble. */
   trouble: number;
 }

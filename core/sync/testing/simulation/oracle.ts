@@ -11,8 +11,8 @@ export function keyOf(item: Pick<Item, 'name'>): string {
   return item.name.split(' ')[0]!;
 }
 
-export function isSharedIn(outline: Outline, { notebookId, storeId }: Place): boolean {
-  return outline.shares.some((share) => share.notebookId === notebookId && [null, storeId].includes(share.storeId));
+export function isIn(share: Place, place: Place): boolean {
+  return place.notebookId === share.notebookId && [null, place.storeId].includes(share.storeId);
 }
 
 export function kindOf(outline: Outline, notebookId: string) {
@@ -175,7 +175,7 @@ export class Oracle {
     const { outline } = phone;
     const stores = outline.stores.map(({ id, notebookId, name }) => ({ notebookId, storeId: id, name }));
     for (const shown of update.outline ? [...phone.items.values(), ...stores] : update.items) {
-      const isShared = isSharedIn(outline, shown);
+      const isShared = outline.shares.some((share) => isIn(share, shown));
       for (const text of textsIn(shown.name)) {
         const isJoined = kindOf(outline, shown.notebookId) === 'joined';
         const wasSecret = witness.privateTexts.has(text) && !witness.released.has(text);

@@ -1,11 +1,7 @@
 import type { Item, Place } from '../../../list/types';
-import { keyOf } from './oracle';
+import { isIn, keyOf } from './oracle';
 import type { Phone } from './phone';
 import type { World } from './world';
-
-function isIn(share: Place, place: Place): boolean {
-  return place.notebookId === share.notebookId && [null, place.storeId].includes(share.storeId);
-}
 
 function listOn(phone: Phone, share: Place): string {
   const stores = phone.outline.stores.filter(({ id, notebookId }) => isIn(share, { notebookId, storeId: id }));

@@ -1,1 +1,0 @@
-export { hasLists } from './migrations';
