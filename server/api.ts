@@ -28,7 +28,8 @@ export async function serveApi(app: FastifyInstance, engine: Engine, settings: S
       onBackgroundError: (err) => app.log.warn({ err }, 'could not finish erasing a share'),
     }),
   );
-  app.addHook('preClose', async () => hub.close());
+  // These hooks run last first, so the database is still open.
+  app.addHook('onClose', () => hub.close());
 
   await app.register(async (api) => {
     // A tick's reply is below the plugin's 1 KB threshold, so only lists are compressed.

@@ -61,7 +61,7 @@ export function routeShares(api: FastifyInstance, hub: Hub, { publicUrl }: Setti
 
   api.post('/shares', (request) => hub.create(tokenOf(request), request.body, publicUrl ?? originOf(request)));
   api.post<OfShare>('/shares/:id/accept', (request) => hub.accept(tokenOf(request), request.params.id, request.body));
-  api.post<OfShare>('/shares/:id/leave', (request) => hub.leave(tokenOf(request), request.params.id));
+  api.post<OfShare>('/shares/:id/leave', (request) => hub.leave(tokenOf(request), request.params.id, request.body));
   api.delete<OfShare>('/shares/:id', (request) => hub.stop(tokenOf(request), request.params.id, request.query));
   api.get<OfShare>('/shares/:id/changes', (request, reply) =>
     hub.pull(tokenOf(request), request.params.id, request.query, signalFor(reply)),

@@ -1,6 +1,5 @@
 import { isStub, stubOf } from '../merge/rows';
 import { covers, scopeOf, type Scope } from '../merge/scope';
-import { ApiError } from '../wire/errors';
 import { isErased, nextVersion, type ExistingHead } from './access';
 import { saveShare } from './membership';
 import { readItem, wasWithin, writeItem } from './records';
@@ -54,6 +53,7 @@ async function eraseBatch(
  * last, so a restart finds what is left to do.
  */
 export class Eraser {
+  private readonly running = new Set<Promise<void>>();
   private readonly cancelRetries = new Set<() => void>();
   private isClosed = false;
 
@@ -70,30 +70,37 @@ export class Eraser {
   async finish(notebookId: string, shareId: string, from: Progress = 0): Promise<void> {
     let progress = from;
     while (progress !== null) {
-      if (this.isClosed) throw new ApiError('unavailable', 'The server is shutting down.');
       const after = progress;
       progress = await this.parts.repository.write(notebookId, async (writer) => {
         const { notebook, ...head } = await writer.head();
-        const isLeft = notebook && head.shares.some(({ id }) => id === shareId);
+        const isLeft = notebook && head.shares.some((share) => share.id === shareId && isErased(share));
         return isLeft ? eraseBatch(writer, { ...head, notebook }, shareId, after) : null;
       });
     }
   }
 
   finishInBackground(notebookId: string, shareId: string, from?: Progress): void {
-    this.finish(notebookId, shareId, from).catch((error: unknown) => {
-      if (this.isClosed) return;
-      this.parts.onBackgroundError(error);
-      const cancel = this.parts.clock.after(RETRY_MS, () => {
-        this.cancelRetries.delete(cancel);
-        this.finishInBackground(notebookId, shareId);
-      });
-      this.cancelRetries.add(cancel);
-    });
+    const run = this.finish(notebookId, shareId, from)
+      .catch((error: unknown) => {
+        this.parts.onBackgroundError(error);
+        this.retryLater(notebookId, shareId);
+      })
+      .finally(() => this.running.delete(run));
+    this.running.add(run);
   }
 
-  close(): void {
+  async close(): Promise<void> {
     this.isClosed = true;
     for (const cancel of this.cancelRetries) cancel();
+    await Promise.all(this.running);
+  }
+
+  private retryLater(notebookId: string, shareId: string): void {
+    if (this.isClosed) return;
+    const cancel = this.parts.clock.after(RETRY_MS, () => {
+      this.cancelRetries.delete(cancel);
+      this.finishInBackground(notebookId, shareId);
+    });
+    this.cancelRetries.add(cancel);
   }
 }

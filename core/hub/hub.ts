@@ -2,7 +2,7 @@ import { isChange } from '../wire/change-schema';
 import { ApiError } from '../wire/errors';
 import { randomId } from '../wire/ids';
 import { inviteLink } from '../wire/invite';
-import { isId, readAccept, readCreate, readPull, readPush, readStop, readToken } from '../wire/requests';
+import { isId, readAccept, readCreate, readLeave, readPull, readPush, readStop, readToken } from '../wire/requests';
 import type { AcceptReply, Changes, CreateReply, DoneReply, PreviewReply, PushReply } from '../wire/types';
 import {
   accessTo,
@@ -27,8 +27,6 @@ const EPOCH_LENGTH = 8;
 const SHARE_ID_LENGTH = 12;
 
 const ROSTER_DELAY_MS = 20;
-
-const DONE: DoneReply = { ok: true };
 
 function invalidInvite(): ApiError {
   return new ApiError('invite-invalid', 'This invite is wrong, or its list is no longer shared.');
@@ -93,13 +91,16 @@ class Routes implements Hub {
     return reply;
   }
 
-  async leave(token: string | undefined, shareId: string): Promise<DoneReply> {
+  async leave(token: string | undefined, shareId: string, body: unknown): Promise<DoneReply> {
     const caller = this.identify(token);
-    await this.write(await this.notebookOf(shareId), async (writer, before) => {
+    const { since } = readLeave(body);
+    return this.write(await this.notebookOf(shareId), async (writer, before) => {
       const { head, share } = requireShare(before, shareId, caller);
-      await saveShare(writer, head, withoutMember(share, caller));
+      const left = withoutMember(share, caller);
+      if (accessTo(head.shares, head.notebook, { caller, shareId, since }).reset) return { ok: false };
+      await saveShare(writer, head, left);
+      return { ok: true };
     });
-    return DONE;
   }
 
   async stop(token: string | undefined, shareId: string, query: unknown): Promise<Unsent<Changes> | DoneReply> {
@@ -118,7 +119,7 @@ class Routes implements Hub {
         return this.eraser.begin(writer, head, share);
       });
       this.eraser.finishInBackground(notebookId, shareId, progress);
-      return DONE;
+      return { ok: true };
     }
     return this.write(notebookId, async (writer, stored) => {
       const { head: before, share } = owned(stored);
@@ -162,8 +163,8 @@ class Routes implements Hub {
     return reply;
   }
 
-  close(): void {
-    this.eraser.close();
+  close(): Promise<void> {
+    return this.eraser.close();
   }
 
   private identify(token: string | undefined): Caller {

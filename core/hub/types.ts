@@ -134,11 +134,11 @@ export interface Hub {
   /** `origin` is the public address that the invite link starts with. */
   create(token: Token, body: unknown, origin: string): Promise<Unsent<CreateReply>>;
   accept(token: Token, shareId: string, body: unknown): Promise<Unsent<AcceptReply> | PreviewReply>;
-  leave(token: Token, shareId: string): Promise<DoneReply>;
+  leave(token: Token, shareId: string, body: unknown): Promise<DoneReply>;
   stop(token: Token, shareId: string, query: unknown): Promise<Unsent<Changes> | DoneReply>;
   /** Aborting `signal` makes a waiting poll answer at once, for a closed connection or a shutdown. */
   pull(token: Token, shareId: string, query: unknown, signal?: AbortSignal): Promise<Unsent<Changes>>;
   push(token: Token, shareId: string, body: unknown): Promise<Unsent<PushReply>>;
-  /** Stops erasing in the background. The next start carries on. */
-  close(): void;
+  /** Resolves once the erasing that is under way has ended. */
+  close(): Promise<void>;
 }

@@ -7,6 +7,8 @@ import type {
   Changes,
   CreateReply,
   CreateRequest,
+  DoneReply,
+  LeaveRequest,
   PreviewReply,
   PushReply,
   PushRequest,
@@ -73,8 +75,13 @@ export class Api {
     await unlessGone(this.call('done', { method: 'DELETE', path: `/shares/${shareId}?erase=true` }));
   }
 
-  async leave(shareId: string): Promise<void> {
-    await unlessGone(this.call('done', { method: 'POST', path: `/shares/${shareId}/leave`, body: {} }));
+  /** Resolves to false, the phone still being a member, if the server does not know the cursor. */
+  async leave(shareId: string, since: string): Promise<boolean> {
+    const body: LeaveRequest = { since };
+    const reply = await unlessGone(
+      this.call<DoneReply>('done', { method: 'POST', path: `/shares/${shareId}/leave`, body }),
+    );
+    return reply?.ok ?? true;
   }
 
   close(): void {

@@ -26,24 +26,27 @@ export function repeatFarewells(draft: Draft): void {
   }
 }
 
-/** A restored server may hear of these ticks from nobody else, since an owner who shares nothing is silent. */
-async function leave(ledger: Ledger, api: Api, { shareId, notebookId, since }: Farewell): Promise<void> {
-  const standing = await api.pull(shareId, since, 0);
-  if (!standing) return;
-  if (since === null || standing.reset) {
-    const rows = await ledger.transact((draft) => draft.recallShared(notebookId));
-    const marks = rows
-      .filter(({ ticks, deleted }) => deleted || ticks.length > 0)
-      .map((row): Change => ({ op: 'restore-item', item: packItem(stubOf(row)) }));
-    let { cursor } = standing;
-    while (marks.length > 0) {
-      const reply = await api.push(shareId, cursor, marks.splice(0, batchLength(marks)));
-      if (!reply) return;
-      if (reply.reset) throw new Problem('offline');
-      cursor = reply.cursor;
-    }
+/** Resolves to the cursor that they led to, or null if the phone has no such share. */
+async function sendMarks(ledger: Ledger, api: Api, { shareId, notebookId }: Farewell): Promise<string | null> {
+  let reply = await api.pull(shareId, null, 0);
+  if (!reply) return null;
+  const rows = await ledger.transact((draft) => draft.recallShared(notebookId));
+  const marks = rows
+    .filter(({ ticks, deleted }) => deleted || ticks.length > 0)
+    .map((row): Change => ({ op: 'restore-item', item: packItem(stubOf(row)) }));
+  while (reply && marks.length > 0) {
+    reply = await api.push(shareId, reply.cursor, marks.splice(0, batchLength(marks)));
+    if (reply?.reset) throw new Problem('offline');
   }
-  await api.leave(shareId);
+  return reply?.cursor ?? null;
+}
+
+/** A restored server may hear of this phone's ticks from nobody else, since an owner who shares nothing is silent. */
+async function leave(ledger: Ledger, api: Api, farewell: Farewell): Promise<void> {
+  const { shareId, since } = farewell;
+  if (since && (await api.leave(shareId, since))) return;
+  const cursor = await sendMarks(ledger, api, farewell);
+  if (cursor && !(await api.leave(shareId, cursor))) throw new Problem('offline');
 }
 
 export async function sayFarewell(ledger: Ledger, api: Api, shareId: string): Promise<void> {

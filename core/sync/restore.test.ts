@@ -100,6 +100,18 @@ test('a member who leaves before hearing of a restore first sends the ticks that
   expect(ann.list).toEqual([]);
 });
 
+test('a late repeat of a Leave does not shut a member out of a restored server before their ticks are back', async () => {
+  const { home, ann, bob, share } = await sharedGrocer('milk');
+  const backup = home.server.repository.backup();
+  await bob.tick('milk');
+  await bob.replica.leave(share.id);
+  await home.server.restart(backup);
+  expect((await home.server.http(bob.token)(bob.requests.at(-1))).body).toEqual({ ok: false });
+  await bob.share(null);
+  await home.sync();
+  expect([ann.list, ann.outline.shares[0].members.length]).toEqual([[], 1]);
+});
+
 test.each(['before', 'after'])(
   "a store member's tick follows an item that was added and moved out since the backup, sent %s the item",
   async (order) => {

@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import { LIMITS } from '../limits';
 import { storeRow } from './change-schema';
 import { ApiError } from './errors';
-import type { AcceptRequest, CreateRequest, PullQuery, StopQuery } from './types';
+import type { AcceptRequest, CreateRequest, LeaveRequest, PullQuery, StopQuery } from './types';
 import * as v from './values';
 
 const MAX_WAIT_SECONDS = 30;
@@ -15,6 +15,7 @@ const name = v.memberName.optional();
 
 const create = v.record({ notebookId: v.id, store: storeRow.nullable(), name, since }).label('The body');
 const accept = v.record({ secret: v.string.max(64), preview: v.flag.optional(), name, since }).label('The body');
+const leave = v.record({ since }).label('The body');
 const push = v.record({ changes: v.list, since }).label('The body');
 const pull = v.record({ wait: v.string.matches(/^\d{1,4}(\.\d{1,3})?$/, 'wait is not in seconds').optional(), since });
 const stop = v.record({ erase: v.string.oneOf(['true', 'false']).optional(), since });
@@ -42,6 +43,10 @@ export function readCreate(body: unknown): CreateRequest {
 
 export function readAccept(body: unknown): AcceptRequest {
   return check(accept, body);
+}
+
+export function readLeave(body: unknown): LeaveRequest {
+  return check(leave, body ?? {});
 }
 
 /** The changes are left to `isChange`, one by one, so that a bad one does not block the rest. */

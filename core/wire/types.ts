@@ -23,6 +23,9 @@ export interface AcceptRequest extends Since {
   preview?: boolean;
 }
 
+/** POST /shares/:id/leave */
+export type LeaveRequest = Since;
+
 /** GET /shares/:id/changes */
 export interface PullQuery extends Since {
   /** Seconds to hold the request open while nothing changes. */
@@ -98,5 +101,6 @@ export interface PushReply extends Changes {
 
 /** The reply to a leave and to an erase. */
 export interface DoneReply {
-  ok: true;
+  /** False if a leave did nothing because its cursor was unknown: the caller should first send the ticks that it holds. */
+  ok: boolean;
 }

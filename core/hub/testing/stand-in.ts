@@ -33,7 +33,7 @@ function route(hub: Hub, token: string | undefined, { method, path, body, signal
     case 'POST /shares/:id/accept':
       return hub.accept(token, shareId, received);
     case 'POST /shares/:id/leave':
-      return hub.leave(token, shareId);
+      return hub.leave(token, shareId, received);
     case 'DELETE /shares/:id':
       return hub.stop(token, shareId, query);
     case 'GET /shares/:id/changes':
@@ -66,7 +66,7 @@ export async function openStandIn(options: { clock?: Clock; randomBytes?: Random
       }
     },
     async restart(backup) {
-      hub.close();
+      void hub.close();
       if (backup) repository.restore(backup);
       hub = await openHub(parts);
     },
