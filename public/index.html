@@ -22,6 +22,7 @@
         overflow: hidden;
         overscroll-behavior: none;
         background: #f6f8fa;
+        scrollbar-color: #8d879680 transparent;
         -webkit-tap-highlight-color: transparent;
       }
       #root {
