@@ -1,4 +1,4 @@
-import { isStub, stubOf } from '../merge/rows';
+import { ERASED, isStub, stubOf } from '../merge/rows';
 import { covers, scopeOf, type Scope } from '../merge/scope';
 import { isErased, nextVersion, type ExistingHead } from './access';
 import { saveShare } from './membership';
@@ -28,7 +28,7 @@ async function eraseItems(writer: NotebookWriter, head: ExistingHead, records: r
   // Marks that wait for their item after a restore are a stub already, and must not delete it when it comes.
   const stubs = awaited
     .filter((row) => !isStub(row))
-    .map((row) => ({ ...stubOf(row), deleted: true, formerStoreIds: row.formerStoreIds }));
+    .map((row) => ({ ...stubOf(row, ERASED), deleted: true, formerStoreIds: row.formerStoreIds }));
   if (stubs.length === 0) return;
   const notebook = nextVersion(head, { roster: false });
   await writer.putNotebook(notebook);

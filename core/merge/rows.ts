@@ -45,6 +45,9 @@ export interface StoreRow extends Stamped<StoreFields> {
 /** Loses to every real stamp. */
 const NEVER: Stamp = [0, ''];
 
+/** In place of a move's stamp, it says that the server erased the item with its share, and that nobody deleted it. */
+export const ERASED: Stamp = [0, 'erased'];
+
 /** The store of a row that is somewhere its holder may not see. No real id looks like this. */
 const AWAY = '-';
 
@@ -76,6 +79,10 @@ export function stubOf(row: Pick<ItemRow, 'id'> & Partial<ItemRow>, moved: Stamp
 
 export function isStub(row: ItemRow): boolean {
   return row.fields.storeId === AWAY;
+}
+
+export function wasErased(row: ItemRow): boolean {
+  return row.stamps.storeId[1] === ERASED[1];
 }
 
 export function standingTick(row: ItemRow): Tick | undefined {

@@ -6,11 +6,13 @@ import {
   type ItemChange,
   type StoreChange,
 } from '../merge/changes';
-import { mergeMarks } from '../merge/merge';
+import { mergeMarks, mergeTick } from '../merge/merge';
 import { packItem, unpackItem, type PackedItem } from '../merge/packed';
 import { reduceItem, reduceStore } from '../merge/reducer';
-import { isLive, stubOf, type StoreRow } from '../merge/rows';
+import { ERASED, isLive, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../merge/rows';
+import type { ItemRecord } from '../storage/records';
 import type { Draft } from './draft';
+import { settleItem } from './item-writes';
 
 // Replies are taken only in order, so the server's fields can simply replace the phone's, with the queue replayed on
 // top. An id that another notebook on this phone has is ignored: no member of one can reach into another.
@@ -55,6 +57,13 @@ export function absorbStores(
   }
 }
 
+/** The owner now has the only text of this ticked item, which an untick that was under way may yet bring back. */
+function keepErased(draft: Draft, held: ItemRecord, stub: ItemRow): void {
+  const row = stub.ticks.reduce(mergeTick, held.row);
+  draft.items.set(row.id, { ...held, row: { ...row, stamps: { ...row.stamps, storeId: ERASED } } });
+  settleItem(draft, row.id);
+}
+
 export async function absorbItems(
   draft: Draft,
   notebookId: string,
@@ -71,6 +80,10 @@ export async function absorbItems(
     const incoming = unpackItem(packed);
     const held = draft.items.get(incoming.id);
     if (held && (held.notebookId !== notebookId || !held.isShared)) continue;
+    if (held && wasErased(incoming) && notebookId === draft.device.ownId && !isStub(held.row)) {
+      keepErased(draft, held, incoming);
+      continue;
+    }
     const replayed =
       queued.get(incoming.id)?.reduce((item, change) => reduceItem(item, change, memberId) ?? item, incoming) ??
       incoming;

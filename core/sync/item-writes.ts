@@ -2,7 +2,7 @@ import type { Place } from '../list/types';
 import type { ItemChange } from '../merge/changes';
 import { packItem } from '../merge/packed';
 import { reduceItem } from '../merge/reducer';
-import { isOpen, newItemRow, stubOf, type ItemRow } from '../merge/rows';
+import { isOpen, newItemRow, stubOf, wasErased, type ItemRow } from '../merge/rows';
 import type { ItemRecord } from '../storage/records';
 import type { Draft } from './draft';
 import { isShared, placeOf, unalias } from './places';
@@ -62,7 +62,7 @@ export function settleItem(draft: Draft, id: string): void {
   if (!record || !isOpen(record.row)) return;
   if (!record.isShared) return shareItem(draft, record);
   const { notebookId, row } = record;
-  if (isShared(draft, { notebookId, storeId: unalias(draft, row.fields.storeId) })) return;
+  if (!wasErased(row) && isShared(draft, { notebookId, storeId: unalias(draft, row.fields.storeId) })) return;
   if (notebookId === draft.device.ownId) unshareItem(draft, record);
   else draft.items.set(id, { ...record, row: stubOf(row) });
 }

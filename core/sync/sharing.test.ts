@@ -75,6 +75,26 @@ test('an item that a member moves out of a share that has ended stays in their c
   expect([ann.list, bob.list]).toEqual([['All: soap'], ['(copy) All: soap']]);
 });
 
+test.each([
+  ['its member', false],
+  ['its member', true],
+  ['the owner', true],
+])(
+  'an item that left a store and was erased as ticked is back when %s unticks it (shared again: %s)',
+  async (who, isSharedAgain) => {
+    const { home, ann, bob } = await sharedGrocer('milk');
+    const [all, milk, ticker] = [await ann.share(null), ann.ids('milk'), who === 'the owner' ? ann : bob];
+    await ann.replica.editItems(milk, { place: { notebookId: ann.ownId, storeId: null } });
+    await ticker.replica.tick(milk);
+    await ticker.replica.flush();
+    await ann.replica.stopSharing(all.id);
+    if (isSharedAgain) await ann.share(null);
+    await ticker.replica.untick(milk);
+    await home.sync();
+    expect([ann.list, bob.list]).toEqual([['All: milk'], []]);
+  },
+);
+
 test("a captive portal's 403 is only being offline", async () => {
   const { bob } = await sharedGrocer('milk');
   bob.intercept = async () => ({ status: 403, body: '<h1>Log in</h1>' });

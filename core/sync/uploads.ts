@@ -1,6 +1,6 @@
 import { pullBackRow } from '../merge/future';
 import { packItem } from '../merge/packed';
-import { isOpen, stubOf, type ItemRow } from '../merge/rows';
+import { isOpen, stubOf, wasErased, type ItemRow } from '../merge/rows';
 import { covers, type Scope } from '../merge/scope';
 import type { Draft } from './draft';
 import { shareItem } from './item-writes';
@@ -24,7 +24,7 @@ export function uploadNewlyShared(draft: Draft, notebookId: string, before: Scop
 
 function mayReopen(draft: Draft, row: ItemRow): boolean {
   const recently = draft.now() - UNTICKABLE_MS;
-  return !row.deleted && row.ticks.some(([by, at]) => by === draft.device.memberId && at > recently);
+  return !row.deleted && !wasErased(row) && row.ticks.some(([by, at]) => by === draft.device.memberId && at > recently);
 }
 
 /** Queues every shared row for a server that was restored from a backup. Of a finished item, the marks are enough. */
