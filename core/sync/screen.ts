@@ -55,7 +55,8 @@ export class Screen {
     const { device, notebooks, stores } = draft.writes().tables;
     if (device.size + notebooks.size + stores.size === 0) return null;
     const outline = viewOutline(draft);
-    if (JSON.stringify(outline) === JSON.stringify(this.outline)) return null;
+    const hasAsManyStores = outline.stores.length === this.outline.stores.length;
+    if (hasAsManyStores && JSON.stringify(outline) === JSON.stringify(this.outline)) return null;
     this.outline = outline;
     return outline;
   }

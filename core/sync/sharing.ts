@@ -115,7 +115,7 @@ export class Sharing {
         if (!since && !draft.notebooks.get(notebookId)) addNotebook(draft, notebookId, 'joined', null);
         const granted = { shareId, memberId: reply.memberId, inviteLink: inviteLink(invite) };
         if (!(await absorb(draft, { notebookId, since, reply, granted }))) return undefined;
-        draft.farewells.delete(shareId);
+        if (draft.farewells.get(shareId)) draft.farewells.delete(shareId);
         if (name !== null) renameMe(draft, name);
         const place = placeOfShare(draft, shareId);
         if (place?.storeId !== null) return place;

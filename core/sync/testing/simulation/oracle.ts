@@ -40,8 +40,8 @@ class Witness {
   readonly seenTicked = new Map<string, { key: string | null; by: string | null }>();
   /** The person's own ticks that stand. */
   readonly ticks = new Set<string>();
-  /** The ids of all items that the phone has shown as ticked, kept when a share ends. */
-  readonly everTicked = new Set<string>();
+  /** The ids of the items that the phone last showed as ticked, kept when a share ends. */
+  readonly knownTicked = new Set<string>();
   /** The number of restores that the server had been through when it last answered this phone, farewells aside. */
   restoresHeardOf = 0;
 }
@@ -92,10 +92,11 @@ export class Oracle {
       if (!item) this.fail('screen', `${phone.name} was told to close what it did not show`);
       if (!item || !tickedBy) continue;
       witness.seenTicked.set(id, { key: keyOf(item), by: tickedBy.isMe ? phone.name : tickedBy.name });
-      witness.everTicked.add(id);
+      witness.knownTicked.add(id);
     }
     for (const item of update.items) {
       this.added.add(keyOf(item));
+      witness.knownTicked.delete(item.id);
       // A line that was on screen all along, such as one in an earlier copy, has not come back.
       if (!before.items.has(item.id)) this.checkStaysTicked(phone, item);
     }

@@ -37,6 +37,7 @@ function checkSameLists({ phones, oracle }: World, openOnServer: (shareId: strin
  */
 function isUnrecoverable({ phones, oracle, restored, restores }: World, viewer: Phone, item: Item): boolean {
   const through = viewer.outline.shares.filter((share) => isIn(share, item));
+  if (oracle.of(viewer).ticks.has(item.id)) return false;
   if (through.length === 0 || !through.every(({ id }) => oracle.stoppedShareIds.has(id))) return false;
   const revived = [...(restored?.values() ?? [])].find(({ shares }) => through.every(({ id }) => shares.has(id)));
   if (!revived) return false;
@@ -44,10 +45,10 @@ function isUnrecoverable({ phones, oracle, restored, restores }: World, viewer: 
     .filter(({ storeId }) => [null, item.storeId].includes(storeId))
     .flatMap((share) => share.members);
   return phones
-    .filter((phone) => oracle.of(phone).everTicked.has(item.id))
+    .filter((phone) => oracle.of(phone).knownTicked.has(item.id))
     .every((phone) => {
       const isMember = members.some(({ tokenHash }) => tokenHash === phone.tokenHash);
-      return !phone.items.has(item.id) && (!isMember || oracle.of(phone).restoresHeardOf < restores);
+      return !isMember || oracle.of(phone).restoresHeardOf < restores;
     });
 }
 
