@@ -20,7 +20,7 @@ const OPENS_ASIDE = keySet('for with in without by from featuring plus');
 const BEFORE_PLAIN_IN = keySet('bone all 2 3 4 5 leave plug built stir mix');
 const DESCRIBES_PREVIOUS = keySet(`flavor flavored flavour flavoured scent scented free style infused filled stuffed
   based fed smoked roasted glazed of added`);
-const DENIES_NEXT = keySet('no non zero low reduced less without');
+const DENIES_NEXT = keySet('no non not zero low reduced less without added');
 
 function isDescription({ start, end }: Mention, keys: string[]): boolean {
   return DESCRIBES_PREVIOUS.has(keys[end] ?? '') || DENIES_NEXT.has(keys[start - 1] ?? '');

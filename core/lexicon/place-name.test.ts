@@ -11,6 +11,8 @@ const RULES = {
     rhubarb yogurt = dairy yogurt
     taco meat = meat
     tomato seedlings = garden plant
+    dice game = other toy
+    something = other
     walnut paste = pantry jar
     muffin pans = household pan`,
   'modifiers move a product': `

@@ -37,7 +37,8 @@ export function respell(key: string): string[] {
   const meant = firstWords(key.charAt(0)).find((known) => isOneSlipFrom(key, known) && isProduct(known));
   if (meant) return [meant];
   for (let at = SHORTEST_START; at <= key.length - SHORTEST_ENDING; at++) {
-    if (isProduct(key.slice(at))) return [wordKey(key.slice(0, at)), key.slice(at)];
+    // "Something" is no kind of hing, nor "watering" a ring.
+    if (isProduct(key.slice(at)) && !/^.ing$/.test(key.slice(at))) return [wordKey(key.slice(0, at)), key.slice(at)];
   }
   return [key];
 }

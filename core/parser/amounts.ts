@@ -1,9 +1,9 @@
 import { isFood } from '../lexicon/weights';
 import { isArticle, readNumber, withPart, type Quantity } from './numbers';
 import { entries, matchPhrase, phrasesOf } from './phrases';
-import { productAt } from './products';
+import { brandEnd, productAt } from './products';
 import { talkAt } from './talk';
-import { claim, isNamePart, textOf, wordAt, type Token } from './tokens';
+import { bind, claim, isNamePart, textOf, wordAt, type Token } from './tokens';
 import {
   APPROXIMATIONS,
   NUMBER_LABELS,
@@ -143,8 +143,18 @@ function isOwnItem(tokens: readonly Token[], from: number, end: number): boolean
   return unit.traits.unit.kind === 'container' && !isNamePart(tokens[end]) && from === 0;
 }
 
+/** A bare number after a maker is a model: "HP 305 ink", "Similac 360". */
+function isModel(tokens: readonly Token[], at: number, end: number): boolean {
+  const before = tokens[at - 1];
+  if (end > at + 1 || before?.role !== 'word' || before.traits.grammar || !/^\d+$/.test(tokens[at]!.lower))
+    return false;
+  if (Number(tokens[at]!.lower) >= 100 && !before.branch?.value) return true;
+  const isMaker = [at - 2, at - 1].some((from) => from >= 0 && brandEnd(tokens, from, at) === at);
+  return isMaker && !before.branch?.value && isNamePart(tokens[end]) && !tokens[end]!.traits.talk;
+}
+
 /** Claims every amount, with the brackets and the "about" or "x" around it. */
-export function markAmounts(tokens: Token[]): void {
+export function markAmounts(tokens: Token[], spoken: boolean): void {
   for (let from = 0; from < tokens.length; from++) {
     const first = wordAt(tokens, from);
     if (!first || tokens[from]!.lead === '-') continue;
@@ -159,6 +169,10 @@ export function markAmounts(tokens: Token[]): void {
     if (!mayStartAmount(tokens, at) || LABELS.has(wordAt(tokens, from - 1))) continue;
     const amount = readAmount(tokens, at);
     if (!amount) continue;
+    if (!spoken && at === from && isModel(tokens, at, amount.end)) {
+      bind(tokens, at - 1, isNamePart(tokens[at + 1]) && !tokens[at + 1]!.traits.talk ? at + 2 : at + 1);
+      continue;
+    }
     const end = skip(tokens, skip(tokens, skip(tokens, amount.end, 'ea'), 'each'), ')');
     // "Remind me at 5 to buy eggs" gives a time.
     if (wordAt(tokens, from - 1) === 'at' && wordAt(tokens, end) === 'to') {

@@ -1,9 +1,8 @@
-import { brands, generalBrands } from '../lexicon/mentions';
-import { isBrand, type Entry, type PhraseTree } from '../lexicon/phrase-tree';
+import { isBrand, type Entry } from '../lexicon/phrase-tree';
 import { isFood } from '../lexicon/weights';
 import { bondOf, comesInNumbers, isAnimal, isCut, isEveryday, isHead, modifierPhrases } from './kinship';
 import { matchPhrase } from './phrases';
-import { productAt } from './products';
+import { brandEnd, productAt } from './products';
 import type { Token } from './tokens';
 
 /** One reading of a few words: as a product of the lexicon, or as words of another kind. */
@@ -36,14 +35,6 @@ function newTerm(kind: Term['kind'], from: number, to: number, entry?: Entry): T
   return { from, to, kind, entry, cost, unsplitCost: cost, previous: undefined, startsItem: false };
 }
 
-/** Where a maker's name that starts at `from` ends: "Pillsbury", "Hidden Valley". */
-function brandEnd(tree: PhraseTree, tokens: readonly Token[], from: number, limit: number): number | undefined {
-  let end: number | undefined;
-  let node = tree.branch(tokens[from]!.key);
-  for (let at = from + 1; node && at < limit; node = node.next?.get(tokens[at++]!.key)) if (node.value) end = at;
-  return end;
-}
-
 function termsAt(tokens: readonly Token[], from: number, limit: number): Term[] {
   const token = tokens[from]!;
   const terms: Term[] = [];
@@ -63,7 +54,7 @@ function termsAt(tokens: readonly Token[], from: number, limit: number): Term[] 
   else if (!describes && !token.branch?.value) {
     terms.push(newTerm('unknown', from, from + 1));
     // A word that opens other phrases ("travel mug") can open this one too.
-    const brand = brandEnd(brands(), tokens, from, limit) ?? brandEnd(generalBrands(), tokens, from, limit);
+    const brand = brandEnd(tokens, from, limit - 1);
     const opener = brand ?? (token.branch && !token.traits.plural ? from + 1 : undefined);
     if (opener) terms.push(newTerm('modifier', from, opener));
   }
@@ -100,7 +91,8 @@ function afterUnknown(tokens: readonly Token[], left: Term, right: Term): number
 /** The cost of `right` carrying on the same item as `left`. */
 function joinCost(tokens: readonly Token[], left: Term, right: Term): number {
   const [last, next] = [tokens[left.to - 1]!, tokens[right.from]!];
-  if (next.lead !== ' ' || left.kind === 'glue' || right.kind === 'glue' || left.kind === 'modifier') return JOIN.sure;
+  if (next.lead !== ' ' || next.bound || left.kind === 'glue' || right.kind === 'glue' || left.kind === 'modifier')
+    return JOIN.sure;
   const mayBeMaker = isOneWord(left) && (left.entry ? isBrand(left.entry) : left.kind === 'unknown');
   if (last.traits.plural && !mayBeMaker) return right.kind === 'unknown' ? JOIN.unlikely : JOIN.absurd;
   if (last.traits.plural && !left.entry) return JOIN.doubtful;
@@ -117,8 +109,8 @@ function joinCost(tokens: readonly Token[], left: Term, right: Term): number {
 const endCost = ({ kind }: Term): number => (kind === 'glue' ? NEVER : kind === 'modifier' ? 4 : 0);
 
 function boundaryCost(tokens: readonly Token[], left: Term, right: Term): number {
-  const { lead, lower, traits } = tokens[right.from]!;
-  if (lead !== ' ') return NEVER;
+  const { lead, lower, traits, bound } = tokens[right.from]!;
+  if (lead !== ' ' || bound) return NEVER;
   const cost = BOUNDARY + endCost(left);
   if (right.kind === 'glue') return /^(?:a|an|some)$/.test(lower) ? cost + ARTICLE_OPENS : NEVER;
   return right.kind === 'form' && traits.form === 'any' ? cost + FORM_OPENS : cost;
@@ -142,16 +134,13 @@ export function itemStarts(tokens: readonly Token[], from: number, to: number, d
   if (productAt(tokens, head, to)?.end === to) return [from];
 
   const endingAt: Term[][] = [];
-  let inNote = false;
   for (let at = from; at < to; at++) {
-    const { role, key } = tokens[at]!;
-    inNote = role === 'fixed' && (key === '(' || (inNote && tokens[at - 1]!.lower !== ')'));
     for (const term of termsAt(tokens, at, to)) {
       let cost = at === from ? 0 : Infinity;
       let unsplitCost = cost;
       for (const left of endingAt[at - from] ?? []) {
         const join = joinCost(tokens, left, term);
-        const split = inNote ? NEVER : boundaryCost(tokens, left, term);
+        const split = boundaryCost(tokens, left, term);
         unsplitCost = Math.min(unsplitCost, left.unsplitCost + join);
         if (left.cost + Math.min(join, split) >= cost) continue;
         cost = left.cost + Math.min(join, split);

@@ -1,4 +1,4 @@
-import { productAt } from './products';
+import { hasProduct, productAt } from './products';
 import type { TalkKind } from './talk';
 import { claim, isNamePart, type Token } from './tokens';
 
@@ -11,6 +11,12 @@ const isSpare = ({ role, traits }: Token, chatty: boolean): boolean =>
 function trim(tokens: Token[], from: number, to: number, chatty: boolean): [number, number] {
   let [start, end] = [from, to];
   while (end > start && isSpare(tokens[end - 1]!, chatty) && tokens[end - 1]!.lead !== '-') end--;
+  if (
+    end < to &&
+    tokens[end]!.lower === 'a' &&
+    /^(?:double|triple|size|type|grade)$/.test(tokens[end - 1]?.lower ?? '')
+  )
+    end++;
   // Outside a sentence, a small word can end a name: "vitamin A".
   if (end > start && end < to && !chatty && tokens[to]?.role !== 'amount') end = to;
   for (let at = start; at < end - 1 && isSpare(tokens[at]!, chatty); at++) {
@@ -28,10 +34,9 @@ function openerOf(tokens: Token[], at: number): Token | undefined {
   return at < 0 ? undefined : tokens[at]!.role === 'rest' ? openerOf(tokens, at - 1) : tokens[at];
 }
 
-function hasProduct(tokens: Token[], from: number, to: number): boolean {
-  for (let at = from; at < to; at++) if (productAt(tokens, at)) return true;
-  return false;
-}
+/** A product, or a description that stands for one. */
+const namesItem = (tokens: Token[], from: number, to: number): boolean =>
+  hasProduct(tokens, from, to) || tokens.slice(from, to).some(({ bound }) => bound);
 
 const isSubject = (token: Token | undefined): boolean => token?.role === 'talk' && SUBJECT.test(token.lower);
 
@@ -43,7 +48,7 @@ function leadsToCommand(tokens: Token[], at: number): boolean {
 
 /** Drops the verb before a product, as in "somebody ate all the cookies". */
 function dropVerb(tokens: Token[], from: number, to: number): void {
-  if (productAt(tokens, from) || tokens[from]!.traits.modifier) return;
+  if (productAt(tokens, from) || tokens[from]!.role === 'fixed' || tokens[from]!.traits.modifier) return;
   let end = from + 1;
   while (end < to && tokens[end]!.traits.grammar) end++;
   if (end < to && (end > from + 1 || isSubject(tokens[from - 1]))) claim(tokens, from, end, 'talk');
@@ -55,7 +60,7 @@ function isSpeaker(tokens: Token[], from: number, to: number): boolean {
   let asks = false;
   for (; tokens[next]?.role === 'talk' && tokens[next]!.key !== 'and'; next++) asks ||= tokens[next]!.value === 'ask';
   if (!asks || tokens[to]!.value === 'aside' || !tokens[next] || tokens[next]!.role === 'break') return false;
-  if (!hasProduct(tokens, from, to)) return !tokens.slice(0, from).some(({ value }) => value === 'ask');
+  if (!namesItem(tokens, from, to)) return !tokens.slice(0, from).some(({ value }) => value === 'ask');
   return (
     /^(?:needs|wants|is|are)$/.test(tokens[to]!.lower) &&
     /^(?:needs|wants|of|on)$/.test(tokens[next - 1]!.lower) &&
@@ -83,7 +88,7 @@ export function dropChatter(tokens: Token[]): void {
     const inClause = mood === 'clause' || (mood !== 'ask' && (isSubject(tokens[to]) || leadsToCommand(tokens, to)));
     // "Add milk to the list pronto": the command was complete.
     const isAfterthought = wanted && opener?.role === 'list' && !tokens[to] && tokens[start - 1]!.lower !== ':';
-    const isTalk = (inClause || isAfterthought) && !hasProduct(tokens, start, end);
+    const isTalk = (inClause || isAfterthought) && !namesItem(tokens, start, end);
     if (mood === 'reason' || isTalk || (!wanted && isSpeaker(tokens, start, to))) chatter.push([start, end]);
     else {
       wanted = true;

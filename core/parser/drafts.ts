@@ -1,6 +1,6 @@
 import { itemStarts } from './boundaries';
 import { entries } from './phrases';
-import { productAt } from './products';
+import { joinTails, onlyDescribes, remarkStart, type Manner } from './tails';
 import { isNamePart, textOf, type Token } from './tokens';
 import { TAKES_PERCENT } from './words/units';
 
@@ -19,9 +19,7 @@ export interface Draft {
 const PERCENT_HEADS = new Set(entries(TAKES_PERCENT));
 
 /** Someone who uses commas means them, and someone who types means them more than a recognizer does. */
-function doubtOf(tokens: readonly Token[], spoken: boolean): number {
-  let separated = false;
-  for (let at = 1; at < tokens.length - 1; at++) separated ||= tokens[at]!.role === 'break';
+function doubtOf(tokens: readonly Token[], { spoken, separated }: Manner): number {
   if (separated) return spoken ? 3.5 : 4.5;
   if (spoken) return 0.5;
   return tokens[0]?.role === 'amount' ? 4.5 : 2.5;
@@ -46,23 +44,16 @@ function trails(tokens: readonly Token[], at: number, previous: Draft): boolean 
   return previous.amounts.length === 0 && !isNamePart(tokens[last]);
 }
 
-function onlyDescribes(tokens: readonly Token[], from: number, to: number): boolean {
-  // The rest of "cut into wedges" describes too.
-  for (let at = from; at < to; at++) {
-    if (at > from && at < to - 1 && /^(?:into|in|to|for|at)$/.test(tokens[at]!.lower))
-      return !productAt(tokens, from) && !productAt(tokens, to - 1);
-    if (!tokens[at]!.traits.describes) return false;
-  }
-  return productAt(tokens, from)?.end !== to;
-}
-
 /** "Red and green peppers" and "boneless, skinless thighs" are one name each, so the "and" or comma is a word. */
 function nameEnd(tokens: Token[], from: number): number {
   let to = from + 1;
   while (isNamePart(tokens[to])) to++;
   const [link, next] = [tokens[to], tokens[to + 1]];
   if (!link || (link.key !== 'and' && link.key !== ',')) return to;
-  if (!isNamePart(next) || !next.traits.describes || !onlyDescribes(tokens, from, to)) return to;
+  if (!isNamePart(next) || !next.traits.describes) return to;
+  const endsInColours = link.key === 'and' && tokens[to - 1]!.traits.modifier === 'sort' && !isNamePart(tokens[to + 2]);
+  if (!endsInColours && !onlyDescribes(tokens, from, to)) return to;
+  next.bound = endsInColours;
   if (link.key === ',') link.lead = '';
   link.role = 'word';
   return nameEnd(tokens, to + 1);
@@ -74,13 +65,13 @@ class Drafter {
   private amounts: string[] = [];
   private store = '';
   private start: number | undefined;
-  private cue: 'correction' | 'doubt' | undefined;
+  private cue: 'correction' | 'doubt' | 'cancel' | undefined;
   /** The store of a list that was named before its items, and the first of those items. */
   private list = { store: '', from: 0 };
 
   constructor(
     private readonly tokens: Token[],
-    private readonly doubt: number,
+    private readonly manner: Manner,
   ) {}
 
   read(): Draft[] {
@@ -118,31 +109,29 @@ class Drafter {
       case 'doubt':
         this.settleAmounts(from);
         this.amounts = [];
-        if (this.previous && this.cue !== 'correction') this.cue = role;
+        // A new line takes back the one before it only by naming the same thing.
+        if (this.previous && this.cue !== 'correction')
+          this.cue = this.tokens[from - 1]?.lower === '\n' ? 'doubt' : role;
         return;
       case 'cancel':
-        this.drafts.pop();
-        this.cue = undefined;
+        this.cue = this.tokens[to]?.lower === 'the' ? role : undefined;
+        if (!this.cue) this.drafts.pop();
         return;
       default:
         if (role === 'break' || key === 'and') this.settleAmounts(from);
-        // After "sorry, also…" nothing is being taken back.
-        if (key === 'and' || key === 'also' || key === 'plus') this.cue = undefined;
+        // After "sorry, also…" or "sorry, where was I?" nothing is being taken back.
+        if (/^(?:and|also|plus|\?)$/.test(key)) this.cue = undefined;
     }
   }
 
   private takeWords(from: number, to: number): void {
-    const { tokens, previous } = this;
-    if (
-      previous &&
-      this.amounts.length === 0 &&
-      /^[,-]$/.test(tokens[from - 1]!.lower) &&
-      onlyDescribes(tokens, from, to)
-    ) {
-      this.amounts.push(textOf(tokens, from, to));
+    const { tokens, previous, manner } = this;
+    const remark = previous && !this.cue ? remarkStart(tokens, previous, from, to, manner) : undefined;
+    if (remark !== undefined) {
+      this.amounts.push(textOf(tokens, remark, to));
       return this.settleAmounts(to);
     }
-    const starts = itemStarts(tokens, from, to, this.doubt);
+    const starts = joinTails(tokens, itemStarts(tokens, from, to, doubtOf(tokens, manner)), to, manner);
     starts.forEach((first, index) => {
       const end = starts[index + 1] ?? to;
       const hasArticle = index > 0 && first < end - 1 && tokens[first]!.traits.glue;
@@ -153,6 +142,13 @@ class Drafter {
   private addItem(from: number, to: number): void {
     const { tokens, previous, amounts, store, cue } = this;
     const draft = { from, to, amounts, store, start: this.start ?? tokens[from]!.start, end: tokens[to - 1]!.end };
+    // "Never mind the milk" takes back the item that it names.
+    const named =
+      cue === 'cancel' ? this.drafts.findIndex((each) => tokens[each.to - 1]!.key === tokens[to - 1]!.key) : -1;
+    if (named >= 0) {
+      this.drafts.splice(named, 1);
+      return this.release();
+    }
     const same = previous && tokens[previous.to - 1]!.key === tokens[to - 1]!.key;
     if (previous && (cue === 'correction' || (cue && same))) {
       this.drafts.pop();
@@ -206,5 +202,6 @@ class Drafter {
 
 /** Gathers names, and gives each the amounts, variants and stores that were said about it. */
 export function draftItems(tokens: Token[], spoken: boolean): Draft[] {
-  return new Drafter(tokens, doubtOf(tokens, spoken)).read();
+  const separated = tokens.some(({ role }, at) => role === 'break' && at > 0 && at < tokens.length - 1);
+  return new Drafter(tokens, { spoken, separated }).read();
 }

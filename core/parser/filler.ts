@@ -1,12 +1,15 @@
 import { entries } from './phrases';
+import { hasProduct } from './products';
 import { talkAt } from './talk';
-import { claim, isNamePart, wordAt, type Token } from './tokens';
-import { HEADINGS, LIST_VERBS, NOT_VERBS } from './words/talk';
+import { claim, isNamePart, startsNumber, wordAt, type Token } from './tokens';
+import { HEADINGS, LIST_VERBS, NOT_VERBS, SECTIONS } from './words/talk';
 
 const VERBS = new Set(entries(LIST_VERBS));
 const PLURAL_NOUNS = new Set(entries(NOT_VERBS));
 const CLOCK = new Set(['pm', "o'clock"]);
+const EMOJI = /^[\u2600-\u27bf\ud800-\udfff\ufe0f]+$/;
 const HEADING_WORDS = new Set(entries(HEADINGS));
+const SECTION_WORDS = new Set(entries(SECTIONS));
 
 function markPhrases(tokens: Token[]): void {
   for (let at = 0; at < tokens.length; at++) {
@@ -16,6 +19,9 @@ function markPhrases(tokens: Token[]): void {
     const { value, end } = match;
     // Keys fold plurals, but "gel inserts" ends in a noun.
     if (PLURAL_NOUNS.has(tokens[at]!.lower)) continue;
+    // Nor is "that zorblax" "that's zorblax", or "40 mm" a hum.
+    if (end === at + 1 && (tokens[at]!.lower === 'that' || (tokens[at]!.traits.unit && startsNumber(tokens, at - 1))))
+      continue;
     claim(tokens, at, end, value === 'correction' || value === 'doubt' || value === 'cancel' ? value : 'talk', value);
     at = end - 1;
   }
@@ -48,12 +54,26 @@ function markListVerb(tokens: Token[], at: number): void {
   }
 }
 
+/** A line of its own that introduces others: "Groceries", "For the party:". */
+function markHeadings(tokens: Token[]): void {
+  for (let from = 0, end = 0; end < tokens.length - 1; end++) {
+    if (tokens[end]!.lower !== '\n') continue;
+    const line = tokens.slice(from, end);
+    const titled = line.length > 1 && tokens[end - 1]!.lower === ':' && !hasProduct(tokens, from, end);
+    if (titled || (line.length === 1 && SECTION_WORDS.has(line[0]!.lower)))
+      for (let at = from; at < end; at++) if (isNamePart(tokens[at])) claim(tokens, at, at + 1, 'talk');
+    from = end + 1;
+  }
+}
+
 /** Claims commands, filler and the cues of a correction. */
 export function markFiller(tokens: Token[]): void {
   markPhrases(tokens);
+  markHeadings(tokens);
   for (let at = 0; at < tokens.length; at++) {
     const word = wordAt(tokens, at);
     if (word === 'no' || word === 'nope') markNo(tokens, at);
+    else if (EMOJI.test(word) && /^[!?]$/.test(tokens[at - 1]?.lower ?? '')) claim(tokens, at, at + 1, 'talk');
     else if (CLOCK.has(word) && /^(?:at|by)$/.test(wordAt(tokens, at - 2))) claim(tokens, at - 2, at + 1, 'talk');
     else if (VERBS.has(word)) markListVerb(tokens, at);
     else if (tokens[at + 1]?.lower === ':' && HEADING_WORDS.has(word) && !isNamePart(tokens[at - 1])) {

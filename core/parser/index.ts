@@ -6,13 +6,15 @@ import { markFiller } from './filler';
 import { finishItems } from './items';
 import { withoutMarkup } from './markup';
 import { repairMishearings } from './mishearings';
-import { fixNotes, fixProducts } from './products';
+import { markNotes } from './notes';
+import { fixProducts } from './products';
 import { rejoinProducts } from './rejoin';
 import { repairSlips } from './slips';
 import { markStores } from './stores';
 import { tokenize, type Token } from './tokens';
 import type { ParsedList, ParseOptions } from './types';
-import { markVariants } from './variants';
+import { closeBrackets, markVariants } from './variants';
+import { keepWritten } from './written';
 
 export type { ParsedItem, ParsedList, ParseOptions } from './types';
 
@@ -30,20 +32,23 @@ function offsetAfter(text: string, count: number): number {
 }
 
 function read(text: string, options: ParseOptions): { tokens: Token[]; drafts: Draft[] } {
+  const { spoken = false } = options;
   const tokens = tokenize(text);
-  if (options.spoken) repairSlips(tokens);
+  if (spoken) repairSlips(tokens);
   markStores(tokens, options);
-  if (options.spoken) {
+  if (spoken) {
     rejoinProducts(tokens);
     repairMishearings(tokens);
   }
   fixProducts(tokens);
+  markNotes(tokens, spoken);
   markVariants(tokens);
-  markAmounts(tokens);
-  fixNotes(tokens);
+  markAmounts(tokens, spoken);
+  closeBrackets(tokens);
   markFiller(tokens);
+  if (!spoken) keepWritten(tokens);
   dropChatter(tokens);
-  return { tokens, drafts: draftItems(tokens, options.spoken ?? false) };
+  return { tokens, drafts: draftItems(tokens, spoken) };
 }
 
 /** Turns a spoken, typed or pasted list into items. */

@@ -1,7 +1,9 @@
-import type { Entry } from '../lexicon/phrase-tree';
+import { brands, generalBrands } from '../lexicon/mentions';
+import type { Entry, PhraseTree } from '../lexicon/phrase-tree';
 import { flavourPairs, takesFlavour } from './kinship';
 import { matchPhrase } from './phrases';
-import { claim, isNamePart, wordAt, type Token } from './tokens';
+import { talkAt } from './talk';
+import { bind, claim, isNamePart, type Token } from './tokens';
 
 interface Product {
   entry: Entry;
@@ -29,25 +31,39 @@ export function productAt(tokens: readonly Token[], at: number, limit = tokens.l
   return product;
 }
 
-const isFragile = ({ traits }: Token): boolean => traits.startsNumber || traits.grammar;
-
-/** Fixes a note in brackets to the name before it, with its commas and its "and". */
-export function fixNotes(tokens: Token[]): void {
-  for (let at = 1; at < tokens.length; at++) {
-    if (wordAt(tokens, at) !== '(' || !isNamePart(tokens[at - 1])) continue;
-    let end = at + 1;
-    while (tokens[end]?.lower !== ')' && (isNamePart(tokens[end]) || tokens[end]?.lower === ',')) end++;
-    if (wordAt(tokens, end) === ')') claim(tokens, at, end + 1, 'fixed');
-  }
+export function hasProduct(tokens: readonly Token[], from: number, to: number): boolean {
+  for (let at = from; at < to; at++) if (productAt(tokens, at)) return true;
+  return false;
 }
+
+function phraseEnd(tree: PhraseTree, tokens: readonly Token[], from: number, limit: number): number | undefined {
+  let end: number | undefined;
+  let node = tree.branch(tokens[from]!.key);
+  for (let at = from + 1; node && at <= limit; node = node.next?.get(tokens[at++]?.key ?? '')) if (node.value) end = at;
+  return end;
+}
+
+/** Where a maker's name that starts at `from` ends, by `limit`: "Pillsbury", "Hidden Valley". */
+export function brandEnd(tokens: readonly Token[], from: number, limit: number): number | undefined {
+  return phraseEnd(brands(), tokens, from, limit) ?? phraseEnd(generalBrands(), tokens, from, limit);
+}
+
+const isFragile = ({ traits }: Token): boolean => traits.startsNumber || traits.grammar;
 
 /** Fixes the products that have a number or a word of grammar in them, so that no later stage takes them apart. */
 export function fixProducts(tokens: Token[]): void {
   for (let at = 0; at < tokens.length - 1; at++) {
-    const paired = at + 3 < tokens.length && (tokens[at + 1]!.key === 'and' || tokens[at + 2]!.key === 'and');
+    const paired = at + 2 < tokens.length && (tokens[at + 1]!.key === 'and' || tokens[at + 2]!.key === 'and');
     const pair = paired ? matchPhrase(flavourPairs(), tokens, at) : undefined;
     if (pair && takesFlavour(tokens[pair.end]?.key ?? '')) claim(tokens, at, pair.end + 1, 'fixed');
-    const end = productAt(tokens, at)?.end ?? at;
+    else if (pair && !isNamePart(tokens[pair.end]) && isNamePart(tokens[at - 1]) && takesFlavour(tokens[at - 1]!.key))
+      bind(tokens, at - 1, pair.end);
+    const { role, branch, traits } = tokens[at]!;
+    const talk = traits.grammar ? talkAt(tokens, at) : undefined;
+    if (talk?.value === 'name') claim(tokens, at, talk.end, 'fixed');
+    // A maker's name holds together too: "Tate and Lyle".
+    const mayBeMaker = paired && role === 'word' && !branch?.value && !traits.grammar;
+    const end = productAt(tokens, at)?.end ?? (mayBeMaker ? brandEnd(tokens, at, tokens.length) : at) ?? at;
     if (end - at < 2) continue;
     if (!tokens.slice(at, end).some(isFragile)) continue;
     // In "chips and salsa verde", the two sides win over the product.

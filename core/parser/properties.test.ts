@@ -57,6 +57,35 @@ test('no product word is lost', () => {
   );
 });
 
+// Entries as a household writes them: unknown and vague words, with small words before, between and after them.
+const word = fc.oneof(unknown, unknown, product);
+const entry = fc.oneof(
+  fc.tuple(pick('|that |the |some |those '), pick('thing|stuff|something'), pick(' for | for the | to | that '), word),
+  fc.tuple(pick('that |this |those |the other '), unknown),
+  fc.tuple(word, pick(' for | for the | but not the | not | without | - not |, no | size 4 | x2 for '), unknown),
+);
+const title = fc.tuple(
+  pick("|what |we are the |it's a |do you |if you "),
+  unknown,
+  pick(' | do you | is | we | will | for Will '),
+  word,
+);
+
+test.each([
+  ['typed', false, fc.oneof(entry, title)],
+  ['spoken', true, entry],
+])('no entry among others is lost, nor any of its words (%s)', (_, spoken, entries) => {
+  check(
+    fc.property(fc.array(entries, { minLength: 1, maxLength: 3 }), pick(', |\n'), (written, separator) => {
+      const text = ['milk', ...written.map((parts) => parts.join('')), 'eggs'].join(separator);
+      const shown = summary(text, { spoken }) + ' ' + parseList(text, { spoken }).clipped.join(' ');
+      const wanted = text.match(/\bzq\w+|\b(?:thing|stuff|something|not|without|no|milk|eggs)\b/g);
+      expect(wordKeys(shown)).toEqual(expect.arrayContaining(wanted.flatMap(wordKeys)));
+      expect(wordKeys(shown)).toEqual(expect.arrayContaining(written.flatMap((parts) => wordKeys(parts.at(-1)))));
+    }),
+  );
+});
+
 test('case, spacing and line ends change nothing', () => {
   check(
     fc.property(list, fc.boolean(), pick('  |\u00a0| \t'), pick('\r\n|\r|\n\n'), (parts, spoken, space, lineEnd) => {

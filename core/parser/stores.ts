@@ -6,6 +6,7 @@ import { closestSound, soundOf, voice } from './sounds';
 import { talkAt } from './talk';
 import { claim, isNamePart, startsNumber, textOf, wordAt, type Token } from './tokens';
 import type { ParseOptions } from './types';
+import { GIVEN } from './words/notes';
 import { CHAINS, KINDS_OF_SHOP, NOT_STORES, SHOP_WORDS } from './words/stores';
 import { GENERAL_LISTS, LIST_NOUNS, LIST_PREPOSITIONS, OWNERS } from './words/talk';
 
@@ -16,6 +17,7 @@ const DETERMINERS = new Set(entries(OWNERS));
 const GENERAL = new Set(entries(GENERAL_LISTS));
 const PLACES = new Set(entries(NOT_STORES));
 const shopWords = lazy(() => keySet(entries(SHOP_WORDS).join(' ')));
+const givenWords = lazy(() => keySet(entries(GIVEN).join(' ')));
 const wellKnown = lazy(() => voice([...entries(KINDS_OF_SHOP), ...entries(CHAINS)]));
 
 /** Spaces don't count in a store's name, so that "wal mart" is Walmart. */
@@ -91,6 +93,7 @@ function readStore(tokens: readonly Token[], from: number, options: ParseOptions
   const known = knownStore(tokens, at, options);
   const fresh = newStore(tokens, at, options.spoken ?? false);
   if (known) return fresh?.isShop && fresh.end > known.end + 1 && !productAt(tokens, known.end) ? fresh : known;
+  if (fresh && !fresh.isShop && givenWords().has(tokens[from - 2]?.key ?? '')) return undefined;
   if (!options.spoken || !fresh || (fresh.isShop && fresh.end === at + 1)) return fresh;
   const meant = misheardStore(tokens, at, options, fresh.isShop ? NEAR.same : 1);
   return meant && storeKey(meant.value) !== storeKey(fresh.value) ? meant : fresh;
@@ -98,6 +101,8 @@ function readStore(tokens: readonly Token[], from: number, options: ParseOptions
 
 /** Claims the phrase that ends in the word "list" at `noun`. Its value is the store that it names, if any. */
 function markList(tokens: Token[], noun: number, options: ParseOptions): void {
+  // A "shopping list pad" is a thing to buy.
+  if ((productAt(tokens, noun)?.end ?? 0) > noun + 1) return;
   let name = noun;
   while (GENERAL.has(wordAt(tokens, name - 1))) name--;
   let start = name;

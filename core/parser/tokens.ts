@@ -37,10 +37,12 @@ export interface Token {
   role: Role;
   /** The amount, variant or store that a claimed phrase stands for. */
   value: string;
+  /** No item starts here: it goes on with the name before it. */
+  bound: boolean;
 }
 
 /** Dashes, arrows, shapes, ticks and boxes. */
-const BULLET = String.raw`[-*+>#•‣⁃·–—←-⇿■-◿☐-☒✅✓-✘❌❏-❒➔-➿⬛⬜⭐\uf0a7\uf0b7]|🔲|🔳|🔘|🔸|🔹|👉`;
+const BULLET = String.raw`#(?!\d)|[-*+>•‣⁃·–—←-⇿■-◿☐-☒✅✓-✘❌❏-❒➔-➿⬛⬜⭐\uf0a7\uf0b7]|🔲|🔳|🔘|🔸|🔹|👉`;
 const NUMBERING = String.raw`\(?(?:\d{1,3}|[a-z])\)|\d{1,3}\.(?!\d)|[a-z]\.(?=\s)|o(?=\t)|\d\ufe0f?\u20e3`;
 const LIST_MARKER = new RegExp(String.raw`(?:[^\S\n]*(?:(?:${BULLET})\ufe0f?|\[[ x✓]?\]|${NUMBERING}))+`, 'iy');
 const LETTER = String.raw`[^\s,;:!?.…()[\]{}"“”„«»|•*&×%/⁄\-‐‑–—、，。；¼-¾⅓-⅞\u0000-\u001f\u200b\u200e\u200f\u2060]`;
@@ -54,13 +56,14 @@ const DASH = /^[-‐‑–—]$/;
 const LINE_END = /^[\n\r\v\f\u2028\u2029]$/;
 const NUMBER_AND_REST = /^([\d.,/]*\d)(\D.*)$/;
 const TIMES = /^x(?=\d)/i;
+const DIMENSIONS = /^[\d.]+(?:x[\d.]+)+(?:[cm]?m|in|ft)?$/i;
 const TITLES = new Set(entries(ABBREVIATED_TITLES));
 
-/** "500g", "x4" and "2x500g" are several tokens, while "7up" and "B12" are one. */
+/** "500g", "x4" and "2x500g" are several tokens, while "7up", "B12" and "4x40mm" are one. */
 function splitNumber(text: string): string[] {
   if (TIMES.test(text)) return [text[0]!, ...splitNumber(text.slice(1))];
   const [, number, rest] = NUMBER_AND_REST.exec(text) ?? [];
-  if (!number || !rest) return [text];
+  if (!number || !rest || DIMENSIONS.test(text)) return [text];
   // "2x4s" is timber.
   const isTimes = /^x(?!\ds?$)(?:\d|$)/i.test(rest);
   return isTimes || UNIT_SPELLINGS.has(rest.toLowerCase()) ? [number, ...splitNumber(rest)] : [text];
@@ -91,7 +94,7 @@ export function rewrite(tokens: Token[], from: number, to: number, phrase: strin
   const [{ start }, { end }] = [tokens[from]!, tokens[to - 1]!];
   const words = phrase.split(' ').map((text): Token => {
     const { lower, key, branch, traits } = piecesOf(text)[0]!;
-    return { text, lower, key, branch, traits, lead: ' ', start, end, role: 'word', value: '' };
+    return { text, lower, key, branch, traits, lead: ' ', start, end, role: 'word', value: '', bound: false };
   });
   tokens.splice(from, to - from, ...words);
 }
@@ -131,7 +134,7 @@ export function tokenize(text: string): Token[] {
       const lead = hyphen ? '-' : touches ? '' : ' ';
       const role = kind === 'word' ? 'word' : 'break';
       const mark = kind === 'line' ? '\n' : kind === 'dash' ? '-' : lower;
-      tokens.push({ text: written, lower: mark, key, branch, traits, lead, start, end, role, value: '' });
+      tokens.push({ text: written, lower: mark, key, branch, traits, lead, start, end, role, value: '', bound: false });
       hyphen = false;
       start = end;
       if (kind === 'line') TOKEN.lastIndex = afterMarker(text, end);
@@ -145,6 +148,16 @@ export function claim(tokens: readonly Token[], from: number, to: number, role: 
   for (let at = from + 1; at < to; at++) tokens[at]!.role = span;
   tokens[from]!.role = role;
   tokens[from]!.value = value;
+}
+
+/** Fixes some words, whatever they were taken for, as parts of one name. */
+export function bind(tokens: readonly Token[], from: number, to: number): void {
+  for (let at = from; at < to; at++) {
+    const token = tokens[at]!;
+    token.role = 'fixed';
+    token.value = '';
+    token.bound ||= at > from;
+  }
 }
 
 /** The lower-case word at `at`, or nothing when there is none or a stage has claimed it. */

@@ -4,9 +4,12 @@ import { entries, words } from './phrases';
 import { talkPhrases } from './talk';
 import { FORMS, TOOLS } from './words/kinship';
 import { LINKS, QUALITIES, SORTS, VARIETIES } from './words/modifiers';
+import { NOTE_CUES } from './words/notes';
 import { NUMBER_WORDS, PARTS } from './words/numbers';
 import { GLUE, LOOSE } from './words/talk';
 import { UNIT_SPELLINGS, type Unit } from './words/units';
+
+export type Cue = keyof typeof NOTE_CUES;
 
 /** What the word lists say about a word, wherever it stands. The stages ask often, so it is looked up once. */
 export interface Traits {
@@ -17,6 +20,7 @@ export interface Traits {
   /** It describes a product well enough to do so from a distance: "butter, unsalted". */
   describes: boolean;
   form: 'any' | 'tool' | undefined;
+  cue: Cue | undefined;
   link: boolean;
   glue: boolean;
   loose: boolean;
@@ -30,6 +34,7 @@ const lists = lazy(() => ({
   qualities: new Set(words(QUALITIES)),
   sorts: new Set(words(SORTS)),
   varieties: new Set(words(VARIETIES)),
+  cues: new Map(Object.entries(NOTE_CUES).flatMap(([cue, list]) => entries(list).map((word) => [word, cue as Cue]))),
   links: new Set(words(LINKS)),
   forms: keySet(words(FORMS).join(' ')),
   tools: keySet(words(TOOLS).join(' ')),
@@ -58,6 +63,7 @@ export function traitsOf(lower: string, key: string): Traits {
     modifier,
     describes: modifier === 'quality' || modifier === 'sort',
     form: lists().forms.has(key) ? 'any' : lists().tools.has(key) ? 'tool' : undefined,
+    cue: lists().cues.get(lower),
     link: lists().links.has(key),
     glue,
     loose,

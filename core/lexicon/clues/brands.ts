@@ -219,5 +219,5 @@ aisle: Arm & Hammer, Good & Gather, Bowl & Basket, Market Pantry, Pepperidge Far
   Member's Mark, Bob's Red Mill, Black & Decker, Black + Decker, Up & Up, Green Giant, Food Club, Food Lion,
   Best Choice, Wild Harvest, Whole Foods, Sprouts Farmers Market, Kraft, Goya, Nestlé, Dole, Del Monte, Hormel,
   Kirkland, Kirkland Signature, Great Value, Trader Joe's, President's Choice, Signature Select, Simple Truth,
-  Private Selection, Newman's Own, Amul, Patanjali, Tata`,
+  Private Selection, Newman's Own, So Delicious, Amul, Patanjali, Tata`,
 };

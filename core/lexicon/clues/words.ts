@@ -16,7 +16,7 @@ cake: bakes, traybake, loaf cake, sponge pudding, mini rolls`,
 ham: deli
 dip: spread`,
   meat: `
-steak: roast, loin, shank, shoulder, joint, rump, chuck, fillets, filets, game, bones, hocks, belly, butcher
+steak: roast, loin, shank, shoulder, joint, rump, chuck, fillets, filets, wild game, bones, hocks, belly, butcher
 chicken: breasts, tenders, hens, fryer
 sausage: links, wurst`,
   seafood: `
@@ -65,7 +65,7 @@ sponge: cloths, brushes, scrubs
 cup: cups, glasses, containers, jars, bottles, lids, trays, baskets, boxes, holders, racks, jugs, pitcher, mats,
   filters
 pan: pots, press, mold, mould, kitchen
-broom: traps, sweeper, refills
+broom: traps, sweeper, sink, refills
 clothes: sheets
 battery: alkaline, volt
 light-bulb: led`,
@@ -110,7 +110,7 @@ envelope: mailers, postage
 gift: bows`,
   other: `
 clothes: dress, vest, tops, tees, suit, men's, women's, watch
-toy: balls, figures, plush, party
+toy: games, balls, figures, plush, party
 plug: cables, adapter, phone, tv, machine, fan, heater, clock
 aisle: tickets`,
 };

@@ -8,7 +8,7 @@ milk: milk, whole milk, skim milk, skimmed milk, semi-skimmed milk, semi-skimmed
   lowfat milk, flavored milk, flavoured milk, sheep's milk, pea milk, flax milk, barista milk, coconutmilk, cashewmilk,
   unsweetened almond milk, vanilla almond milk, coconut milk beverage, cultured milk, sour milk, low-fat buttermilk,
   dairy products, homogenized milk, jersey milk, buffalo milk, camel milk, pistachio milk, acidophilus milk, filmjölk,
-  amasi, laban, doogh, chaas, ryazhenka, soured milk
+  amasi, laban, doogh, chaas, ryazhenka, soured milk, blue top, green top
 eggs: eggs, large eggs, brown eggs, free-range eggs, cage-free eggs, pasture-raised eggs, egg whites, egg yolks, yolks,
   liquid eggs, hard-boiled eggs, boiled eggs, duck eggs, quail eggs, egg substitute, Egg Beaters, medium eggs,
   extra large eggs, jumbo eggs, white eggs, organic eggs, whole eggs, century eggs, salted duck eggs, hen's eggs,
@@ -52,7 +52,7 @@ cheese: cheese, cheddar, cheddar cheese, sharp cheddar, sharp cheddar cheese, mi
   tulum cheese, beyaz peynir, nabulsi, jibneh, shanklish, sulguni, suluguni, oscypek, twaróg, túró, brunost, gjetost,
   västerbotten, prästost, danbo, esrom, chhena, chenna, khoya, khoa, mawa, ayib, kesong puti, pot cheese, curd cheese,
   goat's curd, goats' milk cheese, triple cream cheese, melting cheese, grilling cheese, haloumi, vegan parmesan,
-  cashew cheese, light cream cheese, cream cheese spread, garlic and herb cheese, specialty cheese
+  cashew cheese, light cream cheese, cream cheese spread, garlic and herb cheese, specialty cheese, mozz, Philly
 butter: butter, unsalted butter, salted butter, spreadable butter, whipped butter, cultured butter, irish butter,
   clarified butter, vegan butter, butter sticks, margarine, marg, buttery spread, lard, Kerrygold, Lurpak, Land O Lakes,
   Country Crock, Earth Balance, I Can't Believe It's Not Butter, sweet cream butter, european butter, brown butter,
@@ -66,7 +66,7 @@ yogurt: yogurt, yoghurt, greek yogurt, greek yoghurt, plain yogurt, plain yoghur
   Frubes, Müller Corners, yogourt, whole milk yogurt, low-fat yogurt, nonfat yogurt, greek-style yogurt,
   blueberry yogurt, peach yogurt, raspberry yogurt, soya yogurt, labne, vanilla pudding, tvorog, set yogurt,
   strained yogurt, hung curd, live yogurt, bio yogurt, turkish yogurt, bulgarian yogurt, icelandic yogurt, goat yogurt,
-  sheep's yogurt, almond yogurt, oat yogurt, lebneh, matsoni, shrikhand, crème anglaise, vanilla custard, kheer
+  sheep's yogurt, almond yogurt, oat yogurt, lebneh, matsoni, shrikhand, crème anglaise, vanilla custard, kheer, yog
 cream: cream, heavy cream, heavy whipping cream, whipping cream, whipped cream, double cream, single cream, light cream,
   thickened cream, clotted cream, cooking cream, squirty cream, oat cream, soy cream, sour cream, soured cream,
   crème fraîche, crema, mexican crema, smetana, half and half, creamer, coffee creamer, Coffee Mate, Reddi-wip, Elmlea,

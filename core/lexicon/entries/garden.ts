@@ -24,7 +24,7 @@ watering-can: watering can, hose, garden hose, hosepipe, hose nozzle, hose reel,
   pesticide, insecticide, fungicide, neem oil, slug pellets, slug bait, deer repellent, Roundup, pool chlorine,
   chlorine tablets, pool shock, hose connector, spray nozzle, drip irrigation, hand trowel, hand fork, leaf rake,
   weeder, dibber, edger, weed whacker, weed eater, pressure washer, garden waste bags, yard waste bags, lawn bags,
-  snail bait, grub killer, aphid spray, insecticidal soap
+  snail bait, grub killer, aphid spray, insecticidal soap, weed and grass killer
 soil: soil, potting soil, potting mix, garden soil, topsoil, top soil, compost, potting compost, seed starting mix,
   mulch, bark mulch, bark chips, wood chips, peat, peat moss, coco coir, perlite, vermiculite, manure, fertilizer,
   fertiliser, lawn fertilizer, lawn feed, weed and feed, plant food, tomato feed, bone meal, blood meal,

@@ -31,7 +31,7 @@ detergent: detergent, laundry detergent, laundry soap, laundry pods, laundry liq
 dish-soap: dish soap, dish detergent, dish liquid, dishwashing liquid, dishwashing soap, dishwashing detergent,
   washing-up liquid, dishwasher detergent, dishwasher soap, dishwasher pods, dishwasher tablets, dishwasher tabs,
   dishwasher salt, rinse aid, Fairy Liquid, Cascade, Palmolive, Jet-Dry, dishwash gel, dishwash bar, dishwashing gel,
-  dish cleaner
+  dish cleaner, dw tabs
 sponge: sponges, dish sponges, kitchen sponges, scourers, scouring pads, scrubbers, scrub brush, scrubbing brush,
   dish brush, steel wool, Brillo pads, Magic Erasers, Scrub Daddy, dishcloths, dish cloths, dish towels, tea towels,
   cleaning cloths, microfiber cloths, microfibre cloths, J-cloths, rags, rubber gloves, dish gloves, cleaning gloves,

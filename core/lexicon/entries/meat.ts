@@ -54,7 +54,7 @@ chicken: chicken, whole chicken, poultry, chicken breasts, boneless chicken brea
   chicken supremes, chicken escalopes, chicken crown, chicken frames, chicken skin, chicken giblets, chicken wing tips,
   turkey tenderloin, turkey breast cutlets, turkey escalopes, turkey giblets, turkey tails, duckling, duck crown,
   magret, duck gizzards, mallard, wild duck, peking duck, roast duck, goose breast, goose liver, guinea hen,
-  wood pigeon, woodcock, pheasant breasts
+  wood pigeon, woodcock, pheasant breasts, chx, chix
 drumstick: drumsticks, chicken drumsticks, chicken thighs, boneless chicken thighs, boneless skinless chicken thighs,
   chicken thigh fillets, thighs, chicken legs, chicken leg quarters, chicken quarters, chicken wings, wings, drumettes,
   turkey legs, turkey thighs, turkey wings, turkey necks, duck legs, duck confit, bone-in chicken thighs,

@@ -16,7 +16,7 @@ pasta: pasta, spaghetti, whole wheat pasta, wholewheat pasta, dried pasta, lingu
   tripoline, troccoli, tubettini, ziti rigati, wagon wheel pasta, alphabet pasta, corkscrew pasta, squid ink pasta,
   lentil pasta, short pasta, spätzle, hilopites, kritharaki, trahana, tarhonya, csipetke, kluski, reshteh, ptitim,
   no-boil lasagna noodles, oven-ready lasagna noodles, spinach fettuccine, egg tagliatelle, egg pappardelle,
-  egg fettuccine, cauliflower gnocchi, ricotta gnocchi, gnudi
+  egg fettuccine, cauliflower gnocchi, ricotta gnocchi, gnudi, spag
 noodles: noodles, egg noodles, rice noodles, ramen, ramen noodles, instant ramen, instant noodles, cup noodles, udon,
   udon noodles, soba, soba noodles, somen, vermicelli, rice vermicelli, vermicelli noodles, glass noodles,
   cellophane noodles, shirataki noodles, lo mein noodles, chow mein noodles, pad thai, yakisoba, rice paper,
@@ -90,7 +90,7 @@ can: baked beans, refried beans, chili beans, pork and beans, canned tomatoes, t
   mexicorn, succotash, white hominy, golden hominy, palmitos, pineapple tidbits, pineapple slices, peach slices,
   mandarin orange segments, canned lychees, nata de coco, macapuno, kaong, grass jelly, palm nut cream, palm fruit,
   solid pack pumpkin, sweet potato purée, banana blossoms in brine, chopped green chiles, cassoulet, ratatouille,
-  caponata, corned mutton, stewed steak, beef ravioli, spaghetti rings, lecsó, chakalaka
+  caponata, corned mutton, stewed steak, beef ravioli, spaghetti rings, lecsó, chakalaka, chopped toms
 soup: soup, chicken soup, chicken noodle soup, noodle soup, tomato soup, tomato basil soup, vegetable soup,
   mushroom soup, lentil soup, split pea soup, potato soup, onion soup, french onion soup, onion soup mix, miso soup,
   oxtail soup, leek and potato soup, pea and ham soup, carrot and coriander soup, chicken and rice soup,
@@ -231,7 +231,7 @@ jar: mayonnaise, mayo, Kewpie mayo, Hellmann's, Miracle Whip, Vegenaise, aioli, 
   sport peppers, peperoncini, guindillas, piparras, piquillos, pimento peppers, diced pimentos, peppadew peppers,
   sweety drops, sunblush tomatoes, semi-dried tomatoes, roasted red bell peppers, roasted tomatoes, caramelized onions,
   caramelised onions, olive salad, Luxardo cherries, brandied cherries, griottines, cuttlefish ink, truffle butter,
-  fried garlic, pork floss, kashk, ube halaya, marrons glacés, Gentleman's Relish
+  fried garlic, pork floss, kashk, ube halaya, marrons glacés, Gentleman's Relish, bread and butter chips
 olives: olives, black olives, green olives, kalamata olives, castelvetrano olives, stuffed olives, capers,
   caper berries, tapenade, pitted olives, niçoise olives, manzanilla olives, oil-cured olives, pitted kalamata olives,
   olive tapenade, cerignola olives, gaeta olives, picholine olives, taggiasca olives, nocellara olives, gordal olives,
@@ -243,7 +243,7 @@ nut-butter: peanut butter, crunchy peanut butter, creamy peanut butter, smooth p
   chunky peanut butter, natural peanut butter, hazelnut butter, pistachio butter, pistachio cream, coconut butter,
   chocolate hazelnut spread, cajeta, pecan butter, walnut butter, macadamia butter, seed butter, pumpkin seed butter,
   soy nut butter, pistachio paste, hazelnut paste, praline paste, peanut paste, groundnut paste, powdered peanut butter,
-  gianduja, speculoos spread, chestnut cream, chestnut spread, crème de marrons, arequipe, manjar, SunButter
+  gianduja, speculoos spread, chestnut cream, chestnut spread, crème de marrons, arequipe, manjar, SunButter, pb
 jam: jam, strawberry jam, raspberry jam, apricot jam, blackcurrant jam, fig jam, jelly, grape jelly, strawberry jelly,
   redcurrant jelly, mint jelly, pepper jelly, preserves, apricot preserves, conserve, marmalade, orange marmalade,
   lemon curd, apple butter, fruit spread, compote, quince paste, membrillo, guava paste, Smucker's, cherry jam,

@@ -19,7 +19,7 @@ razor: razors, razor blades, disposable razors, razor cartridges, shaver, shavin
   hair removal cream, Gillette, Schick, Nair, Veet, shaving soap, shaving brush, electric razor, electric shaver,
   safety razor, razor refills, aftershave balm, beard wash, epilator
 deodorant: deodorant, antiperspirant, roll-on deodorant, body spray, body mist, perfume, cologne, eau de toilette,
-  eau de parfum, talc, talcum powder, body powder, Old Spice, Lynx, Speed Stick
+  eau de parfum, talc, talcum powder, body powder, Old Spice, Lynx, Speed Stick, deo
 lotion: lotion, body lotion, hand lotion, hand cream, foot cream, face cream, eye cream, night cream, day cream,
   cold cream, body cream, body butter, body oil, body scrub, shea butter, cocoa butter, moisturizer, moisturiser,
   face wash, facial cleanser, cleanser, face scrub, exfoliator, face masks, sheet masks, toner, serum, vitamin c serum,
@@ -42,7 +42,7 @@ comb: comb, hairbrush, hair brush, hair ties, hair bands, hair elastics, hair bo
   bobby pins, kirby grips, barrettes, scrunchies, headbands, hair rollers, hair dryer, hairdryer, curling iron,
   hair straightener, shower cap, tweezers, nail clippers, nail scissors, nail file, emery boards, hairbands, hair grips,
   hair net, hair extensions, claw clips, ponytail holders, curlers, flat iron, nail brush, foot file, sleep mask,
-  eye mask, toiletry bag
+  eye mask, toiletry bag, bobbles
 cotton-swab: cotton swabs, cotton buds, Q-tips, qtips, cotton balls, cotton pads, cotton rounds, cotton wool,
   cotton wool pads
 wipes: makeup wipes, makeup remover wipes, face wipes, facial wipes, flushable wipes, hand wipes

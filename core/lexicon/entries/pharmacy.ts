@@ -13,7 +13,7 @@ pills: pills, medicine, medication, meds, prescription, tablets, painkillers, pa
   heartburn medicine, sleeping tablets, diarrhea medicine, anti-diarrheal, codeine, guaifenesin, meclizine, ranitidine,
   esomeprazole, simethicone, glucose tablets, caffeine pills, activated charcoal, morning after pill, throat sweets,
   throat pastilles, cold and flu, children's Tylenol, infant Tylenol, children's ibuprofen, Buscopan, Clarityn,
-  Piriteze, Beano, Fisherman's Friends
+  Piriteze, Beano, Fisherman's Friends, rx
 medicine-bottle: cough syrup, cough medicine, cough mixture, throat spray, nasal spray, nose spray, saline,
   saline spray, saline solution, eye drops, eyedrops, ear drops, eye wash, artificial tears, contact solution,
   contact lens solution, contact lenses, inhaler, insulin, EpiPen, rubbing alcohol, isopropyl alcohol, surgical spirit,

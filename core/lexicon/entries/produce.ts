@@ -29,7 +29,7 @@ grapes: grapes, red grapes, green grapes, black grapes, white grapes, seedless g
   cotton candy grapes, muscadines, muscat grapes, champagne grapes, table grapes, scuppernongs, sea grapes
 strawberry: strawberries, wild strawberries, raspberries, lychees, rambutans, longans, loganberries, tayberries,
   cloudberries, alpine strawberries, golden raspberries, black raspberries, salmonberries, litchis, lanzones, salak,
-  guinep
+  guinep, strawbs
 blueberries: blueberries, berries, mixed berries, blackberries, cranberries, gooseberries, blackcurrants,
   black currants, redcurrants, red currants, elderberries, boysenberries, huckleberries, mulberries, lingonberries,
   bilberries, marionberries, physalis, cape gooseberries, acai, soft fruit, sea buckthorn, jostaberries, aronia berries,
@@ -57,7 +57,7 @@ tomato: tomatoes, cherry tomatoes, grape tomatoes, roma tomatoes, plum tomatoes,
   tomatoes on the vine, vine-ripened tomatoes, beefsteak tomatoes, heirloom tomatoes, campari tomatoes, green tomatoes,
   sungold tomatoes, tomatillos, cocktail tomatoes, slicing tomatoes, yellow tomatoes, ripe tomatoes, beef tomatoes,
   salad tomatoes, cherry vine tomatoes, heritage tomatoes, kumatoes, piccolo tomatoes, datterini tomatoes,
-  husk tomatoes
+  husk tomatoes, cherry toms
 potato: potatoes, russet potatoes, russets, red potatoes, white potatoes, yellow potatoes, gold potatoes,
   yukon gold potatoes, yukon golds, idaho potatoes, baby potatoes, new potatoes, fingerling potatoes, fingerlings,
   baking potatoes, jacket potatoes, waxy potatoes, floury potatoes, purple potatoes, maris piper potatoes, maris pipers,
@@ -66,9 +66,9 @@ potato: potatoes, russet potatoes, russets, red potatoes, white potatoes, yellow
   rooster potatoes, starchy potatoes, manioc, cocoyam, arbi, salad potatoes, boiling potatoes, all-purpose potatoes,
   anya potatoes, ratte potatoes, kipfler potatoes, marble potatoes, peewee potatoes, tatties, taters, aloo, dasheen,
   yautia, ñame, yucca, yuca root, cassava root, yucca root, oca, olluco, crosnes, yacon, arracacha, nagaimo, yamaimo,
-  mountain yam, satoimo, elephant foot yam, suran, colocasia, arrowhead root, kudzu root
+  mountain yam, satoimo, elephant foot yam, suran, colocasia, arrowhead root, kudzu root, jacket pots
 sweet-potato: sweet potatoes, yams, japanese sweet potatoes, purple sweet potatoes, garnet yams, kumara, ube, boniato,
-  purple yam, jewel yams, white yam, puna yam, batata, camote, satsumaimo, okinawan sweet potatoes
+  purple yam, jewel yams, white yam, puna yam, batata, camote, satsumaimo, okinawan sweet potatoes, sweet pots
 onion: onions, red onions, white onions, yellow onions, brown onions, sweet onions, spanish onions, vidalia onions,
   pearl onions, cipollini onions, shallots, banana shallots, fennel, fennel bulbs, baby onions, pickling onions,
   walla walla onions, echalion shallots, baby fennel, maui onions, boiling onions, button onions, silverskin onions,
@@ -98,9 +98,9 @@ radish: radishes, daikon, daikon radish, mooli, watermelon radishes, beets, gold
 broccoli: broccoli, broccoli florets, broccoli crowns, broccolini, broccoli rabe, rapini, tenderstem,
   tenderstem broccoli, purple sprouting broccoli, chinese broccoli, gai lan, broccoli slaw, broccoli raab,
   sprouting broccoli, calabrese broccoli, kai lan, chinese kale, cime di rapa, friarielli, spigarello, broccoflower,
-  broccoletti
+  broccoletti, broc
 cauliflower: cauliflower, cauliflower florets, cauliflower rice, riced cauliflower, romanesco, caulilini,
-  cauliflower steaks, romanesco broccoli, romanesco cauliflower, gobi
+  cauliflower steaks, romanesco broccoli, romanesco cauliflower, gobi, cauli
 cabbage: cabbage, red cabbage, green cabbage, white cabbage, purple cabbage, savoy cabbage, napa cabbage,
   chinese cabbage, chinese leaf, pointed cabbage, sweetheart cabbage, hispi cabbage, brussels sprouts, sprouts,
   coleslaw mix, slaw mix, radicchio, artichokes, globe artichokes, baby artichokes, cabbage leaves, shredded cabbage,
@@ -164,7 +164,7 @@ cucumber: cucumbers, english cucumbers, persian cucumbers, mini cucumbers, pickl
   armenian cucumbers, korean cucumbers, garden cucumbers, cucamelons, gem squash, zucchini squash, golden zucchini,
   mexican squash, calabacitas, cousa, opo squash, luffa, chinese okra, angled luffa, sponge gourd, turai, parwal,
   pointed gourd, tinda, kantola, ampalaya, lady's fingers, drumstick pods, moringa pods, courgetti, pumpkin flowers,
-  pumpkin blossoms, loroco
+  pumpkin blossoms, loroco, zukes
 eggplant: eggplant, japanese eggplant, chinese eggplant, thai eggplant, baby eggplant, aubergines, brinjal,
   italian eggplant, globe eggplant, baby aubergines, garden eggs, pea eggplant, pea aubergines, thai aubergines,
   indian eggplant, asian eggplant, fairy tale eggplant, graffiti eggplant, white eggplant, baingan, makhuea
@@ -208,7 +208,7 @@ mushroom: mushrooms, button mushrooms, white mushrooms, cremini, cremini mushroo
   nameko, eryngii, enokitake, shimeji mushrooms, buna shimeji, matsutake mushrooms, cloud ear mushrooms, black fungus,
   snow fungus, kikurage, wood ears, chicken of the woods, cèpes, boletes, blewits, puffballs, swiss brown mushrooms,
   paris mushrooms, portobello caps, exotic mushrooms, forest mushrooms, white button mushrooms, baby button mushrooms,
-  white truffles, summer truffles, crimini, portabellas
+  white truffles, summer truffles, crimini, portabellas, shrooms
 pumpkin: pumpkins, sugar pumpkins, squash, butternut, butternut squash, acorn squash, spaghetti squash, delicata squash,
   kabocha, kabocha squash, winter squash, pattypan squash, hubbard squash, calabaza, gourds, hokkaido pumpkin,
   red kuri squash, honeynut squash, buttercup squash, crookneck squash, pie pumpkins, carving pumpkins, kuri squash,

@@ -20,7 +20,7 @@ cookie: cookies, chocolate chip cookies, oatmeal cookies, oatmeal raisin cookies
   pink wafers, florentines, lebkuchen, alfajores, pizzelle, Penguin bars, Wagon Wheels, Girl Scout cookies, Thin Mints,
   Moon Pies, chocolate wafers, chocolate wafer cookies, maria cookies, galletas maría, speculoos cookies,
   amaretti cookies, ratafia biscuits, macaroon biscuits, petit beurre, langues de chat, cantucci, pepparkakor,
-  shortbread fingers, arrowroot biscuits, anzac biscuits, Parle-G
+  shortbread fingers, arrowroot biscuits, anzac biscuits, Parle-G, biccies
 crackers: crackers, saltines, saltine crackers, graham crackers, animal crackers, water crackers, cream crackers,
   oyster crackers, rice crackers, cheese straws, rice cakes, corn cakes, oatcakes, crispbread, Ryvita, Wasa,
   melba toast, crostini, grissini, taralli, matzo, matzah, zwieback, pretzels, pretzel sticks, pretzel crisps, Ritz,
@@ -32,7 +32,7 @@ chocolate: chocolate, chocolate bars, dark chocolate, milk chocolate, white choc
   Butterfinger, Almond Joy, Baby Ruth, M&M's, peanut M&M's, Maltesers, Dairy Milk, Cadbury, Toblerone, Lindt, Lindor,
   Ferrero Rocher, Kinder eggs, Kinder Bueno, Milka, Twirl, Wispa, Aero, Quality Street, After Eights, Creme Eggs,
   Mini Eggs, chocolate bunnies, Crunchie, Yorkie, Revels, Rolos, Milkybar, Milk Duds, Whoppers, Junior Mints,
-  York Peppermint Patties, Raisinets
+  York Peppermint Patties, Raisinets, choc, choccy, Oh Henry
 candy: candy, candy bars, sweets, hard candy, halloween candy, candy canes, candy corn, cotton candy, candy floss,
   confectionery, gummies, gummy bears, gummi bears, gummy worms, jelly beans, jelly babies, wine gums, fruit pastilles,
   gumdrops, lollipops, lollies, licorice, liquorice, toffee, caramels, butterscotch, taffy, nougat, peanut brittle,

@@ -7,7 +7,7 @@ pencil: pencils, colored pencils, coloured pencils, colouring pencils, mechanica
   ink cartridges, toner cartridge, printer toner, school supplies, office supplies, stationery, black pens, blue pens,
   red pens, highlighter pens, fineliners, paint pens, paint markers, coloring pencils, oil pastels, charcoal pencils,
   paint set, pen refills, ink pad, rubber stamp, pencil erasers, art supplies, craft supplies, modeling clay,
-  plasticine
+  plasticine, Tippex
 notebook: notebook, spiral notebook, composition book, exercise books, notepads, note pads, legal pads, sketchbook,
   sketch pad, journal, diary, planner, calendar, address book, paper, printer paper, copy paper, a4 paper, lined paper,
   graph paper, notebook paper, construction paper, tracing paper, photo paper, crepe paper, cardstock, card stock,
@@ -16,10 +16,11 @@ notebook: notebook, spiral notebook, composition book, exercise books, notepads,
   coloring book, colouring book, bookmarks, note books, writing pad, writing paper, drawing paper, colored paper,
   coloured paper, origami paper, loose leaf paper, filler paper, foam board, contact paper, memo pad, flashcards,
   note cards, manila folders, lever arch file, hanging files, page protectors, scrapbook, photo album, receipt book,
-  canvas
+  canvas, list pad, to do list pad, shopping list pad, book covers, reading log
 scissors: scissors, stapler, staples, staple remover, hole punch, hole puncher, paper clips, paperclips, binder clips,
   bulldog clips, push pins, pushpins, drawing pins, thumbtacks, thumb tacks, rubber bands, elastic bands, ruler,
-  protractor, calculator, craft knife, pipe cleaners, glitter, googly eyes, craft sticks
+  protractor, calculator, craft knife, pipe cleaners, glitter, googly eyes, craft sticks, maths set,
+  geometry set, treasury tags
 envelope: envelopes, padded envelopes, manila envelopes, bubble mailers, Jiffy bags, stamps, postage stamps,
   first class stamps, second class stamps, labels, address labels, shipping labels, stickers, name tags, cards,
   greeting cards, birthday cards, christmas cards, thank you cards, thank you notes, sympathy card, anniversary card,

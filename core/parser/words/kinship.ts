@@ -131,7 +131,10 @@ ham and cheese, cheese and onion, salt and vinegar, salt and pepper, sour cream 
 spinach and ricotta, spinach and feta, spinach and artichoke, tomato and basil, leek and potato, carrot and coriander,
 garlic and herb, lemon and ginger, honey and lemon, steak and kidney, steak and ale, chicken and mushroom,
 chicken and leek, pork and apple, apple and cinnamon, apple and blackcurrant, fruit and nut, egg and cress,
-bean and cheese, broccoli and cheese, sage and onion`;
+bean and cheese, broccoli and cheese, sage and onion, feta and red pepper, lamb and mint, lamb and rice,
+chicken and rice, chicken and bacon, tuna and sweetcorn, ham and pineapple, pork and leek, tomato and mozzarella,
+cheese and tomato, cheese and bacon, oats and honey, maple and pecan, rum and raisin, orange and mango, lemon and lime`;
 
 export const FLAVOURED_HEADS = `
-sandwich crisps soup pie quiche ravioli tortellini dip sauce stuffing seasoning burrito toastie squash tea`;
+sandwich crisps soup pie quiche ravioli tortellini dip sauce stuffing seasoning burrito toastie squash tea
+pizza sausages chips pasty wrap granola formula`;

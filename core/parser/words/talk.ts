@@ -5,7 +5,7 @@ export const TALK = {
 add, added, adding, put, putting, buy, buying, get, getting, got, grab, fetch, purchase, order, ordered, ordering,
 reorder, re order, add item, item for, item called, restock, replenish, refill on, need, needed, needing, want, wanted,
 require, include, insert, append, write, write down, jot, jot down, note down, mark down, put down, pick up, pick me up,
-pick us up, stock up, bring, bring home, remember, forget, remind, reminder, update, have, has, having no, could use,
+pick us up, stock up, bring, bring home, remember, forget, forgot, remind, reminder, update, have, has, having no, could use,
 could do with, can use, would like, i'd like, we'd like, would love, i'd love, out of, low on, short on, short of,
 used up, used the last, finished, finished off, ate the last, drank the last, no more, make sure, be sure, ensure,
 check if, check whether, see if, sure if, know if, shop for, look for, send, place an order, make an order, make a note,
@@ -20,7 +20,7 @@ put in an order, sent, running short on, craving, top up on, load up on`,
 um, umm, uh, uhh, uhm, er, erm, hmm, hm, mm, ah, oh, ok, okay, alright, all right, hey, hi, hello, yeah, yes, yep,
 please, pls, plz, thanks, thank you, cheers, and, then, also, plus, +, too, as well, as well as, along with,
 together with, so, but, maybe, perhaps, probably, definitely, really, kindly, just, again, anyway, already, currently,
-almost, nearly, completely, totally, still, now, today, tomorrow, tonight, later, soon, asap, right away, right now,
+almost, nearly, completely, totally, now, today, tomorrow, tonight, later, soon, asap, right away, right now,
 this week, next week, this weekend, this morning, next time, that's it, that's all, that is all, that is it,
 that's everything, that'll do, let's see, let me see, let me think, what else, you know, i think, i guess, of course,
 by the way, while you're at it, for me, for us, for now, do me a favor, do me a favour, go ahead, siri, alexa,
@@ -40,7 +40,12 @@ at once, straight away, none, none left, expired, went bad, gone bad, went off, 
 in the pantry, in the cupboard, to my house, to the house, in an hour, in a bit, at noon, next month, this month,
 for dinner, for lunch, for supper, for tonight's dinner, in case, just in case, for the grocery store, to my reminders,
 to my notes, to my order, to what i need, if necessary, if needed, apparently, seriously, basically, obviously,
-you're the best, much appreciated`,
+you're the best, much appreciated, thx, ty, tia, lol, haha, btw, fyi, omg, xx, xxx, hey love, hi love, hey babe, hi babe,
+hey hon, hi hon, thanks love, oh shoot, oh no, oh dear, a thing of, thing of, loads of, tons of, a ton of, a load of,
+a little bit of, a bunch more, some kind of, some sort of, some type of, one of those, one of these, or whatever,
+or something, or so, and stuff, stuff like that, things like that, something like that, that kind of thing,
+that sort of thing, and so on, where was i, what was it, what's it called, what do you call it, anything else,
+that should do it, that should be it, if you don't mind, if you can, if poss, no rush, no worries, running late, love you, ooh, to taste`,
   /** Opens a clause, so that an unknown word after it is a verb and no product. */
   clause: `
 i, i'm, i've, i'll, i'd, we, we're, we've, we'll, we'd, you, you're, you'll, you'd, he, she, they, they're, it's,
@@ -50,7 +55,8 @@ gotta, gonna, wanna, if, unless, whether, when, while, before, someone, somebody
 everyone, time to, it'd, it'll, how do, how can, why don't, why not, seems, turns out`,
   /** What follows is the reason for the list, or isn't wanted on it. */
   reason: `
-because, cause, 'cause, cuz, since, as i, as we, so i can, so we can, so that, i'm making, we're making, i am making,
+because, cause i, cause i'm, cause we, cause we're, cause it's, cause there's, cause they, cause the, cause my, cuz,
+since, as i, as we, so i can, so we can, so that, i'm making, we're making, i am making,
 we are making, i'm baking, we're baking, i'm cooking, we're cooking, we're having, i'm having, to make, to bake,
 don't get, don't buy, don't need, do not get, do not buy, do not need, no need for`,
   correction: `
@@ -60,6 +66,10 @@ no actually, actually no, no make that, sorry`,
   doubt: 'actually, wait, oops',
   cancel: `
 scratch that, never mind, nevermind, cancel that, forget that, delete that, remove that, strike that`,
+  /** Only sounds like talk: it is part of a name. */
+  name: `
+so delicious, yes to, just for men, hello kitty, hi vis, hi viz, plus size, too faced, forget me not, no more tears,
+pick up sticks, ok magazine, would you rather, if you care, not your mother's`,
 };
 
 /** Stay inside a name ("candles for the cake"), and fall off its ends. */
@@ -72,16 +82,14 @@ export const LOOSE = `
 out, low, left, last, down, well, like, right, can, go, going, able, willing, mind, sure, help, possible, all, shopping,
 groceries, item, thing, stuff, following, new, open, set, make, create, start, check, see, good, great, nice, done,
 gone, instead, first, next, here, yet, one, time, try, use, used, running, say, said, tell, know, think, back, no, list,
-bit, very, much, morning, afternoon, evening, night`;
+still, bit, very, much, morning, afternoon, evening, night`;
 
 /** Verbs before an item that goes on a list, and otherwise ordinary words: "stick butter on the list". */
 export const LIST_VERBS = `
 stick, pop, throw, toss, chuck, place, note, slap, mark, enter, drop, pencil, tack, bung, whack, save, log, record,
 list, plop, shove`;
 
-export const NOT_VERBS = 'inserts, orders, updates, reminders, grabs';
-
-export const VARIANT_ENDS = 'one, ones, 1, kind, type, sort, variety, version';
+export const NOT_VERBS = "inserts, orders, updates, reminders, grabs, will's";
 
 export const LIST_NOUNS = 'list, lists, cart, basket, trolley';
 export const LIST_PREPOSITIONS = 'to, on, onto, in, into, for';
@@ -97,3 +105,7 @@ supermarket, monthly, daily, weekend, wish, tomorrow's, online, master, personal
 export const HEADINGS = `
 shopping, groceries, grocery, ingredients, produce, dairy, meat, meats, frozen, pantry, household, drinks, snacks,
 other, misc, fruit, veg, vegetables, toiletries, cleaning, baking, seafood, breakfast, items`;
+
+/** Headings that nobody buys, so they need no colon. */
+export const SECTIONS =
+  'shopping, groceries, grocery, ingredients, produce, dairy, frozen, freezer, pantry, household, misc, other';

@@ -92,7 +92,7 @@ export const UNITS_THAT_ARE_PRODUCTS = {
   sheet: ['pastry', 'nori', 'paper', 'gelatine', 'filo', 'phyllo'],
 };
 
-export const ABBREVIATED_TITLES = 'dr, mr, mrs, st, approx, fl, jr, lg, sm, med';
+export const ABBREVIATED_TITLES = 'dr, mt, mr, mrs, st, approx, fl, jr, lg, sm, med';
 
 /** Words between a number and its unit: "1 large tub". */
 export const UNIT_SIZES = `
@@ -103,7 +103,8 @@ export const APPROXIMATIONS = `about, around, roughly, approx, approximately, at
 like, just, only, ~`;
 
 /** The number after one of these is part of a name: "size 4 diapers". */
-export const NUMBER_LABELS = 'size, number, spf, factor, stage, step, type, omega, grade, formula, iphone, #';
+export const NUMBER_LABELS =
+  'size, age, ages, series, model, number, spf, factor, stage, step, type, omega, grade, formula, iphone, #';
 
 /** So is the number before one of these: "9 volt battery". */
 export const NUMBER_SUBJECTS = `
