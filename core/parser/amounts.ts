@@ -121,7 +121,9 @@ export function readAmount(tokens: readonly Token[], at: number): Amount | undef
   const next = wordAt(tokens, number.end);
   if (isTimes(next)) return { text: number.text, end: number.end + 1 };
   const describes =
-    (SUBJECTS.has(next) && !productAt(tokens, number.end)) || UNIT_SPELLINGS.get(next)?.kind === 'length';
+    (SUBJECTS.has(next) &&
+      (!productAt(tokens, number.end) || (number.value > 1 && !isNamePart(tokens[number.end + 1])))) ||
+    UNIT_SPELLINGS.get(next)?.kind === 'length';
   return describes || (next && tokens[number.end]!.lead === '-') ? undefined : number;
 }
 
@@ -145,9 +147,8 @@ function isOwnItem(tokens: readonly Token[], from: number, end: number): boolean
 
 /** A bare number after a maker is a model: "HP 305 ink", "Similac 360". */
 function isModel(tokens: readonly Token[], at: number, end: number): boolean {
-  const before = tokens[at - 1];
-  if (end > at + 1 || before?.role !== 'word' || before.traits.grammar || !/^\d+$/.test(tokens[at]!.lower))
-    return false;
+  const before = tokens[at - 1]!;
+  if (end > at + 1 || before.role !== 'word' || before.traits.grammar || !/^\d+$/.test(tokens[at]!.lower)) return false;
   if (Number(tokens[at]!.lower) >= 100 && !before.branch?.value) return true;
   const isMaker = [at - 2, at - 1].some((from) => from >= 0 && brandEnd(tokens, from, at) === at);
   return isMaker && !before.branch?.value && isNamePart(tokens[end]) && !tokens[end]!.traits.talk;
@@ -159,7 +160,7 @@ export function markAmounts(tokens: Token[], spoken: boolean): void {
     const first = wordAt(tokens, from);
     if (!first || tokens[from]!.lead === '-') continue;
     // "One more thing" counts nothing.
-    const talk = talkAt(tokens, from);
+    const talk = first > '9' ? talkAt(tokens, from) : undefined;
     if (talk && talk.end > from + 2) {
       from = talk.end - 1;
       continue;
@@ -169,7 +170,7 @@ export function markAmounts(tokens: Token[], spoken: boolean): void {
     if (!mayStartAmount(tokens, at) || LABELS.has(wordAt(tokens, from - 1))) continue;
     const amount = readAmount(tokens, at);
     if (!amount) continue;
-    if (!spoken && at === from && isModel(tokens, at, amount.end)) {
+    if (!spoken && at === from && at > 0 && isModel(tokens, at, amount.end)) {
       bind(tokens, at - 1, isNamePart(tokens[at + 1]) && !tokens[at + 1]!.traits.talk ? at + 2 : at + 1);
       continue;
     }

@@ -29,6 +29,14 @@ function trim(tokens: Token[], from: number, to: number, chatty: boolean): [numb
 const isChat = (token: Token | undefined): boolean =>
   token?.role === 'list' || (token?.role === 'talk' && token.key !== 'and');
 
+/** "Right, we need…" and "Morning! Can you…": a loose word that opens a request. */
+const isGreeting = (tokens: Token[], from: number, to: number): boolean =>
+  from === 0 &&
+  to === 1 &&
+  tokens[0]!.traits.loose &&
+  !tokens[0]!.traits.cue &&
+  tokens.some(({ value }) => value === 'ask');
+
 /** The first token of the phrase that `at` is in. */
 function openerOf(tokens: Token[], at: number): Token | undefined {
   return at < 0 ? undefined : tokens[at]!.role === 'rest' ? openerOf(tokens, at - 1) : tokens[at];
@@ -82,7 +90,7 @@ export function dropChatter(tokens: Token[]): void {
     let to = at + 1;
     while (isNamePart(tokens[to])) to++;
     const opener = openerOf(tokens, at - 1);
-    const [start, end] = trim(tokens, at, to, isChat(tokens[to]) || isChat(opener));
+    const [start, end] = trim(tokens, at, to, isChat(tokens[to]) || isChat(opener) || isGreeting(tokens, at, to));
     at = to - 1;
     if (start === end) continue;
     const inClause = mood === 'clause' || (mood !== 'ask' && (isSubject(tokens[to]) || leadsToCommand(tokens, to)));

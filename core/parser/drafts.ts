@@ -51,9 +51,14 @@ function nameEnd(tokens: Token[], from: number): number {
   const [link, next] = [tokens[to], tokens[to + 1]];
   if (!link || (link.key !== 'and' && link.key !== ',')) return to;
   if (!isNamePart(next) || !next.traits.describes) return to;
-  const endsInColours = link.key === 'and' && tokens[to - 1]!.traits.modifier === 'sort' && !isNamePart(tokens[to + 2]);
-  if (!endsInColours && !onlyDescribes(tokens, from, to)) return to;
-  next.bound = endsInColours;
+  // So is "folders red and blue".
+  const isTail =
+    link.key === 'and' &&
+    tokens[to - 1]!.traits.describes &&
+    !isNamePart(tokens[to + 2]) &&
+    onlyDescribes(tokens, to + 1, to + 2);
+  if (!isTail && !onlyDescribes(tokens, from, to)) return to;
+  next.bound = isTail;
   if (link.key === ',') link.lead = '';
   link.role = 'word';
   return nameEnd(tokens, to + 1);
@@ -119,8 +124,9 @@ class Drafter {
         return;
       default:
         if (role === 'break' || key === 'and') this.settleAmounts(from);
-        // After "sorry, also…" or "sorry, where was I?" nothing is being taken back.
-        if (/^(?:and|also|plus|\?)$/.test(key)) this.cue = undefined;
+        // After "sorry, also…" or a whole sentence that starts with "sorry", nothing is being taken back.
+        if (/^(?:and|also|plus)$/.test(key) || (/^[.?!]$/.test(key) && this.tokens[from - 1]?.role === 'talk'))
+          this.cue = undefined;
     }
   }
 

@@ -99,6 +99,11 @@ test.each([
   ['cream to put on scones, still lemonade', 'cream to put on scones; still lemonade'],
   ['2 eggs (or 3 small), 1 onion (about 1 cup)', 'eggs (or 3 small) (2); onion (1, 1 cup)'],
   ['rice, white, organic', 'rice (white, organic)'],
+  ['bread / milk / eggs', 'bread; milk; eggs'],
+  ['Dairy - milk\nTue: fish', 'milk; fish'],
+  ['Morning! Can you grab coffee?', 'coffee'],
+  ['ketchup, big bottle\nsandpaper 120 grit', 'ketchup (big bottle); sandpaper 120 grit'],
+  ['razor blades Gillette Fusion', 'razor blades Gillette Fusion'],
 ])('typed: %s', (text, result) => {
   expect(summary(text)).toBe(result);
 });
@@ -133,6 +138,10 @@ test.each([
   ['Butter. Sorry, where was I? Jam.', 'butter; jam'],
   ['things to get milk and bread', 'milk; bread'],
   ['not milk but oat milk', 'oat milk'],
+  ["Milk. Sorry, I'm driving. Eggs.", 'milk; eggs'],
+  ['Two lemons. Sorry. Three limes.', 'limes (3)'],
+  ['coffee the same one', 'coffee (same)'],
+  ['tortillas, the corn ones, not flour', 'tortillas (corn, not flour)'],
 ])('spoken: %s', (text, result) => {
   expect(summary(text, { spoken: true })).toBe(result);
 });

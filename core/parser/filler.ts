@@ -1,5 +1,5 @@
 import { entries } from './phrases';
-import { hasProduct } from './products';
+import { hasProduct, productAt } from './products';
 import { talkAt } from './talk';
 import { claim, isNamePart, startsNumber, wordAt, type Token } from './tokens';
 import { HEADINGS, LIST_VERBS, NOT_VERBS, SECTIONS } from './words/talk';
@@ -54,6 +54,18 @@ function markListVerb(tokens: Token[], at: number): void {
   }
 }
 
+/** "Fruit: apples" and "Dairy - milk", but not "fruit: 2 kg" or "snacks - for the car". */
+function isHeading(tokens: readonly Token[], at: number): boolean {
+  const mark = tokens[at + 1]?.lower;
+  if (isNamePart(tokens[at - 1])) return false;
+  if (mark === '-') return productAt(tokens, at + 2) !== undefined;
+  return mark === ':' && (tokens[at + 2]?.role !== 'amount' || isNamePart(tokens[at + 3]));
+}
+
+/** One slash offers a choice, and several with spaces around them make a list. */
+const isSeparatingSlash = (tokens: readonly Token[], at: number): boolean =>
+  tokens[at]!.lead === ' ' && tokens.filter(({ lower, lead }) => lower === '/' && lead === ' ').length > 1;
+
 /** A line of its own that introduces others: "Groceries", "For the party:". */
 function markHeadings(tokens: Token[]): void {
   for (let from = 0, end = 0; end < tokens.length - 1; end++) {
@@ -72,12 +84,13 @@ export function markFiller(tokens: Token[]): void {
   markHeadings(tokens);
   for (let at = 0; at < tokens.length; at++) {
     const word = wordAt(tokens, at);
+    if (!word) continue;
     if (word === 'no' || word === 'nope') markNo(tokens, at);
-    else if (EMOJI.test(word) && /^[!?]$/.test(tokens[at - 1]?.lower ?? '')) claim(tokens, at, at + 1, 'talk');
+    else if (at > 0 && tokens[at - 1]!.role === 'break' && /[!?]/.test(tokens[at - 1]!.lower) && EMOJI.test(word))
+      claim(tokens, at, at + 1, 'talk');
     else if (CLOCK.has(word) && /^(?:at|by)$/.test(wordAt(tokens, at - 2))) claim(tokens, at - 2, at + 1, 'talk');
     else if (VERBS.has(word)) markListVerb(tokens, at);
-    else if (tokens[at + 1]?.lower === ':' && HEADING_WORDS.has(word) && !isNamePart(tokens[at - 1])) {
-      if (tokens[at + 2]?.role !== 'amount' || isNamePart(tokens[at + 3])) claim(tokens, at, at + 1, 'talk');
-    }
+    else if (HEADING_WORDS.has(word) ? isHeading(tokens, at) : word === '/' && isSeparatingSlash(tokens, at))
+      claim(tokens, at, at + 1, 'talk');
   }
 }

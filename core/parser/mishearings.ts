@@ -78,6 +78,8 @@ function repairOf(tokens: readonly Token[], from: number, to: number): Repair | 
   const words: string[] = [];
   for (let at = from; at < to; at++) words.push(wordAt(tokens, at));
   if (!words.every((word) => SPELLED.test(word)) || (talkAt(tokens, from)?.end ?? 0) > from + 1) return undefined;
+  // "The same one" is no salmon.
+  if (wordAt(tokens, from - 1) === 'the' && tokens[from + 1]?.traits.cue === 'variant') return undefined;
   const sound = soundOf(words);
   const span = tokens.slice(from, to);
   const inPieces = span.length > 1 && isWhole(tokens, from, to) && span.some(isStrange);

@@ -18,7 +18,7 @@ export const isContent = (token: Token | undefined): boolean =>
 function followsItem(tokens: readonly Token[], at: number): boolean {
   let before = at - 1;
   while (/^(?:[,.-]|but|just|only|um|uh|er)$/.test(tokens[before]?.lower ?? '')) before--;
-  return isContent(tokens[before]) || tokens[before]?.role === 'rest';
+  return isContent(tokens[before]) || tokens[before]?.role === 'rest' || tokens[before]?.traits.cue === 'variant';
 }
 
 /** Where a description ends: at a break, or where the talk around the list picks up again. */

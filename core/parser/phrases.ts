@@ -32,7 +32,7 @@ export function phrasesOf<T extends string>(lists: Record<T, string>): PhraseNod
 export function matchPhrase<T>(root: PhraseNode<T>, tokens: readonly Token[], at: number): Match<T> | undefined {
   let match: Match<T> | undefined;
   let node: PhraseNode<T> | undefined = root;
-  for (let end = at; node && tokens[end]?.role === 'word'; end++) {
+  for (let end = at; node && end < tokens.length && tokens[end]!.role === 'word'; end++) {
     node = node.next?.get(tokens[end]!.key);
     if (node?.value !== undefined) match = { value: node.value, end: end + 1 };
   }

@@ -63,6 +63,7 @@ export function fixProducts(tokens: Token[]): void {
     if (talk?.value === 'name') claim(tokens, at, talk.end, 'fixed');
     // A maker's name holds together too: "Tate and Lyle".
     const mayBeMaker = paired && role === 'word' && !branch?.value && !traits.grammar;
+    if (!branch?.next && !mayBeMaker) continue;
     const end = productAt(tokens, at)?.end ?? (mayBeMaker ? brandEnd(tokens, at, tokens.length) : at) ?? at;
     if (end - at < 2) continue;
     if (!tokens.slice(at, end).some(isFragile)) continue;

@@ -91,7 +91,7 @@ test('case, spacing and line ends change nothing', () => {
     fc.property(list, fc.boolean(), pick('  |\u00a0| \t'), pick('\r\n|\r|\n\n'), (parts, spoken, space, lineEnd) => {
       const text = write(parts);
       const messy = ` ${text.toUpperCase().replaceAll(' ', space).replaceAll('\n', lineEnd)} `;
-      expect(summary(messy, { spoken }).toLowerCase()).toBe(summary(text, { spoken }).toLowerCase());
+      expect(summary(messy, { spoken }).toUpperCase()).toBe(summary(text, { spoken }).toUpperCase());
     }),
   );
 });

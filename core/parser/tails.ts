@@ -5,9 +5,10 @@ import { entries, matchPhrase } from './phrases';
 import { hasProduct, productAt } from './products';
 import type { Token } from './tokens';
 import { SPECIFICS } from './words/notes';
-import { NUMBER_SUBJECTS } from './words/units';
+import { NUMBER_SUBJECTS, UNIT_SIZES } from './words/units';
 
 const SPECIFIC = new Set(entries(SPECIFICS));
+const SIZES = new Set(entries(UNIT_SIZES));
 const SUBJECTS = new Set(entries(NUMBER_SUBJECTS));
 /** Of the pieces of a typed entry, this share must be plain products for it to be a list without commas. */
 const MOSTLY = 0.7;
@@ -19,11 +20,13 @@ export interface Manner {
   separated: boolean;
 }
 
-/** Part of a figure such as "2x12", "size five" or "sixty watt". */
+/** Part of a figure such as "2x12", "size five", "sixty watt" or "big bottle". */
 function isFigure(tokens: readonly Token[], at: number, from: number, to: number): boolean {
   const { lower, traits } = tokens[at]!;
   if (traits.startsNumber) return to > from + 1 || /^\d/.test(lower);
-  return at > from && tokens[at - 1]!.traits.startsNumber && (SUBJECTS.has(lower) || traits.unit?.kind === 'length');
+  if (at === from) return false;
+  if (traits.unit?.kind === 'container') return !traits.plural && SIZES.has(tokens[at - 1]!.lower);
+  return tokens[at - 1]!.traits.startsNumber && (SUBJECTS.has(lower) || traits.unit?.kind === 'length');
 }
 
 /** Whether some words say what a product is like without naming one: "free range", "size 4", "cut into wedges". */
@@ -32,7 +35,7 @@ export function onlyDescribes(tokens: readonly Token[], from: number, to: number
     const { lower, traits } = tokens[at]!;
     if (at > from && at < to - 1 && /^(?:into|in|to|for|at)$/.test(lower))
       return !productAt(tokens, from) && (lower === 'for' || !productAt(tokens, to - 1));
-    if (traits.describes || lower === ',') continue;
+    if (traits.describes || lower === ',' || (at === to - 2 && tokens[at + 1]!.lower === 'free')) continue;
     const phrase = matchPhrase(modifierPhrases(), tokens, at);
     if (phrase && phrase.end <= to) at = phrase.end - 1;
     else if (!SPECIFIC.has(lower) && !isFigure(tokens, at, from, to)) return false;
@@ -56,26 +59,29 @@ function narrows(tokens: readonly Token[], head: Token, at: number, to: number):
   const entry = productAt(tokens, at, to)?.entry;
   if (!entry) return !hasProduct(tokens, at, to);
   if (isBrand(entry)) return entry.category === head.branch?.value?.category;
-  const named = tokens.slice(at, to).some(({ traits }) => traits.plural);
-  return (
-    !named &&
-    (bondOf(entry, head.key) === 'likely' ||
-      !!productAt([...tokens.slice(at, to), head], 0)?.entry.phrase.endsWith(head.lower))
-  );
+  const words = tokens.slice(at, to);
+  if (words.some(({ traits }) => traits.plural)) return false;
+  const turnedRound = productAt([...words, head], 0);
+  return turnedRound?.end === words.length + 1 || bondOf(entry, head.key) === 'likely';
 }
 
 /** A typed entry among others is one item, whatever follows its product, unless it is plainly several. */
 function isOneEntry(tokens: readonly Token[], starts: number[], to: number, separated: boolean): boolean {
   const products = starts.map((from, index) => plainProduct(tokens, from, starts[index + 1] ?? to));
-  if (starts.length > 2)
-    return (separated || /\d/.test(tokens[to - 1]!.key)) && products.filter(Boolean).length < MOSTLY * starts.length;
   const [first, second] = products;
+  const next = starts[1]!;
+  const last = tokens[to - 1]!;
+  if (starts.length > 2) {
+    const count = products.filter(Boolean).length;
+    // "Razor blades Gillette Fusion" and "coin battery CR2032" show it even alone.
+    const hasMaker = count === 1 && first && productAt(tokens, next)?.entry.iconKey === first.iconKey;
+    return (separated || hasMaker || /\d/.test(last.key)) && count < MOSTLY * starts.length;
+  }
   if (!separated && second && isEveryday(second)) return false;
-  if (narrows(tokens, tokens[starts[1]! - 1]!, starts[1]!, to)) return true;
-  return (
-    separated &&
-    (!first || !second || (first.category === 'pets' && isFood(second.category) && !tokens[to - 1]!.traits.plural))
-  );
+  if ((next === to - 1 && last.traits.describes) || narrows(tokens, tokens[next - 1]!, next, to)) return true;
+  if (!first || !second) return separated;
+  // "Dog treats chicken".
+  return separated && first.category === 'pets' && isFood(second.category) && !last.traits.plural;
 }
 
 /** Takes back the boundaries that would make an item of a size, a colour, a flavour or a maker after its product. */
@@ -90,6 +96,17 @@ export function joinTails(
   return !spoken && kept.length > 1 && isOneEntry(tokens, kept, to, separated) ? kept.slice(0, 1) : kept;
 }
 
+const startsAnother = ({ lower, role, value }: Token): boolean =>
+  /^(?:[\n;&+]|and|then|an?)$/.test(lower) || role === 'list' || value === 'ask';
+
+/** Where the "for" or "for the" is that was set aside before `from`. */
+function purposeBefore(tokens: readonly Token[], from: number): number | undefined {
+  for (let at = from - 1; tokens[at]?.role === 'talk' && tokens[at]!.traits.glue; at--) {
+    if (tokens[at]!.traits.cue === 'purpose') return at;
+  }
+  return undefined;
+}
+
 /**
  * Where a remark starts, if the words from `from` are more about the item before them and no item themselves:
  * "butter, unsalted", "eggs x12 large", "rice - basmati", "cake from Costco for Saturday".
@@ -102,28 +119,11 @@ export function remarkStart(
   { spoken, separated }: Manner,
 ): number | undefined {
   const between = tokens.slice(item.to, from);
-  if (
-    between.some(
-      ({ lower, role, value }) => /^(?:[\n;&+]|and|then|an?)$/.test(lower) || role === 'list' || value === 'ask',
-    )
-  )
-    return undefined;
+  if (between.some(startsAnother)) return undefined;
   const marks = between.map(({ role, lower }) => (role === 'break' ? lower : '')).join('');
-  let purpose = from - 1;
-  while (
-    purpose > item.to &&
-    tokens[purpose]!.role === 'talk' &&
-    tokens[purpose]!.traits.cue !== 'purpose' &&
-    tokens[purpose]!.traits.glue
-  )
-    purpose--;
+  const purpose = purposeBefore(tokens, from);
   // In speech, "for" before a product may be "four".
-  if (
-    tokens[purpose]!.traits.cue === 'purpose' &&
-    tokens[purpose]!.role === 'talk' &&
-    (!spoken || (!marks && !hasProduct(tokens, from, to)))
-  )
-    return purpose;
+  if (purpose !== undefined && (!spoken || (!marks && !hasProduct(tokens, from, to)))) return purpose;
 
   const amount = between.findIndex(({ role }) => role === 'amount');
   if (onlyDescribes(tokens, from, to)) return amount <= 0 || !spoken ? from : undefined;

@@ -124,7 +124,7 @@ export function tokenize(text: string): Token[] {
     for (const { text: written, lower, key, branch, traits, kind } of piecesOf(match[0])) {
       if (kind === 'ignored') continue;
       const end = start + written.length;
-      const touches = start === from && tokens[tokens.length - 1]?.role === 'word';
+      const touches = start === from && tokens.length > 0 && tokens[tokens.length - 1]!.role === 'word';
       from = end;
       if (kind === 'dash' && touches && /\w|[^\0-\x7f\s]/.test(text[end] ?? '')) {
         hyphen = true;

@@ -84,7 +84,8 @@ ginger: ginger, fresh ginger, ginger root, root ginger, gingerroot, galangal, tu
   horseradish root, fresh horseradish, lotus root, burdock root, young ginger, galangal root, galanga, greater galangal,
   krachai, fingerroot, kencur, myoga, torch ginger, white turmeric, zedoary, wasabi root, burdock, gobo, renkon,
   lotus stem, ginseng root, adrak
-carrot: carrots, baby carrots, rainbow carrots, shredded carrots, carrot sticks, carrot batons, chantenay carrots,
+carrot: carrots, baby carrots, baby cut carrots, rainbow carrots, shredded carrots, carrot sticks, carrot batons,
+  chantenay carrots,
   parsnips, salsify, parsley root, vegetables, veggies, veg, fresh vegetables, mixed vegetables, root veg, veggie tray,
   crudités, mirepoix, stir-fry vegetables, soup greens, heirloom carrots, purple carrots, root vegetables,
   salad vegetables, green vegetables, stew pack, scorzonera, black salsify, skirret, baby parsnips, soup vegetables,

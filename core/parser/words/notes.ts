@@ -3,11 +3,11 @@ export const NOTE_CUES = {
   /** What follows is not wanted: "eggs but not the brown ones". */
   denial: 'not, no, without, except, excluding',
   /** They stand for a product that has no name to hand: "something for dinner". */
-  vague: "something, anything, what, whatever, whatever's, whichever, thing, things, thingy, thingies, stuff, bits",
+  vague: "something, anything, what, whatever, whatever's, thing, things, thingy, thingies, stuff, bits",
   relative: 'that, which',
   purpose: 'for',
   use: 'put',
-  condition: 'if, unless',
+  condition: 'if, unless, whichever',
   bracket: '(',
   /** They close a variant: "the ripe ones". */
   variant: 'one, ones, 1, kind, type, sort, variety, version',

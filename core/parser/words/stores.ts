@@ -23,4 +23,4 @@ deli, nursery, center, centre, stand, stall, station, outlet, warehouse, bodega,
 export const NOT_STORES = `
 scratch, concentrate, room, least, most, home, once, night, noon, last, yesterday, work, school, fridge, freezer,
 pantry, list, recipe, top, bottom, back, front, half, same, best, end, italy, france, spain, mexico, greece, japan,
-china, india`;
+china, india, christmas, easter, thanksgiving, lunch, dinner, weekend`;

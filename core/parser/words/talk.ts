@@ -45,14 +45,15 @@ hey hon, hi hon, thanks love, oh shoot, oh no, oh dear, a thing of, thing of, lo
 a little bit of, a bunch more, some kind of, some sort of, some type of, one of those, one of these, or whatever,
 or something, or so, and stuff, stuff like that, things like that, something like that, that kind of thing,
 that sort of thing, and so on, where was i, what was it, what's it called, what do you call it, anything else,
-that should do it, that should be it, if you don't mind, if you can, if poss, no rush, no worries, running late, love you, ooh, to taste`,
+that should do it, that should be it, if you don't mind, if you can, if poss, no rush, no worries, running late, love you, ooh, to taste,
+not much, not many, don't know, dunno`,
   /** Opens a clause, so that an unknown word after it is a verb and no product. */
   clause: `
 i, i'm, i've, i'll, i'd, we, we're, we've, we'll, we'd, you, you're, you'll, you'd, he, she, they, they're, it's,
 that's, there's, let's, let me, is, isn't, are, aren't, am, was, wasn't, be, been, do, does, don't, doesn't, did,
 didn't, haven't, hasn't, can you, can we, can i, can't, could, would, will, won't, should, shall, must, might, may i,
 gotta, gonna, wanna, if, unless, whether, when, while, before, someone, somebody, the kids, my wife, my husband,
-everyone, time to, it'd, it'll, how do, how can, why don't, why not, seems, turns out`,
+everyone, time to, it'd, it'll, how do, how can, why don't, why not, seems, turns out, noticed`,
   /** What follows is the reason for the list, or isn't wanted on it. */
   reason: `
 because, cause i, cause i'm, cause we, cause we're, cause it's, cause there's, cause they, cause the, cause my, cuz,
@@ -69,7 +70,7 @@ scratch that, never mind, nevermind, cancel that, forget that, delete that, remo
   /** Only sounds like talk: it is part of a name. */
   name: `
 so delicious, yes to, just for men, hello kitty, hi vis, hi viz, plus size, too faced, forget me not, no more tears,
-pick up sticks, ok magazine, would you rather, if you care, not your mother's`,
+pick up sticks, get well, get well soon, ok magazine, would you rather, if you care, not your mother's`,
 };
 
 /** Stay inside a name ("candles for the cake"), and fall off its ends. */
@@ -104,7 +105,8 @@ supermarket, monthly, daily, weekend, wish, tomorrow's, online, master, personal
 /** Headings in a pasted list. */
 export const HEADINGS = `
 shopping, groceries, grocery, ingredients, produce, dairy, meat, meats, frozen, pantry, household, drinks, snacks,
-other, misc, fruit, veg, vegetables, toiletries, cleaning, baking, seafood, breakfast, items`;
+other, misc, fruit, veg, vegetables, toiletries, cleaning, baking, seafood, breakfast, items, lunch, dinner, monday, tuesday,
+wednesday, thursday, friday, saturday, sunday, mon, tue, tues, wed, thu, thurs, fri, sat, sun`;
 
 /** Headings that nobody buys, so they need no colon. */
 export const SECTIONS =
