@@ -160,7 +160,7 @@ export function markAmounts(tokens: Token[], spoken: boolean): void {
     const first = wordAt(tokens, from);
     if (!first || tokens[from]!.lead === '-') continue;
     // "One more thing" counts nothing.
-    const talk = first > '9' ? talkAt(tokens, from) : undefined;
+    const talk = talkAt(tokens, from);
     if (talk && talk.end > from + 2) {
       from = talk.end - 1;
       continue;

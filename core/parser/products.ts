@@ -59,7 +59,7 @@ export function fixProducts(tokens: Token[]): void {
     else if (pair && !isNamePart(tokens[pair.end]) && isNamePart(tokens[at - 1]) && takesFlavour(tokens[at - 1]!.key))
       bind(tokens, at - 1, pair.end);
     const { role, branch, traits } = tokens[at]!;
-    const talk = traits.grammar ? talkAt(tokens, at) : undefined;
+    const talk = talkAt(tokens, at);
     if (talk?.value === 'name') claim(tokens, at, talk.end, 'fixed');
     // A maker's name holds together too: "Tate and Lyle".
     const mayBeMaker = paired && role === 'word' && !branch?.value && !traits.grammar;

@@ -8,5 +8,5 @@ export type TalkKind = keyof typeof TALK;
 export const talkPhrases = lazy(() => phrasesOf(TALK));
 
 export function talkAt(tokens: readonly Token[], at: number): Match<TalkKind> | undefined {
-  return matchPhrase(talkPhrases(), tokens, at);
+  return at < tokens.length && tokens[at]?.traits.opensTalk ? matchPhrase(talkPhrases(), tokens, at) : undefined;
 }

@@ -26,6 +26,8 @@ export interface Traits {
   loose: boolean;
   /** It is talk, or joins talk. */
   talk: boolean;
+  /** Some phrase of talk starts with it. */
+  opensTalk: boolean;
   /** It is talk or loose. */
   grammar: boolean;
 }
@@ -55,7 +57,8 @@ export function traitsOf(lower: string, key: string): Traits {
   const modifier = modifierKind(endsInS ? lower : key);
   const glue = lists().glue.has(key);
   const loose = lists().loose.has(key);
-  const talk = glue || talkPhrases().next!.get(key)?.value !== undefined;
+  const phrases = talkPhrases().next!.get(key);
+  const talk = glue || phrases?.value !== undefined;
   return {
     plural: endsInS && !/[sui']s$/.test(lower),
     startsNumber: NUMBER_WORDS.has(lower) || PARTS.has(lower) || /^(?:[./\d¼-¾⅓-⅞]|(?:an?|couple)$)/.test(lower),
@@ -68,6 +71,7 @@ export function traitsOf(lower: string, key: string): Traits {
     glue,
     loose,
     talk,
+    opensTalk: phrases !== undefined,
     grammar: talk || loose,
   };
 }
