@@ -37,6 +37,13 @@ const isGreeting = (tokens: Token[], from: number, to: number): boolean =>
   !tokens[0]!.traits.cue &&
   tokens.some(({ value }) => value === 'ask');
 
+/** "We have two eggs left" and "no, limes instead". */
+function endsInRemark(tokens: Token[], from: number, to: number): boolean {
+  const last = tokens[to - 1]!.lower;
+  if (last !== 'left') return last === 'instead';
+  return tokens.slice(0, from).some(({ lower }) => /^(?:have|got|there's|only)$/.test(lower));
+}
+
 /** The first token of the phrase that `at` is in. */
 function openerOf(tokens: Token[], at: number): Token | undefined {
   return at < 0 ? undefined : tokens[at]!.role === 'rest' ? openerOf(tokens, at - 1) : tokens[at];
@@ -90,7 +97,12 @@ export function dropChatter(tokens: Token[]): void {
     let to = at + 1;
     while (isNamePart(tokens[to])) to++;
     const opener = openerOf(tokens, at - 1);
-    const [start, end] = trim(tokens, at, to, isChat(tokens[to]) || isChat(opener) || isGreeting(tokens, at, to));
+    const [start, end] = trim(
+      tokens,
+      at,
+      to,
+      isChat(tokens[to]) || isChat(opener) || endsInRemark(tokens, at, to) || isGreeting(tokens, at, to),
+    );
     at = to - 1;
     if (start === end) continue;
     const inClause = mood === 'clause' || (mood !== 'ask' && (isSubject(tokens[to]) || leadsToCommand(tokens, to)));

@@ -104,6 +104,14 @@ test.each([
   ['Morning! Can you grab coffee?', 'coffee'],
   ['ketchup, big bottle\nsandpaper 120 grit', 'ketchup (big bottle); sandpaper 120 grit'],
   ['razor blades Gillette Fusion', 'razor blades Gillette Fusion'],
+  ['ice cream vanilla\nlimes instead of lemons', 'ice cream vanilla; limes (instead of lemons)'],
+  ['12" pizza, 2 9” cake tins, "WD 40"', '12-inch pizza; 9-inch cake tins (2); WD 40'],
+  ['Item\tQty\tUnit\tAisle\tShop\nflour\t2\tkg\tBaking\tAldi\n7 Up\t3\t\t\t', 'flour (2 kg) @Aldi; 7 Up (3)'],
+  ['| **Item** | Amount |\n|---|--:|\n| milk | 2 |\n| eggs | |', 'milk (2); eggs'],
+  ['"Qty","Item","Notes"\r\n"2","beans, baked","big, cheap"', 'beans baked (big, cheap) (2)'],
+  ['9" x 13" pan\npizza 12"', '9x13-inch pan; pizza 12-inch'],
+  ['item;price\neggs;2.50', 'eggs (price 2.50)'],
+  ['milk, eggs\nbread, jam', 'milk; eggs; bread; jam'],
 ])('typed: %s', (text, result) => {
   expect(summary(text)).toBe(result);
 });
@@ -142,6 +150,22 @@ test.each([
   ['Two lemons. Sorry. Three limes.', 'limes (3)'],
   ['coffee the same one', 'coffee (same)'],
   ['tortillas, the corn ones, not flour', 'tortillas (corn, not flour)'],
+  ["We've got plenty of rice, but we're out of pasta.", 'pasta'],
+  ['we have bread, eggs and jam, but we need butter', 'butter'],
+  ['we have bread, we have jam, we need butter', 'butter'],
+  ['we need butter we already have bread', 'butter'],
+  ['we have coffee and tea but no sugar', 'sugar'],
+  ['I have a headache, add ibuprofen', 'ibuprofen'],
+  ['we have bread but we need more, and eggs', 'bread; eggs'],
+  ["we have bread but it's stale and we need milk", 'bread; milk'],
+  ['we have no bread but we need butter', 'bread; butter'],
+  ['we have two eggs left and we need milk', 'eggs (2); milk'],
+  ['I have milk, eggs, bread and add butter', 'milk; eggs; bread; butter'],
+  ['make sure we have milk and get eggs', 'milk; eggs'],
+  ['skip the eggs, get milk', 'milk'],
+  ['milk, instead of eggs get tofu', 'milk; tofu'],
+  ['limes rather than lemons eggs', 'limes (rather than lemons); eggs'],
+  ['lemons, no, limes instead', 'limes'],
 ])('spoken: %s', (text, result) => {
   expect(summary(text, { spoken: true })).toBe(result);
 });

@@ -10,7 +10,9 @@ import { markNotes } from './notes';
 import { fixProducts } from './products';
 import { rejoinProducts } from './rejoin';
 import { repairSlips } from './slips';
+import { markStock } from './stock';
 import { markStores } from './stores';
+import { withoutTable } from './table';
 import { tokenize, type Token } from './tokens';
 import type { ParsedList, ParseOptions } from './types';
 import { closeBrackets, markVariants } from './variants';
@@ -41,6 +43,7 @@ function read(text: string, options: ParseOptions): { tokens: Token[]; drafts: D
     repairMishearings(tokens);
   }
   fixProducts(tokens);
+  markStock(tokens);
   markNotes(tokens, spoken);
   markVariants(tokens);
   markAmounts(tokens, spoken);
@@ -53,7 +56,7 @@ function read(text: string, options: ParseOptions): { tokens: Token[]; drafts: D
 
 /** Turns a spoken, typed or pasted list into items. */
 export function parseList(input: string, options: ParseOptions = {}): ParsedList {
-  const text = (withoutMarkup(input.slice(0, READ_AT_MOST)) + input.slice(READ_AT_MOST)).trim();
+  const text = (withoutTable(withoutMarkup(input.slice(0, READ_AT_MOST))) + input.slice(READ_AT_MOST)).trim();
   let cut = offsetAfter(text, LIMITS.transcript);
   const truncated = cut < text.length;
   let { tokens, drafts } = read(

@@ -65,10 +65,21 @@ function markDenial(tokens: Token[], at: number, spoken: boolean): void {
   else if (spoken) {
     // Speech may run on into the next item.
     let first = at + 1;
-    while (first < end - 1 && tokens[first]!.traits.grammar) first++;
-    if (end - first > 2) end = productAt(tokens, first)?.end ?? first + 1;
+    while (first < end - 1 && (tokens[first]!.traits.grammar || tokens[first]!.lower === 'than')) first++;
+    if (end - first > 2 || tokens[first]!.traits.plural) end = productAt(tokens, first)?.end ?? first + 1;
   }
   claim(tokens, at, end, 'variant', textOf(tokens, at, end).replace(/^\w+/, tokens[at]!.lower));
+}
+
+/** "Limes instead of lemons" keeps a note, and "instead of butter get margarine" needs none. */
+function markSwap(tokens: Token[], at: number, spoken: boolean): void {
+  if (!/^(?:of|than)$/.test(wordAt(tokens, at + 1))) return;
+  const end = descriptionEnd(tokens, at + 2);
+  const leads = followsItem(tokens, at)
+    ? tokens[at - 1]!.role === 'break' && talkAt(tokens, end)?.value === 'ask'
+    : talkAt(tokens, tokens[end]?.lower === ',' ? end + 1 : end);
+  if (leads) claim(tokens, at, end, 'talk');
+  else markDenial(tokens, at, spoken);
 }
 
 /** Makes one name of a description that starts at `from` and goes on after the word at `link`. */
@@ -145,6 +156,7 @@ function fixBracket(tokens: Token[], at: number): void {
 
 const RULES: Record<Cue, ((tokens: Token[], at: number, spoken: boolean) => void) | undefined> = {
   denial: markDenial,
+  swap: markSwap,
   vague: fixVague,
   relative: fixRelative,
   purpose: fixRecipients,

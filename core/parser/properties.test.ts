@@ -25,7 +25,7 @@ const list = fc.tuple(
 const write = ([opening, items, separator]) => opening + items.map((parts) => parts.join('')).join(separator);
 
 const fragment = pick(
-  "the|one|from|at|to|my|list|no|and|a|half|of|2|1/2|x|(|)|%|-|,|.|:|\n|lb|cans|milk|Costco|scratch that|i|for|make that|'",
+  'the|one|from|at|to|my|list|no|and|a|half|of|2|1/2|x|(|)|%|-|,|.|:|\n|lb|cans|milk|Costco|scratch that|i|for|make that|\'|we have|but|need|instead of|"',
 );
 const anything = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 700, size: 'max' }),

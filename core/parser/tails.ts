@@ -55,14 +55,16 @@ function plainProduct(tokens: readonly Token[], from: number, to: number): Entry
 }
 
 /** Whether the words from `at` say which kind of the product before them is meant: "yogurt strawberry", "ink Canon". */
-function narrows(tokens: readonly Token[], head: Token, at: number, to: number): boolean {
+function narrows(tokens: readonly Token[], name: readonly Token[], at: number, to: number): boolean {
+  const head = name.at(-1)!;
   const entry = productAt(tokens, at, to)?.entry;
   if (!entry) return !hasProduct(tokens, at, to);
   if (isBrand(entry)) return entry.category === head.branch?.value?.category;
   const words = tokens.slice(at, to);
   if (words.some(({ traits }) => traits.plural)) return false;
-  const turnedRound = productAt([...words, head], 0);
-  return turnedRound?.end === words.length + 1 || bondOf(entry, head.key) === 'likely';
+  const turnsRound = (rest: readonly Token[]): boolean =>
+    productAt([...words, ...rest], 0)?.end === words.length + rest.length;
+  return turnsRound([head]) || turnsRound(name) || bondOf(entry, head.key) === 'likely';
 }
 
 /** A typed entry among others is one item, whatever follows its product, unless it is plainly several. */
@@ -78,7 +80,8 @@ function isOneEntry(tokens: readonly Token[], starts: number[], to: number, sepa
     return (separated || hasMaker || /\d/.test(last.key)) && count < MOSTLY * starts.length;
   }
   if (!separated && second && isEveryday(second)) return false;
-  if ((next === to - 1 && last.traits.describes) || narrows(tokens, tokens[next - 1]!, next, to)) return true;
+  if ((next === to - 1 && last.traits.describes) || narrows(tokens, tokens.slice(starts[0], next), next, to))
+    return true;
   if (!first || !second) return separated;
   // "Dog treats chicken".
   return separated && first.category === 'pets' && isFood(second.category) && !last.traits.plural;
@@ -133,5 +136,7 @@ export function remarkStart(
   const isCount = between.length === 1 && !hasProduct(tokens, from, to);
   const isSized =
     !marks && separated && amount === 0 && !isCount && (tokens[item.from - 1]?.role ?? 'break') === 'break';
-  return !spoken && (isDashed || isSized) && narrows(tokens, tokens[item.to - 1]!, from, to) ? from : undefined;
+  return !spoken && (isDashed || isSized) && narrows(tokens, tokens.slice(item.from, item.to), from, to)
+    ? from
+    : undefined;
 }

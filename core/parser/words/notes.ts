@@ -2,6 +2,7 @@
 export const NOTE_CUES = {
   /** What follows is not wanted: "eggs but not the brown ones". */
   denial: 'not, no, without, except, excluding',
+  swap: 'instead, rather',
   /** They stand for a product that has no name to hand: "something for dinner". */
   vague: "something, anything, what, whatever, whatever's, thing, things, thingy, thingies, stuff, bits",
   relative: 'that, which',

@@ -59,7 +59,7 @@ everyone, time to, it'd, it'll, how do, how can, why don't, why not, seems, turn
 because, cause i, cause i'm, cause we, cause we're, cause it's, cause there's, cause they, cause the, cause my, cuz,
 since, as i, as we, so i can, so we can, so that, i'm making, we're making, i am making,
 we are making, i'm baking, we're baking, i'm cooking, we're cooking, we're having, i'm having, to make, to bake,
-don't get, don't buy, don't need, do not get, do not buy, do not need, no need for`,
+don't get, don't buy, don't need, do not get, do not buy, do not need, no need for, skip the, leave out the`,
   correction: `
 no wait, wait no, no sorry, i mean, i meant, make that, make it, change that to, change it to, or rather, correction,
 no actually, actually no, no make that, sorry`,
