@@ -54,3 +54,18 @@ test('every screen is usable at 200% text in a 320 pt viewport', async ({ newPho
     expect.soft(await layoutFaults(page), name).toEqual([]);
   });
 });
+
+test('the keyboard returns to the control that opened a sheet or a dialog', async ({ phone }) => {
+  const { keyboard } = phone.page;
+  await keyboard.press('Tab');
+  await phone.button('Type items').press('Enter');
+  await phone.field('Items').fill('milk from Costco');
+  await keyboard.press('Enter');
+  await expect(phone.button('Type items')).toBeFocused();
+
+  await phone.tab('Costco').press('Enter');
+  await phone.button('Store options').press('Enter');
+  await phone.button('Rename').waitFor();
+  await keyboard.press('Escape');
+  await expect(phone.button('Store options')).toBeFocused();
+});
