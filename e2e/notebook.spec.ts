@@ -186,6 +186,25 @@ for (const keepsProfile of [true, false]) {
   });
 }
 
+test('after a rest, the database leaves no log for the next start to read through', async ({ phone }) => {
+  // Each file in the browser's pool has a header of 4 KB.
+  const filesInUse = () =>
+    phone.page.evaluate(async () => {
+      const count = async (handle) => {
+        if (handle.kind === 'file') return Number((await handle.getFile()).size > 4096);
+        let files = 0;
+        for await (const child of handle.values()) files += await count(child);
+        return files;
+      };
+      return count(await navigator.storage.getDirectory());
+    });
+  await phone.type('milk, eggs');
+  await phone.expectLines(['milk', 'eggs']);
+  await expect.poll(filesInUse, { timeout: 30_000 }).toBe(1);
+  await phone.restart();
+  await phone.expectLines(['milk', 'eggs']);
+});
+
 test('a double tap does not act on what its first half brought under the finger', async ({ phone }) => {
   await phone.type('apples, bread, milk, rice, tea, soap, aspirin');
   await phone.line('apples').waitFor();

@@ -19,7 +19,8 @@ const MIGRATIONS = [
     is_open INTEGER NOT NULL,
     data TEXT NOT NULL
   );
-  CREATE INDEX open_items ON items (is_open) WHERE is_open = 1;
+  -- It holds whole rows, so a start reads none of the pages that finished items fill.
+  CREATE INDEX open_items ON items (is_open, notebook_id, is_shared, data) WHERE is_open = 1;
   `,
 ];
 

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { Household, TestPhone } from '../sync/testing/household';
 import { hasLists } from './migrations';
+import { readTables } from './read';
 import { openNodeSql } from './testing/node-sql';
 
 test('opens what version 1 stored: private, shared, queued and finished rows', async () => {
@@ -15,6 +16,16 @@ test('opens what version 1 stored: private, shared, queued and finished rows', a
   expect(phone.outline.shares[0].members.map(({ name }) => name)).toEqual(['Ann', 'Bob']);
   expect(phone.requests[0].body.changes).toMatchObject([{ op: 'add-item' }]);
   expect(phone.replica.memo('trip')).toEqual({ index: 1 });
+});
+
+test('a start reads open items from their index alone, however many are finished', async () => {
+  const { sql } = await (await Household.open()).phone();
+  const all = jest.spyOn(sql, 'all');
+  await readTables(sql);
+  const plan = await sql.all(`EXPLAIN QUERY PLAN ${all.mock.calls[0][0]}`, []);
+  expect(plan.filter(({ detail }) => / items /.test(`${detail} `))).toMatchObject([
+    { detail: expect.stringContaining('COVERING INDEX open_items') },
+  ]);
 });
 
 test('refuses a newer database, untouched', async () => {

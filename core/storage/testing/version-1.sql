@@ -24,5 +24,5 @@ INSERT INTO items VALUES ('vR0vdjoGyv8Da6j4LPH6en', 'FnsmpYDFmJDyzoQDVtaHee', 0,
 INSERT INTO items VALUES ('yi0zq4BO-uzunBHjNL_vii', 'FnsmpYDFmJDyzoQDVtaHee', 0, 0, '["yi0zq4BO-uzunBHjNL_vii","PqVMZ271UsiwiHWvMp-Wd2","done",null,"other","bag",1798761600005,"7f49af3f1466f258",[["7f49af3f1466f258",1798761600000,false]],false]');
 INSERT INTO items VALUES ('NXAEO_pXPB1XDyuYTdU4mG', 'FnsmpYDFmJDyzoQDVtaHee', 1, 0, '["NXAEO_pXPB1XDyuYTdU4mG","DeA4-HOgpkVQ7b0UTLL8An","eggs",null,"other","bag",1798761600002,"",[["7f49af3f1466f258",1798761600000,false]],false]');
 INSERT INTO items VALUES ('3T_bo-FMMwzjq62aEr6fuj', 'FnsmpYDFmJDyzoQDVtaHee', 1, 1, '["3T_bo-FMMwzjq62aEr6fuj","DeA4-HOgpkVQ7b0UTLL8An","tea",null,"other","bag",1798761600006,"7f49af3f1466f258",[],false]');
-CREATE INDEX open_items ON items (is_open) WHERE is_open = 1;
+CREATE INDEX open_items ON items (is_open, notebook_id, is_shared, data) WHERE is_open = 1;
 PRAGMA user_version = 1;
