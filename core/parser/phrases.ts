@@ -21,6 +21,13 @@ export function pairsOf(list: string): Map<string, string> {
   return new Map(entries(list).map((pair) => pair.split(': ') as [string, string]));
 }
 
+/** For each entry, the name of its list. */
+export function listNamesOf<T extends string>(lists: Record<T, string>): Map<string, T> {
+  const names = new Map<string, T>();
+  for (const name in lists) for (const entry of entries(lists[name])) names.set(entry, name);
+  return names;
+}
+
 /** Each list's phrases mean the list's name. */
 export function phrasesOf<T extends string>(lists: Record<T, string>): PhraseNode<T> {
   const root = emptyNode<T>();

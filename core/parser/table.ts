@@ -1,13 +1,10 @@
-import { entries } from './phrases';
+import { listNamesOf } from './phrases';
 import { COLUMNS } from './words/columns';
 
 type Column = keyof typeof COLUMNS;
 
-const COLUMN_OF = new Map(
-  Object.entries(COLUMNS).flatMap(([column, titles]) => entries(titles).map((title) => [title, column as Column])),
-);
+const COLUMN_OF = listNamesOf(COLUMNS);
 const TITLE_ROW = /^\s*\|?[a-z "*#]{1,20}([\t,;|])[a-z "*#\t,;|]{1,120}[\r\n]/i;
-const MONEY = /^(?:price|cost|total)$/;
 const RULE = /^[\s|:-]*$/;
 
 function cellsOf(row: string, divider: string): string[] {
@@ -17,14 +14,14 @@ function cellsOf(row: string, divider: string): string[] {
 }
 
 function lineOf(cells: string[], titles: string[]): string {
-  const under = (column: Column | undefined): string[] =>
+  const under = (column: Column): string[] =>
     cells.flatMap((cell, at) => {
-      if (!cell || COLUMN_OF.get(titles[at] ?? '') !== column) return [];
-      // Without its title, a price would read as an amount.
-      return column ? cell : `${titles[at] ?? ''} ${cell}`.trim();
+      const title = titles[at] ?? '';
+      if (!cell || (COLUMN_OF.get(title) ?? 'titled') !== column) return [];
+      return column === 'titled' ? `${title} ${cell}`.trim() : cell;
     });
   const name = [...under('amount'), ...under('unit'), ...under('name')].join(' ').replaceAll(', ', ' ');
-  const notes = [...under('note'), ...under(undefined)].join(', ');
+  const notes = [...under('note'), ...under('titled')].join(', ');
   const store = under('store').join(' ');
   return [name, notes && `(${notes})`, store && `from ${store}`].filter(Boolean).join(' ');
 }
@@ -35,7 +32,7 @@ export function withoutTable(text: string): string {
   if (!divider) return text;
   const [first = '', ...rows] = text.split(/[\r\n]+/).filter((row) => !RULE.test(row));
   const titles = cellsOf(first.replaceAll('*', '').toLowerCase(), divider);
-  const known = titles.filter((title) => COLUMN_OF.has(title) || MONEY.test(title));
-  if (known.length < 2 || !known.some((title) => COLUMN_OF.get(title) === 'name')) return text;
+  const known = titles.flatMap((title) => COLUMN_OF.get(title) ?? []);
+  if (known.length < 2 || !known.includes('name')) return text;
   return rows.map((row) => lineOf(cellsOf(row, divider), titles)).join('\n');
 }

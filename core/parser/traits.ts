@@ -1,6 +1,6 @@
 import { keySet } from '../lexicon/keys';
 import { lazy } from '../lexicon/memo';
-import { entries, words } from './phrases';
+import { entries, listNamesOf, words } from './phrases';
 import { talkPhrases } from './talk';
 import { FORMS, TOOLS } from './words/kinship';
 import { LINKS, QUALITIES, SORTS, VARIETIES } from './words/modifiers';
@@ -36,7 +36,7 @@ const lists = lazy(() => ({
   qualities: new Set(words(QUALITIES)),
   sorts: new Set(words(SORTS)),
   varieties: new Set(words(VARIETIES)),
-  cues: new Map(Object.entries(NOTE_CUES).flatMap(([cue, list]) => entries(list).map((word) => [word, cue as Cue]))),
+  cues: listNamesOf(NOTE_CUES),
   links: new Set(words(LINKS)),
   forms: keySet(words(FORMS).join(' ')),
   tools: keySet(words(TOOLS).join(' ')),
