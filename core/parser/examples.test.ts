@@ -110,6 +110,9 @@ test.each([
   ['| **Item** | Amount |\n|---|--:|\n| milk | 2 |\n| eggs | |', 'milk (2); eggs'],
   ['"Qty","Item","Notes"\r\n"2","beans, baked","big, cheap"', 'beans baked (big, cheap) (2)'],
   ['9" x 13" pan\npizza 12"', '9x13-inch pan; pizza 12-inch'],
+  ['"milk\neggs x12"', 'milk; eggs (12)'],
+  [`"${'milk, '.repeat(20)}lemons x2"`, 'milk; lemons (2)'],
+  ['"Heinz" beans, 12" pizza', 'Heinz beans; 12-inch pizza'],
   ['item;price\neggs;2.50', 'eggs (price 2.50)'],
   ['milk, eggs\nbread, jam', 'milk; eggs; bread; jam'],
 ])('typed: %s', (text, result) => {
