@@ -1,10 +1,7 @@
 import { getRandomBytes } from 'expo-crypto';
-import { hasLists } from './core/storage/migrations';
-import type { Sql } from './core/sync/ports';
-import { Problem } from './core/sync/problem';
-import { openReplica } from './core/sync/replica';
-import { systemClock } from './core/sync/system-clock';
-import type { Replica } from './core/sync/types';
+import type { Sql } from './core/model/ports';
+import { systemClock } from './core/model/system-clock';
+import { hasLists, Problem, openReplica, type Replica } from './core/replica';
 import { address } from './services/address';
 import { createHttp } from './services/api';
 import { openDatabase } from './services/database';

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Place } from '../core/list/types';
+import type { Place } from '../core/model/types';
 
 export type Routes = {
   Home: undefined;

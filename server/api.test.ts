@@ -5,7 +5,7 @@ import { gunzipSync } from 'node:zlib';
 
 import Sqlite from 'better-sqlite3';
 
-import { LIMITS } from '../core/limits';
+import { LIMITS } from '../core/model/limits';
 import { add, Device, newId, newToken, secretOf, tick } from './testing/device';
 import { httpTo, rawRequest } from './testing/raw-request';
 import { startServer } from './testing/start-server';

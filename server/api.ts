@@ -5,7 +5,7 @@ import fastifyCompress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 
 import { openHub } from '../core/hub/hub';
-import { systemClock } from '../core/sync/system-clock';
+import { systemClock } from '../core/model/system-clock';
 import type { Engine } from './database/engine';
 import { createRepository } from './database/repository';
 import { recordInstalls } from './installs';

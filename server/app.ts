@@ -1,6 +1,6 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 
-import { LIMITS } from '../core/limits';
+import { LIMITS } from '../core/model/limits';
 import { ApiError } from '../core/wire/errors';
 import { serveApi } from './api';
 import { openPostgres } from './database/postgres';

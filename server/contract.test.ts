@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { openStandIn } from '../core/hub/testing/stand-in';
-import { LIMITS } from '../core/limits';
-import { unpackItem } from '../core/merge/packed';
-import { isOpen } from '../core/merge/rows';
+import { LIMITS } from '../core/model/limits';
+import { unpackItem } from '../core/model/packed';
+import { isOpen } from '../core/model/rows';
 import { ENGINES, startBackend } from './testing/backends';
 import { add, Device, newId, newStore, newToken, secretOf, tick } from './testing/device';
 import { httpTo } from './testing/raw-request';

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { newItem } from '../core/sync/testing/household';
+import { newItem } from '../core/testing/household';
 import { parseInvite } from '../core/wire/invite';
 import { ENGINES, startBackend } from './testing/backends';
 import { add, Device, newId, newToken } from './testing/device';

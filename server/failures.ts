@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { LIMITS } from '../core/limits';
+import { LIMITS } from '../core/model/limits';
 import { ApiError } from '../core/wire/errors';
 
 export function refuse(reply: FastifyReply, error: ApiError): FastifyReply {

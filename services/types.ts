@@ -1,4 +1,4 @@
-import type { Replica } from '../core/sync/types';
+import type { Replica } from '../core/replica';
 import type { EntryPoint } from './entry-point/types';
 import type { MarketActivity } from './market-activity/types';
 import type { Preferences, PreferenceStorage } from './preferences/types';

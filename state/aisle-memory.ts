@@ -1,7 +1,7 @@
 import { nameKey, placeName } from '../core/lexicon';
 import type { Category } from '../core/lexicon/aisles';
-import type { ItemDetails } from '../core/list/types';
-import type { Replica } from '../core/sync/types';
+import type { ItemDetails } from '../core/model/types';
+import type { Replica } from '../core/replica';
 
 type Placement = Pick<ItemDetails, 'category' | 'iconKey'>;
 

@@ -1,6 +1,6 @@
 import { makeAutoObservable, observable, runInAction } from 'mobx';
-import { destinationKey } from '../core/list/destination';
-import type { Replica } from '../core/sync/types';
+import { destinationKey } from '../core/model/destination';
+import type { Replica } from '../core/replica';
 import type { AisleMemory } from './aisle-memory';
 import { ItemForm } from './item-form';
 import type { Line } from './line';

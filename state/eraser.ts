@@ -1,4 +1,4 @@
-import type { Replica } from '../core/sync/types';
+import type { Replica } from '../core/replica';
 import { t } from '../translations';
 import type { DialogsState } from './dialogs';
 import type { IntakeState } from './intake';

@@ -1,6 +1,6 @@
 import { runInAction } from 'mobx';
-import { LIMITS } from '../core/limits';
-import type { Notice } from '../core/sync/types';
+import { LIMITS } from '../core/model/limits';
+import type { Notice } from '../core/replica';
 import type { EntryCommand } from '../services/entry-point/types';
 import type { Services } from '../services/types';
 import { t } from '../translations';

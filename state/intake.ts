@@ -1,10 +1,10 @@
 import { makeAutoObservable } from 'mobx';
-import { LIMITS } from '../core/limits';
-import { destinationFor, destinationKey } from '../core/list/destination';
-import { placeOf } from '../core/list/line';
+import { LIMITS } from '../core/model/limits';
+import { destinationFor, destinationKey } from '../core/model/destination';
+import { placeOf } from '../core/model/line';
 import { parseList } from '../core/parser';
 import type { ParsedList } from '../core/parser/types';
-import type { Destination, NewItem, Replica } from '../core/sync/types';
+import type { Destination, NewItem, Replica } from '../core/replica';
 import { t } from '../translations';
 import type { AisleMemory } from './aisle-memory';
 import type { LabelsState } from './labels';

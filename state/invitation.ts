@@ -1,6 +1,5 @@
 import { makeAutoObservable, observable, runInAction } from 'mobx';
-import { Problem } from '../core/sync/problem';
-import type { Invite, InvitePreview, Replica } from '../core/sync/types';
+import { Problem, type Invite, type InvitePreview, type Replica } from '../core/replica';
 import { parseInvite } from '../core/wire/invite';
 import { t } from '../translations';
 import { explain } from './notices';

@@ -1,8 +1,8 @@
 import { makeAutoObservable, observable } from 'mobx';
 import type { Category } from '../core/lexicon/aisles';
-import { LIMITS } from '../core/limits';
-import type { ItemDetails } from '../core/list/types';
-import type { Destination, NewItem } from '../core/sync/types';
+import { LIMITS } from '../core/model/limits';
+import type { ItemDetails } from '../core/model/types';
+import type { Destination, NewItem } from '../core/replica';
 import { moveTo, type AisleMemory } from './aisle-memory';
 import { TextField } from './text-field';
 

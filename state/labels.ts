@@ -1,7 +1,7 @@
 import { makeAutoObservable } from 'mobx';
-import type { Notebook, Place, Store } from '../core/list/types';
-import { storeKey } from '../core/merge/store-key';
-import type { Destination } from '../core/sync/types';
+import type { Notebook, Place, Store } from '../core/model/types';
+import { storeKey } from '../core/model/store-key';
+import type { Destination } from '../core/replica';
 import { t } from '../translations';
 import type { ListsState } from './lists';
 import type { OutlineState } from './outline';

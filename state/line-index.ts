@@ -1,6 +1,6 @@
 import { createAtom, observable, type IAtom } from 'mobx';
-import { lineKey, placeKey } from '../core/list/line';
-import type { Item, Place } from '../core/list/types';
+import { lineKey, placeKey } from '../core/model/line';
+import type { Item, Place } from '../core/model/types';
 import { Line, type Strike } from './line';
 
 /** The lines of one place, observed as a whole. */

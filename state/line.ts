@@ -1,6 +1,6 @@
 import { makeAutoObservable, observable } from 'mobx';
-import { faceOf } from '../core/list/line';
-import type { Item } from '../core/list/types';
+import { faceOf } from '../core/model/line';
+import type { Item } from '../core/model/types';
 
 export interface Strike {
   isMine: boolean;

@@ -1,9 +1,8 @@
 import { computed, comparer, observable, runInAction, type IComputedValue } from 'mobx';
 import { TIMING } from '../consts/timing';
-import { byWalkingOrder, placeKey } from '../core/list/line';
-import type { Place } from '../core/list/types';
-import { UNDO_MS } from '../core/sync/timing';
-import type { ClosedItem, Replica, Update } from '../core/sync/types';
+import { byWalkingOrder, placeKey } from '../core/model/line';
+import type { Place } from '../core/model/types';
+import { UNDO_MS, type ClosedItem, type Replica, type Update } from '../core/replica';
 import { t } from '../translations';
 import type { Line } from './line';
 import { LineIndex } from './line-index';

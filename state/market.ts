@@ -1,6 +1,6 @@
 import { comparer, makeAutoObservable, observable, reaction, runInAction } from 'mobx';
-import { byAge } from '../core/list/line';
-import type { Replica } from '../core/sync/types';
+import { byAge } from '../core/model/line';
+import type { Replica } from '../core/replica';
 import type { MarketActivity, MarketCard } from '../services/market-activity/types';
 import type { Presence } from '../services/presence/types';
 import { t } from '../translations';

@@ -1,7 +1,7 @@
 import { makeAutoObservable, observable } from 'mobx';
 import { TIMING } from '../consts/timing';
-import { LIMITS } from '../core/limits';
-import { Problem } from '../core/sync/problem';
+import { LIMITS } from '../core/model/limits';
+import { Problem } from '../core/replica';
 import { t } from '../translations';
 
 export interface NoticeContent {

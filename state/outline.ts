@@ -1,6 +1,6 @@
 import { comparer, makeAutoObservable, computed, observable } from 'mobx';
-import type { Notebook, Place, Share, Store } from '../core/list/types';
-import type { Outline } from '../core/sync/types';
+import type { Notebook, Place, Share, Store } from '../core/model/types';
+import type { Outline } from '../core/replica';
 
 /** Notebooks, stores and shares, and the questions that the screens ask of them. */
 export class OutlineState {

@@ -1,7 +1,7 @@
 import { makeAutoObservable, observable } from 'mobx';
 import { TIMING } from '../consts/timing';
-import { placeKey, placeOf } from '../core/list/line';
-import type { Place, Store } from '../core/list/types';
+import { placeKey, placeOf } from '../core/model/line';
+import type { Place, Store } from '../core/model/types';
 import { t } from '../translations';
 import type { LabelsState } from './labels';
 import type { Line } from './line';

@@ -1,7 +1,7 @@
 import { makeAutoObservable, observable, reaction, runInAction } from 'mobx';
 import { TIMING } from '../consts/timing';
-import { destinationKey, namesStore } from '../core/list/destination';
-import type { Destination, NewItem, Replica } from '../core/sync/types';
+import { destinationKey, namesStore } from '../core/model/destination';
+import type { Destination, NewItem, Replica } from '../core/replica';
 import type { AisleMemory } from './aisle-memory';
 import { EMPTY_BATCH, type Batch, type IntakeState } from './intake';
 import { ItemForm } from './item-form';

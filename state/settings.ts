@@ -1,5 +1,5 @@
 import { makeAutoObservable, observable, runInAction } from 'mobx';
-import { LIMITS } from '../core/limits';
+import { LIMITS } from '../core/model/limits';
 import type { Preferences, PreferenceStorage } from '../services/preferences/types';
 import type { NoticesState } from './notices';
 import { TextField } from './text-field';

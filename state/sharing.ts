@@ -1,7 +1,7 @@
 import { makeObservable, observable, runInAction } from 'mobx';
-import { placeOf } from '../core/list/line';
-import type { Member, Place, Share } from '../core/list/types';
-import type { Replica } from '../core/sync/types';
+import { placeOf } from '../core/model/line';
+import type { Member, Place, Share } from '../core/model/types';
+import type { Replica } from '../core/replica';
 import { t } from '../translations';
 import type { DialogsState } from './dialogs';
 import type { LabelsState } from './labels';

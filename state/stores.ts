@@ -1,10 +1,9 @@
 import type { Aisle } from '../core/lexicon/aisles';
-import { meansAll } from '../core/list/destination';
-import { placeOf } from '../core/list/line';
-import { moved } from '../core/list/moved';
-import type { Store } from '../core/list/types';
-import { Problem } from '../core/sync/problem';
-import type { Replica } from '../core/sync/types';
+import { meansAll } from '../core/model/destination';
+import { placeOf } from '../core/model/line';
+import { moved } from '../core/model/moved';
+import type { Store } from '../core/model/types';
+import { Problem, type Replica } from '../core/replica';
 import { t } from '../translations';
 import type { DialogChoice, DialogsState, StoreNameRequest } from './dialogs';
 import type { NoticesState } from './notices';

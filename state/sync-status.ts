@@ -1,6 +1,6 @@
 import { makeAutoObservable, observable } from 'mobx';
 import { TIMING } from '../consts/timing';
-import type { SyncStatus } from '../core/sync/types';
+import type { SyncStatus } from '../core/replica';
 
 /** Decides when the cloud-off icon shows. */
 export class SyncStatusState {

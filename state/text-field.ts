@@ -1,5 +1,5 @@
 import { makeAutoObservable } from 'mobx';
-import { exceeds, tidy } from '../core/list/text';
+import { exceeds, tidy } from '../core/model/text';
 import { t } from '../translations';
 
 /** Text being typed, with what it will be stored as and why it cannot be. */

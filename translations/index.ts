@@ -1,6 +1,12 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from './en.json';
+import adding from './en/adding.json';
+import app from './en/app.json';
+import capture from './en/capture.json';
+import notebook from './en/notebook.json';
+import sharing from './en/sharing.json';
+
+const en = { ...app, ...notebook, ...capture, ...adding, ...sharing };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../core/model/limits';
 import { useEscape } from '../../hooks/use-escape';
 import { useAppState } from '../../state/context';
 import { color, radius, size, space } from '../../styles/theme';

@@ -33,7 +33,7 @@ export const ReviewStrip = observer(function ReviewStrip() {
       <Chips items={batch.items} onPress={review.edit} />
       {soleStore && (
         <Button
-          label={t('capture.sendAll', { store: labels.name(soleStore) })}
+          label={t('review.sendAll', { store: labels.name(soleStore) })}
           look="onDark"
           bulk="small"
           onPress={() => review.sendAllTo(soleStore)}
@@ -42,9 +42,9 @@ export const ReviewStrip = observer(function ReviewStrip() {
       )}
       <View style={styles.track}>{isCountingDown && <Countdown key={String(!soleStore)} />}</View>
       <Text role="status" size="sm" tone="white" centered>
-        {t(isCountingDown ? 'capture.counting' : 'capture.waiting')}
+        {t(isCountingDown ? 'review.counting' : 'review.waiting')}
       </Text>
-      <Button label={t('capture.addNow', { count: batch.items.length })} onPress={review.commit} />
+      <Button label={t('review.addNow', { count: batch.items.length })} onPress={review.commit} />
     </>
   );
 });

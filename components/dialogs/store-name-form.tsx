@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../core/model/limits';
 import { useAppState } from '../../state/context';
 import type { StoreNameRequest } from '../../state/dialogs';
 import { explain } from '../../state/notices';

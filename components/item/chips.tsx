@@ -2,8 +2,8 @@ import { observer } from 'mobx-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
-import { spokenLabel } from '../../core/list/line';
-import type { NewItem } from '../../core/sync/types';
+import { spokenLabel } from '../../core/model/line';
+import type { NewItem } from '../../core/replica';
 import { useAppState } from '../../state/context';
 import { color, radius, size, space } from '../../styles/theme';
 import { Handwriting } from '../controls/handwriting';
@@ -36,7 +36,7 @@ const Chip = observer(function Chip({ item, onPress }: { item: NewItem } & Pick<
   );
   if (!onPress) return <View style={styles.chip}>{content}</View>;
   return (
-    <Tappable label={t('capture.change', { item: label })} onPress={() => onPress(item)} style={styles.chip}>
+    <Tappable label={t('review.change', { item: label })} onPress={() => onPress(item)} style={styles.chip}>
       {content}
     </Tappable>
   );

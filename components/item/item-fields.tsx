@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../core/lexicon/aisles';
-import { destinationKey } from '../../core/list/destination';
+import { destinationKey } from '../../core/model/destination';
 import { useEscape } from '../../hooks/use-escape';
 import { useTextScale } from '../../hooks/use-text-scale';
 import { useAppState } from '../../state/context';

@@ -1,4 +1,4 @@
-import { scopeOf, type Scope } from '../merge/scope';
+import { scopeOf, type Scope } from '../model/scope';
 import { parseCursor, type Cursor } from '../wire/cursor';
 import { ApiError } from '../wire/errors';
 import type { Head, MemberRecord, NotebookRecord, ShareRecord } from './types';

@@ -1,5 +1,5 @@
-import { isStoreChange, isItemChange, targetOf, type Change } from '../merge/changes';
-import type { ItemRow, StoreRow } from '../merge/rows';
+import { isStoreChange, isItemChange, targetOf, type Change } from '../model/changes';
+import type { ItemRow, StoreRow } from '../model/rows';
 import { nextVersion, withShare, type Access, type ExistingHead } from './access';
 import { readItem, readStore, writeItem, writeStore, type Kept } from './records';
 import type { NotebookWriter, ShareRecord } from './types';

@@ -1,6 +1,6 @@
-import { packItem, unpackItem, type PackedItem } from '../merge/packed';
-import { stubOf, type ItemRow } from '../merge/rows';
-import { covers, scopeOf, storesOf, type Scope } from '../merge/scope';
+import { packItem, unpackItem, type PackedItem } from '../model/packed';
+import { stubOf, type ItemRow } from '../model/rows';
+import { covers, scopeOf, storesOf, type Scope } from '../model/scope';
 import { formatCursor } from '../wire/cursor';
 import type { Changes, MemberInfo, ShareInfo } from '../wire/types';
 import { isOwner, type Access, type ExistingHead } from './access';

@@ -1,4 +1,4 @@
-import { sharedGrocer } from '../sync/testing/household';
+import { sharedGrocer } from '../testing/household';
 import { settle } from '../sync/testing/virtual-time';
 
 /** Stops a share of 1,000 items on a server whose writes fail once the erasing has begun. */

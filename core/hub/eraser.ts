@@ -1,5 +1,5 @@
-import { ERASED, isStub, stubOf } from '../merge/rows';
-import { covers, scopeOf, type Scope } from '../merge/scope';
+import { ERASED, isStub, stubOf } from '../model/rows';
+import { covers, scopeOf, type Scope } from '../model/scope';
 import { isErased, nextVersion, type ExistingHead } from './access';
 import { saveShare } from './membership';
 import { readItem, wasWithin, writeItem } from './records';

@@ -1,7 +1,7 @@
-import { LIMITS } from '../limits';
-import { pullBackRow } from '../merge/future';
-import { isLive, type StoreRow } from '../merge/rows';
-import { covers, scopeOf } from '../merge/scope';
+import { LIMITS } from '../model/limits';
+import { pullBackRow } from '../model/future';
+import { isLive, type StoreRow } from '../model/rows';
+import { covers, scopeOf } from '../model/scope';
 import { ApiError } from '../wire/errors';
 import type { PreviewReply } from '../wire/types';
 import { isOwner, memberOf, nextVersion, withShare, type Caller, type ExistingHead } from './access';

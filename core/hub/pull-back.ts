@@ -1,6 +1,6 @@
-import { isFarFuture } from '../merge/future';
-import { timeToBeat } from '../merge/merge';
-import type { Stamped } from '../merge/rows';
+import { isFarFuture } from '../model/future';
+import { timeToBeat } from '../model/merge';
+import type { Stamped } from '../model/rows';
 import type { Kept, Notes } from './records';
 
 const REMEMBERED_EDITS = 50;

@@ -1,4 +1,4 @@
-import { isStoreChange, targetOf, type Change, type NameChange } from '../merge/changes';
+import { isStoreChange, targetOf, type Change, type NameChange } from '../model/changes';
 import type { ChangeResult, PushReply } from '../wire/types';
 import { memberOf, type Access, type ExistingHead } from './access';
 import { Batch } from './batch';

@@ -1,6 +1,6 @@
-import { packItem, unpackItem, type PackedItem } from '../merge/packed';
-import { isOpen, isStub, stubOf, type ItemRow, type StoreRow } from '../merge/rows';
-import { covers, type Scope } from '../merge/scope';
+import { packItem, unpackItem, type PackedItem } from '../model/packed';
+import { isOpen, isStub, stubOf, type ItemRow, type StoreRow } from '../model/rows';
+import { covers, type Scope } from '../model/scope';
 import type { ItemRecord, StoreRecord } from './types';
 
 /** What only the server knows of a row. */

@@ -1,10 +1,10 @@
-import { LIMITS } from '../limits';
-import { targetOf, type StoreChange } from '../merge/changes';
-import { pullBackRow } from '../merge/future';
-import { reduceStore } from '../merge/reducer';
-import { isLive, type StoreRow } from '../merge/rows';
-import { covers } from '../merge/scope';
-import { storeKey } from '../merge/store-key';
+import { LIMITS } from '../model/limits';
+import { targetOf, type StoreChange } from '../model/changes';
+import { pullBackRow } from '../model/future';
+import { reduceStore } from '../model/reducer';
+import { isLive, type StoreRow } from '../model/rows';
+import { covers } from '../model/scope';
+import { storeKey } from '../model/store-key';
 import type { ChangeResult } from '../wire/types';
 import type { Batch } from './batch';
 import { pullBackEdit } from './pull-back';

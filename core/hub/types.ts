@@ -1,4 +1,4 @@
-import type { Clock, RandomBytes } from '../sync/ports';
+import type { Clock, RandomBytes } from '../model/ports';
 import type { AcceptReply, Changes, CreateReply, DoneReply, PreviewReply, PushReply } from '../wire/types';
 import type { Unsent } from './reply-text';
 

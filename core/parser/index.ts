@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../model/limits';
 import { markAmounts } from './amounts';
 import { dropChatter } from './chatter';
 import { draftItems, type Draft } from './drafts';

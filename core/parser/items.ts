@@ -1,6 +1,6 @@
 import { remembered } from '../lexicon/memo';
 import { nameKey, placeName } from '../lexicon';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../model/limits';
 import type { Draft } from './drafts';
 import { productAt } from './products';
 import { textOf, type Token } from './tokens';

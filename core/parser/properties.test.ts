@@ -4,7 +4,7 @@ import { nameKey } from '../lexicon';
 import { ENTRIES } from '../lexicon/entries';
 import { wordKeys } from '../lexicon/keys';
 import { readGroups } from '../lexicon/phrase-tree';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../model/limits';
 import { summary } from './testing/summary';
 
 const check = (property) => fc.assert(property, { seed: 3, numRuns: 500 });

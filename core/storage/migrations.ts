@@ -1,4 +1,4 @@
-import type { Sql } from '../sync/ports';
+import type { Sql } from '../model/ports';
 import { Problem } from '../sync/problem';
 import { inTransaction } from './transaction';
 

@@ -1,5 +1,5 @@
-import { unpackItem, type PackedItem } from '../merge/packed';
-import type { Sql, SqlValue } from '../sync/ports';
+import { unpackItem, type PackedItem } from '../model/packed';
+import type { Sql, SqlValue } from '../model/ports';
 import type { ItemRecord, TableName, Tables } from './records';
 
 // In a browser each call, and each row of its result, crosses to a worker. So a read is one call that gives one text.

@@ -1,5 +1,5 @@
-import type { Change } from '../merge/changes';
-import type { ItemRow, StoreRow } from '../merge/rows';
+import type { Change } from '../model/changes';
+import type { ItemRow, StoreRow } from '../model/rows';
 import type { ShareInfo } from '../wire/types';
 
 // These are stored as JSON, so a change to their shape needs a migration.

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { Household, TestPhone } from '../sync/testing/household';
+import { Household, TestPhone } from '../testing/household';
 import { hasLists } from './migrations';
 import { readTables } from './read';
-import { openNodeSql } from './testing/node-sql';
+import { openNodeSql } from '../testing/node-sql';
 
 test('opens what version 1 stored: private, shared, queued and finished rows', async () => {
   const phone = new TestPhone(await Household.open());

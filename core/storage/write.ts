@@ -1,6 +1,6 @@
-import { packItem } from '../merge/packed';
-import { isOpen } from '../merge/rows';
-import type { Sql, SqlValue } from '../sync/ports';
+import { packItem } from '../model/packed';
+import { isOpen } from '../model/rows';
+import type { Sql, SqlValue } from '../model/ports';
 import { Problem } from '../sync/problem';
 import { PLAIN_TABLES } from './read';
 import type { ItemRecord, Writes } from './records';

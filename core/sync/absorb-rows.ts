@@ -5,11 +5,11 @@ import {
   type Change,
   type ItemChange,
   type StoreChange,
-} from '../merge/changes';
-import { mergeMarks, mergeTick } from '../merge/merge';
-import { packItem, unpackItem, type PackedItem } from '../merge/packed';
-import { reduceItem, reduceStore } from '../merge/reducer';
-import { ERASED, isLive, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../merge/rows';
+} from '../model/changes';
+import { mergeMarks, mergeTick } from '../model/merge';
+import { packItem, unpackItem, type PackedItem } from '../model/packed';
+import { reduceItem, reduceStore } from '../model/reducer';
+import { ERASED, isLive, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
 import type { ItemRecord } from '../storage/records';
 import type { Draft } from './draft';
 import { settleItem } from './item-writes';

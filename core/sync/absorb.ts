@@ -1,6 +1,6 @@
-import { targetOf } from '../merge/changes';
-import { isOpen } from '../merge/rows';
-import { scopeOf } from '../merge/scope';
+import { targetOf } from '../model/changes';
+import { isOpen } from '../model/rows';
+import { scopeOf } from '../model/scope';
 import type { ItemRecord, NotebookRecord, PendingChange } from '../storage/records';
 import { parseCursor } from '../wire/cursor';
 import type { ChangeResult, Changes, Refusal } from '../wire/types';

@@ -1,4 +1,4 @@
-import type { Change } from '../merge/changes';
+import type { Change } from '../model/changes';
 import type { ErrorCode } from '../wire/errors';
 import { errorCodeOf, isReply, type ReplyKind } from '../wire/replies';
 import type {
@@ -13,7 +13,7 @@ import type {
   PushReply,
   PushRequest,
 } from '../wire/types';
-import type { Http, HttpRequest } from './ports';
+import type { Http, HttpRequest } from '../model/ports';
 import { Problem } from './problem';
 import type { Invite, ProblemCode } from './types';
 

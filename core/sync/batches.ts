@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import type { Change } from '../merge/changes';
+import { LIMITS } from '../model/limits';
+import type { Change } from '../model/changes';
 
 /** A character takes up to three bytes, and the cursor needs some room too. */
 const BATCH_CHARACTERS = LIMITS.pushBytes / 4;

@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import { covers } from '../merge/scope';
+import { LIMITS } from '../model/limits';
+import { covers } from '../model/scope';
 import type { ItemRecord } from '../storage/records';
 import type { Draft } from './draft';
 import { requireRoom } from './item-actions';

@@ -4,7 +4,7 @@ import { receive, routeTo } from './exchange';
 import { dueFarewells, sayFarewell } from './farewells';
 import { Lane } from './lane';
 import type { Ledger } from './ledger';
-import type { Clock } from './ports';
+import type { Clock } from '../model/ports';
 import { Problem } from './problem';
 import { retryDelay } from './timing';
 

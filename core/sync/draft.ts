@@ -1,9 +1,9 @@
-import type { Change } from '../merge/changes';
-import { isOpen, type ItemRow, type Stamp } from '../merge/rows';
+import type { Change } from '../model/changes';
+import { isOpen, type ItemRow, type Stamp } from '../model/rows';
 import { readItemsById, readOrphans, readSharedItems } from '../storage/read';
 import type { DeviceRecord, ItemRecord, PendingChange, Records, Tables, Writes } from '../storage/records';
 import { randomId } from '../wire/ids';
-import type { Clock, RandomBytes, Sql } from './ports';
+import type { Clock, RandomBytes, Sql } from '../model/ports';
 import { Table } from './table';
 import type { Notice } from './types';
 

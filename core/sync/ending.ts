@@ -1,7 +1,7 @@
-import { isItemChange, isStoreChange, targetOf } from '../merge/changes';
-import { packItem } from '../merge/packed';
-import { isLive, isOpen, isStub, stubOf } from '../merge/rows';
-import { covers, scopeOf } from '../merge/scope';
+import { isItemChange, isStoreChange, targetOf } from '../model/changes';
+import { packItem } from '../model/packed';
+import { isLive, isOpen, isStub, stubOf } from '../model/rows';
+import { covers, scopeOf } from '../model/scope';
 import type { HeldShare, ItemRecord, NotebookRecord, PendingChange } from '../storage/records';
 import { formatCursor, parseCursor } from '../wire/cursor';
 import { copyLists, keepPrivately } from './copies';

@@ -1,6 +1,6 @@
-import type { Change } from '../merge/changes';
-import { packItem } from '../merge/packed';
-import { stubOf } from '../merge/rows';
+import type { Change } from '../model/changes';
+import { packItem } from '../model/packed';
+import { stubOf } from '../model/rows';
 import type { Farewell } from '../storage/records';
 import type { Api } from './api';
 import { batchLength } from './batches';

@@ -1,8 +1,8 @@
-import { LIMITS } from '../limits';
-import type { ItemDetails, Place } from '../list/types';
-import { timeToBeat } from '../merge/merge';
-import { reduceItem } from '../merge/reducer';
-import { isOpen, newItemRow, type ItemFields } from '../merge/rows';
+import { LIMITS } from '../model/limits';
+import type { ItemDetails, Place } from '../model/types';
+import { timeToBeat } from '../model/merge';
+import { reduceItem } from '../model/reducer';
+import { isOpen, newItemRow, type ItemFields } from '../model/rows';
 import type { ItemRecord } from '../storage/records';
 import type { Draft } from './draft';
 import { changeItem, copyItem, createItem, deleteItem, offerAgain, settleItem } from './item-writes';

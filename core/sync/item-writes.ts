@@ -1,8 +1,8 @@
-import type { Place } from '../list/types';
-import type { ItemChange } from '../merge/changes';
-import { packItem } from '../merge/packed';
-import { reduceItem } from '../merge/reducer';
-import { isOpen, newItemRow, stubOf, wasErased, type ItemRow } from '../merge/rows';
+import type { Place } from '../model/types';
+import type { ItemChange } from '../model/changes';
+import { packItem } from '../model/packed';
+import { reduceItem } from '../model/reducer';
+import { isOpen, newItemRow, stubOf, wasErased, type ItemRow } from '../model/rows';
 import type { ItemRecord } from '../storage/records';
 import type { Draft } from './draft';
 import { isShared, placeOf, unalias } from './places';

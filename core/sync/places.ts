@@ -1,6 +1,6 @@
-import type { Place } from '../list/types';
-import { isLive, isOpen, type StoreRow } from '../merge/rows';
-import { covers, scopeOf, type Scope } from '../merge/scope';
+import type { Place } from '../model/types';
+import { isLive, isOpen, type StoreRow } from '../model/rows';
+import { covers, scopeOf, type Scope } from '../model/scope';
 import type { HeldShare, ItemRecord, NotebookRecord } from '../storage/records';
 import type { Draft } from './draft';
 import { Problem } from './problem';

@@ -1,4 +1,4 @@
-import { sharedGrocer } from './testing/household';
+import { sharedGrocer } from '../testing/household';
 import { settle } from './testing/virtual-time';
 
 test('a restored server gets back adds, ticks and a Leave', async () => {

@@ -1,4 +1,4 @@
-import { Household, newItem, sharedGrocer } from './testing/household';
+import { Household, newItem, sharedGrocer } from '../testing/household';
 import { settle } from './testing/virtual-time';
 
 const DAY = 86_400_000;

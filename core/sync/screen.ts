@@ -1,5 +1,5 @@
-import type { Item } from '../list/types';
-import { isOpen } from '../merge/rows';
+import type { Item } from '../model/types';
+import { isOpen } from '../model/rows';
 import type { Draft } from './draft';
 import { hiddenIds } from './places';
 import type { ClosedItem, Outline, Update } from './types';

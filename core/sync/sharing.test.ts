@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import { Household, sharedGrocer } from './testing/household';
+import { LIMITS } from '../model/limits';
+import { Household, sharedGrocer } from '../testing/household';
 import { UNDO_MS } from './timing';
 
 test('a phone that shares nothing makes no request, and keeps order, once-keys and Undo over a restart', async () => {

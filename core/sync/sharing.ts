@@ -1,6 +1,6 @@
-import { LIMITS } from '../limits';
-import type { Place, Share } from '../list/types';
-import { covers, scopeOf } from '../merge/scope';
+import { LIMITS } from '../model/limits';
+import type { Place, Share } from '../model/types';
+import { covers, scopeOf } from '../model/scope';
 import { inviteLink } from '../wire/invite';
 import { absorb } from './absorb';
 import type { Api } from './api';

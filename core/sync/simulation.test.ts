@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import * as records from '../hub/records';
-import * as merge from '../merge/merge';
+import * as merge from '../model/merge';
 import * as itemWrites from './item-writes';
 import { World } from './testing/simulation/world';
 import * as uploads from './uploads';

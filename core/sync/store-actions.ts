@@ -1,10 +1,10 @@
-import { LIMITS } from '../limits';
-import type { Place } from '../list/types';
-import type { StoreChange } from '../merge/changes';
-import { timeToBeat } from '../merge/merge';
-import { reduceStore } from '../merge/reducer';
-import { newStoreRow, type StoreFields, type StoreRow } from '../merge/rows';
-import { storeKey } from '../merge/store-key';
+import { LIMITS } from '../model/limits';
+import type { Place } from '../model/types';
+import type { StoreChange } from '../model/changes';
+import { timeToBeat } from '../model/merge';
+import { reduceStore } from '../model/reducer';
+import { newStoreRow, type StoreFields, type StoreRow } from '../model/rows';
+import { storeKey } from '../model/store-key';
 import type { StoreRecord } from '../storage/records';
 import type { Draft } from './draft';
 import { isShared, liveStores, requireWritable, resolvePlace, sharedScope } from './places';

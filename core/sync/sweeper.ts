@@ -1,7 +1,7 @@
-import { isStub, stubOf } from '../merge/rows';
+import { isStub, stubOf } from '../model/rows';
 import type { Draft } from './draft';
 import type { Ledger } from './ledger';
-import type { Clock } from './ports';
+import type { Clock } from '../model/ports';
 
 /** Few enough that a tick hardly waits for a batch. */
 const BATCH_ROWS = 250;

@@ -1,4 +1,4 @@
-import { exceeds, tidy } from '../list/text';
+import { exceeds, tidy } from '../model/text';
 import { Problem } from './problem';
 
 /** Tidied, or null if nothing is left. The server takes whatever this lets through. */

@@ -1,6 +1,6 @@
 import { deleteHiddenItems, hideItems, unhideItems } from './item-actions';
 import type { Ledger } from './ledger';
-import type { Clock } from './ports';
+import type { Clock } from '../model/ports';
 import { UNDO_MS } from './timing';
 
 /** Deleted items wait here, hidden on this phone only, until their Undo expires. */

@@ -1,8 +1,7 @@
 import type { Aisle } from '../lexicon/aisles';
-import type { Item, ItemDetails, Notebook, Place, Share, Store } from '../list/types';
+import type { Destination, Item, ItemDetails, Notebook, Place, Share, Store } from '../model/types';
 
-/** A place, or a store to be made in a notebook when the item is saved. */
-export type Destination = Place | { notebookId: string; newStore: string };
+export type { Destination };
 
 export interface NewItem extends ItemDetails {
   destination: Destination;

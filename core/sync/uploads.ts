@@ -1,7 +1,7 @@
-import { pullBackRow } from '../merge/future';
-import { packItem } from '../merge/packed';
-import { isOpen, stubOf, wasErased, type ItemRow } from '../merge/rows';
-import { covers, type Scope } from '../merge/scope';
+import { pullBackRow } from '../model/future';
+import { packItem } from '../model/packed';
+import { isOpen, stubOf, wasErased, type ItemRow } from '../model/rows';
+import { covers, type Scope } from '../model/scope';
 import type { Draft } from './draft';
 import { shareItem } from './item-writes';
 import { hiddenIds, liveStores, openItems, sharedScope, unalias } from './places';

@@ -1,6 +1,6 @@
 import { AISLES, CATEGORIES, type Aisle, type Category } from '../lexicon/aisles';
-import type { Item, Share, Store } from '../list/types';
-import { standingTick, type StoreRow } from '../merge/rows';
+import type { Item, Share, Store } from '../model/types';
+import { standingTick, type StoreRow } from '../model/rows';
 import type { HeldShare, ItemRecord } from '../storage/records';
 import type { Draft } from './draft';
 import { isWritable, liveStores, ownsShare, placeOf, resolvePlace } from './places';

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
-import { LIMITS } from '../limits';
-import type { Change } from '../merge/changes';
+import { LIMITS } from '../model/limits';
+import type { Change } from '../model/changes';
 import * as v from './values';
 
 const MAX_AISLES = 64;

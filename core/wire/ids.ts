@@ -1,4 +1,4 @@
-import type { RandomBytes } from '../sync/ports';
+import type { RandomBytes } from '../model/ports';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 

@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../model/limits';
 import { storeRow } from './change-schema';
 import { ApiError } from './errors';
 import type { AcceptRequest, CreateRequest, LeaveRequest, PullQuery, StopQuery } from './types';

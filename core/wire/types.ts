@@ -1,6 +1,6 @@
-import type { Change } from '../merge/changes';
-import type { PackedItem } from '../merge/packed';
-import type { StoreRow } from '../merge/rows';
+import type { Change } from '../model/changes';
+import type { PackedItem } from '../model/packed';
+import type { StoreRow } from '../model/rows';
 
 /** The caller's cursor for this notebook, if it has one. */
 interface Since {

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
-import { LIMITS } from '../limits';
-import { exceeds } from '../list/text';
+import { LIMITS } from '../model/limits';
+import { exceeds } from '../model/text';
 
 // yup's own type errors print the value, which would repeat a caller's text and be slow for a deeply nested one.
 export const WRONG_TYPE = '${path} has the wrong type';

@@ -6,7 +6,7 @@ import { AboveKeyboard } from '../../components/layout/above-keyboard';
 import { Column } from '../../components/layout/column';
 import { PendingMark } from '../../components/layout/pending-mark';
 import type { ScreenProps } from '../../consts/routes';
-import type { Store } from '../../core/list/types';
+import type { Store } from '../../core/model/types';
 import { useAppState } from '../../state/context';
 import { color, radius, shadow, size, space } from '../../styles/theme';
 import { Page } from './components/page';

@@ -7,7 +7,7 @@ import { Text } from '../../components/controls/text';
 import { Banner } from '../../components/layout/banner';
 import { Sheet } from '../../components/layout/sheet';
 import type { ScreenProps } from '../../consts/routes';
-import type { Place } from '../../core/list/types';
+import type { Place } from '../../core/model/types';
 import { useAppState } from '../../state/context';
 import { color } from '../../styles/theme';
 import { InviteLink } from './components/invite-link';

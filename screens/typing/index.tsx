@@ -10,7 +10,7 @@ import { Banner } from '../../components/layout/banner';
 import { Sheet } from '../../components/layout/sheet';
 import { PLATFORM } from '../../consts/platform';
 import type { ScreenProps } from '../../consts/routes';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../core/model/limits';
 import { parseInvite } from '../../core/wire/invite';
 import { useAppState } from '../../state/context';
 import { size, space } from '../../styles/theme';

@@ -1,9 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { Change } from '../../core/merge/changes';
-import { packItem } from '../../core/merge/packed';
-import { newItemRow, newStoreRow, type StoreRow } from '../../core/merge/rows';
-import type { Http, HttpReply, HttpRequest } from '../../core/sync/ports';
+import type { Change } from '../../core/model/changes';
+import { packItem } from '../../core/model/packed';
+import { newItemRow, newStoreRow, type StoreRow } from '../../core/model/rows';
+import type { Http, HttpReply, HttpRequest } from '../../core/model/ports';
 import { randomId } from '../../core/wire/ids';
 import type { AcceptReply, Changes, CreateReply, PushReply } from '../../core/wire/types';
 

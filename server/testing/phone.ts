@@ -1,11 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import type { Agent } from 'node:http';
 
-import { openNodeSql } from '../../core/storage/testing/node-sql';
-import type { Sql } from '../../core/sync/ports';
-import { openReplica } from '../../core/sync/replica';
-import { systemClock } from '../../core/sync/system-clock';
-import type { Invite, Replica } from '../../core/sync/types';
+import { openNodeSql } from '../../core/testing/node-sql';
+import type { Sql } from '../../core/model/ports';
+import { systemClock } from '../../core/model/system-clock';
+import { openReplica, type Invite, type Replica } from '../../core/replica';
 import { parseInvite } from '../../core/wire/invite';
 import { newToken } from './device';
 import { httpTo } from './raw-request';

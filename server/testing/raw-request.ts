@@ -1,7 +1,7 @@
 import { type IncomingHttpHeaders, request, type RequestOptions } from 'node:http';
 import { brotliDecompressSync } from 'node:zlib';
 
-import type { Http } from '../../core/sync/ports';
+import type { Http } from '../../core/model/ports';
 
 interface RawReply {
   status: number;

@@ -1,5 +1,5 @@
 import { create } from 'axios';
-import type { Http } from '../../core/sync/ports';
+import type { Http } from '../../core/model/ports';
 
 /** Longer than a held poll, and than a full push on a poor signal. */
 const TIMEOUT_MS = 20_000;

@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { Sql } from '../../core/sync/ports';
+import type { Sql } from '../../core/model/ports';
 
 const SETTINGS = [
   // In a browser, each read or write of a page can be a call to another process.

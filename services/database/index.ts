@@ -1,4 +1,4 @@
-import type { Sql } from '../../core/sync/ports';
+import type { Sql } from '../../core/model/ports';
 import { connect } from './connect';
 import type { Handover } from './types';
 

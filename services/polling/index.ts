@@ -1,5 +1,5 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import type { Outline, Replica } from '../../core/sync/types';
+import type { Outline, Replica } from '../../core/replica';
 import type { Presence } from '../presence/types';
 
 const WAIT_SECONDS = 5;

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { createAppState } from '..';
 import { openStandIn, STAND_IN_ORIGIN } from '../../core/hub/testing/stand-in';
-import { openNodeSql } from '../../core/storage/testing/node-sql';
-import { openReplica } from '../../core/sync/replica';
-import { systemClock } from '../../core/sync/system-clock';
+import { openNodeSql } from '../../core/testing/node-sql';
+import { openReplica } from '../../core/replica';
+import { systemClock } from '../../core/model/system-clock';
 import { createRecordingEntryPoint } from '../../services/entry-point/testing/recording';
 import { createRecordingMarketActivity } from '../../services/market-activity/testing/recording';
 import type { Preferences } from '../../services/preferences/types';

@@ -1,7 +1,7 @@
 import { createHash, randomBytes as systemRandomBytes } from 'node:crypto';
-import { LIMITS } from '../../limits';
-import type { Clock, Http, HttpRequest, RandomBytes } from '../../sync/ports';
-import { systemClock } from '../../sync/system-clock';
+import { LIMITS } from '../../model/limits';
+import type { Clock, Http, HttpRequest, RandomBytes } from '../../model/ports';
+import { systemClock } from '../../model/system-clock';
 import { ApiError } from '../../wire/errors';
 import { openHub } from '../hub';
 import { replyText } from '../reply-text';

@@ -1,4 +1,4 @@
-import type { Clock } from '../ports';
+import type { Clock } from '../../model/ports';
 
 /** Lets every promise chain that needs no timer run to its end. */
 export function settle(): Promise<void> {

@@ -7,7 +7,7 @@ import { NameInput } from '../../../components/controls/name-input';
 import { Tag } from '../../../components/controls/tag';
 import { Text } from '../../../components/controls/text';
 import { Banner } from '../../../components/layout/banner';
-import type { InvitePreview } from '../../../core/sync/types';
+import type { InvitePreview } from '../../../core/replica';
 import { address } from '../../../services/address';
 import { useAppState } from '../../../state/context';
 import type { Invitation } from '../../../state/invitation';

@@ -6,7 +6,7 @@ import { Tag } from '../../../components/controls/tag';
 import { Tappable } from '../../../components/controls/tappable';
 import { ItemIcon } from '../../../components/icon/item-icon';
 import { ItemFields } from '../../../components/item/item-fields';
-import { spokenLabel } from '../../../core/list/line';
+import { spokenLabel } from '../../../core/model/line';
 import { useRule } from '../../../hooks/use-rule';
 import { useTextScale } from '../../../hooks/use-text-scale';
 import { haptics } from '../../../services/haptics';

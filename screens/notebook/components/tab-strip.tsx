@@ -6,7 +6,7 @@ import { Handwriting } from '../../../components/controls/handwriting';
 import { Tappable } from '../../../components/controls/tappable';
 import { Glyph } from '../../../components/icon/glyph';
 import { SideScroller } from '../../../components/layout/side-scroller';
-import type { Store } from '../../../core/list/types';
+import type { Store } from '../../../core/model/types';
 import { useAppState } from '../../../state/context';
 import type { Tab } from '../../../state/pages';
 import { color, radius, size, space } from '../../../styles/theme';

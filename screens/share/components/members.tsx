@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { NameInput } from '../../../components/controls/name-input';
 import { Tag } from '../../../components/controls/tag';
 import { Text } from '../../../components/controls/text';
-import type { Member } from '../../../core/list/types';
+import type { Member } from '../../../core/model/types';
 import { useTextScale } from '../../../hooks/use-text-scale';
 import { useAppState } from '../../../state/context';
 import { color, radius, size, space } from '../../../styles/theme';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/button';
 import { Checkbox } from '../../../components/controls/checkbox';
 import { Text } from '../../../components/controls/text';
-import type { Place } from '../../../core/list/types';
+import type { Place } from '../../../core/model/types';
 import { useAppState } from '../../../state/context';
 
 interface NotebookChoicesProps {

@@ -1,4 +1,4 @@
-import type { Item, Place } from '../../../list/types';
+import type { Item, Place } from '../../../model/types';
 import { parseInvite } from '../../../wire/invite';
 import type { Replica } from '../../types';
 import { keyOf, kindOf } from './oracle';

@@ -1,4 +1,4 @@
-import type { Clock, Http, HttpReply } from '../../ports';
+import type { Clock, Http, HttpReply } from '../../../model/ports';
 import type { Dice } from './dice';
 
 const TIMEOUT_MS = 10_000;

@@ -1,6 +1,6 @@
-import type { Item, Place } from '../../../list/types';
+import type { Item, Place } from '../../../model/types';
 import type { Changes } from '../../../wire/types';
-import type { HttpReply, HttpRequest } from '../../ports';
+import type { HttpReply, HttpRequest } from '../../../model/ports';
 import type { Outline, Update } from '../../types';
 import type { Phone } from './phone';
 import type { World } from './world';

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import type { Item } from '../../../list/types';
-import { openNodeSql } from '../../../storage/testing/node-sql';
-import type { Http, HttpReply, Sql } from '../../ports';
+import type { Item } from '../../../model/types';
+import { openNodeSql } from '../../../testing/node-sql';
+import type { Http, HttpReply, Sql } from '../../../model/ports';
 import { Problem } from '../../problem';
-import { openReplica } from '../../replica';
+import { openReplica } from '../../../replica';
 import type { Outline, Replica } from '../../types';
 import { unreliable } from './network';
 import type { World } from './world';

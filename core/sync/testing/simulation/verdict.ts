@@ -1,4 +1,4 @@
-import type { Item, Place } from '../../../list/types';
+import type { Item, Place } from '../../../model/types';
 import { isIn, keyOf } from './oracle';
 import type { Phone } from './phone';
 import type { World } from './world';

@@ -1,6 +1,6 @@
 import type { Backup } from '../../../hub/testing/memory-repository';
 import { openStandIn, type StandIn } from '../../../hub/testing/stand-in';
-import type { Item } from '../../../list/types';
+import type { Item } from '../../../model/types';
 import { Problem } from '../../problem';
 import type { Update } from '../../types';
 import { VirtualTime } from '../virtual-time';

@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { openStandIn, type StandIn } from '../../hub/testing/stand-in';
-import type { Item, Place, Share } from '../../list/types';
-import { openNodeSql } from '../../storage/testing/node-sql';
-import { parseInvite } from '../../wire/invite';
-import type { Http, HttpReply, HttpRequest } from '../ports';
+import { openStandIn, type StandIn } from '../hub/testing/stand-in';
+import type { Item, Place, Share } from '../model/types';
+import { openNodeSql } from './node-sql';
+import { parseInvite } from '../wire/invite';
+import type { Http, HttpReply, HttpRequest } from '../model/ports';
 import { openReplica } from '../replica';
-import type { Destination, NewItem, Notice, Replica, Update } from '../types';
-import { VirtualTime } from './virtual-time';
+import type { Destination, NewItem, Notice, Replica, Update } from '../sync/types';
+import { VirtualTime } from '../sync/testing/virtual-time';
 
 export function newItem(name: string, destination: Destination, amount: string | null = null): NewItem {
   return { name, amount, category: 'other', iconKey: 'bag', destination };

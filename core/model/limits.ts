@@ -1,6 +1,7 @@
 /** The product's stated limits. Text lengths count Unicode code points. */
 export const LIMITS = {
   transcript: 500,
+  lines: 300,
   itemName: 60,
   amount: 30,
   storeName: 30,

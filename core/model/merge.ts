@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from './limits';
 import { isStub, type ItemRow, type Stamp, type Stamped, type Tick } from './rows';
 
 // Each of these returns the very row that it was given when nothing changes, so callers can compare by identity.

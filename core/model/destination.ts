@@ -1,6 +1,5 @@
-import { storeKey } from '../merge/store-key';
-import type { Destination } from '../sync/types';
-import type { Store } from './types';
+import { storeKey } from './store-key';
+import type { Destination, Store } from './types';
 
 interface Surroundings {
   /** The stores that can take items. */

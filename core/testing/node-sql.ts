@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import type { Sql, SqlValue } from '../../sync/ports';
+import type { Sql, SqlValue } from '../model/ports';
 
 /** Real SQLite behind the phone's port. */
 export function openNodeSql(path = ':memory:'): Sql & { close(): void } {

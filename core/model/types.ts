@@ -15,6 +15,9 @@ export interface Place {
   storeId: string | null;
 }
 
+/** A place, or a store to be made in a notebook when the item is saved. */
+export type Destination = Place | { notebookId: string; newStore: string };
+
 /** An open row. Rows of one place and name show as one line. */
 export interface Item extends ItemDetails, Place {
   id: string;

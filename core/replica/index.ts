@@ -1,16 +1,21 @@
-import { Api } from './api';
-import { adoptCopy, discardCopy } from './copies';
-import { Courier } from './courier';
-import { checkIdentity, startAfresh } from './identity';
-import { addItems, editItems, tick, untick } from './item-actions';
-import { Ledger } from './ledger';
-import { requireWritable } from './places';
-import type { Clock, Http, RandomBytes, Sql } from './ports';
-import { renameMe, Sharing } from './sharing';
-import { addStore, deleteStore, editStore } from './store-actions';
-import { Sweeper } from './sweeper';
-import { Trash } from './trash';
-import type { Replica } from './types';
+import { Api } from '../sync/api';
+import { adoptCopy, discardCopy } from '../sync/copies';
+import { Courier } from '../sync/courier';
+import { checkIdentity, startAfresh } from '../sync/identity';
+import { addItems, editItems, tick, untick } from '../sync/item-actions';
+import { Ledger } from '../sync/ledger';
+import { requireWritable } from '../sync/places';
+import type { Clock, Http, RandomBytes, Sql } from '../model/ports';
+import { renameMe, Sharing } from '../sync/sharing';
+import { addStore, deleteStore, editStore } from '../sync/store-actions';
+import { Sweeper } from '../sync/sweeper';
+import { Trash } from '../sync/trash';
+import type { Replica } from '../sync/types';
+
+export { hasLists } from '../storage/migrations';
+export { Problem } from '../sync/problem';
+export { UNDO_MS } from '../sync/timing';
+export type * from '../sync/types';
 
 interface ReplicaParts {
   sql: Sql;
