@@ -14,8 +14,14 @@ function answer(line: string): object {
     throw new Error('"stores" must be a list of strings');
   }
   if (typeof (spoken ?? false) !== 'boolean') throw new Error('"spoken" must be true or false');
-  const { items, truncated, leftOut, clipped } = parseList(text, { stores: names, spoken: spoken === true });
-  return { items, truncated, ...(truncated && { leftOut }), ...(clipped.length > 0 && { clipped }) };
+  const { items, off, truncated, leftOut, clipped } = parseList(text, { stores: names, spoken: spoken === true });
+  return {
+    items: items.map((item) => ({ ...item, span: undefined })),
+    ...(off.length > 0 && { off: off.map((item) => ({ name: item.name, as: item.as })) }),
+    truncated,
+    ...(truncated && { leftOut }),
+    ...(clipped.length > 0 && { clipped }),
+  };
 }
 
 let number = 0;

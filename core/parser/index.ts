@@ -1,3 +1,4 @@
+import { placeName } from '../lexicon';
 import { LIMITS } from '../model/limits';
 import { markAmounts } from './amounts';
 import { dropChatter } from './chatter';
@@ -14,11 +15,11 @@ import { markStock } from './stock';
 import { markStores } from './stores';
 import { withoutTable } from './table';
 import { tokenize, type Token } from './tokens';
-import type { ParsedList, ParseOptions } from './types';
+import type { ParsedItem, ParsedList, ParseOptions } from './types';
 import { closeBrackets, markVariants } from './variants';
 import { keepWritten } from './written';
 
-export type { ParsedItem, ParsedList, ParseOptions } from './types';
+export type { OffItem, ParsedItem, ParsedList, ParseOptions } from './types';
 
 /** Enough text past the limit to tell whether the item at the limit is whole. */
 const LOOKAHEAD = 80;
@@ -68,5 +69,21 @@ export function parseList(input: string, options: ParseOptions = {}): ParsedList
   else if (over > 0) [cut, drafts] = [drafts[over]!.start, drafts.slice(0, over)];
   const clipped: string[] = [];
   const items = finishItems(tokens, drafts, options.spoken ?? false, clipped);
-  return { items, truncated, leftOut: text.slice(cut).trimStart(), clipped };
+  return {
+    items,
+    off: [],
+    skipped: [],
+    isOtherRequest: false,
+    truncated,
+    leftOut: text.slice(cut).trimStart(),
+    clipped,
+  };
+}
+
+/** Makes at least one item of a line that `parseList` skipped. */
+export function parseLine(text: string, options: ParseOptions = {}): ParsedItem[] {
+  const { items } = parseList(text, options);
+  if (items.length > 0) return items;
+  const name = [...text.trim()].slice(0, LIMITS.itemName).join('');
+  return [{ name, amount: null, store: null, ...placeName(name), span: { start: 0, end: text.length } }];
 }

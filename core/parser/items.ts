@@ -51,7 +51,7 @@ export function finishItems(
     else {
       const { category, iconKey } = placementOf(name);
       keys.push(key);
-      items.push({ name, amount, store, category, iconKey });
+      items.push({ name, amount, store, category, iconKey, span: { start: draft.start, end: draft.end } });
     }
   }
 

@@ -6,6 +6,10 @@ export interface ParseOptions {
   stores?: readonly string[];
   /** The text came from a recognizer, so its capitals mean little and mishearings may be repaired. */
   spoken?: boolean;
+  /** Offsets in spoken text before which the speaker paused. A pause is evidence for a boundary, not a rule. */
+  pauses?: readonly number[];
+  /** The household's own item names, which are never repaired. Pass the same array until it changes. */
+  known?: readonly string[];
 }
 
 export interface ParsedItem {
@@ -14,11 +18,27 @@ export interface ParsedItem {
   store: string | null;
   category: Category;
   iconKey: IconKey;
+  /** The amount adds to the one that is listed: "two more apples". */
+  more?: true;
+  /** Where all that was said about the item starts and ends in the given text. Exact only for spoken text. */
+  span: { start: number; end: number };
+}
+
+/** Something that is to come off the list. */
+export interface OffItem {
+  name: string;
+  as: 'got' | 'unwanted';
+  store: string | null;
 }
 
 export interface ParsedList {
   items: ParsedItem[];
-  /** The text was longer than a transcript may be. */
+  off: OffItem[];
+  /** Pasted lines that have words but made no item, without their markup. `parseLine` makes items of one. */
+  skipped: string[];
+  /** The text was a question or a command that is not about adding or removing items. */
+  isOtherRequest: boolean;
+  /** The text was over the limit for a line or for the number of lines. */
   truncated: boolean;
   /** The text after the last whole item that fitted; empty unless `truncated`. */
   leftOut: string;
