@@ -1,0 +1,42 @@
+import { addAmounts, bothAmounts } from './amounts';
+
+test.each([
+  ['3', '2', '5'],
+  ['500 g', '200 g', '700 g'],
+  ['500g', '200 g', '700g'],
+  ['500 g', '1 kg', '1.5 kg'],
+  ['1 l', '250 ml', '1.25 l'],
+  ['0.1 lb', '0.2 lb', '0.3 lb'],
+  ['1/2 lb', '1/2 lb', '1 lb'],
+  ['1 1/2 cups', '1/4 cup', '1 3/4 cups'],
+  ['1/3 cup', '1/3 cup', '2/3 cup'],
+  ['1 gallon', '1 gallon', '2 gallons'],
+  ['1 loaf', '2 loaves', '3 loaves'],
+  ['1 box', '1 box', '2 boxes'],
+  ['1 dozen', '1 dozen', '2 dozen'],
+  ['12 fl oz', '4 fl oz', '16 fl oz'],
+  ['1 large tub', '1 large tub', '2 large tubs'],
+  ['2 × 500 g packs', '3 × 500 g packs', '5 × 500 g packs'],
+  ['2 gallons, 1%', '1 gallon', '3 gallons, 1%'],
+  ['2 bags + 500 g', '100 g + 1 bag', '3 bags + 600 g'],
+  ['2 gallons, 1%', '1 gallon, 2%', '2 gallons, 1% + 1 gallon, 2%'],
+  ['2 bags', '500 g', '2 bags + 500 g'],
+  ['5 lb bag', '5 lb bag', '5 lb bag + 5 lb bag'],
+  ['1 lb bag', '1 lb bag', '1 lb bag + 1 lb bag'],
+  ['6 pack', '1 pack', '6 pack + 1 pack'],
+  ['3-4', '2', '3-4 + 2'],
+  ['2%', '1%', '2% + 1%'],
+  ['2%', '2%', '2%'],
+  ['1/0', '1', '1/0 + 1'],
+  [null, '2', '2'],
+  ['2', null, '2'],
+  [null, null, null],
+])('%s and %s more is %s', (listed, more, total) => expect(addAmounts(listed, more)).toBe(total));
+
+test.each([
+  ['500 g', '200 g', '500 g + 200 g'],
+  ['2', '2', '2 + 2'],
+  ['Greek + 2', 'greek', 'Greek + 2'],
+  ['12%', '12%', '12%'],
+  [null, '2', '2'],
+])('both %s and %s is %s', (first, second, both) => expect(bothAmounts(first, second)).toBe(both));
