@@ -59,3 +59,10 @@ export interface Share extends Place {
   inviteLink: string;
   members: readonly Member[];
 }
+
+/** The parts of an invite link. */
+export interface Invite {
+  origin: string;
+  shareId: string;
+  secret: string;
+}

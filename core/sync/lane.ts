@@ -1,10 +1,1 @@
-/** Runs tasks one at a time, in the order given. */
-export class Lane {
-  private last: Promise<unknown> = Promise.resolve();
-
-  run<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.last.then(task);
-    this.last = result.catch(() => {});
-    return result;
-  }
-}
+export { SerialQueue as Lane } from '../model/serial-queue';
