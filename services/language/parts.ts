@@ -1,0 +1,3 @@
+// Everything that needs the lexicon's entries. The state takes these through `language()`, so that they can load late.
+export { placeName } from '../../core/lexicon';
+export { parseList } from '../../core/parser';
