@@ -47,6 +47,7 @@ export class LineIndex {
     const line = current ?? new Line(item);
     line.setRows([item]);
     line.setStrike(null);
+    line.setGone(false);
     this.byItem.set(item.id, line);
     this.openByKey.set(key, line);
     this.shelf(item).lines.add(line);
@@ -70,6 +71,7 @@ export class LineIndex {
   }
 
   remove(line: Line): void {
+    line.setGone(true);
     this.unkey(line);
     for (const { id } of line.rows) if (this.byItem.get(id) === line) this.byItem.delete(id);
     const shelf = this.shelf(line.face);

@@ -16,6 +16,8 @@ export class Line {
   rows: readonly Item[] = [];
   face: Item;
   strike: Strike | null = null;
+  /** It has left the list, though a page may still be keeping its place. */
+  isGone = false;
 
   constructor(first: Item) {
     this.rows = [first];
@@ -30,6 +32,10 @@ export class Line {
   setRows(rows: readonly Item[]): void {
     this.rows = rows;
     this.face = faceOf(rows);
+  }
+
+  setGone(isGone: boolean): void {
+    this.isGone = isGone;
   }
 
   setStrike(strike: Strike | null): void {

@@ -74,11 +74,33 @@ export class ListsState {
 
   async delete(line: Line): Promise<void> {
     const text = t('item.deleted', { name: line.face.name });
-    const offerUndo = (undoId: string): void => {
-      const run = (): void => void this.notices.attempt(this.replica.undoDelete(undoId));
-      this.notices.show({ text, duration: UNDO_MS, action: { label: t('item.undo'), run } });
-    };
+    const offerUndo = (undoId: string): void => this.offerUndo(text, () => this.replica.undoDelete(undoId));
     await this.notices.attempt(this.replica.deleteItems(line.itemIds).then(offerUndo));
+  }
+
+  /** For a line that was named and not touched, so the notice says what became of it. */
+  async takeOff(line: Line, reason: 'got' | 'unwanted'): Promise<void> {
+    if (reason === 'unwanted') return this.delete(line);
+    await this.tick(line);
+    if (line.strike) this.offerUndo(t('item.ticked', { name: line.face.name }), () => this.putBack(line));
+  }
+
+  /**
+   * Mends a tick that was a slip, and resolves to the open line. Once the struck line has gone, its items are finished
+   * for everyone, so this adds a new one. Rejects if that cannot be saved.
+   */
+  async putBack(line: Line): Promise<Line | undefined> {
+    const { name, amount, category, iconKey, notebookId, storeId } = line.face;
+    const destination = { notebookId, storeId };
+    if (line.strike?.isMine && !line.isGone) await this.replica.untick(line.itemIds);
+    else if (!this.index.openLine(destination, name))
+      await this.replica.addItems([{ name, amount, category, iconKey, destination }]);
+    return this.index.openLine(destination, name);
+  }
+
+  private offerUndo(text: string, undo: () => Promise<unknown>): void {
+    const run = (): void => void this.notices.attempt(undo());
+    this.notices.show({ text, duration: UNDO_MS, action: { label: t('item.undo'), run } });
   }
 
   private sort(place: Place): Line[] {

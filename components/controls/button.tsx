@@ -28,12 +28,13 @@ interface ButtonProps {
   bulk?: keyof typeof BULKS;
   glyph?: GlyphName;
   isBusy?: boolean;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A pill. */
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, look = 'primary', bulk = 'normal', glyph, isBusy = false, style } = props;
+  const { label, onPress, look = 'primary', bulk = 'normal', glyph, isBusy, disabled, style } = props;
   const { tone, ...paint } = LOOKS[look];
   const { text: textSize, minHeight } = BULKS[bulk];
   const press = (): void => {
@@ -41,7 +42,12 @@ export function Button(props: ButtonProps): ReactNode {
     onPress();
   };
   return (
-    <Tappable label={label} disabled={isBusy} onPress={press} style={[styles.pill, paint, { minHeight }, style]}>
+    <Tappable
+      label={label}
+      disabled={isBusy || disabled}
+      onPress={press}
+      style={[styles.pill, paint, { minHeight }, style]}
+    >
       {isBusy && <ActivityIndicator color={color[tone]} aria-hidden />}
       {glyph && <Glyph name={glyph} size={size.smallGlyph} color={color[tone]} />}
       <Text size={textSize} weight="medium" tone={tone} centered style={styles.text}>

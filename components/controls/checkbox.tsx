@@ -21,15 +21,17 @@ export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
 interface CheckboxProps {
   label: string;
   isChecked: boolean;
+  disabled?: boolean;
   onChange(isChecked: boolean): unknown;
 }
 
-export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
+export function Checkbox({ label, isChecked, disabled, onChange }: CheckboxProps): ReactNode {
   return (
     <Tappable
       role="checkbox"
       label={label}
       aria-checked={isChecked}
+      disabled={disabled}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >

@@ -1,57 +1,65 @@
 import { observer } from 'mobx-react';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, MD3LightTheme, ThemeProvider } from 'react-native-paper';
 import { useEscape } from '../../hooks/use-escape';
 import { useAppState } from '../../state/context';
-import type { DialogChoice, DialogRequest } from '../../state/dialogs';
+import type { ChoicesRequest, DialogRequest } from '../../state/dialogs';
 import { color, radius, size, space } from '../../styles/theme';
 import { Button } from '../controls/button';
+import { Checkbox } from '../controls/checkbox';
 import { Text, Title } from '../controls/text';
 import { AboveKeyboard } from '../layout/above-keyboard';
+import { Banner } from '../layout/banner';
 import { Settling } from '../layout/settling';
 import { StoreNameForm } from './store-name-form';
 
 const paperTheme = { ...MD3LightTheme, colors: { ...MD3LightTheme.colors, backdrop: color.scrim } };
 
-function OpenDialog({ request }: { request: DialogRequest }): ReactNode {
-  const { t } = useTranslation();
+const Choices = observer(function Choices({ request: { message, checkbox, choices } }: { request: ChoicesRequest }) {
   const { dialogs } = useAppState();
-  useEscape(dialogs.close);
-  const choose = (choice: DialogChoice): void => {
-    dialogs.close();
-    choice.run();
-  };
+  const { running, failure, isChecked } = dialogs;
   return (
-    <Dialog visible onDismiss={dialogs.close} style={styles.card}>
+    <>
+      {!!message && <Text>{message}</Text>}
+      {checkbox && (
+        <Checkbox label={checkbox.label} isChecked={isChecked} disabled={!!running} onChange={dialogs.setChecked} />
+      )}
+      {failure && <Banner text={failure} />}
+      {choices.map((choice) => (
+        <Button
+          key={choice.label}
+          label={choice.label}
+          look={choice.danger ? 'danger' : 'secondary'}
+          isBusy={choice === running}
+          disabled={!!running}
+          onPress={() => dialogs.choose(choice)}
+        />
+      ))}
+    </>
+  );
+});
+
+const OpenDialog = observer(function OpenDialog({ request }: { request: DialogRequest }) {
+  const { t } = useTranslation();
+  const { cancel, running } = useAppState().dialogs;
+  useEscape(cancel);
+  return (
+    <Dialog visible onDismiss={cancel} style={styles.card}>
       <ScrollView
         role="dialog"
         aria-label={request.title}
+        aria-busy={!!running}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
         <Title>{request.title}</Title>
-        {request.kind === 'store-name' ? (
-          <StoreNameForm {...request} />
-        ) : (
-          <>
-            {!!request.message && <Text>{request.message}</Text>}
-            {request.choices.map((choice) => (
-              <Button
-                key={choice.label}
-                label={choice.label}
-                look={choice.danger ? 'danger' : 'secondary'}
-                onPress={() => choose(choice)}
-              />
-            ))}
-          </>
-        )}
-        <Button label={t('common.cancel')} look="plain" bulk="small" onPress={dialogs.close} />
+        {request.kind === 'store-name' ? <StoreNameForm request={request} /> : <Choices request={request} />}
+        <Button label={t('common.cancel')} look="plain" bulk="small" disabled={!!running} onPress={cancel} />
       </ScrollView>
     </Dialog>
   );
-}
+});
 
 /** Shows the open menu, question or prompt above every screen. */
 export const DialogHost = observer(function DialogHost() {

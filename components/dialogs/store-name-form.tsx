@@ -9,7 +9,7 @@ import { TextField } from '../../state/text-field';
 import { Button } from '../controls/button';
 import { FieldInput } from '../controls/input';
 
-export const StoreNameForm = observer(function StoreNameForm(request: StoreNameRequest) {
+export const StoreNameForm = observer(function StoreNameForm({ request }: { request: StoreNameRequest }) {
   const { t } = useTranslation();
   const { dialogs } = useAppState();
   const [name] = useState(() => new TextField(request.initial, { limit: LIMITS.storeName, required: true }));
@@ -17,7 +17,10 @@ export const StoreNameForm = observer(function StoreNameForm(request: StoreNameR
   const refuse = (reason: string): void => setRefusal({ text: name.text, reason });
   const submit = (): void => {
     if (name.error) return refuse(name.error);
-    request.save(name.value).then(dialogs.close, (error: unknown) => refuse(explain(error)));
+    request.save(name.value).then(
+      () => dialogs.finish(request),
+      (error: unknown) => refuse(explain(error)),
+    );
   };
   // An empty field is not an error until it is submitted.
   const error = refusal?.text === name.text ? refusal.reason : name.value && name.error;

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../core/lexicon/aisles';
@@ -18,6 +19,8 @@ interface ItemFieldsProps {
   onSave(): unknown;
   onCancel(): void;
   onDelete(): unknown;
+  /** Drawn under the store picker. */
+  children?: ReactNode;
 }
 
 const StorePicker = observer(function StorePicker({ form }: { form: ItemForm }) {
@@ -40,7 +43,13 @@ const AislePicker = observer(function AislePicker({ form }: { form: ItemForm }) 
 });
 
 /** The card that edits an item, on the page and in the review strip. */
-export const ItemFields = observer(function ItemFields({ form, onSave, onCancel, onDelete }: ItemFieldsProps) {
+export const ItemFields = observer(function ItemFields({
+  form,
+  onSave,
+  onCancel,
+  onDelete,
+  children,
+}: ItemFieldsProps) {
   const { t } = useTranslation();
   const isStacked = useTextScale() >= LARGE_TEXT;
   useEscape(onCancel);
@@ -58,6 +67,7 @@ export const ItemFields = observer(function ItemFields({ form, onSave, onCancel,
         <FieldInput label={t('item.amount')} field={form.amount} frameStyle={!isStacked && styles.amount} {...field} />
       </View>
       <StorePicker form={form} />
+      {children}
       <AislePicker form={form} />
       <View style={styles.actions}>
         <IconButton label={t('item.delete')} glyph="trash" tone="danger" isRound onPress={onDelete} />
