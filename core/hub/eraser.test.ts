@@ -1,5 +1,5 @@
 import { sharedGrocer } from '../testing/household';
-import { settle } from '../sync/testing/virtual-time';
+import { settle } from '../testing/virtual-time';
 
 /** Stops a share of 1,000 items on a server whose writes fail once the erasing has begun. */
 async function interruptedErase() {

@@ -1,6 +1,6 @@
 import { isChange } from '../wire/change-schema';
 import { ApiError } from '../wire/errors';
-import { randomId } from '../wire/ids';
+import { randomId } from '../model/ids';
 import { inviteLink } from '../wire/invite';
 import { isId, readAccept, readCreate, readLeave, readPull, readPush, readStop, readToken } from '../wire/requests';
 import type { AcceptReply, Changes, CreateReply, DoneReply, PreviewReply, PushReply } from '../wire/types';

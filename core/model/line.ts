@@ -1,5 +1,5 @@
-import { nameKey } from '../lexicon';
 import { AISLES, type Aisle, type Category } from '../lexicon/aisles';
+import { nameKey } from '../lexicon/keys';
 import type { Item, ItemDetails, Place, Store } from './types';
 
 export function placeOf({ notebookId, id }: Store): Place {

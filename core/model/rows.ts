@@ -42,7 +42,7 @@ export interface StoreRow extends Stamped<StoreFields> {
   mergedInto: string | null;
 }
 
-/** Loses to every real stamp. */
+/** The stamp of a field that was never set. It loses to every real stamp. */
 const NEVER: Stamp = [0, ''];
 
 /** In place of a move's stamp, it says that the server erased the item with its share, and that nobody deleted it. */

@@ -1,21 +1,23 @@
-import { Api } from '../sync/api';
-import { adoptCopy, discardCopy } from '../sync/copies';
-import { Courier } from '../sync/courier';
-import { checkIdentity, startAfresh } from '../sync/identity';
-import { addItems, editItems, tick, untick } from '../sync/item-actions';
-import { Ledger } from '../sync/ledger';
-import { requireWritable } from '../sync/places';
+import { adoptCopy, discardCopy } from '../local/copies';
+import { Database } from '../local/database';
+import { checkIdentity, resetDevice } from '../local/device';
+import { HistoryCleaner } from '../local/history-cleaner';
+import { addItems, editItems, tick, untick } from '../local/items';
+import { requireWritable } from '../local/places';
+import { addStore, deleteStore, editStore } from '../local/stores';
+import { UndoableDeletes } from '../local/undo';
 import type { Clock, Http, RandomBytes, Sql } from '../model/ports';
-import { renameMe, Sharing } from '../sync/sharing';
-import { addStore, deleteStore, editStore } from '../sync/store-actions';
-import { Sweeper } from '../sync/sweeper';
-import { Trash } from '../sync/trash';
-import type { Replica } from '../sync/types';
+import { Api } from '../sync/api';
+import { renameMe, Sharing } from '../sync/sharing/index';
+import { Syncer } from '../sync/syncer';
+import type { Replica } from './types';
 
-export { hasLists } from '../storage/migrations';
-export { Problem } from '../sync/problem';
-export { UNDO_MS } from '../sync/timing';
-export type * from '../sync/types';
+export type * from '../local/types';
+export { UNDO_MS } from '../local/undo';
+export { hasLists } from '../local/migrations';
+export { Problem, type ProblemCode } from '../model/problem';
+export type { Destination, Invite } from '../model/types';
+export type { Replica } from './types';
 
 interface ReplicaParts {
   sql: Sql;
@@ -28,63 +30,63 @@ interface ReplicaParts {
 
 /** Rejects with `newer-database`, having changed nothing, if a later version of the app has used this database. */
 export async function openReplica({ sql, http, clock, randomBytes, identity }: ReplicaParts): Promise<Replica> {
-  const ledger = await Ledger.open({ sql, clock, randomBytes }, (draft) => checkIdentity(draft, identity.fingerprint));
+  const db = await Database.open({ sql, clock, randomBytes }, (tx) => checkIdentity(tx, identity.fingerprint));
   const api = new Api(http);
-  const courier = new Courier(ledger, api, clock);
-  const sharing = new Sharing(ledger, api, courier);
-  const trash = new Trash(ledger, clock);
-  const sweeper = new Sweeper(ledger, clock);
+  const syncer = new Syncer(db, api, clock);
+  const sharing = new Sharing(db, api, syncer);
+  const deletes = new UndoableDeletes(db, clock);
+  const cleaner = new HistoryCleaner(db, clock);
 
-  await trash.empty();
-  ledger.onCommit = () => {
-    courier.nudge();
-    sweeper.nudge();
+  await deletes.expireAll();
+  db.onCommit = () => {
+    syncer.sendSoon();
+    cleaner.resume();
   };
-  ledger.onCommit();
+  db.onCommit();
 
   return {
-    snapshot: () => ledger.snapshot(),
-    subscribe: (listener) => ledger.subscribe(listener),
+    snapshot: () => db.snapshot(),
+    subscribe: (listener) => db.subscribe(listener),
 
-    addItems: (items, onceKey) => ledger.transact((draft) => addItems(draft, items, onceKey)),
-    editItems: (ids, changes) => ledger.transact((draft) => editItems(draft, ids, changes)),
-    tick: (ids) => ledger.transact((draft) => tick(draft, ids)),
-    untick: (ids) => ledger.transact((draft) => untick(draft, ids)),
-    deleteItems: (ids) => trash.put(ids),
-    undoDelete: (undoId) => trash.undo(undoId),
+    addItems: (items, onceKey) => db.transact((tx) => addItems(tx, items, onceKey)),
+    editItems: (ids, changes) => db.transact((tx) => editItems(tx, ids, changes)),
+    tick: (ids) => db.transact((tx) => tick(tx, ids)),
+    untick: (ids) => db.transact((tx) => untick(tx, ids)),
+    deleteItems: (ids) => deletes.hide(ids),
+    undoDelete: (undoId) => deletes.undo(undoId),
 
-    addStore: (notebookId, name) => ledger.transact((draft) => addStore(draft, notebookId, name)),
-    editStore: (id, changes) => ledger.transact((draft) => editStore(draft, id, changes)),
-    deleteStore: (id) => ledger.transact((draft) => deleteStore(draft, id)),
+    addStore: (notebookId, name) => db.transact((tx) => addStore(tx, notebookId, name)),
+    editStore: (id, changes) => db.transact((tx) => editStore(tx, id, changes)),
+    deleteStore: (id) => db.transact((tx) => deleteStore(tx, id)),
 
     share: (storeId, memberName) => sharing.share(storeId, memberName),
     previewInvite: (invite) => sharing.previewInvite(invite),
     accept: (invite, options) => sharing.accept(invite, options),
-    renameMe: (memberName) => ledger.transact((draft) => renameMe(draft, memberName)),
+    renameMe: (memberName) => db.transact((tx) => renameMe(tx, memberName)),
     leave: (shareId) => sharing.leave(shareId),
     stopSharing: (shareId) => sharing.stop(shareId),
     setIntake: (notebookId) =>
-      ledger.transact((draft) => {
-        requireWritable(draft, { notebookId, storeId: null });
-        draft.device = { ...draft.device, intakeId: notebookId };
+      db.transact((tx) => {
+        requireWritable(tx, { notebookId, storeId: null });
+        tx.device = { ...tx.device, intakeId: notebookId };
       }),
-    adoptCopy: (notebookId) => ledger.transact((draft) => adoptCopy(draft, notebookId)),
-    discardCopy: (notebookId) => ledger.transact((draft) => discardCopy(draft, notebookId)),
+    adoptCopy: (notebookId) => db.transact((tx) => adoptCopy(tx, notebookId)),
+    discardCopy: (notebookId) => db.transact((tx) => discardCopy(tx, notebookId)),
 
-    pull: (notebookId, { wait, signal }) => courier.pull(notebookId, wait, signal),
-    flush: () => courier.flush(),
+    pull: (notebookId, { wait, signal }) => syncer.pull(notebookId, wait, signal),
+    flush: () => syncer.flush(),
 
-    memo: (key) => ledger.read().memos.get(key),
-    saveMemo: (key, value) => ledger.transact((draft) => draft.memos.set(key, value)),
+    memo: (key) => db.read().memos.get(key),
+    saveMemo: (key, value) => db.transact((tx) => tx.memos.set(key, value)),
 
     // With no fingerprint, the next start adopts whichever token the app has by then.
-    erase: () => ledger.transact((draft) => startAfresh(draft, null)),
+    erase: () => db.transact((tx) => resetDevice(tx, null)),
     close() {
-      trash.close();
-      sweeper.close();
-      courier.close();
+      deletes.close();
+      cleaner.close();
+      syncer.close();
       api.close();
-      return ledger.close();
+      return db.close();
     },
   };
 }

@@ -1,4 +1,8 @@
 import type { Change } from '../model/changes';
+import { LIMITS } from '../model/limits';
+import type { Http, HttpRequest } from '../model/ports';
+import { Problem, type ProblemCode } from '../model/problem';
+import type { Invite } from '../model/types';
 import type { ErrorCode } from '../wire/errors';
 import { errorCodeOf, isReply, type ReplyKind } from '../wire/replies';
 import type {
@@ -13,11 +17,8 @@ import type {
   PushReply,
   PushRequest,
 } from '../wire/types';
-import type { Http, HttpRequest } from '../model/ports';
-import { Problem } from './problem';
-import type { Invite, ProblemCode } from './types';
 
-/** Anything else, a 429 and a 5xx included, is tried again later, like no reply at all. */
+/** The errors that a person is told of. Any other, a 429 or a 5xx included, counts as being offline. */
 const PROBLEMS: Partial<Record<ErrorCode, ProblemCode>> = {
   invalid: 'invalid',
   unauthorized: 'unauthorized',
@@ -107,4 +108,16 @@ export class Api {
       request.signal?.removeEventListener('abort', abort);
     }
   }
+}
+
+/** A character takes up to three bytes, and the cursor needs some room too. */
+const BATCH_CHARACTERS = LIMITS.pushBytes / 4;
+
+/** How many of these changes, from the first, fit in one push. */
+export function batchLength(changes: readonly Change[]): number {
+  let characters = 0;
+  return changes.slice(0, LIMITS.pushChanges).filter((change) => {
+    characters += JSON.stringify(change).length;
+    return characters <= BATCH_CHARACTERS;
+  }).length;
 }

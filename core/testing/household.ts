@@ -4,9 +4,8 @@ import type { Item, Place, Share } from '../model/types';
 import { openNodeSql } from './node-sql';
 import { parseInvite } from '../wire/invite';
 import type { Http, HttpReply, HttpRequest } from '../model/ports';
-import { openReplica } from '../replica';
-import type { Destination, NewItem, Notice, Replica, Update } from '../sync/types';
-import { VirtualTime } from '../sync/testing/virtual-time';
+import { openReplica, type Destination, type NewItem, type Notice, type Replica, type Update } from '../replica';
+import { VirtualTime } from './virtual-time';
 
 export function newItem(name: string, destination: Destination, amount: string | null = null): NewItem {
   return { name, amount, category: 'other', iconKey: 'bag', destination };

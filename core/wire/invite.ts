@@ -1,4 +1,4 @@
-import type { Invite } from '../sync/types';
+import type { Invite } from '../model/types';
 
 const LINK =
   /(https?:\/\/(?:[\w.-]+|\[[\da-f:]+\])(?::\d+)?)\/join\/([\w-]{8,64})\/?(?:\?[^\s#]*)?(?:#|%23)([\da-f]{32})(?![\da-z])/i;

@@ -1,4 +1,4 @@
-import { Lane } from '../../sync/lane';
+import { SerialQueue } from '../../model/serial-queue';
 import type { ItemRecord, NotebookRecord, NotebookWriter, Repository, ShareRecord, StoreRecord } from '../types';
 
 interface Tables {
@@ -52,7 +52,7 @@ function writerOn(tables: Tables, epoch: string): NotebookWriter {
 export class MemoryRepository implements Repository {
   private notebooks = new Map<string, Tables>();
   private epoch = '';
-  private readonly lane = new Lane();
+  private readonly writes = new SerialQueue();
 
   async startEpoch(epoch: string): Promise<void> {
     this.epoch = epoch;
@@ -73,7 +73,7 @@ export class MemoryRepository implements Repository {
   }
 
   write<Result>(notebookId: string, work: (notebook: NotebookWriter) => Promise<Result>): Promise<Result> {
-    return this.lane.run(async () => {
+    return this.writes.run(async () => {
       const tables = copyOf(this.notebooks.get(notebookId));
       const result = await work(writerOn(tables, this.epoch));
       if (tables.notebook) this.notebooks.set(notebookId, tables);

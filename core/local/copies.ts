@@ -1,0 +1,61 @@
+import { LIMITS } from '../model/limits';
+import { Problem } from '../model/problem';
+import { covers } from '../model/scope';
+import { copyItem, deleteItem } from './item-rows';
+import { addNotebook, hiddenIds, isShared, liveStores, openItems, placeOf, requireRoom, sharedScope } from './places';
+import type { ItemRecord } from './records';
+import { deleteStore, ensureStore } from './stores';
+import type { Transaction } from './transaction';
+
+/** Copies the stores that `takes` picks, and with null All, into another notebook. Returns what it copied from. */
+export function copyLists(
+  tx: Transaction,
+  fromId: string,
+  intoId: string,
+  takes: (storeId: string | null) => boolean = () => true,
+): { storeIds: string[]; items: ItemRecord[] } {
+  const homes = new Map<string | null, string>();
+  const stores = liveStores(tx, fromId).filter(({ id }) => takes(id));
+  for (const { id, fields } of stores) {
+    const home = ensureStore(tx, intoId, fields.name, fields.aisleOrder);
+    homes.set(id, home);
+    tx.notices.push({ kind: 'store-merged', fromId: id, intoId: home });
+  }
+  const hidden = hiddenIds(tx);
+  const items = openItems(tx, fromId).filter((item) => takes(placeOf(tx, item).storeId) && !hidden.has(item.row.id));
+  for (const item of items) {
+    copyItem(tx, item.row, { notebookId: intoId, storeId: homes.get(placeOf(tx, item).storeId) ?? null });
+  }
+  return { storeIds: stores.map(({ id }) => id), items };
+}
+
+/** Moves the phone's unshared lists into a joined notebook. What the server has no room for comes back refused. */
+export function bringOwnLists(tx: Transaction, intoId: string): void {
+  const { ownId } = tx.device;
+  const shared = sharedScope(tx, ownId);
+  const { storeIds, items } = copyLists(tx, ownId, intoId, (storeId) => !covers(shared, storeId));
+  for (const item of items) deleteItem(tx, item);
+  for (const id of storeIds) deleteStore(tx, id);
+}
+
+/** Keeps items that the server will not have: in the phone's own All, or in a copy if others can see that. */
+export function keepPrivately(tx: Transaction, items: readonly ItemRecord[]): void {
+  if (items.length === 0) return;
+  const { ownId } = tx.device;
+  const isPrivate = !isShared(tx, { notebookId: ownId, storeId: null });
+  const notebookId = isPrivate ? ownId : addNotebook(tx, tx.newId(), 'copy', null);
+  for (const { row } of items) copyItem(tx, row, { notebookId, storeId: null });
+}
+
+export function discardCopy(tx: Transaction, notebookId: string): void {
+  if (tx.notebooks.get(notebookId)?.kind !== 'copy') throw new Problem('not-allowed');
+  tx.eraseNotebook(notebookId);
+}
+
+export function adoptCopy(tx: Transaction, notebookId: string): void {
+  const { ownId } = tx.device;
+  copyLists(tx, notebookId, ownId);
+  discardCopy(tx, notebookId);
+  requireRoom(tx, ownId);
+  if (liveStores(tx, ownId).length > LIMITS.stores) throw new Problem('too-many-stores');
+}

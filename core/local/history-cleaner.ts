@@ -1,0 +1,42 @@
+import type { Clock } from '../model/ports';
+import { isStub, stubOf } from '../model/rows';
+import type { Database } from './database';
+import type { Transaction } from './transaction';
+
+/** Few enough that a tick hardly waits for a batch. */
+const BATCH_ROWS = 250;
+const PAUSE_MS = 20;
+
+async function cleanBatch(tx: Transaction): Promise<void> {
+  const { sweptTo } = tx.device;
+  if (sweptTo === null) return;
+  const { orphans, end } = await tx.readOrphans(sweptTo, BATCH_ROWS);
+  for (const item of orphans) if (!isStub(item.row)) tx.items.set(item.row.id, { ...item, row: stubOf(item.row) });
+  tx.device = { ...tx.device, sweptTo: end };
+}
+
+/**
+ * Clears the text of the finished items of a notebook that has left the phone, a batch at a time. Their ticks stay,
+ * so that none of them comes back if the person joins again.
+ */
+export class HistoryCleaner {
+  private cancel: (() => void) | null = null;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Called after every commit, a batch's own included. A batch that fails waits for the next. */
+  resume(): void {
+    if (this.cancel || this.db.read().device.sweptTo === null) return;
+    this.cancel = this.clock.after(PAUSE_MS, () => {
+      this.cancel = null;
+      this.db.transact(cleanBatch).catch(() => {});
+    });
+  }
+
+  close(): void {
+    this.cancel?.();
+  }
+}

@@ -1,0 +1,107 @@
+import { LIMITS } from '../model/limits';
+import { timeToBeat } from '../model/merge';
+import { Problem } from '../model/problem';
+import { reduceItem } from '../model/reducer';
+import { isOpen, newItemRow, type ItemFields } from '../model/rows';
+import { optionalText, requiredText } from '../model/text';
+import type { Destination, ItemDetails, Place } from '../model/types';
+import { changeItem, copyItem, createItem, deleteItem, matchItemToPlace, offerAgain } from './item-rows';
+import { isMe, isShared, placeOf, requireRoom, requireWritable, resolvePlace } from './places';
+import type { ItemRecord } from './records';
+import { addStore } from './stores';
+import type { Transaction } from './transaction';
+import type { NewItem } from './types';
+
+const REMEMBERED_ONCE_KEYS = 200;
+
+function writablePlace(tx: Transaction, destination: Destination): Place {
+  const { notebookId } = destination;
+  if ('newStore' in destination) return { notebookId, storeId: addStore(tx, notebookId, destination.newStore) };
+  const place = resolvePlace(tx, notebookId, destination.storeId);
+  requireWritable(tx, place);
+  return place;
+}
+
+/** The items that are still open. Someone else may have finished the rest a moment ago, which is no error. */
+export function stillOpen(tx: Transaction, ids: readonly string[]): ItemRecord[] {
+  const records = [...new Set(ids)].flatMap((id) => tx.items.get(id) ?? []).filter(({ row }) => isOpen(row));
+  if (records.some(({ notebookId }) => tx.notebooks.get(notebookId)?.kind === 'copy')) throw new Problem('not-allowed');
+  return records;
+}
+
+export function addItems(tx: Transaction, items: readonly NewItem[], onceKey?: string): void {
+  if (onceKey !== undefined) {
+    const { onceKeys } = tx.device;
+    if (onceKeys.includes(onceKey)) return;
+    tx.device = { ...tx.device, onceKeys: [...onceKeys, onceKey].slice(-REMEMBERED_ONCE_KEYS) };
+  }
+  if (items.length > LIMITS.openItems) throw new Problem('too-many-items');
+  for (const { destination, category, iconKey, ...item } of items) {
+    const name = requiredText(item.name, LIMITS.itemName);
+    const amount = optionalText(item.amount, LIMITS.amount);
+    const { notebookId, storeId } = writablePlace(tx, destination);
+    createItem(tx, notebookId, newItemRow(tx.newId(), { storeId, name, amount, category, iconKey }, tx.newStamp()));
+  }
+  for (const notebookId of new Set(items.map((item) => item.destination.notebookId))) requireRoom(tx, notebookId);
+}
+
+/** An edit names only the fields that differ, so that saving an editor does not undo a partner's change to another field. */
+function differences(held: ItemFields, wanted: Partial<ItemDetails>): Partial<ItemFields> {
+  const fields: Partial<ItemFields> = {};
+  const name = wanted.name === undefined ? held.name : requiredText(wanted.name, LIMITS.itemName);
+  const amount = wanted.amount === undefined ? held.amount : optionalText(wanted.amount, LIMITS.amount);
+  if (name !== held.name) fields.name = name;
+  if (amount !== held.amount) fields.amount = amount;
+  // A new name's aisle and picture win or lose together with it.
+  for (const key of ['category', 'iconKey'] as const) {
+    if (wanted[key] !== undefined && (fields.name || wanted[key] !== held[key])) fields[key] = wanted[key];
+  }
+  return fields;
+}
+
+export function editItems(
+  tx: Transaction,
+  ids: readonly string[],
+  wanted: Partial<ItemDetails> & { place?: Place },
+): void {
+  const target = wanted.place && writablePlace(tx, wanted.place);
+  const records = stillOpen(tx, ids);
+  for (const record of records) {
+    const { row } = record;
+    const from = placeOf(tx, record);
+    const to = target ?? from;
+    const fields = differences(row.fields, wanted);
+    if (to.storeId !== from.storeId) fields.storeId = to.storeId;
+    const edit = { op: 'edit-item', id: row.id, fields, at: timeToBeat(row, fields, tx.now()) } as const;
+
+    if (to.notebookId === from.notebookId && isShared(tx, to) === record.isShared) {
+      changeItem(tx, record, edit);
+    } else {
+      // The old place has another audience, who must not see the edit, so the item is deleted there and added here.
+      copyItem(tx, reduceItem(row, edit, tx.device.memberId) ?? row, to);
+      deleteItem(tx, record);
+    }
+  }
+  if (target && records.some(({ notebookId }) => notebookId !== target.notebookId)) requireRoom(tx, target.notebookId);
+}
+
+export function tick(tx: Transaction, ids: readonly string[]): void {
+  for (const record of stillOpen(tx, ids)) {
+    const earlier = record.row.ticks.find(([by]) => by === tx.device.memberId)?.[1] ?? 0;
+    changeItem(tx, record, { op: 'tick', id: record.row.id, at: Math.max(tx.now(), earlier + 1) });
+  }
+}
+
+export async function untick(tx: Transaction, ids: readonly string[]): Promise<void> {
+  await tx.loadItems(ids);
+  for (const id of ids) {
+    const record = tx.items.get(id);
+    const mine = record?.row.ticks.find(([by, , withdrawn]) => isMe(tx, by) && !withdrawn);
+    if (!record || !mine) continue;
+    // Nobody else knows of a private tick, which may date from before the phone had a member id.
+    if (record.isShared) changeItem(tx, record, { op: 'untick', id, at: mine[1] });
+    else tx.items.set(id, { ...record, row: { ...record.row, ticks: [] } });
+    matchItemToPlace(tx, id);
+    if (record.isShared) offerAgain(tx, id);
+  }
+}

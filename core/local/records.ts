@@ -1,0 +1,97 @@
+import type { Change } from '../model/changes';
+import type { ItemRow, StoreRow } from '../model/rows';
+import type { ShareInfo } from '../wire/types';
+
+// These are stored as JSON, so a change to their shape needs a migration.
+
+export interface DeviceRecord {
+  ownId: string;
+  intakeId: string;
+  /** A hash of the member token, by which a database that was restored without it is noticed. */
+  fingerprint: string | null;
+  /** Empty until the phone first shares or joins. */
+  memberId: string;
+  namedAt: number;
+  /** The server's time less the phone's. */
+  clockOffset: number;
+  serverEpoch: string | null;
+  /** How far the text of finished items has been cleared since a notebook left the phone, or null when it all has. */
+  sweptTo: number | null;
+  /** The latest keys given to `addItems`. */
+  onceKeys: readonly string[];
+}
+
+export interface HeldShare extends ShareInfo {
+  inviteLink: string;
+}
+
+export interface NotebookRecord {
+  id: string;
+  kind: 'own' | 'joined' | 'copy';
+  ownerName: string | null;
+  position: number;
+  /** Null exactly when there are no shares. */
+  cursor: string | null;
+  shares: readonly HeldShare[];
+}
+
+export interface StoreRecord {
+  notebookId: string;
+  row: StoreRow;
+}
+
+/** A shared row is the server's last state with the queue replayed on top. */
+export interface ItemRecord {
+  notebookId: string;
+  /** Whether the server has, or is about to get, a row with this id. */
+  isShared: boolean;
+  row: ItemRow;
+}
+
+export interface PendingChange {
+  seq: number;
+  notebookId: string;
+  change: Change;
+  /** For a move, where the item was. */
+  from?: string | null;
+}
+
+interface UndoEntry {
+  id: string;
+  itemIds: readonly string[];
+}
+
+/** A Leave or a Stop for the server. It is kept after it is sent, because a restore from a backup undoes it. */
+export interface Exit {
+  shareId: string;
+  notebookId: string;
+  kind: 'leave' | 'stop';
+  /** A cursor at which the server had every tick that the phone has, if there is one. */
+  since: string | null;
+  at: number;
+  isDue: boolean;
+}
+
+/** Each table's record, by the table's name. */
+export interface Records {
+  device: DeviceRecord;
+  notebooks: NotebookRecord;
+  stores: StoreRecord;
+  items: ItemRecord;
+  pending_changes: PendingChange;
+  undo_entries: UndoEntry;
+  farewells: Exit;
+  memos: unknown;
+}
+
+export type TableName = keyof Records;
+
+/** Everything in the database but the finished items. */
+export type Tables = { [Name in TableName]: Map<string, Records[Name]> };
+
+export interface Writes {
+  /** Whether to delete every finished item, before the other writes. */
+  forgetsHistory: boolean;
+  /** A record, or undefined to delete it. */
+  tables: { [Name in TableName]: ReadonlyMap<string, Records[Name] | undefined> };
+}

@@ -1,0 +1,148 @@
+import { packItem, unpackItem, type PackedItem } from '../model/packed';
+import type { Sql, SqlValue } from '../model/ports';
+import { Problem } from '../model/problem';
+import { isOpen } from '../model/rows';
+import type { ItemRecord, TableName, Tables, Writes } from './records';
+
+// In a browser each call, and each row of its result, crosses to a worker. So a read is one call that gives one text.
+
+type StoredItem = [notebookId: string, isShared: 0 | 1, item: PackedItem];
+
+const PLAIN_TABLES = [
+  'device',
+  'notebooks',
+  'stores',
+  'pending_changes',
+  'undo_entries',
+  'farewells',
+  'memos',
+] as const satisfies readonly TableName[];
+
+function itemsWhere(condition: string): string {
+  const item = `'[' || json_quote(notebook_id) || ',' || is_shared || ',' || data || ']'`;
+  return `SELECT '[' || coalesce(group_concat(${item}), '') || ']' AS json FROM items WHERE ${condition}`;
+}
+
+function wholeTable(name: string): string {
+  return `SELECT '[' || coalesce(group_concat('[' || json_quote(id) || ',' || data || ']'), '') || ']' FROM ${name}`;
+}
+
+function parseItems(json = '[]'): ItemRecord[] {
+  return (JSON.parse(json) as StoredItem[]).map((stored) => ({
+    notebookId: stored[0],
+    isShared: stored[1] === 1,
+    row: unpackItem(stored[2]),
+  }));
+}
+
+export async function readTables(sql: Sql): Promise<Tables> {
+  const columns = PLAIN_TABLES.map((name) => `(${wholeTable(name)}) AS ${name}`);
+  const query = `SELECT ${columns.join()}, (${itemsWhere('is_open = 1')}) AS items`;
+  const [row] = await sql.all<Record<TableName, string>>(query, []);
+  const plain = PLAIN_TABLES.map((name) => [name, new Map(JSON.parse(row?.[name] ?? '[]') as [string, unknown][])]);
+  const items = new Map(parseItems(row?.items).map((item) => [item.row.id, item]));
+  return { ...(Object.fromEntries(plain) as Omit<Tables, 'items'>), items };
+}
+
+async function readItems(sql: Sql, condition: string, ...params: SqlValue[]): Promise<ItemRecord[]> {
+  const [row] = await sql.all<{ json: string }>(itemsWhere(condition), params);
+  return parseItems(row?.json);
+}
+
+export function readItemsById(sql: Sql, ids: readonly string[]): Promise<ItemRecord[]> {
+  return readItems(sql, 'id IN (SELECT value FROM json_each(?))', JSON.stringify(ids));
+}
+
+/** Includes finished items, so it scans the whole table. */
+export function readSharedItems(sql: Sql, notebookId: string): Promise<ItemRecord[]> {
+  return readItems(sql, 'notebook_id = ? AND is_shared = 1', notebookId);
+}
+
+/** Looks at the next `count` rows for those whose notebook has gone. `end` is where to go on from, if anywhere. */
+export async function readOrphans(
+  sql: Sql,
+  after: number,
+  count: number,
+): Promise<{ orphans: ItemRecord[]; end: number | null }> {
+  const [last] = await sql.all<{ n: number }>(
+    'SELECT rowid AS n FROM items WHERE rowid > ? ORDER BY rowid LIMIT 1 OFFSET ?',
+    [after, count - 1],
+  );
+  const condition = 'rowid > ? AND rowid <= ? AND notebook_id NOT IN (SELECT id FROM notebooks)';
+  return { orphans: await readItems(sql, condition, after, last?.n ?? Number.MAX_SAFE_INTEGER), end: last?.n ?? null };
+}
+
+export async function inTransaction(sql: Sql, work: () => Promise<void>): Promise<void> {
+  try {
+    await sql.exec('BEGIN IMMEDIATE');
+    await work();
+    await sql.exec('COMMIT');
+  } catch (cause) {
+    // After some errors, a full disk among them, SQLite has rolled back already and refuses to do it again.
+    await sql.exec('ROLLBACK').catch(() => {});
+    throw new Problem('save-failed', { cause });
+  }
+}
+
+/** A statement takes its rows as one JSON array, so a transaction costs the same few calls however many rows it has. */
+interface Statement {
+  text: string;
+  params?: readonly SqlValue[];
+  rows: unknown[];
+}
+
+const PUT_ITEMS = `REPLACE INTO items (notebook_id, is_shared, is_open, id, data)
+  SELECT ?, ?, ?, value ->> 0, value FROM json_each(?)`;
+
+function deletions(name: string): Statement {
+  return { text: `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`, rows: [] };
+}
+
+function plainStatements(name: string, records: ReadonlyMap<string, unknown>): Statement[] {
+  const deleted = deletions(name);
+  const put: Statement = {
+    text: `REPLACE INTO ${name} (id, data) SELECT value ->> 0, value -> 1 FROM json_each(?)`,
+    rows: [],
+  };
+  records.forEach((record, id) => (record === undefined ? deleted.rows.push(id) : put.rows.push([id, record])));
+  return [deleted, put];
+}
+
+/** Items that agree in the other columns share a statement, which spares SQLite picking those out of each row. */
+function itemStatements(records: ReadonlyMap<string, ItemRecord | undefined>): Statement[] {
+  const deleted = deletions('items');
+  const byNotebook = new Map<string, Statement[]>();
+  records.forEach((record, id) => {
+    if (!record) return deleted.rows.push(id);
+    const { notebookId, isShared, row } = record;
+    const puts = byNotebook.get(notebookId) ?? [];
+    byNotebook.set(notebookId, puts);
+    const shared = Number(isShared);
+    const open = Number(isOpen(row));
+    (puts[2 * shared + open] ??= { text: PUT_ITEMS, params: [notebookId, shared, open], rows: [] }).rows.push(
+      packItem(row),
+    );
+  });
+  return [deleted, ...[...byNotebook.values()].flat()];
+}
+
+function statementsFor({ tables }: Writes): Statement[] {
+  const plain = PLAIN_TABLES.filter((name) => tables[name].size > 0).flatMap((name) =>
+    plainStatements(name, tables[name]),
+  );
+  return [...itemStatements(tables.items), ...plain].filter(({ rows }) => rows.length > 0);
+}
+
+/** Writes everything, or rejects with `save-failed` having written nothing. */
+export async function save(sql: Sql, writes: Writes): Promise<void> {
+  const statements = statementsFor(writes);
+  const run = async (): Promise<void> => {
+    if (writes.forgetsHistory) await sql.exec('DELETE FROM items WHERE is_open = 0');
+    for (const { text, params = [], rows } of statements) await sql.run(text, [...params, JSON.stringify(rows)]);
+  };
+  if (statements.length > 1 || writes.forgetsHistory) return inTransaction(sql, run);
+  // One statement is a transaction by itself.
+  await run().catch((cause: unknown) => {
+    throw new Problem('save-failed', { cause });
+  });
+}

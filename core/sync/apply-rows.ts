@@ -1,0 +1,97 @@
+import { matchItemToPlace } from '../local/item-rows';
+import type { ItemRecord } from '../local/records';
+import type { Transaction } from '../local/transaction';
+import {
+  isItemChange,
+  isStoreChange,
+  targetOf,
+  type Change,
+  type ItemChange,
+  type StoreChange,
+} from '../model/changes';
+import { mergeMarks, mergeTick } from '../model/merge';
+import { packItem, unpackItem, type PackedItem } from '../model/packed';
+import { reduceItem, reduceStore } from '../model/reducer';
+import { ERASED, isLive, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
+
+// Replies are taken only in order, so the server's fields can simply replace the phone's, with the queue replayed on
+// top. An id that another notebook on this phone has is ignored: no member of one can reach into another.
+
+function queuedByRow<Kind extends ItemChange | StoreChange>(
+  tx: Transaction,
+  notebookId: string,
+  isKind: (change: Change) => change is Kind,
+): Map<string, Kind[]> {
+  const byRow = new Map<string, Kind[]>();
+  for (const { change } of tx.queued(notebookId)) {
+    if (isKind(change)) byRow.set(targetOf(change), [...(byRow.get(targetOf(change)) ?? []), change]);
+  }
+  return byRow;
+}
+
+export function applyStores(
+  tx: Transaction,
+  notebookId: string,
+  stores: readonly StoreRow[],
+  pushed: readonly Change[],
+): void {
+  // A store that was sent and did not come back was refused.
+  const returned = new Set(stores.map(({ id }) => id));
+  for (const change of pushed) {
+    const isRefused = 'store' in change && !returned.has(change.store.id);
+    if (isRefused && notebookId !== tx.device.ownId) tx.stores.delete(change.store.id);
+  }
+  if (stores.length === 0) return;
+
+  const queued = queuedByRow(tx, notebookId, isStoreChange);
+  const { memberId } = tx.device;
+  for (const incoming of stores) {
+    const held = tx.stores.get(incoming.id);
+    if (held && held.notebookId !== notebookId) continue;
+    const changes = queued.get(incoming.id) ?? [];
+    const row = changes.reduce((store, change) => reduceStore(store, change, memberId) ?? store, incoming);
+    tx.stores.set(row.id, { notebookId, row });
+    if (held && isLive(held.row) && row.mergedInto) {
+      tx.notices.push({ kind: 'store-merged', fromId: row.id, intoId: row.mergedInto });
+    }
+  }
+}
+
+/** The owner now has the only text of this ticked item, which an untick that was under way may yet bring back. */
+function keepErased(tx: Transaction, held: ItemRecord, stub: ItemRow): void {
+  const row = stub.ticks.reduce(mergeTick, held.row);
+  tx.items.set(row.id, { ...held, row: { ...row, stamps: { ...row.stamps, storeId: ERASED } } });
+  matchItemToPlace(tx, row.id);
+}
+
+export async function applyItems(
+  tx: Transaction,
+  notebookId: string,
+  items: readonly PackedItem[],
+  pushed: readonly Change[],
+): Promise<void> {
+  if (items.length === 0) return;
+  await tx.loadItems(items.map((item) => item[0]));
+  const queued = queuedByRow(tx, notebookId, isItemChange);
+  const justRestored = new Set(pushed.flatMap((change) => (change.op === 'restore-item' ? targetOf(change) : [])));
+  const { memberId } = tx.device;
+
+  for (const packed of items) {
+    const incoming = unpackItem(packed);
+    const held = tx.items.get(incoming.id);
+    if (held && (held.notebookId !== notebookId || !held.isShared)) continue;
+    if (held && wasErased(incoming) && notebookId === tx.device.ownId && !isStub(held.row)) {
+      keepErased(tx, held, incoming);
+      continue;
+    }
+    const replayed =
+      queued.get(incoming.id)?.reduce((item, change) => reduceItem(item, change, memberId) ?? item, incoming) ??
+      incoming;
+    // Ticks and deletes never go back, whatever the server says. If it has lost some, it is told again.
+    const row = held ? mergeMarks(replayed, held.row) : replayed;
+    tx.items.set(row.id, { notebookId, isShared: true, row });
+    if (row !== replayed && !justRestored.has(row.id)) {
+      tx.enqueue(notebookId, { op: 'restore-item', item: packItem(stubOf(row)) });
+    }
+  }
+}

@@ -1,0 +1,127 @@
+import { copyLists, keepPrivately } from '../local/copies';
+import { copyItem, unshareItem } from '../local/item-rows';
+import { addNotebook, hiddenIds, openItems, ownsShare, unalias } from '../local/places';
+import type { HeldShare, ItemRecord, NotebookRecord, PendingChange } from '../local/records';
+import type { Transaction } from '../local/transaction';
+import { isItemChange, isStoreChange, targetOf } from '../model/changes';
+import { packItem } from '../model/packed';
+import { isLive, isOpen, isStub, stubOf } from '../model/rows';
+import { covers, scopeOf } from '../model/scope';
+import { formatCursor, parseCursor } from '../wire/cursor';
+import { recordExit, repeatExits } from './exits';
+
+type How = 'ended' | 'left';
+
+/** Whether a store, or with null All, is among what the phone no longer shares. */
+type IsLost = (storeId: string | null) => boolean;
+
+function recordExits(tx: Transaction, notebook: NotebookRecord, ended: readonly HeldShare[], how: How): void {
+  const { id: notebookId, cursor } = notebook;
+  // This may be the last that the phone has to do with the server.
+  repeatExits(tx);
+  for (const share of ended) {
+    const kind = ownsShare(tx, share) ? 'stop' : 'leave';
+    // A member whose share has ended says nothing until the phone next hears from the server anyway.
+    const isDue = kind === 'stop' || how === 'left';
+    const since = how === 'left' && tx.queued(notebookId).length === 0 ? cursor : null;
+    recordExit(tx, { shareId: share.id, notebookId, kind, since, isDue });
+    if (!isDue) tx.device = { ...tx.device, serverEpoch: null };
+  }
+}
+
+function queuedIds(queue: readonly PendingChange[], picks: (entry: PendingChange) => boolean): Set<string> {
+  return new Set(
+    queue
+      .filter(picks)
+      .map(({ change }) => change)
+      .filter(isItemChange)
+      .map(targetOf),
+  );
+}
+
+/** Nothing of a lost place may still be sent. Its items' ticks may matter, since they could be elsewhere by now. */
+function pruneQueue(tx: Transaction, notebook: NotebookRecord, lostItemIds: ReadonlySet<string>, isLost: IsLost): void {
+  const pruned = new Set<string>();
+  for (const entry of tx.queued(notebook.id)) {
+    const { change } = entry;
+    const isOfLostItem = isItemChange(change) && lostItemIds.has(targetOf(change));
+    if (isOfLostItem) pruned.add(targetOf(change));
+    if (isOfLostItem || !notebook.cursor || (isStoreChange(change) && isLost(targetOf(change)))) tx.dequeue(entry);
+  }
+  if (!notebook.cursor) return;
+  for (const { row } of [...pruned].flatMap((id) => tx.items.get(id) ?? [])) {
+    tx.enqueue(notebook.id, { op: 'restore-item', item: packItem(stubOf(row)) });
+  }
+}
+
+/** The shared items in lost places: the open ones, and the finished ones that the queue still speaks of. */
+async function lostItems(tx: Transaction, notebook: NotebookRecord, isLost: IsLost): Promise<ItemRecord[]> {
+  const queue = tx.queued(notebook.id);
+  const queued = [...queuedIds(queue, () => true)];
+  await tx.loadItems(queued);
+  // The server still has these in the lost place, and is about to erase them there.
+  const movedOut = queuedIds(queue, ({ from }) => notebook.kind === 'own' && from !== undefined && isLost(from));
+  const ids = new Set([...openItems(tx, notebook.id).map(({ row }) => row.id), ...queued]);
+  return [...ids]
+    .flatMap((id) => tx.items.get(id) ?? [])
+    .filter(({ isShared, row }) => isShared && (isStub(row) || isLost(row.fields.storeId) || movedOut.has(row.id)));
+}
+
+function keepCopy(tx: Transaction, { id, ownerName }: NotebookRecord, isLost: IsLost): void {
+  const copyId = addNotebook(tx, tx.newId(), 'copy', ownerName);
+  copyLists(tx, id, copyId, isLost);
+  // The server erases these before it hears of their move, and after a restore the owner may never have had them.
+  const movedOut = queuedIds(tx.queued(id), ({ from }) => from !== undefined && isLost(from));
+  const hidden = hiddenIds(tx);
+  for (const { row } of openItems(tx, id)) {
+    if (!movedOut.has(row.id) || hidden.has(row.id) || isLost(row.fields.storeId)) continue;
+    copyItem(tx, row, { notebookId: copyId, storeId: null });
+  }
+  tx.notices.push({ kind: 'share-ended', copyId });
+}
+
+/**
+ * Lets go of shares. What no remaining share covers becomes private for its owner, and a read-only copy for a member,
+ * unless the member left.
+ */
+export async function endShares(
+  tx: Transaction,
+  notebookId: string,
+  shareIds: readonly string[],
+  how: How,
+): Promise<void> {
+  const before = tx.notebooks.get(notebookId);
+  const position = before?.cursor && parseCursor(before.cursor);
+  if (!before || !position) return;
+  const ended = before.shares.filter(({ id }) => shareIds.includes(id));
+  const shares = before.shares.filter(({ id }) => !shareIds.includes(id));
+  const cursor = shares.length > 0 ? formatCursor({ ...position, shareIds: shares.map(({ id }) => id) }) : null;
+  const notebook = { ...before, shares, cursor };
+  tx.notebooks.set(notebookId, notebook);
+  recordExits(tx, before, ended, how);
+
+  const scope = scopeOf(shares);
+  if (ended.every(({ storeId }) => covers(scope, storeId))) return;
+  const isLost: IsLost = (storeId) => !covers(scope, unalias(tx, storeId));
+  const lost = await lostItems(tx, notebook, isLost);
+  const open = lost.filter(({ row }) => isOpen(row));
+  const isOwn = notebook.kind === 'own';
+
+  if (isOwn) {
+    for (const item of open) unshareItem(tx, item);
+  } else {
+    const unsentIds = queuedIds(tx.queued(notebookId), ({ change }) => change.op === 'add-item');
+    const unsent = open.filter(({ row }) => unsentIds.has(row.id));
+    if (how === 'ended') keepCopy(tx, notebook, isLost);
+    else keepPrivately(tx, unsent);
+    if (!cursor) {
+      tx.device = { ...tx.device, sweptTo: 0 };
+      return tx.eraseNotebook(notebookId);
+    }
+    for (const item of open) tx.items.set(item.row.id, { ...item, row: stubOf(item.row) });
+  }
+
+  pruneQueue(tx, notebook, new Set(lost.map(({ row }) => row.id)), isLost);
+  const stores = tx.stores.values().filter((store) => store.notebookId === notebookId && isLost(store.row.id));
+  for (const { row } of stores) if (!isOwn || !isLive(row)) tx.stores.delete(row.id);
+}

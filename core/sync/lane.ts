@@ -1,1 +1,0 @@
-export { SerialQueue as Lane } from '../model/serial-queue';
