@@ -4,7 +4,7 @@ import type { Change } from '../../core/model/changes';
 import { packItem } from '../../core/model/packed';
 import { newItemRow, newStoreRow, type StoreRow } from '../../core/model/rows';
 import type { Http, HttpReply, HttpRequest } from '../../core/model/ports';
-import { randomId } from '../../core/wire/ids';
+import { randomId } from '../../core/model/ids';
 import type { AcceptReply, Changes, CreateReply, PushReply } from '../../core/wire/types';
 
 export const newToken = (): string => randomBytes(32).toString('hex');
