@@ -1,11 +1,19 @@
+import { groupBy } from '../model/group-by';
 import { LIMITS } from '../model/limits';
 import { Problem } from '../model/problem';
 import { covers } from '../model/scope';
+import type { Place } from '../model/types';
 import { copyItem, deleteItem } from './item-rows';
+import { keepBothAmounts } from './line-amounts';
 import { addNotebook, hiddenIds, isShared, liveStores, openItems, placeOf, requireRoom, sharedScope } from './places';
 import type { ItemRecord } from './records';
 import { deleteStore, ensureStore } from './stores';
 import type { Transaction } from './transaction';
+
+function copyItems(tx: Transaction, items: readonly ItemRecord[], homeOf: (storeId: string | null) => Place): void {
+  const byStore = [...groupBy(items, (item) => placeOf(tx, item).storeId)];
+  keepBothAmounts(tx, ...byStore.map(([storeId, group]) => group.map(({ row }) => copyItem(tx, row, homeOf(storeId)))));
+}
 
 /** Copies the stores that `takes` picks, and with null All, into another notebook. Returns what it copied from. */
 export function copyLists(
@@ -23,9 +31,7 @@ export function copyLists(
   }
   const hidden = hiddenIds(tx);
   const items = openItems(tx, fromId).filter((item) => takes(placeOf(tx, item).storeId) && !hidden.has(item.row.id));
-  for (const item of items) {
-    copyItem(tx, item.row, { notebookId: intoId, storeId: homes.get(placeOf(tx, item).storeId) ?? null });
-  }
+  copyItems(tx, items, (storeId) => ({ notebookId: intoId, storeId: homes.get(storeId) ?? null }));
   return { storeIds: stores.map(({ id }) => id), items };
 }
 
@@ -44,7 +50,7 @@ export function keepPrivately(tx: Transaction, items: readonly ItemRecord[]): vo
   const { ownId } = tx.device;
   const isPrivate = !isShared(tx, { notebookId: ownId, storeId: null });
   const notebookId = isPrivate ? ownId : addNotebook(tx, tx.newId(), 'copy', null);
-  for (const { row } of items) copyItem(tx, row, { notebookId, storeId: null });
+  copyItems(tx, items, () => ({ notebookId, storeId: null }));
 }
 
 export function discardCopy(tx: Transaction, notebookId: string): void {

@@ -1,3 +1,4 @@
+import type { Sql } from '../model/ports';
 import { Problem } from '../model/problem';
 import { SerialQueue } from '../model/serial-queue';
 import { migrate } from './migrations';
@@ -11,7 +12,7 @@ const NO_CHANGE = { items: [], closed: [], outline: null };
 /** The phone's data. Every change goes to disk first, then to memory, and only then to the screen. */
 export class Database {
   /** Called after each transaction. */
-  onCommit = (): void => {};
+  onCommit: (tx: Transaction, isNewOutline: boolean) => void = () => {};
 
   private readonly tasks = new SerialQueue();
   private readonly listeners = new Set<(update: Update) => void>();
@@ -37,7 +38,7 @@ export class Database {
     await migrate(ports.sql);
     const tables = await readTables(ports.sql);
     const lastSeq = [...tables.pending_changes.values()].reduce((last, { seq }) => Math.max(last, seq), 0);
-    const session = { ...ports, tables, lastSeq, lastCreatedAt: 0 };
+    const session = { ...ports, tables, lastSeq, lastStampAt: 0 };
     const tx = new Transaction(session);
     prepare(tx);
     await save(ports.sql, tx.writes());
@@ -54,16 +55,21 @@ export class Database {
     return new Transaction(this.session);
   }
 
+  /** Runs between transactions, for what the tables in memory do not hold. */
+  withSql<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    return this.isClosed ? Promise.reject(new Problem('save-failed')) : this.tasks.run(() => work(this.session.sql));
+  }
+
   transact<Result>(work: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
-    if (this.isClosed) return Promise.reject(new Problem('save-failed'));
-    return this.tasks.run(async () => {
+    return this.withSql(async (sql) => {
       const tx = this.read();
       const result = await work(tx);
-      await save(this.session.sql, tx.writes());
+      await save(sql, tx.writes());
       tx.commit();
       this.waitingNotices.push(...tx.notices);
-      this.onCommit();
-      this.announce(this.view.refresh(tx));
+      const change = this.view.refresh(tx);
+      this.onCommit(tx, change.outline !== null);
+      this.announce(change);
       return result;
     });
   }

@@ -27,9 +27,9 @@ export class HistoryCleaner {
     private readonly clock: Clock,
   ) {}
 
-  /** Called after every commit, a batch's own included. A batch that fails waits for the next. */
+  /** Called after each commit while work is left, a batch's own included. A failed batch waits for the next commit. */
   resume(): void {
-    if (this.cancel || this.db.read().device.sweptTo === null) return;
+    if (this.cancel) return;
     this.cancel = this.clock.after(PAUSE_MS, () => {
       this.cancel = null;
       this.db.transact(cleanBatch).catch(() => {});

@@ -1,7 +1,7 @@
 import type { ItemChange } from '../model/changes';
 import { packItem } from '../model/packed';
 import { reduceItem } from '../model/reducer';
-import { isOpen, newItemRow, stubOf, wasErased, type ItemRow } from '../model/rows';
+import { isOpen, newItemRow, stubOf, wasErased, withAmountStamp, type ItemRow } from '../model/rows';
 import type { Place } from '../model/types';
 import { isShared, placeOf, unalias } from './places';
 import type { ItemRecord } from './records';
@@ -29,15 +29,17 @@ export function deleteItem(tx: Transaction, record: ItemRecord): void {
   changeItem(tx, record, { op: 'delete-item', id: record.row.id });
 }
 
-/** Makes a new item like this one. It takes along no tick and no member's id. */
-export function copyItem(tx: Transaction, row: ItemRow, { notebookId, storeId }: Place): void {
+/** Makes a new item like this one. It takes along no tick and no member's id. Returns the new id. */
+export function copyItem(tx: Transaction, row: ItemRow, { notebookId, storeId }: Place): string {
   const { memberId } = tx.device;
   const copy = newItemRow(tx.newId(), { ...row.fields, storeId }, [row.createdAt, memberId]);
-  const stamps = { ...copy.stamps, amount: [row.stamps.amount[0], memberId] as const };
-  createItem(tx, notebookId, { ...copy, stamps });
+  // It arrives now, however old it is, so a partner's earlier tick of that line does not cover it.
+  if (isShared(tx, { notebookId, storeId })) copy.stamps.storeId = [tx.now(), memberId];
+  createItem(tx, notebookId, withAmountStamp(copy, [row.stamps.amount[0], memberId]));
   for (const undo of tx.undos.values()) {
     if (undo.itemIds.includes(row.id)) tx.undos.set(undo.id, { ...undo, itemIds: [...undo.itemIds, copy.id] });
   }
+  return copy.id;
 }
 
 /**

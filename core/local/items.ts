@@ -1,14 +1,16 @@
 import { LIMITS } from '../model/limits';
+import { amountPart, lineAmount, lineKey } from '../model/line';
 import { timeToBeat } from '../model/merge';
 import { Problem } from '../model/problem';
 import { reduceItem } from '../model/reducer';
-import { isOpen, newItemRow, type ItemFields } from '../model/rows';
+import { isOpen, newItemRow, withAmountStamp, type ItemFields } from '../model/rows';
 import { optionalText, requiredText } from '../model/text';
 import type { Destination, ItemDetails, Place } from '../model/types';
 import { changeItem, copyItem, createItem, deleteItem, matchItemToPlace, offerAgain } from './item-rows';
-import { isMe, isShared, placeOf, requireRoom, requireWritable, resolvePlace } from './places';
+import { keepBothAmounts, statedLines } from './line-amounts';
+import { hiddenIds, isMe, isShared, itemsIn, placeOf, requireRoom, requireWritable, resolvePlace } from './places';
 import type { ItemRecord } from './records';
-import { addStore } from './stores';
+import { addStore, deleteStore, placeOfStore, writableStore } from './stores';
 import type { Transaction } from './transaction';
 import type { NewItem } from './types';
 
@@ -29,6 +31,20 @@ export function stillOpen(tx: Transaction, ids: readonly string[]): ItemRecord[]
   return records;
 }
 
+function addItem(tx: Transaction, item: NewItem, listed: ReadonlyMap<string, ItemRecord[]>): void {
+  const name = requiredText(item.name, LIMITS.itemName);
+  const amount = optionalText(item.amount, LIMITS.amount);
+  const amountKind = item.more ? 'more' : item.keepBoth ? 'beside' : 'total';
+  const { category, iconKey } = item;
+  const place = writablePlace(tx, item.destination);
+  const [at, by] = tx.newStamp();
+  const row = newItemRow(tx.newId(), { storeId: place.storeId, name, amount, amountKind, category, iconKey }, [at, by]);
+  // The amount must come after those that the person saw on its line, however wrong anyone's clock is.
+  const seen = (amount !== null && listed.get(lineKey(place, name))) || [];
+  const amountAt = Math.max(at, ...seen.map((other) => other.row.stamps.amount[0] + 1));
+  createItem(tx, place.notebookId, withAmountStamp(row, [amountAt, by]));
+}
+
 export function addItems(tx: Transaction, items: readonly NewItem[], onceKey?: string): void {
   if (onceKey !== undefined) {
     const { onceKeys } = tx.device;
@@ -36,12 +52,8 @@ export function addItems(tx: Transaction, items: readonly NewItem[], onceKey?: s
     tx.device = { ...tx.device, onceKeys: [...onceKeys, onceKey].slice(-REMEMBERED_ONCE_KEYS) };
   }
   if (items.length > LIMITS.openItems) throw new Problem('too-many-items');
-  for (const { destination, category, iconKey, ...item } of items) {
-    const name = requiredText(item.name, LIMITS.itemName);
-    const amount = optionalText(item.amount, LIMITS.amount);
-    const { notebookId, storeId } = writablePlace(tx, destination);
-    createItem(tx, notebookId, newItemRow(tx.newId(), { storeId, name, amount, category, iconKey }, tx.newStamp()));
-  }
+  const listed = statedLines(tx, items);
+  for (const item of items) addItem(tx, item, listed);
   for (const notebookId of new Set(items.map((item) => item.destination.notebookId))) requireRoom(tx, notebookId);
 }
 
@@ -51,7 +63,7 @@ function differences(held: ItemFields, wanted: Partial<ItemDetails>): Partial<It
   const name = wanted.name === undefined ? held.name : requiredText(wanted.name, LIMITS.itemName);
   const amount = wanted.amount === undefined ? held.amount : optionalText(wanted.amount, LIMITS.amount);
   if (name !== held.name) fields.name = name;
-  if (amount !== held.amount) fields.amount = amount;
+  if (amount !== held.amount || (wanted.amount && held.amountKind !== 'total')) fields.amount = amount;
   // A new name's aisle and picture win or lose together with it.
   for (const key of ['category', 'iconKey'] as const) {
     if (wanted[key] !== undefined && (fields.name || wanted[key] !== held[key])) fields[key] = wanted[key];
@@ -66,30 +78,36 @@ export function editItems(
 ): void {
   const target = wanted.place && writablePlace(tx, wanted.place);
   const records = stillOpen(tx, ids);
+  const isSameAmount = wanted.amount === lineAmount(records.map(({ row }) => amountPart(row)));
+  const arrived: string[] = [];
   for (const record of records) {
     const { row } = record;
     const from = placeOf(tx, record);
     const to = target ?? from;
-    const fields = differences(row.fields, wanted);
+    const fields = differences(row.fields, isSameAmount ? { ...wanted, amount: undefined } : wanted);
     if (to.storeId !== from.storeId) fields.storeId = to.storeId;
     const edit = { op: 'edit-item', id: row.id, fields, at: timeToBeat(row, fields, tx.now()) } as const;
 
     if (to.notebookId === from.notebookId && isShared(tx, to) === record.isShared) {
       changeItem(tx, record, edit);
+      if (lineKey(to, fields.name ?? row.fields.name) !== lineKey(from, row.fields.name)) arrived.push(row.id);
     } else {
       // The old place has another audience, who must not see the edit, so the item is deleted there and added here.
-      copyItem(tx, reduceItem(row, edit, tx.device.memberId) ?? row, to);
+      arrived.push(copyItem(tx, reduceItem(row, edit, tx.device.memberId) ?? row, to));
       deleteItem(tx, record);
     }
   }
+  keepBothAmounts(tx, arrived);
   if (target && records.some(({ notebookId }) => notebookId !== target.notebookId)) requireRoom(tx, target.notebookId);
 }
 
 export function tick(tx: Transaction, ids: readonly string[]): void {
-  for (const record of stillOpen(tx, ids)) {
-    const earlier = record.row.ticks.find(([by]) => by === tx.device.memberId)?.[1] ?? 0;
-    changeItem(tx, record, { op: 'tick', id: record.row.id, at: Math.max(tx.now(), earlier + 1) });
-  }
+  const records = stillOpen(tx, ids);
+  const [now, me] = tx.newStamp();
+  // The rows of a line get one time, by which others can tell what amount the person saw.
+  const earlier = records.flatMap(({ row }) => row.ticks).filter(([by]) => by === me);
+  const at = Math.max(now, ...earlier.map(([, tickedAt]) => tickedAt + 1));
+  for (const record of records) changeItem(tx, record, { op: 'tick', id: record.row.id, at });
 }
 
 export async function untick(tx: Transaction, ids: readonly string[]): Promise<void> {
@@ -104,4 +122,20 @@ export async function untick(tx: Transaction, ids: readonly string[]): Promise<v
     matchItemToPlace(tx, id);
     if (record.isShared) offerAgain(tx, id);
   }
+}
+
+/** Moves a store's items into another store, in any notebook, and deletes it. */
+export function mergeStores(tx: Transaction, fromId: string, intoId: string): void {
+  const [from, into] = [writableStore(tx, fromId), writableStore(tx, intoId)];
+  if (from === into) return;
+  const ids = itemsIn(tx, placeOfStore(from)).map(({ row }) => row.id);
+  // A deleted item that waits for its Undo must not reach the other store's members.
+  const hidden = hiddenIds(tx);
+  editItems(
+    tx,
+    ids.filter((id) => !hidden.has(id)),
+    { place: placeOfStore(into) },
+  );
+  deleteStore(tx, from.row.id);
+  tx.notices.push({ kind: 'store-merged', fromId: from.row.id, intoId: into.row.id });
 }

@@ -22,6 +22,10 @@ const MIGRATIONS = [
   -- It holds whole rows, so a start reads none of the pages that finished items fill.
   CREATE INDEX open_items ON items (is_open, notebook_id, is_shared, data) WHERE is_open = 1;
   `,
+  `
+  ALTER TABLE farewells RENAME TO exits;
+  CREATE TABLE recent_names (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
+  `,
 ];
 
 async function versionOf(sql: Sql): Promise<number> {

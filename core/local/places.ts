@@ -53,6 +53,15 @@ export function openItems(tx: Transaction, notebookId: string): ItemRecord[] {
   return tx.items.values().filter((item) => item.notebookId === notebookId && isOpen(item.row));
 }
 
+export function itemsIn(tx: Transaction, { notebookId, storeId }: Place): ItemRecord[] {
+  return openItems(tx, notebookId).filter((item) => placeOf(tx, item).storeId === storeId);
+}
+
+export function memberName(tx: Transaction, notebookId: string, memberId: string): string | null {
+  const members = tx.notebooks.get(notebookId)?.shares.flatMap((share) => share.members);
+  return members?.find(({ id }) => id === memberId)?.name ?? null;
+}
+
 /** Deleted items whose Undo has not expired. */
 export function hiddenIds(tx: Transaction): Set<string> {
   return new Set(tx.undos.values().flatMap((undo) => undo.itemIds));

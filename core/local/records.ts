@@ -1,6 +1,7 @@
 import type { Change } from '../model/changes';
 import type { ItemRow, StoreRow } from '../model/rows';
 import type { ShareInfo } from '../wire/types';
+import type { RecentName } from './types';
 
 // These are stored as JSON, so a change to their shape needs a migration.
 
@@ -38,6 +39,8 @@ export interface NotebookRecord {
 export interface StoreRecord {
   notebookId: string;
   row: StoreRow;
+  /** The name that this person knew, if someone else has changed it since. */
+  renamedFrom?: string;
 }
 
 /** A shared row is the server's last state with the queue replayed on top. */
@@ -72,6 +75,13 @@ export interface Exit {
   isDue: boolean;
 }
 
+/** A name that was ticked, stored under its key. */
+export interface RecentNameRecord extends RecentName {
+  /** Rises with each name remembered. */
+  order: number;
+  tickedAt: number;
+}
+
 /** Each table's record, by the table's name. */
 export interface Records {
   device: DeviceRecord;
@@ -80,7 +90,7 @@ export interface Records {
   items: ItemRecord;
   pending_changes: PendingChange;
   undo_entries: UndoEntry;
-  farewells: Exit;
+  exits: Exit;
   memos: unknown;
 }
 

@@ -2,7 +2,7 @@ import { packItem, unpackItem, type PackedItem } from '../model/packed';
 import type { Sql, SqlValue } from '../model/ports';
 import { Problem } from '../model/problem';
 import { isOpen } from '../model/rows';
-import type { ItemRecord, TableName, Tables, Writes } from './records';
+import type { ItemRecord, RecentNameRecord, TableName, Tables, Writes } from './records';
 
 // In a browser each call, and each row of its result, crosses to a worker. So a read is one call that gives one text.
 
@@ -14,7 +14,7 @@ const PLAIN_TABLES = [
   'stores',
   'pending_changes',
   'undo_entries',
-  'farewells',
+  'exits',
   'memos',
 ] as const satisfies readonly TableName[];
 
@@ -42,6 +42,11 @@ export async function readTables(sql: Sql): Promise<Tables> {
   const plain = PLAIN_TABLES.map((name) => [name, new Map(JSON.parse(row?.[name] ?? '[]') as [string, unknown][])]);
   const items = new Map(parseItems(row?.items).map((item) => [item.row.id, item]));
   return { ...(Object.fromEntries(plain) as Omit<Tables, 'items'>), items };
+}
+
+export async function readRecentNames(sql: Sql): Promise<[key: string, record: RecentNameRecord][]> {
+  const [row] = await sql.all<{ json: string }>(`SELECT (${wholeTable('recent_names')}) AS json`, []);
+  return JSON.parse(row?.json ?? '[]') as [string, RecentNameRecord][];
 }
 
 async function readItems(sql: Sql, condition: string, ...params: SqlValue[]): Promise<ItemRecord[]> {
@@ -130,19 +135,31 @@ function statementsFor({ tables }: Writes): Statement[] {
   const plain = PLAIN_TABLES.filter((name) => tables[name].size > 0).flatMap((name) =>
     plainStatements(name, tables[name]),
   );
-  return [...itemStatements(tables.items), ...plain].filter(({ rows }) => rows.length > 0);
+  return [...itemStatements(tables.items), ...plain];
 }
 
-/** Writes everything, or rejects with `save-failed` having written nothing. */
-export async function save(sql: Sql, writes: Writes): Promise<void> {
-  const statements = statementsFor(writes);
+async function runTogether(sql: Sql, all: readonly Statement[], firstScript?: string): Promise<void> {
+  const statements = all.filter(({ rows }) => rows.length > 0);
   const run = async (): Promise<void> => {
-    if (writes.forgetsHistory) await sql.exec('DELETE FROM items WHERE is_open = 0');
+    if (firstScript) await sql.exec(firstScript);
     for (const { text, params = [], rows } of statements) await sql.run(text, [...params, JSON.stringify(rows)]);
   };
-  if (statements.length > 1 || writes.forgetsHistory) return inTransaction(sql, run);
+  if (statements.length > 1 || firstScript) return inTransaction(sql, run);
   // One statement is a transaction by itself.
   await run().catch((cause: unknown) => {
     throw new Problem('save-failed', { cause });
   });
+}
+
+/** Writes everything, or rejects with `save-failed` having written nothing. */
+export function save(sql: Sql, writes: Writes): Promise<void> {
+  return runTogether(
+    sql,
+    statementsFor(writes),
+    writes.forgetsHistory ? 'DELETE FROM items WHERE is_open = 0' : undefined,
+  );
+}
+
+export function saveRecentNames(sql: Sql, records: ReadonlyMap<string, RecentNameRecord | undefined>): Promise<void> {
+  return runTogether(sql, plainStatements('recent_names', records));
 }

@@ -7,7 +7,8 @@ import { newStoreRow, type StoreFields, type StoreRow } from '../model/rows';
 import { storeKey } from '../model/store-key';
 import { requiredText } from '../model/text';
 import type { Place } from '../model/types';
-import { isShared, liveStores, requireWritable, resolvePlace, sharedScope } from './places';
+import { keepBothAmounts } from './line-amounts';
+import { isShared, itemsIn, liveStores, requireWritable, resolvePlace, sharedScope } from './places';
 import type { StoreRecord } from './records';
 import type { Transaction } from './transaction';
 
@@ -52,7 +53,7 @@ export function writableStore(tx: Transaction, id: string): StoreRecord {
   return record;
 }
 
-function placeOfStore({ notebookId, row }: StoreRecord): Place {
+export function placeOfStore({ notebookId, row }: StoreRecord): Place {
   return { notebookId, storeId: row.id };
 }
 
@@ -80,11 +81,19 @@ export function editStore(tx: Transaction, id: string, { name, position, aisleOr
   }
   if (aisleOrder) fields.aisleOrder = [...new Set(aisleOrder)];
   changeStore(tx, record, { op: 'edit-store', id: row.id, fields, at: timeToBeat(row, fields, tx.now()) });
+  if (name !== undefined) confirmStoreName(tx, row.id);
+}
+
+export function confirmStoreName(tx: Transaction, id: string): void {
+  const { notebookId, row } = writableStore(tx, id);
+  tx.stores.set(row.id, { notebookId, row });
 }
 
 export function deleteStore(tx: Transaction, id: string): void {
   const record = writableStore(tx, id);
   const { notebookId, row } = record;
   if (notebookId !== tx.device.ownId && sharedScope(tx, notebookId).has(row.id)) throw new Problem('not-allowed');
+  const itemIds = itemsIn(tx, placeOfStore(record)).map((item) => item.row.id);
   changeStore(tx, record, { op: 'delete-store', id: row.id });
+  keepBothAmounts(tx, itemIds);
 }

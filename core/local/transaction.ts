@@ -1,4 +1,5 @@
 import type { Change } from '../model/changes';
+import { isFarFuture } from '../model/future';
 import { randomId } from '../model/ids';
 import type { Clock, RandomBytes, Sql } from '../model/ports';
 import { isOpen, type ItemRow, type Stamp } from '../model/rows';
@@ -10,13 +11,13 @@ import type { Notice } from './types';
 export class Table<Value> {
   /** Undefined marks a deletion. */
   readonly writes = new Map<string, Value | undefined>();
-  /** Records that are on disk but not in memory, fetched for this transaction. */
-  readonly loaded = new Map<string, Value>();
+  /** Records as they were before this transaction: those fetched from disk for it, and those that it replaced. */
+  readonly before = new Map<string, Value>();
 
   constructor(private readonly saved: Map<string, Value>) {}
 
   get(id: string): Value | undefined {
-    return this.writes.has(id) ? this.writes.get(id) : (this.loaded.get(id) ?? this.saved.get(id));
+    return this.writes.has(id) ? this.writes.get(id) : (this.before.get(id) ?? this.saved.get(id));
   }
 
   set(id: string, value: Value): void {
@@ -45,6 +46,8 @@ export class Table<Value> {
 
   commit(staysInMemory: (value: Value) => boolean = () => true): void {
     this.writes.forEach((value, id) => {
+      const replaced = this.saved.get(id);
+      if (replaced !== undefined) this.before.set(id, replaced);
       if (value !== undefined && staysInMemory(value)) this.saved.set(id, value);
       else this.saved.delete(id);
     });
@@ -60,7 +63,7 @@ export interface Session {
   randomBytes: RandomBytes;
   tables: Tables;
   lastSeq: number;
-  lastCreatedAt: number;
+  lastStampAt: number;
 }
 
 /** One transaction's view of the phone's data, and its writes. */
@@ -71,7 +74,7 @@ export class Transaction {
   readonly items: Table<ItemRecord>;
   readonly queue: Table<PendingChange>;
   readonly undos: Table<Records['undo_entries']>;
-  readonly exits: Table<Records['farewells']>;
+  readonly exits: Table<Records['exits']>;
   readonly memos: Table<unknown>;
   readonly notices: Notice[] = [];
   /** Set to delete every finished item. */
@@ -87,7 +90,7 @@ export class Transaction {
     this.items = new Table(tables.items);
     this.queue = new Table(tables.pending_changes);
     this.undos = new Table(tables.undo_entries);
-    this.exits = new Table(tables.farewells);
+    this.exits = new Table(tables.exits);
     this.memos = new Table(tables.memos);
   }
 
@@ -110,15 +113,20 @@ export class Transaction {
     return Math.max(1, Math.round(this.session.clock.now() + this.device.clockOffset));
   }
 
-  /** The stamp for a new row. No two are alike, so rows keep the order in which they were made. */
+  /** The stamp for a new row or tick. No two are alike, so they keep the order in which they were made. */
   newStamp(): Stamp {
-    this.session.lastCreatedAt = Math.max(this.now(), this.session.lastCreatedAt + 1);
-    return [this.session.lastCreatedAt, this.device.memberId];
+    this.session.lastStampAt = Math.max(this.now(), this.session.lastStampAt + 1);
+    return [this.session.lastStampAt, this.device.memberId];
+  }
+
+  /** Makes later stamps beat a time that the phone has seen, unless that came from a clock that is far ahead. */
+  stampAfter(at: number): void {
+    if (!isFarFuture(at, this.now())) this.session.lastStampAt = Math.max(at, this.session.lastStampAt);
   }
 
   setServerTime(now: number): void {
     this.device = { ...this.device, clockOffset: Math.round(now - this.session.clock.now()) };
-    this.session.lastCreatedAt = 0;
+    this.session.lastStampAt = 0;
   }
 
   newId(): string {
@@ -177,7 +185,7 @@ export class Transaction {
         items: this.items.writes,
         pending_changes: this.queue.writes,
         undo_entries: this.undos.writes,
-        farewells: this.exits.writes,
+        exits: this.exits.writes,
         memos: this.memos.writes,
       },
     };
@@ -190,6 +198,6 @@ export class Transaction {
   }
 
   private remember(records: readonly ItemRecord[]): void {
-    for (const record of records) this.items.loaded.set(record.row.id, record);
+    for (const record of records) this.items.before.set(record.row.id, record);
   }
 }

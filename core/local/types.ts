@@ -3,6 +3,15 @@ import type { Destination, Item, ItemDetails, Notebook, Place, Share, Store } fr
 
 export interface NewItem extends ItemDetails {
   destination: Destination;
+  /** The amount is added to the line's: 3 and "2 more" give 5. */
+  more?: boolean;
+  /** The amount stands beside the line's: "500 g + 200 g". */
+  keepBoth?: boolean;
+}
+
+/** A line as it was when someone ticked it. */
+export interface RecentName extends ItemDetails {
+  place: Place;
 }
 
 export interface SyncStatus {
@@ -35,6 +44,8 @@ export type Notice =
   | { kind: 'share-ended'; copyId: string }
   /** Two stores became one, or an item's store got another id. */
   | { kind: 'store-merged'; fromId: string; intoId: string }
+  /** Someone else gave a store another name. */
+  | { kind: 'store-renamed'; storeId: string; from: string; to: string; by: string | null }
   /** The lists came back from a backup without their token, so shares must be joined or made again. */
   | { kind: 'identity-lost' };
 

@@ -1,7 +1,7 @@
 import { AISLES, CATEGORIES, type Aisle, type Category } from '../lexicon/aisles';
 import { isOpen, standingTick, type StoreRow } from '../model/rows';
 import type { Item, Share, Store } from '../model/types';
-import { hiddenIds, isMe, isWritable, liveStores, ownsShare, placeOf, resolvePlace } from './places';
+import { hiddenIds, isMe, isWritable, liveStores, memberName, ownsShare, placeOf, resolvePlace } from './places';
 import type { HeldShare, ItemRecord } from './records';
 import type { Transaction } from './transaction';
 import type { ClosedItem, Outline, Update } from './types';
@@ -20,22 +20,28 @@ export function viewItem(tx: Transaction, record: ItemRecord): Item {
     iconKey: fields.iconKey,
     createdAt,
     amountAt: stamps.amount[0],
+    amountKind: fields.amountKind,
   };
 }
 
-export function viewClosed(tx: Transaction, id: string): ClosedItem {
-  const record = tx.items.get(id);
-  const tick = record && !record.row.deleted ? standingTick(record.row) : undefined;
-  if (!record || !tick) return { id, tickedBy: null };
-  const members = tx.notebooks.get(record.notebookId)?.shares.flatMap((share) => share.members);
-  const name = members?.find((member) => member.id === tick[0])?.name ?? null;
-  return { id, tickedBy: { isMe: isMe(tx, tick[0]), name } };
+function viewClosed(tx: Transaction, ids: readonly string[]): ClosedItem[] {
+  const records = ids.map((id) => tx.items.get(id));
+  const ticks = records.map((record) => (record && !record.row.deleted ? standingTick(record.row) : undefined));
+  // This phone ticks its own repeat with the time of the tick that covers it, and the screen names whoever made that.
+  const others = new Map(ticks.flatMap((made) => (made && !isMe(tx, made[0]) ? [[made[1], made[0]]] : [])));
+  return ids.map((id, index) => {
+    const [record, made] = [records[index], ticks[index]];
+    if (!record || !made) return { id, tickedBy: null };
+    const by = (isMe(tx, made[0]) && others.get(made[1])) || made[0];
+    return { id, tickedBy: { isMe: isMe(tx, by), name: memberName(tx, record.notebookId, by) } };
+  });
 }
 
-function viewStore(notebookId: string, { id, createdAt, fields }: StoreRow): Store {
+function viewStore(tx: Transaction, notebookId: string, { id, createdAt, fields }: StoreRow): Store {
   const chosen = fields.aisleOrder.filter((key): key is Aisle => key !== 'other' && KNOWN_CATEGORIES.has(key));
   const aisleOrder = chosen.length === 0 ? AISLES : [...new Set([...chosen, ...AISLES])];
-  return { id, notebookId, name: fields.name, position: fields.position, aisleOrder, createdAt };
+  const renamedFrom = tx.stores.get(id)?.renamedFrom ?? null;
+  return { id, notebookId, name: fields.name, renamedFrom, position: fields.position, aisleOrder, createdAt };
 }
 
 export function viewShare(tx: Transaction, notebookId: string, share: HeldShare): Share {
@@ -54,7 +60,7 @@ export function viewOutline(tx: Transaction): Outline {
   const notebooks = tx.notebooks.values().sort((a, b) => a.position - b.position);
   return {
     notebooks: notebooks.map(({ id, kind, ownerName }) => ({ id, kind, ownerName })),
-    stores: notebooks.flatMap(({ id }) => liveStores(tx, id).map((store) => viewStore(id, store))),
+    stores: notebooks.flatMap(({ id }) => liveStores(tx, id).map((store) => viewStore(tx, id, store))),
     // A deleted store's share is kept until the server has handed back its last adds.
     shares: notebooks.flatMap(({ id, shares }) =>
       shares
@@ -95,11 +101,11 @@ export class View {
   private refreshItems(tx: Transaction, ids: Iterable<string>): Pick<Update, 'items' | 'closed'> {
     const hidden = hiddenIds(tx);
     const items: Item[] = [];
-    const closed: ClosedItem[] = [];
+    const closedIds: string[] = [];
     for (const id of ids) {
       const record = tx.items.get(id);
       if (!record || !isOpen(record.row) || hidden.has(id)) {
-        if (this.items.delete(id)) closed.push(viewClosed(tx, id));
+        if (this.items.delete(id)) closedIds.push(id);
         continue;
       }
       const item = viewItem(tx, record);
@@ -108,7 +114,7 @@ export class View {
       this.items.set(id, item);
       items.push(item);
     }
-    return { items, closed };
+    return { items, closed: viewClosed(tx, closedIds) };
   }
 
   private refreshOutline(tx: Transaction): Outline | null {

@@ -1,5 +1,7 @@
 import { AISLES, type Aisle, type Category } from '../lexicon/aisles';
 import { nameKey } from '../lexicon/keys';
+import { addAmounts, bothAmounts } from './amounts';
+import type { ItemRow } from './rows';
 import type { Item, ItemDetails, Place, Store } from './types';
 
 export function placeOf({ notebookId, id }: Store): Place {
@@ -15,15 +17,35 @@ export function lineKey(place: Place, name: string): string {
   return `${placeKey(place)}/${nameKey(name)}`;
 }
 
-export function byAge(a: Item, b: Item): number {
+/** What one row contributes to its line's amount. */
+export type AmountPart = Pick<Item, 'id' | 'createdAt' | 'amount' | 'amountKind' | 'amountAt'>;
+
+export function amountPart({ id, createdAt, fields, stamps }: ItemRow): AmountPart {
+  return { id, createdAt, amount: fields.amount, amountKind: fields.amountKind, amountAt: stamps.amount[0] };
+}
+
+export function byAge(a: Pick<Item, 'id' | 'createdAt'>, b: typeof a): number {
   return a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
 }
 
-/** What a line shows for its rows: the oldest one, with the newest stated amount. */
+/** The parts that make up a line's amount, in order: the newest total, and whatever was added to it since. */
+export function countedParts(rows: readonly AmountPart[]): AmountPart[] {
+  const stated = rows.filter(({ amount }) => amount !== null).sort((a, b) => a.amountAt - b.amountAt || byAge(a, b));
+  return stated.slice(Math.max(0, stated.map(({ amountKind }) => amountKind).lastIndexOf('total')));
+}
+
+export function lineAmount(rows: readonly AmountPart[]): string | null {
+  return countedParts(rows).reduce<string | null>(
+    (total, { amount, amountKind }) => (amountKind === 'more' ? addAmounts : bothAmounts)(total, amount),
+    null,
+  );
+}
+
+/** What a line shows for its rows: the oldest one, with the amount that they come to. */
 export function faceOf(rows: readonly Item[]): Item {
   const oldest = rows.reduce((best, row) => (byAge(row, best) < 0 ? row : best));
-  const stated = rows.filter((row) => row.amount !== null).sort((a, b) => b.amountAt - a.amountAt || byAge(b, a))[0];
-  return stated && stated !== oldest ? { ...oldest, amount: stated.amount } : oldest;
+  const amount = rows.length === 1 ? oldest.amount : lineAmount(rows);
+  return amount === oldest.amount ? oldest : { ...oldest, amount };
 }
 
 /** Compares items by aisle, then by age. Aisles that the order lacks come last. */

@@ -1,4 +1,4 @@
-import { isStub, itemStamps, stubOf, type ItemRow, type Stamp, type Tick } from './rows';
+import { isStub, itemStamps, stubOf, type AmountKind, type ItemRow, type Stamp, type Tick } from './rows';
 
 type FieldStamps = readonly [storeId: Stamp, name: Stamp, amount: Stamp, category: Stamp, iconKey: Stamp];
 
@@ -15,6 +15,7 @@ type PackedWhole = readonly [
   ticks: readonly Tick[],
   deleted: boolean,
   formerStoreIds?: readonly string[],
+  amountKind?: AmountKind,
 ];
 
 type PackedStub = readonly [
@@ -41,10 +42,11 @@ function packStamps({ createdAt, stamps }: ItemRow): string | FieldStamps {
 
 export function packItem(row: ItemRow): PackedItem {
   const { id, createdAt, ticks, deleted, formerStoreIds } = row;
-  const { storeId, name, amount, category, iconKey } = row.fields;
+  const { storeId, name, amount, amountKind, category, iconKey } = row.fields;
   const packed = isStub(row)
     ? ([id, row.stamps.storeId, ticks, deleted] as const)
     : ([id, storeId, name, amount, category, iconKey, createdAt, packStamps(row), ticks, deleted] as const);
+  if (packed.length !== 4 && amountKind !== 'total') return [...packed, formerStoreIds, amountKind];
   return formerStoreIds.length === 0 ? packed : [...packed, formerStoreIds];
 }
 
@@ -58,11 +60,25 @@ export function unpackItem(packed: PackedItem): ItemRow {
   return {
     id: packed[0],
     createdAt: packed[6],
-    fields: { storeId: packed[1], name: packed[2], amount: packed[3], category: packed[4], iconKey: packed[5] },
+    fields: {
+      storeId: packed[1],
+      name: packed[2],
+      amount: packed[3],
+      amountKind: packed[11] ?? 'total',
+      category: packed[4],
+      iconKey: packed[5],
+    },
     stamps:
       typeof each === 'string'
         ? itemStamps([packed[6], each])
-        : { storeId: each[0], name: each[1], amount: each[2], category: each[3], iconKey: each[4] },
+        : {
+            storeId: each[0],
+            name: each[1],
+            amount: each[2],
+            amountKind: each[2],
+            category: each[3],
+            iconKey: each[4],
+          },
     ticks: packed[8],
     deleted: packed[9],
     formerStoreIds: packed[10] ?? [],

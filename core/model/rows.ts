@@ -9,11 +9,17 @@ export interface Stamped<Fields> {
   stamps: Record<keyof Fields, Stamp>;
 }
 
+/** What a row's amount does to the earlier amounts of its line: replaces them, adds to them or stands beside them. */
+export const AMOUNT_KINDS = ['total', 'more', 'beside'] as const;
+export type AmountKind = (typeof AMOUNT_KINDS)[number];
+
 /** Aisles and pictures are plain strings here, since a newer phone may know more of them. */
 export interface ItemFields {
   storeId: string | null;
   name: string;
   amount: string | null;
+  /** It is always set together with the amount, so the two have one stamp. */
+  amountKind: AmountKind;
   category: string;
   iconKey: string;
 }
@@ -52,11 +58,20 @@ export const ERASED: Stamp = [0, 'erased'];
 const AWAY = '-';
 
 export function itemStamps(stamp: Stamp): ItemRow['stamps'] {
-  return { storeId: stamp, name: stamp, amount: stamp, category: stamp, iconKey: stamp };
+  return { storeId: stamp, name: stamp, amount: stamp, amountKind: stamp, category: stamp, iconKey: stamp };
 }
 
-export function newItemRow(id: string, fields: ItemFields, stamp: Stamp): ItemRow {
+export function newItemRow(
+  id: string,
+  given: Omit<ItemFields, 'amountKind'> & Partial<ItemFields>,
+  stamp: Stamp,
+): ItemRow {
+  const fields: ItemFields = { amountKind: 'total', ...given };
   return { id, createdAt: stamp[0], fields, stamps: itemStamps(stamp), ticks: [], deleted: false, formerStoreIds: [] };
+}
+
+export function withAmountStamp(row: ItemRow, stamp: Stamp): ItemRow {
+  return { ...row, stamps: { ...row.stamps, amount: stamp, amountKind: stamp } };
 }
 
 export function newStoreRow(id: string, fields: StoreFields, stamp: Stamp): StoreRow {
@@ -69,7 +84,7 @@ export function stubOf(row: Pick<ItemRow, 'id'> & Partial<ItemRow>, moved: Stamp
   return {
     id: row.id,
     createdAt: 0,
-    fields: { storeId: AWAY, name: '', amount: null, category: '', iconKey: '' },
+    fields: { storeId: AWAY, name: '', amount: null, amountKind: 'total', category: '', iconKey: '' },
     stamps: { ...itemStamps(NEVER), storeId: moved },
     ticks: row.ticks ?? [],
     deleted: row.deleted ?? false,

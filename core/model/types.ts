@@ -1,4 +1,5 @@
 import type { Aisle, Category } from '../lexicon/aisles';
+import type { AmountKind } from './rows';
 
 /** What a person can change on an item, its store aside. */
 export interface ItemDetails {
@@ -24,12 +25,15 @@ export interface Item extends ItemDetails, Place {
   createdAt: number;
   /** When the amount was last set, so that a line can show the newest. */
   amountAt: number;
+  amountKind: AmountKind;
 }
 
 export interface Store {
   id: string;
   notebookId: string;
   name: string;
+  /** The name that this person knew, if someone else has renamed the store and they have not yet confirmed it. */
+  renamedFrom: string | null;
   /** Tab order within its notebook; may be fractional. */
   position: number;
   aisleOrder: readonly Aisle[];

@@ -2,9 +2,10 @@ import { adoptCopy, discardCopy } from '../local/copies';
 import { Database } from '../local/database';
 import { checkIdentity, resetDevice } from '../local/device';
 import { HistoryCleaner } from '../local/history-cleaner';
-import { addItems, editItems, tick, untick } from '../local/items';
+import { addItems, editItems, mergeStores, tick, untick } from '../local/items';
 import { requireWritable } from '../local/places';
-import { addStore, deleteStore, editStore } from '../local/stores';
+import { RecentNames } from '../local/recent-names';
+import { addStore, confirmStoreName, deleteStore, editStore } from '../local/stores';
 import { UndoableDeletes } from '../local/undo';
 import type { Clock, Http, RandomBytes, Sql } from '../model/ports';
 import { Api } from '../sync/api';
@@ -36,13 +37,17 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
   const sharing = new Sharing(db, api, syncer);
   const deletes = new UndoableDeletes(db, clock);
   const cleaner = new HistoryCleaner(db, clock);
+  const names = new RecentNames(db, clock);
 
   await deletes.expireAll();
-  db.onCommit = () => {
+  db.onCommit = (tx, isNewOutline) => {
     syncer.sendSoon();
-    cleaner.resume();
+    names.follow(tx, isNewOutline);
+    if (tx.device.sweptTo !== null) cleaner.resume();
   };
-  db.onCommit();
+  db.onCommit(db.read(), false);
+  // The lists work without their suggestions.
+  names.load().catch(() => {});
 
   return {
     snapshot: () => db.snapshot(),
@@ -58,6 +63,12 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
     addStore: (notebookId, name) => db.transact((tx) => addStore(tx, notebookId, name)),
     editStore: (id, changes) => db.transact((tx) => editStore(tx, id, changes)),
     deleteStore: (id) => db.transact((tx) => deleteStore(tx, id)),
+    mergeStores: (fromId, intoId) => db.transact((tx) => mergeStores(tx, fromId, intoId)),
+    confirmStoreName: (id) => db.transact((tx) => confirmStoreName(tx, id)),
+
+    recentNames: () => names.list(),
+    onRecentNames: (listener) => names.subscribe(listener),
+    forgetName: (name) => names.forget(name),
 
     share: (storeId, memberName) => sharing.share(storeId, memberName),
     previewInvite: (invite) => sharing.previewInvite(invite),
@@ -86,6 +97,7 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
       cleaner.close();
       syncer.close();
       api.close();
+      names.save().catch(() => {});
       return db.close();
     },
   };

@@ -1,5 +1,5 @@
 import type { Aisle } from '../lexicon/aisles';
-import type { InvitePreview, NewItem, Snapshot, Update } from '../local/types';
+import type { InvitePreview, NewItem, RecentName, Snapshot, Update } from '../local/types';
 import type { Invite, ItemDetails, Place, Share } from '../model/types';
 
 /**
@@ -24,6 +24,15 @@ export interface Replica {
   addStore(notebookId: string, name: string): Promise<string>;
   editStore(id: string, changes: { name?: string; position?: number; aisleOrder?: readonly Aisle[] }): Promise<void>;
   deleteStore(id: string): Promise<void>;
+  /** Moves a store's items into another store, in any notebook, and deletes it. */
+  mergeStores(fromId: string, intoId: string): Promise<void>;
+  /** Records that the person knows the name which someone else gave this store. */
+  confirmStoreName(id: string): Promise<void>;
+
+  /** The names last ticked by anyone, latest first. They arrive just after opening. Read from memory. */
+  recentNames(): readonly RecentName[];
+  onRecentNames(listener: () => void): () => void;
+  forgetName(name: string): Promise<void>;
 
   /** Creates or reuses the share of one of the phone's own stores, or with null, of its own notebook. */
   share(storeId: string | null, memberName: string | null): Promise<Share>;

@@ -1,5 +1,6 @@
-import { matchItemToPlace } from '../local/item-rows';
-import type { ItemRecord } from '../local/records';
+import { changeItem, matchItemToPlace } from '../local/item-rows';
+import { isMe, memberName } from '../local/places';
+import type { ItemRecord, StoreRecord } from '../local/records';
 import type { Transaction } from '../local/transaction';
 import {
   isItemChange,
@@ -11,8 +12,9 @@ import {
 } from '../model/changes';
 import { mergeMarks, mergeTick } from '../model/merge';
 import { packItem, unpackItem, type PackedItem } from '../model/packed';
-import { reduceItem, reduceStore } from '../model/reducer';
-import { ERASED, isLive, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
+import { reduceItem, reduceStore, ticksForRepeats } from '../model/reducer';
+import { ERASED, isLive, isOpen, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
+import { storeKey } from '../model/store-key';
 
 // Replies are taken only in order, so the server's fields can simply replace the phone's, with the queue replayed on
 // top. An id that another notebook on this phone has is ignored: no member of one can reach into another.
@@ -27,6 +29,15 @@ function queuedByRow<Kind extends ItemChange | StoreChange>(
     if (isKind(change)) byRow.set(targetOf(change), [...(byRow.get(targetOf(change)) ?? []), change]);
   }
   return byRow;
+}
+
+/** Tells the person if someone else has renamed the store. Returns the name that they knew, while it differs. */
+function noteRename(tx: Transaction, held: StoreRecord, row: StoreRow): string | undefined {
+  const [from, to, by] = [held.row.fields.name, row.fields.name, row.stamps.name[1]];
+  if (storeKey(from) === storeKey(to) || isMe(tx, by) || !isLive(row)) return held.renamedFrom;
+  tx.notices.push({ kind: 'store-renamed', storeId: row.id, from, to, by: memberName(tx, held.notebookId, by) });
+  const known = held.renamedFrom ?? from;
+  return storeKey(known) === storeKey(to) ? undefined : known;
 }
 
 export function applyStores(
@@ -50,7 +61,7 @@ export function applyStores(
     if (held && held.notebookId !== notebookId) continue;
     const changes = queued.get(incoming.id) ?? [];
     const row = changes.reduce((store, change) => reduceStore(store, change, memberId) ?? store, incoming);
-    tx.stores.set(row.id, { notebookId, row });
+    tx.stores.set(row.id, { notebookId, row, renamedFrom: held && noteRename(tx, held, row) });
     if (held && isLive(held.row) && row.mergedInto) {
       tx.notices.push({ kind: 'store-merged', fromId: row.id, intoId: row.mergedInto });
     }
@@ -64,6 +75,26 @@ function keepErased(tx: Transaction, held: ItemRecord, stub: ItemRow): void {
   matchItemToPlace(tx, row.id);
 }
 
+/** Compares the rows that are news to this phone with the ticks and adds that it made without knowing of them. */
+async function tickRepeats(tx: Transaction, news: readonly ItemRow[], mine: readonly Change[]): Promise<void> {
+  if (news.length === 0) return;
+  const idsOf = (op: Change['op']): string[] =>
+    mine
+      .filter(isItemChange)
+      .filter((change) => change.op === op)
+      .map(targetOf);
+  const rowsOf = (op: Change['op']): ItemRow[] => idsOf(op).flatMap((id) => tx.items.get(id)?.row ?? []);
+  await tx.loadItems(idsOf('tick'));
+  const now = tx.now();
+  for (const change of [
+    ...ticksForRepeats(rowsOf('tick'), news, now),
+    ...ticksForRepeats(news, rowsOf('add-item'), now),
+  ]) {
+    const record = tx.items.get(targetOf(change));
+    if (record) changeItem(tx, record, change);
+  }
+}
+
 export async function applyItems(
   tx: Transaction,
   notebookId: string,
@@ -75,6 +106,7 @@ export async function applyItems(
   const queued = queuedByRow(tx, notebookId, isItemChange);
   const justRestored = new Set(pushed.flatMap((change) => (change.op === 'restore-item' ? targetOf(change) : [])));
   const { memberId } = tx.device;
+  const news: ItemRow[] = [];
 
   for (const packed of items) {
     const incoming = unpackItem(packed);
@@ -90,8 +122,11 @@ export async function applyItems(
     // Ticks and deletes never go back, whatever the server says. If it has lost some, it is told again.
     const row = held ? mergeMarks(replayed, held.row) : replayed;
     tx.items.set(row.id, { notebookId, isShared: true, row });
+    if (!held || isOpen(held.row)) news.push(row);
+    for (const [, at] of row.ticks) tx.stampAfter(at);
     if (row !== replayed && !justRestored.has(row.id)) {
       tx.enqueue(notebookId, { op: 'restore-item', item: packItem(stubOf(row)) });
     }
   }
+  await tickRepeats(tx, news, [...pushed, ...[...queued.values()].flat()]);
 }

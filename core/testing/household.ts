@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { openStandIn, type StandIn } from '../hub/testing/stand-in';
+import { groupBy } from '../model/group-by';
+import { faceOf, lineKey, spokenLabel } from '../model/line';
 import type { Item, Place, Share } from '../model/types';
 import { openNodeSql } from './node-sql';
 import { parseInvite } from '../wire/invite';
@@ -67,11 +69,16 @@ export class TestPhone {
     return this.outline.stores.map((store) => this.marked(store, store.name));
   }
 
-  /** Sorted lines such as "grocer: milk". */
+  /** Sorted rows such as "grocer: milk". */
   get list(): string[] {
-    const { items, outline } = this.replica.snapshot();
-    const storeName = (item: Item) => outline.stores.find(({ id }) => id === item.storeId)?.name ?? 'All';
-    return items.map((item) => this.marked(item, `${storeName(item)}: ${item.name}`)).sort();
+    const { items } = this.replica.snapshot();
+    return items.map((item) => this.placed(item, item.name)).sort();
+  }
+
+  /** Sorted lines as a screen shows them, such as "grocer: apples, 5". */
+  get lines(): string[] {
+    const lines = groupBy(this.replica.snapshot().items, (item) => lineKey(item, item.name));
+    return [...lines.values()].map((rows) => this.placed(rows[0], spokenLabel(faceOf(rows)))).sort();
   }
 
   ids(...names: string[]): string[] {
@@ -114,6 +121,10 @@ export class TestPhone {
 
   async pull(): Promise<void> {
     for (const { id } of this.outline.notebooks) await this.replica.pull(id, { wait: 0 });
+  }
+
+  private placed(item: Item, text: string): string {
+    return this.marked(item, `${this.outline.stores.find(({ id }) => id === item.storeId)?.name ?? 'All'}: ${text}`);
   }
 
   private marked({ notebookId }: { notebookId: string }, text: string): string {

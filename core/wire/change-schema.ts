@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import { LIMITS } from '../model/limits';
 import type { Change } from '../model/changes';
+import { AMOUNT_KINDS } from '../model/rows';
 import * as v from './values';
 
 const MAX_AISLES = 64;
@@ -32,10 +33,12 @@ const wholeEntries = [
   v.flag,
 ] as const;
 const unmoved = tuple(...wholeEntries);
-const moved = tuple(...wholeEntries, v.listOf(v.id, LIMITS.stores));
+const formerStoreIds = v.listOf(v.id, LIMITS.stores);
+const amountKind = v.string.oneOf(AMOUNT_KINDS);
+const longer = [unmoved, tuple(...wholeEntries, formerStoreIds), tuple(...wholeEntries, formerStoreIds, amountKind)];
 
 function whole(item: unknown): yup.Schema {
-  return Array.isArray(item) && item.length > wholeEntries.length ? moved : unmoved;
+  return (Array.isArray(item) && longer[item.length - wholeEntries.length]) || unmoved;
 }
 
 export const storeRow = v.exactRecord({
@@ -51,6 +54,7 @@ const itemEdit = v.exactRecord({
   storeId: v.id.nullable().optional(),
   name: v.itemName.optional(),
   amount: v.amount.optional(),
+  amountKind: amountKind.optional(),
   category: v.key.optional(),
   iconKey: v.key.optional(),
 });

@@ -6,7 +6,8 @@ import type { World } from './world';
 function listOn(phone: Phone, share: Place): string {
   const stores = phone.outline.stores.filter(({ id, notebookId }) => isIn(share, { notebookId, storeId: id }));
   const items = [...phone.items.values()].filter((item) => isIn(share, item)).sort((a, b) => (a.id < b.id ? -1 : 1));
-  return JSON.stringify([stores, items], (key, value) => (key === 'notebookId' ? undefined : value));
+  const perPhone = ['notebookId', 'renamedFrom'];
+  return JSON.stringify([stores, items], (key, value) => (perPhone.includes(key) ? undefined : value));
 }
 
 function checkSameLists({ phones, oracle }: World, openOnServer: (shareId: string) => string[]): void {

@@ -1,0 +1,56 @@
+import { nameKey } from '../lexicon/keys';
+import { groupBy } from '../model/group-by';
+import { amountPart, countedParts, lineKey, type AmountPart } from '../model/line';
+import { isOpen, type ItemFields } from '../model/rows';
+import { changeItem } from './item-rows';
+import { hiddenIds, placeOf } from './places';
+import type { ItemRecord } from './records';
+import type { Transaction } from './transaction';
+
+/** The open rows whose amounts could meet those of `wanted`, by line. */
+export function statedLines(
+  tx: Transaction,
+  wanted: readonly Pick<ItemFields, 'name' | 'amount'>[],
+): Map<string, ItemRecord[]> {
+  const names = new Set(wanted.filter(({ amount }) => amount !== null).map(({ name }) => nameKey(name)));
+  const stated = (names.size === 0 ? [] : tx.items.values()).filter(
+    ({ row }) => row.fields.amount !== null && isOpen(row) && names.has(nameKey(row.fields.name)),
+  );
+  return groupBy(stated, (item) => lineKey(placeOf(tx, item), item.row.fields.name));
+}
+
+function partsOf(items: readonly ItemRecord[]): AmountPart[] {
+  return countedParts(items.map(({ row }) => amountPart(row)));
+}
+
+function putBeside(tx: Transaction, arrived: readonly ItemRecord[], listed: readonly AmountPart[]): void {
+  // A copy that meets the row that it was made from is the same need, not a second one.
+  const parts = partsOf(arrived).filter(
+    (part) => !listed.some(({ createdAt, amount }) => createdAt === part.createdAt && amount === part.amount),
+  );
+  const times = [...listed.map(({ amountAt }) => amountAt), ...arrived.map(({ row }) => row.stamps.amount[0])];
+  const after = Math.max(tx.now(), ...times) + 1;
+  for (const item of arrived) {
+    const { id, fields } = item.row;
+    const index = parts.findIndex((part) => part.id === id);
+    const amountKind = index === 0 ? 'beside' : fields.amountKind;
+    const edit = index < 0 ? { amount: null } : { amount: fields.amount, amountKind };
+    changeItem(tx, item, { op: 'edit-item', id, fields: edit, at: after + Math.max(index, 0) });
+  }
+}
+
+/** Takes the ids of rows that were just renamed or moved, by where they came from. Where lines meet, all amounts stay. */
+export function keepBothAmounts(tx: Transaction, ...arrivals: (readonly string[])[]): void {
+  const sources = new Map(arrivals.flatMap((ids, source) => ids.map((id) => [id, source] as const)));
+  const wanted = arrivals.flat().flatMap((id) => tx.items.get(id)?.row.fields ?? []);
+  const hidden = hiddenIds(tx);
+  for (const line of statedLines(tx, wanted).values()) {
+    const shown = line.filter(({ row }) => !hidden.has(row.id));
+    const met = [...groupBy(shown, ({ row }) => sources.get(row.id) ?? -1)].sort(([a], [b]) => a - b);
+    const listed: ItemRecord[] = [];
+    for (const [, arrived] of met) {
+      if (listed.length > 0) putBeside(tx, arrived, partsOf(listed));
+      listed.push(...arrived.flatMap(({ row }) => tx.items.get(row.id) ?? []));
+    }
+  }
+}
