@@ -1,4 +1,5 @@
 import { createPhoneMailbox } from '../mailbox/phone';
+import { phoneEntryPoint } from './phone';
 import { relayLinks } from './phone-links';
 import type { EntryCommand, EntryPoint } from './types';
 
@@ -7,4 +8,4 @@ const commands = createPhoneMailbox<EntryCommand>();
 // The launcher shortcut is a link too.
 relayLinks(commands);
 
-export const entryPoint: EntryPoint = { onCommand: commands.subscribe };
+export const entryPoint: EntryPoint = phoneEntryPoint(commands);

@@ -47,3 +47,26 @@ test('a Lock Screen tap is left in the queue for market mode', async () => {
   expect((await phone.launch()).commands()).toEqual([]);
   expect(phone.intents.pending).toHaveLength(1);
 });
+
+test('capture waits until Siri has left the screen, and an add does not', async () => {
+  const phone = createPhone();
+  phone.intents.dispatch('capture');
+  const id = phone.intents.dispatch('add', { text: 'rice' });
+  const app = await phone.launch('background');
+  await app.moveTo('inactive');
+  expect(app.commands()).toEqual([{ kind: 'add', id, text: 'rice' }]);
+  for (const state of ['active', 'inactive', 'active']) await app.moveTo(state);
+  expect(app.commands().slice(1)).toEqual([{ kind: 'capture' }]);
+  expect(phone.intents.pending).toEqual([]);
+});
+
+test('a press of the action button on a phone that stayed locked does not open the microphone later', async () => {
+  const phone = createPhone();
+  phone.intents.dispatch('capture');
+  const app = await phone.launch('background');
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 600_000);
+  await app.moveTo('active');
+  clock.mockRestore();
+  expect(app.commands()).toEqual([]);
+  expect(phone.intents.pending).toEqual([]);
+});

@@ -1,9 +1,10 @@
 import { createPhone } from './testing/phone';
 
-test('the link that launched the app waits for the handler, and is delivered once', async () => {
+test('the link that launched the app waits until the app is active, and is delivered once', async () => {
   const phone = createPhone();
   phone.link = 'voiceshoppinglist://capture';
-  const app = await phone.launch();
+  const app = await phone.launch('background');
+  expect(app.commands()).toEqual([]);
   await app.moveTo('active');
   expect(app.commands()).toEqual([{ kind: 'capture' }]);
 });

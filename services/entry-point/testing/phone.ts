@@ -13,10 +13,10 @@ export function createPhone() {
       urlListeners.forEach((listener) => listener({ url }));
       await settle();
     },
-    async launch() {
+    async launch(state) {
       intents.kill();
       urlListeners = [];
-      const moveTo = launchRuntime();
+      const moveTo = launchRuntime(state);
       jest.doMock('expo-app-intents', () => intents.library);
       jest.doMock('expo-linking', () => ({
         getLinkingURL: () => phone.link,

@@ -5,9 +5,12 @@ export const settle = () => new Promise((resolve) => setTimeout(resolve));
 export function launchRuntime(state = 'active') {
   jest.resetModules();
   const { AppState } = require('react-native');
-  const listeners = [];
+  const listeners = new Set();
   AppState.currentState = state;
-  AppState.addEventListener = (_event, listener) => listeners.push(listener);
+  AppState.addEventListener = (_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
   return async (next) => {
     AppState.currentState = next;
     listeners.forEach((listener) => listener(next));
