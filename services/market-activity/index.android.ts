@@ -37,6 +37,9 @@ defineTask<Notifications.NotificationTaskPayload>(TASK, async ({ data }) => {
   if ('actionIdentifier' in data) await deliver(data);
 });
 Notifications.addNotificationResponseReceivedListener(deliver);
+// The tap that woke the app was announced before there was a listener, and the task gets it only a second later.
+const wakingTap = Notifications.getLastNotificationResponse();
+if (wakingTap) void deliver(wakingTap);
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowList: true,

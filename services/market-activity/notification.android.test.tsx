@@ -29,6 +29,24 @@ test.each([[['listener']], [['listener', 'task']]])('a tap that reaches %j is de
   expect(handler.mock.calls).toEqual([[milk.token]]);
 });
 
+test('a tap that woke a killed app is delivered before its task runs, and the task waits for it', async () => {
+  await phone.launch().show(milk);
+  const [card] = phone.cards();
+  let finishSaving;
+  const handler = jest.fn(() => new Promise((resolve) => (finishSaving = resolve)));
+  phone.launch('background', card).onGotIt(handler);
+  await settle();
+  expect(handler.mock.calls).toEqual([[milk.token]]);
+
+  const isHeld = phone.gotIt();
+  await settle();
+  expect(isHeld()).toBe(true);
+  finishSaving();
+  await settle();
+  expect(isHeld()).toBe(false);
+  expect(handler).toHaveBeenCalledTimes(1);
+});
+
 test('a late tap names the item that was on the card, and a tap on the card itself ticks nothing', async () => {
   const activity = phone.launch();
   const handler = jest.fn(async () => {});

@@ -9,12 +9,13 @@ export function createNotificationPhone() {
   const posted = new Map();
   const posting = [];
   const permission = () => ({ status: phone.allowed ? 'granted' : 'denied' });
-  let tasks, listeners;
+  let tasks, listeners, lastResponse;
 
   const notifications = {
     AndroidImportance,
     setNotificationHandler: ({ handleNotification }) => (phone.inFrontBehaviour = handleNotification),
     addNotificationResponseReceivedListener: (listener) => listeners.push(listener),
+    getLastNotificationResponse: () => lastResponse,
     registerTaskAsync: async (name) => registered.add(name),
     setNotificationChannelAsync: async (_id, channel) =>
       phone.channelBlocked ? { ...channel, importance: AndroidImportance.NONE } : channel,
@@ -49,7 +50,9 @@ export function createNotificationPhone() {
       return [...posted.values()];
     },
     captions: () => phone.cards().map(({ request }) => request.content.body),
-    launch(state) {
+    /** `wokenBy` is the card whose button started the app. */
+    launch(state, wokenBy) {
+      lastResponse = wokenBy ? { actionIdentifier: wokenBy.actions[0].identifier } : null;
       tasks = new Map();
       listeners = [];
       launchRuntime(state);
