@@ -6,10 +6,12 @@ import { version } from './package.json';
 import { BLOCKED_PERMISSIONS } from './plugins/blocked-permissions';
 import { withCaptureShortcut } from './plugins/with-capture-shortcut';
 import { withFreshLinks } from './plugins/with-fresh-links';
+import { withInviteLinks } from './plugins/with-invite-links';
 import { withListBackup } from './plugins/with-list-backup';
 import { withLockScreenRelay } from './plugins/with-lock-screen-relay';
 import { withSiriParser } from './plugins/with-siri-parser';
 import { withoutBackgroundFetch } from './plugins/without-background-fetch';
+import { readServerSetting } from './services/address/server-setting';
 import { color } from './styles/theme';
 
 /** The iOS bundle identifier and Android package. A publisher changes it to one under their own domain. */
@@ -58,6 +60,7 @@ export default ({ config }: ConfigContext): ExpoConfig =>
   withPlugins({ ...config, ...app }, [
     [withCaptureShortcut, { link: `${SCHEME}://capture` }],
     withFreshLinks,
+    [withInviteLinks, { server: readServerSetting(process.env.EXPO_PUBLIC_SERVER_URL) }],
     withListBackup,
     withLockScreenRelay,
     withSiriParser,

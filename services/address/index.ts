@@ -1,10 +1,9 @@
 import * as Linking from 'expo-linking';
+import { readServerSetting } from './server-setting';
 import type { Address } from './types';
 
-const server = process.env.EXPO_PUBLIC_SERVER_URL as string | undefined;
-
 export const address: Address = {
-  server: server ? new URL(server).origin : null,
+  server: readServerSetting(process.env.EXPO_PUBLIC_SERVER_URL),
   openedAt: null,
   openInApp: null,
   openSettings: Linking.openSettings,
