@@ -8,6 +8,7 @@ import path from 'node:path';
 import { inRoot, root } from './support/project.mjs';
 import { compressFolder } from './web/compress.mjs';
 import { CACHE } from './web/files.mjs';
+import { buildFonts } from './web/fonts.mjs';
 import { buildServiceWorker } from './web/service-worker.mjs';
 import { buildSpeech } from './web/speech.mjs';
 
@@ -41,18 +42,18 @@ async function build(out) {
   await mkdir(CACHE, { recursive: true });
   const staging = await mkdtemp(path.join(CACHE, 'web-'));
   const app = path.join(staging, 'app');
-  const speech = path.join(staging, 'speech');
+  const extras = path.join(staging, 'extras');
   try {
-    const results = await Promise.allSettled([buildSpeech(speech), exportApp(app)]);
+    const results = await Promise.allSettled([buildSpeech(extras), buildFonts(extras), exportApp(app)]);
     const failure = results.find(({ status }) => status === 'rejected');
     if (failure) throw failure.reason;
-    const { headTags, onDemand } = results[0].value;
+    const [speech, fontTags] = results.map(({ value }) => value);
 
     const page = path.join(app, 'index.html');
-    await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${headTags}</head>`));
+    await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${speech.headTags}${fontTags}</head>`));
     for (const icon of ICONS) await cp(inRoot('assets', icon), path.join(app, icon));
-    await cp(speech, app, { recursive: true });
-    await buildServiceWorker(app, onDemand);
+    await cp(extras, app, { recursive: true });
+    await buildServiceWorker(app, speech.onDemand);
     await compressFolder(app);
 
     await replaceFolder(out, app);

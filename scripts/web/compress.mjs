@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { cached, contentHash, listFiles } from './files.mjs';
 
-const COMPRESSIBLE = /\.(html|m?js|css|json|webmanifest|svg|txt|ttf|wasm|onnx)$/;
+const COMPRESSIBLE = /\.(html|m?js|css|json|webmanifest|svg|txt|wasm|onnx)$/;
 /** Only the speech files are this large. They need a secure page, where every browser takes Brotli. */
 const LARGE = 7_000_000;
 
@@ -13,12 +13,10 @@ const gzip = promisify(zlib.gzip);
 
 async function compressFile(file) {
   const bytes = await readFile(file);
-  if (bytes.length > LARGE) {
-    await writeFile(`${file}.br`, await cached(`compressed/${contentHash(bytes)}.br`, () => brotli(bytes, 5)));
-    return;
-  }
-  await writeFile(`${file}.br`, await brotli(bytes, 9));
-  await writeFile(`${file}.gz`, await gzip(bytes));
+  const isLarge = bytes.length > LARGE;
+  const packed = await cached(`compressed/${contentHash(bytes)}.br`, () => brotli(bytes, isLarge ? 5 : 11));
+  await writeFile(`${file}.br`, packed);
+  if (!isLarge) await writeFile(`${file}.gz`, await gzip(bytes));
 }
 
 /** Puts .br and .gz copies beside the files, for the server to send as they are. */
