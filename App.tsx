@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import ErrorBoundary from 'react-native-error-boundary';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { launch } from './bootstrap';
 import { Navigation } from './navigation';
+import { GestureRoot } from './navigation/late';
 import { CrashScreen, LaunchGate } from './screens/launch';
 import { FONT_FILES } from './styles/fonts';
 
@@ -12,7 +12,7 @@ export function App(): ReactNode {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   if (!hasFonts && !fontError) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <LaunchGate launch={launch}>
@@ -20,6 +20,6 @@ export function App(): ReactNode {
           </LaunchGate>
         </ErrorBoundary>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

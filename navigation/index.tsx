@@ -10,22 +10,19 @@ import { reaction } from 'mobx';
 import { observer } from 'mobx-react';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DialogHost } from '../components/dialogs/dialog-host';
 import { Layer } from '../components/layout/layer';
 import { Toasts } from '../components/layout/toasts';
 import type { Routes } from '../consts/routes';
-import { HomeScreen } from '../screens/home';
 import { JoinScreen } from '../screens/join';
-import { OrderScreen } from '../screens/order';
-import { SettingsScreen } from '../screens/settings';
-import { ShareScreen } from '../screens/share';
-import { TypingScreen } from '../screens/typing';
 import { useAppState } from '../state/context';
 import { color } from '../styles/theme';
+import { late } from './late';
+import { AwaitedScreen } from './late/awaited-screen';
 import { linking } from './links';
 
 const Stack = createNativeStackNavigator<Routes>();
-const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.ground } };
+const themeOn = (background: string) => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } });
+const themes = { whole: themeOn(color.ground), awaited: themeOn('transparent') };
 
 // "Contained" keeps toasts and dialogs above a sheet on iOS.
 const sheet = { presentation: 'containedTransparentModal', animation: 'fade' } as const;
@@ -39,6 +36,7 @@ const screenLayout = ({ children }: { children: ReactNode }) => <FocusLayer>{chi
 export const Navigation = observer(function Navigation() {
   const { t } = useTranslation();
   const { capture, dialogs } = useAppState();
+  const { screens } = late;
   const navigation = useNavigationContainerRef<Routes>();
 
   // The action button can open capture from any screen.
@@ -58,24 +56,24 @@ export const Navigation = observer(function Navigation() {
       <Layer isCovered={dialogs.current !== null}>
         <NavigationContainer
           ref={navigation}
-          theme={theme}
+          theme={screens ? themes.whole : themes.awaited}
           linking={linking}
           onStateChange={dialogs.close}
           documentTitle={{ formatter: () => t('appName') }}
         >
           <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-            <Stack.Screen name="Home" component={HomeScreen} />
-            <Stack.Screen name="Order" component={OrderScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Home" component={screens?.HomeScreen ?? AwaitedScreen} />
+            <Stack.Screen name="Order" component={screens?.OrderScreen ?? AwaitedScreen} />
+            <Stack.Screen name="Settings" component={screens?.SettingsScreen ?? AwaitedScreen} />
             <Stack.Group screenOptions={sheet}>
-              <Stack.Screen name="Typing" component={TypingScreen} />
-              <Stack.Screen name="Share" component={ShareScreen} />
+              <Stack.Screen name="Typing" component={screens?.TypingScreen ?? AwaitedScreen} />
+              <Stack.Screen name="Share" component={screens?.ShareScreen ?? AwaitedScreen} />
               <Stack.Screen name="Join" component={JoinScreen} />
             </Stack.Group>
           </Stack.Navigator>
         </NavigationContainer>
       </Layer>
-      <DialogHost />
+      {screens && <screens.DialogHost />}
       <Toasts />
     </>
   );

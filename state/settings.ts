@@ -28,8 +28,9 @@ export class SettingsState {
     if (!(await this.notices.attempt(this.storage.save(this.current)))) runInAction(() => (this.current = before));
   }
 
-  /** An opt-out of analytics outlives this. */
+  /** An opt-out of analytics outlives this, and so does what keeps the speech model from downloading unasked. */
   reset(): Promise<void> {
-    return this.change({ ...this.storage.defaults(), analyticsEnabled: this.current.analyticsEnabled });
+    const { analyticsEnabled, cameByInvite, hasSpoken } = this.current;
+    return this.change({ ...this.storage.defaults(), analyticsEnabled, cameByInvite, hasSpoken });
   }
 }

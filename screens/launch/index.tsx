@@ -3,12 +3,8 @@ import { observer } from 'mobx-react';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageScreen } from '../../components/layout/message-screen';
-import { startOfflineShell } from '../../services/offline-shell';
 import { AppStateContext } from '../../state/context';
 import type { LaunchState } from '../../state/launch';
-
-/** Long enough for the first page to be drawn and touched before anything is downloaded. */
-const SETTLE_MS = 600;
 
 /** Shows its children once the lists are open, and until then says why they are not. */
 export const LaunchGate = observer(function LaunchGate({
@@ -22,12 +18,6 @@ export const LaunchGate = observer(function LaunchGate({
   const { step } = launch;
   useEffect(() => {
     if (step.kind !== 'opening') hideSplash();
-    if (step.kind !== 'ready') return;
-    const timer = setTimeout(() => {
-      startOfflineShell();
-      step.state.capture.warmUp();
-    }, SETTLE_MS);
-    return () => clearTimeout(timer);
   }, [step]);
 
   switch (step.kind) {

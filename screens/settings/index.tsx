@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStorageWarning } from '../../components/advice/use-storage-warning';
 import { Button } from '../../components/controls/button';
 import { Checkbox } from '../../components/controls/checkbox';
 import { Handwriting } from '../../components/controls/handwriting';
@@ -28,9 +29,15 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }: S
   const { t } = useTranslation();
   const { settings, sharing, eraser } = useAppState();
   const { font, analyticsEnabled } = settings.current;
+  const storageWarning = useStorageWarning();
   return (
     <SubScreen title={t('settings.title')} onBack={navigation.goBack}>
       <ScrollView contentContainerStyle={styles.body}>
+        {storageWarning && (
+          <Section title={t('settings.keeping')}>
+            <Text size="sm">{storageWarning}</Text>
+          </Section>
+        )}
         <Section title={t('settings.handwriting')}>
           <View role="radiogroup" aria-label={t('settings.handwriting')} style={styles.hands}>
             {HANDS.map((hand) => (

@@ -8,13 +8,15 @@ const SETTINGS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'wal_autocheckpoint = 32',
+  // So that rewriting the file after Clear puts no copy of it anywhere else.
+  'temp_store = MEMORY',
 ];
 
 /** The app is never closed in good order, and a start reads the whole log, so it is emptied after this much rest. */
 const REST_MS = 3000;
 
-export async function connect(locking: 'NORMAL' | 'EXCLUSIVE'): Promise<Sql> {
-  const database = await openDatabaseAsync('lists.db');
+export async function connect(locking: 'NORMAL' | 'EXCLUSIVE', name = 'lists.db'): Promise<Sql> {
+  const database = await openDatabaseAsync(name);
   await database.execAsync([`locking_mode = ${locking}`, ...SETTINGS].map((setting) => `PRAGMA ${setting};`).join(''));
 
   let resting: ReturnType<typeof setTimeout> | undefined;

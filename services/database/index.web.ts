@@ -1,4 +1,5 @@
 import type { Sql } from '../../core/model/ports';
+import { browser } from '../browser';
 import { connect } from './connect';
 import { InsecurePageError, type Handover } from './types';
 
@@ -6,6 +7,7 @@ import { InsecurePageError, type Handover } from './types';
 // the "turn" lock as a signal, and waits for the "files" lock, which the older tab gives up by reloading, parked.
 
 const PARKED = 'parked';
+const HAD_FILES = 'had-files';
 const CONNECT_TRIES = 40;
 const CONNECT_PAUSE_MS = 50;
 const untilUnload = (): Promise<never> => new Promise(() => {});
@@ -36,8 +38,22 @@ async function connectOnceFree(triesLeft: number): Promise<Sql> {
   }
 }
 
+/** A refusal where files have been kept before is a fault to try again after, not a private window. */
+async function hasFileStorage(): Promise<boolean> {
+  if (localStorage.getItem(HAD_FILES)) return true;
+  try {
+    await navigator.storage.getDirectory();
+  } catch {
+    return false;
+  }
+  localStorage.setItem(HAD_FILES, 'yes');
+  return true;
+}
+
 export async function openDatabase(handover: Handover): Promise<Sql> {
   if (!window.isSecureContext) throw new InsecurePageError();
+  browser.keepsLists = await hasFileStorage();
+  if (!browser.keepsLists) return connect('EXCLUSIVE', ':memory:');
   if (sessionStorage.getItem(PARKED)) await waitWhileParked(handover);
   navigator.locks.request('lists-turn', { steal: true }, untilUnload).catch(() => park(handover));
   await new Promise<void>((held) => void navigator.locks.request('lists-files', () => (held(), untilUnload())));

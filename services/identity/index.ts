@@ -6,30 +6,55 @@ const TOKEN_BYTES = 32;
 export interface Identity {
   /** Null if the token could not be read just now. */
   fingerprint: string | null;
+  wasUsed: boolean;
+  replace(): Promise<string>;
+  /** For a request, so the token counts as used from then on. */
   token(): Promise<string>;
 }
 
-/** A token with no lists is left from an earlier install, and is replaced. A read that throws never replaces one. */
-export async function openIdentity(vault: Vault, { isNewInstall }: { isNewInstall: boolean }): Promise<Identity> {
-  let known: string | null = null;
-  let loading: Promise<string> | null = null;
+interface Token {
+  secret: string;
+  fingerprint: string;
+  wasUsed: boolean;
+}
 
-  async function load(): Promise<string> {
-    const stored = isNewInstall ? null : await vault.read();
-    if (stored !== null) return stored;
-    const made = Array.from(getRandomBytes(TOKEN_BYTES), (byte) => byte.toString(16).padStart(2, '0')).join('');
-    await vault.write(made);
-    return made;
-  }
+const fingerprintOf = (secret: string): Promise<string> =>
+  digestStringAsync(CryptoDigestAlgorithm.SHA256, `fingerprint:${secret}`);
 
-  async function token(): Promise<string> {
-    known ??= await (loading ??= load().finally(() => (loading = null)));
-    return known;
-  }
+async function makeToken(vault: Vault): Promise<Token> {
+  const secret = Array.from(getRandomBytes(TOKEN_BYTES), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const fingerprint = await fingerprintOf(secret);
+  // The mark names its token, so a failure between these writes cannot make the old one seem unused.
+  await vault.write('unused-token', fingerprint);
+  await vault.write('member-token', secret);
+  return { secret, fingerprint, wasUsed: false };
+}
 
-  const fingerprint = await token().then(
-    (secret) => digestStringAsync(CryptoDigestAlgorithm.SHA256, `fingerprint:${secret}`),
-    () => null,
-  );
-  return { fingerprint, token };
+async function loadToken(vault: Vault): Promise<Token> {
+  const [secret, unused] = await Promise.all([vault.read('member-token'), vault.read('unused-token')]);
+  if (secret === null) return makeToken(vault);
+  const fingerprint = await fingerprintOf(secret);
+  return { secret, fingerprint, wasUsed: unused !== fingerprint };
+}
+
+/** A stored token is kept even when the lists are gone, since it is the only way back to their shares. */
+export async function openIdentity(vault: Vault): Promise<Identity> {
+  let current = loadToken(vault);
+  const atStart = await current.catch(() => null);
+
+  return {
+    fingerprint: atStart?.fingerprint ?? null,
+    wasUsed: atStart?.wasUsed ?? false,
+    async token() {
+      const token = await (current = current.catch(() => loadToken(vault)));
+      if (!token.wasUsed) await vault.write('unused-token', '');
+      token.wasUsed = true;
+      return token.secret;
+    },
+    async replace() {
+      const token = await makeToken(vault);
+      current = Promise.resolve(token);
+      return token.fingerprint;
+    },
+  };
 }

@@ -6,6 +6,10 @@ export interface Preferences {
   installId: string;
   /** What others see in a share. */
   memberName: string | null;
+  /** The first visit in this browser was to an invite. */
+  cameByInvite: boolean;
+  hasSpoken: boolean;
+  hidesAdvice: boolean;
 }
 
 export interface PreferenceStorage {

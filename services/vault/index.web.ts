@@ -1,7 +1,7 @@
-import { TOKEN_KEY, type Vault } from './types';
+import type { Vault } from './types';
 
 /** Browsers have no keychain. The content security policy keeps other scripts away from the origin's storage. */
 export const vault: Vault = {
-  read: async () => localStorage.getItem(TOKEN_KEY),
-  write: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
 };

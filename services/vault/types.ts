@@ -1,7 +1,7 @@
-/** Keeps the member token. `read` resolves to null when there is none, and rejects when it cannot tell. */
-export interface Vault {
-  read(): Promise<string | null>;
-  write(token: string): Promise<void>;
-}
+export type VaultKey = 'member-token' | 'unused-token';
 
-export const TOKEN_KEY = 'member-token';
+/** Keeps the member token. `read` resolves to null when there is nothing, and rejects when it cannot tell. */
+export interface Vault {
+  read(key: VaultKey): Promise<string | null>;
+  write(key: VaultKey, value: string): Promise<void>;
+}

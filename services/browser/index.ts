@@ -1,0 +1,3 @@
+import type { Browser } from './types';
+
+export const browser: Browser = { isAtInvite: false, savesData: false, keepsLists: true, iosWindow: null };
