@@ -1,17 +1,23 @@
-import { makeAutoObservable, observable, runInAction } from 'mobx';
-import { destinationKey } from '../core/model/destination';
+import { makeAutoObservable, observable, reaction, runInAction } from 'mobx';
+import { spokenLabel } from '../core/model/line';
 import type { Replica } from '../core/replica';
+import { t } from '../translations';
 import type { AisleMemory } from './aisle-memory';
 import { ItemForm } from './item-form';
 import type { Line } from './line';
 import type { ListsState } from './lists';
-import type { NoticesState } from './notices';
+import { explain, type NoticesState } from './notices';
+
+interface OpenEditor {
+  line: Line;
+  form: ItemForm;
+}
 
 /** The one line that is being edited in place. Its text lives here, so that scrolling or a remote change cannot lose it. */
 export class EditorState {
-  open: { line: Line; form: ItemForm } | null = null;
-  /** The line whose editor has closed, making the rows below it jump. Null while another is open. */
-  closedId: string | null = null;
+  open: OpenEditor | null = null;
+  /** A save can itself take the line away, by joining it to another. */
+  private isSaving = false;
 
   constructor(
     private readonly replica: Replica,
@@ -20,6 +26,7 @@ export class EditorState {
     private readonly notices: NoticesState,
   ) {
     makeAutoObservable(this, { open: observable.ref }, { autoBind: true });
+    reaction(() => this.orphan, this.rescue);
   }
 
   /** An editor that is already open is saved first, and stays if it cannot be. */
@@ -27,24 +34,35 @@ export class EditorState {
     if (this.open && !(await this.save())) return;
     const { notebookId, storeId } = line.face;
     const form = new ItemForm({ ...line.face, destination: { notebookId, storeId } }, this.aisles);
-    runInAction(() => {
-      this.open = { line, form };
-      this.closedId = null;
-    });
+    runInAction(() => (this.open = { line, form }));
   }
 
   /** Resolves to whether no editor is left open. */
   async save(): Promise<boolean> {
     const { open } = this;
-    if (!open) return true;
-    const isGone = this.lists.index.lineOf(open.line.face.id) !== open.line;
-    const saved = isGone || (open.form.isValid && (await this.notices.attempt(this.write(open.line, open.form))));
-    if (saved && this.open === open) this.cancel();
+    if (!open?.form.isValid || this.isSaving) return !open;
+    this.isSaving = true;
+    const saved = await this.notices.attempt(this.write(open));
+    runInAction(() => {
+      if (saved && this.open === open) this.cancel();
+      this.isSaving = false;
+    });
     return saved;
   }
 
+  /** The editor has gone out of sight. It closes whether or not it can be saved, and says which. */
+  async leave(): Promise<void> {
+    const { open } = this;
+    this.cancel();
+    if (!open?.form.isChanged || this.isSaving) return;
+    const { error, details, original } = open.form;
+    const failure = error ?? (await this.write(open).catch(explain));
+    const typed = spokenLabel(details);
+    if (failure) this.notices.warn(`${t('item.unchanged', { name: original.name })} ${failure}`, { quote: typed });
+    else this.notices.show({ text: t('item.saved', { name: typed }) });
+  }
+
   cancel(): void {
-    this.closedId = this.open?.line.id ?? null;
     this.open = null;
   }
 
@@ -54,11 +72,28 @@ export class EditorState {
     if (line) await this.lists.delete(line);
   }
 
-  private async write(line: Line, form: ItemForm): Promise<void> {
-    const { destination, original } = form;
-    const isMoved = 'storeId' in destination && destinationKey(destination) !== destinationKey(original.destination);
-    const changes = { ...form.changes, ...(isMoved && { place: destination }) };
-    if (Object.keys(changes).length > 0) await this.replica.editItems(line.itemIds, changes);
+  /** The open editor, once someone has taken its line away. */
+  private get orphan(): OpenEditor | null {
+    return !this.isSaving && (this.open?.line.strike || this.open?.line.isGone) ? this.open : null;
+  }
+
+  /** Follows a line that has joined another. If it is off the list, what was typed is offered as a new item. */
+  private rescue(orphan: OpenEditor | null): void {
+    if (!orphan) return;
+    const { line, form } = orphan;
+    if (!line.strike && this.lists.index.lineOf(line.face.id)) return void this.leave();
+    this.cancel();
+    const { name } = form.original;
+    const by = line.strike?.by;
+    const text = by ? t('item.tickedWhileEdited', { name, by }) : t('item.goneWhileEdited', { name });
+    if (!form.isChanged) return this.notices.show({ text });
+    const item = { ...form.details, destination: form.destination };
+    const action = { label: t('item.addTyped'), run: () => void this.notices.attempt(this.replica.addItems([item])) };
+    this.notices.warn(text, { quote: spokenLabel(item), ...(form.isValid && { action }) });
+  }
+
+  private async write({ line, form }: OpenEditor): Promise<void> {
+    if (form.isChanged) await this.replica.editItems(line.itemIds, form.changes);
     await form.rememberAisle();
   }
 }

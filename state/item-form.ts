@@ -1,7 +1,8 @@
 import { makeAutoObservable, observable } from 'mobx';
 import type { Category } from '../core/lexicon/aisles';
+import { destinationKey } from '../core/model/destination';
 import { LIMITS } from '../core/model/limits';
-import type { ItemDetails } from '../core/model/types';
+import type { ItemDetails, Place } from '../core/model/types';
 import type { Destination, NewItem } from '../core/replica';
 import { moveTo, type AisleMemory } from './aisle-memory';
 import { TextField } from './text-field';
@@ -18,13 +19,19 @@ export class ItemForm {
     private readonly aisles: AisleMemory,
   ) {
     this.name = new TextField(original.name, { limit: LIMITS.itemName, required: true });
-    this.amount = new TextField(original.amount ?? '', { limit: LIMITS.amount, required: false });
+    // Lines that have met show both amounts, which together may be over the limit.
+    const amount = original.amount ?? '';
+    this.amount = new TextField(amount, { limit: LIMITS.amount, required: false, allowed: amount });
     this.destination = original.destination;
     makeAutoObservable(this, { original: false, destination: observable.ref }, { autoBind: true });
   }
 
+  get error(): string | null {
+    return this.name.error ?? this.amount.error;
+  }
+
   get isValid(): boolean {
-    return !this.name.error && !this.amount.error;
+    return !this.error;
   }
 
   /** A new name picks its aisle and picture afresh, unless an aisle was chosen. */
@@ -40,9 +47,16 @@ export class ItemForm {
   }
 
   /** Only what this person changed, so that a partner's edit of another field stands. */
-  get changes(): Partial<ItemDetails> {
+  get changes(): Partial<ItemDetails> & { place?: Place } {
+    const { destination, original } = this;
     const fields = Object.entries(this.details) as [keyof ItemDetails, unknown][];
-    return Object.fromEntries(fields.filter(([field, value]) => value !== this.original[field]));
+    const isMoved = 'storeId' in destination && destinationKey(destination) !== destinationKey(original.destination);
+    const changed = Object.fromEntries(fields.filter(([field, value]) => value !== original[field]));
+    return { ...changed, ...(isMoved && { place: destination }) };
+  }
+
+  get isChanged(): boolean {
+    return Object.keys(this.changes).length > 0;
   }
 
   sendTo(destination: Destination): void {

@@ -4,7 +4,6 @@ const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const app = freshAppForEachTest();
 
 const lines = () => app.state.pages.rows.filter((row) => row.face);
-const queue = () => app.state.market.queue.map(({ face }) => face.name);
 
 test('duplicates make one line with the newest amount, and one tick closes them all', async () => {
   await app.type('2 apples');
@@ -58,29 +57,29 @@ test('an assistant command that cannot be saved says so', async () => {
   expect(app.state.notices.shown).toMatchObject([{ tone: 'warning' }]);
 });
 
-test('on a trip, a skipped line goes last and a new one follows it', async () => {
-  await app.openStore('Costco');
-  await app.type('milk, eggs, bread');
-  await app.state.market.start();
-  const [first, second, third] = queue();
-  await app.state.market.skip();
-  await app.type('apples');
-  expect(queue()).toEqual([second, third, first, 'apples']);
-  expect(app.marketActivity.card).toMatchObject({ name: second, caption: expect.stringContaining('remaining 4') });
+test.each([
+  ['got', 1000],
+  ['got', 3000],
+  ['unwanted', 3000],
+])('a line taken off as %s comes back by Undo after %i ms', async (reason, wait) => {
+  await app.type('6 eggs');
+  await app.state.lists.takeOff(lines()[0], reason);
+  expect(app.saved()).toEqual([]);
+  await pass(wait);
+  app.state.notices.shown.at(-1).action.run();
+  await pass(10_000);
+  expect(lines().map(({ face, strike }) => [face.name, face.amount, strike])).toEqual([['eggs', '6', null]]);
 });
 
-test.each([
-  ['its last item is ticked', () => app.state.lists.tick(lines()[0]), ['That’s everything.']],
-  ['its store is deleted', () => app.replica.deleteStore(app.state.pages.showingStoreId), []],
-])('a trip ends when %s', async (_cause, act, said) => {
-  await app.openStore('Costco');
-  await app.type('milk');
-  await app.state.market.start();
-  app.state.notices.clear();
-  await act();
-  await pass();
-  expect(app.marketActivity.card).toBeNull();
-  expect(app.state.notices.shown.map(({ text }) => text)).toEqual(said);
+test('a warning waits until it has been seen, and then goes', async () => {
+  const { notices } = app.state;
+  notices.warn('No longer shared');
+  await pass(3_600_000);
+  notices.markSeen(notices.shown[0]);
+  await pass(5000);
+  expect(notices.shown).toHaveLength(1);
+  await pass(5000);
+  expect(notices.shown).toEqual([]);
 });
 
 test('clearing local data leaves no typed text and no Undo', async () => {

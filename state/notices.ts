@@ -10,8 +10,8 @@ export interface NoticeContent {
   quote?: string;
   tone?: 'plain' | 'warning';
   action?: { label: string; run(): void };
-  /** In milliseconds. Null keeps it until it is dismissed. */
-  duration?: number | null;
+  /** For an offer that runs out: how long it lasts, in milliseconds, whether or not it is seen. */
+  duration?: number;
 }
 
 export interface ShownNotice extends NoticeContent {
@@ -22,10 +22,20 @@ export function explain(error: unknown): string {
   return t(`problem.${error instanceof Problem ? error.code : 'unexpected'}`, LIMITS);
 }
 
-/** The toasts that are showing, oldest first. */
+export function onlyInforms({ action, tone }: NoticeContent): boolean {
+  return !action && tone !== 'warning';
+}
+
+function readingTime(notice: NoticeContent): number {
+  if (onlyInforms(notice)) return Math.max(TIMING.notice, notice.text.length * TIMING.perLetter);
+  return notice.quote ? TIMING.lastChance : TIMING.longNotice;
+}
+
+/** The notices that are showing, oldest first. */
 export class NoticesState {
   shown: readonly ShownNotice[] = [];
   private lastId = 0;
+  private readonly seen = new WeakSet<ShownNotice>();
 
   constructor() {
     makeAutoObservable(this, { shown: observable.ref }, { autoBind: true });
@@ -33,15 +43,24 @@ export class NoticesState {
 
   show(content: NoticeContent): void {
     const id = ++this.lastId;
-    const { duration = TIMING.notice } = content;
-    // A notice that only informs gives way to the next; one that offers something waits out its time.
-    const kept = this.shown.filter((old) => old.action || (old.duration === null && old.text !== content.text));
+    // A notice that only informs gives way to the next, and any other to its own repeat.
+    const isRepeated = (old: ShownNotice): boolean =>
+      old.text === content.text && old.quote === content.quote && old.action?.run === content.action?.run;
+    const kept = this.shown.filter((old) => !onlyInforms(old) && !isRepeated(old));
     this.shown = [...kept, { ...content, id }];
-    if (duration !== null) setTimeout(() => this.dismiss(id), duration);
+    if (content.tone !== 'warning') setTimeout(() => this.dismiss(id), content.duration ?? readingTime(content));
   }
 
-  warn(text: string, more?: Partial<NoticeContent>): void {
-    this.show({ text, tone: 'warning', duration: null, ...more });
+  /** A warning's time starts here, so that one raised in a pocket is still read. Returns whether this was the first sight. */
+  markSeen(notice: ShownNotice): boolean {
+    if (this.seen.has(notice)) return false;
+    this.seen.add(notice);
+    if (notice.tone === 'warning') setTimeout(() => this.dismiss(notice.id), readingTime(notice));
+    return true;
+  }
+
+  warn(text: string, more?: Pick<NoticeContent, 'quote' | 'action'>): void {
+    this.show({ text, tone: 'warning', ...more });
   }
 
   dismiss(id: number): void {
@@ -57,8 +76,7 @@ export class NoticesState {
     try {
       await work;
     } catch (error) {
-      const isPassing = error instanceof Problem && error.code === 'offline';
-      this.warn(explain(error), { duration: isPassing ? TIMING.passingWarning : null });
+      this.warn(explain(error));
       throw error;
     }
   }

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observable } from 'mobx';
+import { comparer, computed, makeAutoObservable, observable } from 'mobx';
 import { TIMING } from '../consts/timing';
 import { placeKey, placeOf } from '../core/model/line';
 import type { Place, Store } from '../core/model/types';
@@ -29,18 +29,18 @@ const ALL = 'all';
 export class PagesState {
   private chosenId = ALL;
   private heldRows: readonly Row[] | null = null;
-  private liftTimer: ReturnType<typeof setTimeout> | undefined = undefined;
-  /** The touch that is ending moved too far to be a tap. */
-  wasDragged = false;
+  private holdTimer: ReturnType<typeof setTimeout> | undefined = undefined;
+  private isInRun = false;
+  isTouched = false;
 
   constructor(
     private readonly outline: OutlineState,
     private readonly lists: ListsState,
     private readonly labels: LabelsState,
   ) {
-    makeAutoObservable<this, 'heldRows' | 'liftTimer'>(
+    makeAutoObservable<this, 'heldRows' | 'holdTimer'>(
       this,
-      { heldRows: observable.ref, liftTimer: false, wasDragged: false },
+      { heldRows: observable.ref, holdTimer: false, rows: computed({ equals: comparer.shallow }) },
       { autoBind: true },
     );
   }
@@ -74,9 +74,11 @@ export class PagesState {
     return this.showing.kind === 'store' ? this.showing.id : null;
   }
 
-  /** They stand still while a finger is down. */
+  /** They stand still while a finger is down, and through a run of ticks. */
   get rows(): readonly Row[] {
-    return this.heldRows ?? this.liveRows;
+    // Read even while held, so that letting go does not sort every place afresh.
+    const { liveRows } = this;
+    return this.heldRows ?? liveRows;
   }
 
   /** The places of a store's page, or with null, of All. */
@@ -88,7 +90,7 @@ export class PagesState {
 
   show(tabId: string | null): void {
     this.chosenId = tabId ?? ALL;
-    this.heldRows = null;
+    this.letRowsMove();
   }
 
   /** Returns whether there was a page to turn to. */
@@ -102,20 +104,27 @@ export class PagesState {
     if (this.chosenId === fromId) this.chosenId = intoId;
   }
 
-  fingerDown(): void {
-    clearTimeout(this.liftTimer);
-    this.wasDragged = false;
-    this.heldRows = this.rows;
+  setTouched(isTouched: boolean): void {
+    this.isTouched = isTouched;
+    this.holdRows();
   }
 
-  fingerUp(wasDragged: boolean): void {
-    this.wasDragged = wasDragged;
-    this.liftTimer = setTimeout(this.letRowsMove, TIMING.afterLift);
+  /** After a tick, the finger is already on its way to the next row. */
+  holdForRun(): void {
+    this.isInRun = true;
+    this.holdRows();
   }
 
-  private letRowsMove(): void {
-    this.wasDragged = false;
+  letRowsMove(): void {
+    clearTimeout(this.holdTimer);
+    this.isInRun = this.isTouched = false;
     this.heldRows = null;
+  }
+
+  private holdRows(): void {
+    clearTimeout(this.holdTimer);
+    this.heldRows = this.rows;
+    if (!this.isTouched) this.holdTimer = setTimeout(this.letRowsMove, this.isInRun ? TIMING.run : TIMING.afterLift);
   }
 
   private get liveRows(): Row[] {

@@ -6,7 +6,7 @@ import { t } from '../translations';
 export class TextField {
   constructor(
     public text: string,
-    private readonly rule: { limit: number; required: boolean },
+    private readonly rule: { limit: number; required: boolean; allowed?: string },
   ) {
     makeAutoObservable(this, {}, { autoBind: true });
   }
@@ -16,7 +16,8 @@ export class TextField {
   }
 
   get error(): string | null {
-    const { limit, required } = this.rule;
+    const { limit, required, allowed } = this.rule;
+    if (this.value === allowed) return null;
     if (required && this.value === '') return t('field.empty');
     return exceeds(this.value, limit) ? t('field.tooLong', { limit }) : null;
   }

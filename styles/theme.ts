@@ -37,7 +37,7 @@ export const font = {
 export const typeSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24 } as const;
 
 /** Caveat's sizes. Patrick Hand runs larger, so it is set at `printRatio` of them. */
-export const handSize = { small: 23, line: 28, hint: 32, amount: 44, poster: 68, printRatio: 0.86 } as const;
+export const handSize = { tiny: 17, small: 23, line: 28, hint: 32, amount: 44, poster: 68, printRatio: 0.86 } as const;
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 

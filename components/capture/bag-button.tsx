@@ -15,7 +15,7 @@ const HOLDABLE = { touchAction: 'none', userSelect: 'none', WebkitTouchCallout: 
 
 export const BagButton = observer(function BagButton() {
   const { t } = useTranslation();
-  const { capture } = useAppState();
+  const { capture, pages } = useAppState();
   const isListening = capture.phase === 'starting' || capture.phase === 'listening';
   const scale = useSharedValue(1);
   const growing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -25,6 +25,7 @@ export const BagButton = observer(function BagButton() {
   const touchEndsAt = useRef(0);
   const pressIn = (): void => {
     touchEndsAt.current = Infinity;
+    pages.letRowsMove();
     capture.press();
   };
   const pressOut = (): void => {

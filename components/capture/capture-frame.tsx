@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBar } from 'expo-status-bar';
 import { useAppState } from '../../state/context';
-import { space } from '../../styles/theme';
+import { size, space } from '../../styles/theme';
+import { ShieldOnClose } from '../controls/shields';
 import { Layer } from '../layout/layer';
 import { BagButton } from './bag-button';
 import { CaptureOverlay } from './capture-overlay';
@@ -25,6 +26,7 @@ export const CaptureFrame = observer(function CaptureFrame({ offersBag, onType, 
       <StatusBar style={capture.isOpen ? 'light' : 'dark'} />
       <Layer isCovered={capture.isOpen}>{children}</Layer>
       {capture.isOpen && <CaptureOverlay onType={onType} />}
+      {capture.isOpen && <ShieldOnClose area={offersBag ? { bottom: bottom + size.bag } : undefined} />}
       {(offersBag || capture.isOpen) && !review.form && (
         <View style={[styles.bag, { bottom }]}>
           <BagButton />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { color, radius, size, space } from '../../styles/theme';
 import { Glyph, type GlyphName } from '../icon/glyph';
-import { Tappable } from './tappable';
+import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 
 const LOOKS = {
@@ -21,20 +21,20 @@ const BULKS = {
   big: { text: 'xxl', minHeight: size.bigButton },
 } as const;
 
-interface ButtonProps {
-  label: string;
+interface ButtonProps extends Pick<TappableProps, 'label' | 'subject' | 'style'> {
   onPress(): unknown;
   look?: keyof typeof LOOKS;
   bulk?: keyof typeof BULKS;
   glyph?: GlyphName;
   isBusy?: boolean;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** The most lines that the label may take. */
+  lines?: number;
 }
 
 /** A pill. */
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, look = 'primary', bulk = 'normal', glyph, isBusy, disabled, style } = props;
+  const { label, onPress, look = 'primary', bulk = 'normal', glyph, isBusy, disabled, lines, subject, style } = props;
   const { tone, ...paint } = LOOKS[look];
   const { text: textSize, minHeight } = BULKS[bulk];
   const press = (): void => {
@@ -44,13 +44,14 @@ export function Button(props: ButtonProps): ReactNode {
   return (
     <Tappable
       label={label}
+      subject={subject}
       disabled={isBusy || disabled}
       onPress={press}
       style={[styles.pill, paint, { minHeight }, style]}
     >
       {isBusy && <ActivityIndicator color={color[tone]} aria-hidden />}
       {glyph && <Glyph name={glyph} size={size.smallGlyph} color={color[tone]} />}
-      <Text size={textSize} weight="medium" tone={tone} centered style={styles.text}>
+      <Text size={textSize} weight="medium" tone={tone} centered numberOfLines={lines} style={styles.text}>
         {label}
       </Text>
     </Tappable>

@@ -6,6 +6,7 @@ import { useAppState } from '../../state/context';
 import type { TextField } from '../../state/text-field';
 import { color, font, radius, size, space, typeSize } from '../../styles/theme';
 import { handStyle } from './handwriting';
+import { tapGuard } from './tap-guard';
 import { Text } from './text';
 
 interface InputProps extends TextInputProps {
@@ -13,6 +14,14 @@ interface InputProps extends TextInputProps {
   error?: string | null;
   isHandwritten?: boolean;
   frameStyle?: StyleProp<ViewStyle>;
+}
+
+/** What a key changes surprises no finger. */
+function byKey<Value>(handle?: ((value: Value) => unknown) | null): (value: Value) => void {
+  return (value) => {
+    tapGuard.acted(null);
+    handle?.(value);
+  };
 }
 
 /** A text field with its label above and its error below. */
@@ -32,6 +41,8 @@ export const Input = observer(function Input({ label, error, isHandwritten, fram
         autoCapitalize="none"
         placeholderTextColor={color.textSoft}
         {...rest}
+        onChangeText={byKey(rest.onChangeText)}
+        onSubmitEditing={rest.onSubmitEditing && byKey(rest.onSubmitEditing)}
         onFocus={() => setHasFocus(true)}
         onBlur={(event) => {
           setHasFocus(false);

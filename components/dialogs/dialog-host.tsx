@@ -8,6 +8,7 @@ import type { ChoicesRequest, DialogRequest } from '../../state/dialogs';
 import { color, radius, size, space } from '../../styles/theme';
 import { Button } from '../controls/button';
 import { Checkbox } from '../controls/checkbox';
+import { ShieldOnClose } from '../controls/shields';
 import { Text, Title } from '../controls/text';
 import { AboveKeyboard } from '../layout/above-keyboard';
 import { Banner } from '../layout/banner';
@@ -67,6 +68,7 @@ export const DialogHost = observer(function DialogHost() {
   if (!dialogs.current) return null;
   return (
     <AboveKeyboard style={StyleSheet.absoluteFill}>
+      <ShieldOnClose />
       <Settling subject={dialogs.current.title} style={styles.room}>
         <ThemeProvider theme={paperTheme}>
           <OpenDialog request={dialogs.current} />

@@ -20,6 +20,7 @@ const GLYPHS = {
   plus: 'M12 6v12M6 12h12',
   settings: `M3.5 7.5H12m5 0h3.5M3.5 16.5H7m5 0h8.5${ring(14.5, 7.5, 2.5)}${ring(9.5, 16.5, 2.5)}`,
   trash: 'M4 7h16M9.5 7V4.5h5V7M6 7l1 13h10l1-13M10 11v5.5M14 11v5.5',
+  undo: 'M8.5 5L4 9.5 8.5 14M4 9.5h10.5a5 5 0 0 1 0 10H11',
   up: 'M6 15l6-6 6 6',
 } as const;
 

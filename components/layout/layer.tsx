@@ -7,6 +7,8 @@ export function Layer({ isCovered, style, ...rest }: ViewProps & { isCovered: bo
   const onFocus = useFocusReturn(isCovered);
   return (
     <View
+      // On a phone, a view that is flattened until it is hidden would give its content a new parent each time.
+      collapsable={false}
       aria-hidden={isCovered}
       onFocus={onFocus}
       {...({ inert: isCovered } as object)}

@@ -1,14 +1,16 @@
-import { useEffect, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, Pressable, ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEntrance } from '../../hooks/use-entrance';
 import { useEscape } from '../../hooks/use-escape';
-import { color, motion, radius, size, space } from '../../styles/theme';
+import { color, radius, size, space } from '../../styles/theme';
 import { IconButton } from '../controls/icon-button';
+import { ShieldOnClose } from '../controls/shields';
+import { pointOf, tapGuard } from '../controls/tap-guard';
 import { Title } from '../controls/text';
 import { AboveKeyboard } from './above-keyboard';
-import { Settling } from './settling';
+import { Notices } from './notices';
 
 interface SheetProps {
   title: string;
@@ -20,21 +22,30 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue<number>(size.bigButton);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  useEffect(() => drop.set(withTiming(0, { duration: motion.quick })), [drop]);
+  const translateY = useEntrance(size.bigButton);
+  const [top, setTop] = useState(0);
   useEscape(onClose);
+  const pressOutside = (event: GestureResponderEvent): void => {
+    tapGuard.acted(pointOf(event));
+    onClose();
+  };
   return (
     <AboveKeyboard style={styles.scrim}>
-      <Settling style={[styles.outside, { minHeight: insets.top + space.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </Settling>
+      <ShieldOnClose area={{ top }} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={pressOutside}
+        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+        style={[styles.outside, { minHeight: insets.top + space.xl }]}
+      />
+      <Notices style={styles.notices} />
       <Animated.View
         role="dialog"
         aria-label={title}
         aria-modal
         onAccessibilityEscape={onClose}
-        style={[styles.card, rising]}
+        style={[styles.card, { transform: [{ translateY }] }]}
       >
         <View style={styles.header}>
           <Title style={styles.title}>{title}</Title>
@@ -54,6 +65,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 const styles = StyleSheet.create({
   scrim: { backgroundColor: color.scrim, overflow: 'hidden' },
   outside: { flexGrow: 1 },
+  notices: { marginBottom: space.sm },
   card: {
     flexShrink: 1,
     width: '100%',

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useEscape } from '../../hooks/use-escape';
 import { space } from '../../styles/theme';
 import { IconButton } from '../controls/icon-button';
+import { ShieldOnClose } from '../controls/shields';
 import { Title } from '../controls/text';
 import { Column } from './column';
+import { Notices } from './notices';
 
 interface SubScreenProps {
   title: string;
@@ -24,6 +26,8 @@ export function SubScreen({ title, onBack, children }: SubScreenProps): ReactNod
         <Title style={styles.title}>{title}</Title>
       </View>
       {children}
+      <Notices style={styles.notices} />
+      <ShieldOnClose />
     </Column>
   );
 }
@@ -31,4 +35,5 @@ export function SubScreen({ title, onBack, children }: SubScreenProps): ReactNod
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
   title: { flex: 1 },
+  notices: { marginBottom: space.md },
 });

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { tapGuard } from '../../components/controls/tap-guard';
 
 const closers: (() => void)[] = [];
 
@@ -9,7 +10,10 @@ document.addEventListener('keydown', (event) => event.key === 'Escape' && closer
 export function useEscape(close: () => void): void {
   const onEscape = useEffectEvent(close);
   useEffect(() => {
-    const closer = (): void => onEscape();
+    const closer = (): void => {
+      tapGuard.acted(null);
+      onEscape();
+    };
     closers.push(closer);
     return () => void closers.splice(closers.indexOf(closer), 1);
   }, []);

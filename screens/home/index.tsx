@@ -7,10 +7,10 @@ import { NotebookScreen } from '../notebook';
 
 /** The notebook, or while a trip is on, market mode: so a trip survives a restart, and cannot be swiped away. */
 export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenProps<'Home'>) {
-  const { current } = useAppState().market;
+  const { isOn } = useAppState().market;
   return (
-    <CaptureFrame offersBag={!current} onType={() => navigation.navigate('Typing')}>
-      {current ? <MarketScreen line={current} /> : <NotebookScreen navigation={navigation} />}
+    <CaptureFrame offersBag={!isOn} onType={() => navigation.navigate('Typing')}>
+      {isOn ? <MarketScreen /> : <NotebookScreen navigation={navigation} />}
     </CaptureFrame>
   );
 });

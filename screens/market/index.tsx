@@ -1,34 +1,59 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { observer } from 'mobx-react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/button';
 import { Handwriting } from '../../components/controls/handwriting';
-import { Text } from '../../components/controls/text';
-import { ItemIcon } from '../../components/icon/item-icon';
+import { ShieldOnClose } from '../../components/controls/shields';
+import { Text, Title } from '../../components/controls/text';
+import { PaperBag } from '../../components/icon/paper-bag';
 import { Banner } from '../../components/layout/banner';
 import { Column } from '../../components/layout/column';
+import { Notices } from '../../components/layout/notices';
 import { PendingMark } from '../../components/layout/pending-mark';
 import { Settling } from '../../components/layout/settling';
 import { PLATFORM } from '../../consts/platform';
-import { useTextScale } from '../../hooks/use-text-scale';
 import { useAppState } from '../../state/context';
-import type { Line } from '../../state/line';
-import { color, LARGE_TEXT, size, space } from '../../styles/theme';
+import { color, size, space } from '../../styles/theme';
+import { Poster } from './components/poster';
 
-/** Longer names are written smaller. */
-const POSTER_LETTERS = 22;
+const MOST_NAMED = 12;
+
+/** What is asked when a store's own items have run out. */
+const StorelessOffer = observer(function StorelessOffer() {
+  const { t } = useTranslation();
+  const { storeless, placeName } = useAppState().market;
+  const names = storeless.slice(0, MOST_NAMED).map(({ face }) => face.name);
+  return (
+    <View style={styles.offer}>
+      <PaperBag size={size.bag} />
+      <Title centered>{t('market.doneAt', { place: placeName })}</Title>
+      <Text centered>{t('market.storeless', { count: storeless.length })}</Text>
+      <Handwriting maxScale={1.2} style={styles.names}>
+        {names.join(', ') + (storeless.length > MOST_NAMED ? '…' : '')}
+      </Handwriting>
+    </View>
+  );
+});
 
 /** One item at a time, large enough to read with the phone in the cart. */
-export const MarketScreen = observer(function MarketScreen({ line }: { line: Line }) {
+export const MarketScreen = observer(function MarketScreen() {
   const { t } = useTranslation();
-  const { market, lists } = useAppState();
-  const { name, amount, iconKey, category } = line.face;
-  const isLargeText = useTextScale() >= LARGE_TEXT;
-  const iconSize = Math.min(size.posterIcon, useWindowDimensions().height / (isLargeText ? 8 : 4.5));
+  const { market } = useAppState();
+  const { current: line, lastGot } = market;
+  const [main, other] = line
+    ? [
+        { label: t('market.gotIt'), onPress: () => market.got(line) },
+        { label: t('market.skip'), onPress: market.skip },
+      ]
+    : [
+        { label: t('market.goOn', { count: market.storeless.length }), onPress: market.goOn },
+        { label: t('market.notNow'), onPress: market.end },
+      ];
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <View style={styles.paper}>
+      <ShieldOnClose />
       <Column>
         <View style={styles.header}>
           <Text role="heading" weight="medium" tone="plum" style={styles.caption}>
@@ -39,25 +64,25 @@ export const MarketScreen = observer(function MarketScreen({ line }: { line: Lin
         </View>
         <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
           <View aria-live="polite" style={styles.item}>
-            <ItemIcon iconKey={iconKey} category={category} size={iconSize} />
-            <Handwriting
-              size={name.length > POSTER_LETTERS ? 'amount' : 'poster'}
-              maxScale={1.2}
-              style={styles.centered}
-            >
-              {name}
-            </Handwriting>
-            {!!amount && (
-              <Handwriting size="amount" maxScale={1.2} style={[styles.centered, styles.amount]}>
-                {amount}
-              </Handwriting>
-            )}
+            {line ? <Poster item={line.face} where={market.whereabouts} /> : <StorelessOffer />}
           </View>
           {!market.hasLockScreen && <Banner text={t(`market.noLockScreen.${PLATFORM}`)} />}
         </ScrollView>
-        <Settling subject={line.id} style={styles.actions}>
-          <Button label={t('market.gotIt')} bulk="big" onPress={() => lists.tick(line)} />
-          <Button label={t('market.skip')} look="secondary" onPress={market.skip} />
+        <Notices />
+        <Settling subject={line?.id} style={styles.actions}>
+          {lastGot && (
+            <Button
+              label={t('market.putBack', { name: lastGot.face.name })}
+              glyph="undo"
+              look="plain"
+              bulk="small"
+              lines={2}
+              subject={lastGot.id}
+              onPress={market.putBack}
+            />
+          )}
+          <Button {...main} subject={line?.id} bulk="big" />
+          <Button {...other} subject={line?.id} look="secondary" />
         </Settling>
       </Column>
     </View>
@@ -69,8 +94,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xl, paddingTop: space.md },
   caption: { flex: 1 },
   body: { flexGrow: 1, paddingHorizontal: space.xl },
-  item: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: space.md },
-  centered: { textAlign: 'center', maxWidth: '100%' },
-  amount: { color: color.amountInk },
+  item: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.md },
+  offer: { alignItems: 'center', gap: space.sm },
+  names: { textAlign: 'center', maxWidth: '100%' },
   actions: { padding: space.xl, paddingTop: space.md, gap: space.md },
 });

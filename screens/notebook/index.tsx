@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/controls/icon-button';
 import { AboveKeyboard } from '../../components/layout/above-keyboard';
 import { Column } from '../../components/layout/column';
+import { Notices } from '../../components/layout/notices';
 import { PendingMark } from '../../components/layout/pending-mark';
 import type { ScreenProps } from '../../consts/routes';
 import type { Store } from '../../core/model/types';
 import { useAppState } from '../../state/context';
 import { color, radius, shadow, size, space } from '../../styles/theme';
+import { HeaderNotice, useFitsHeader } from './components/header-notice';
 import { Page } from './components/page';
 import { TabStrip } from './components/tab-strip';
 
@@ -18,6 +20,7 @@ export const NotebookScreen = observer(function NotebookScreen({
   const { t } = useTranslation();
   const { pages, stores, market, sharing } = useAppState();
   const { showing } = pages;
+  const fitsHeader = useFitsHeader();
   const openMenu = (store: Store): void =>
     stores.openMenu(store, () => navigation.navigate('Order', { storeId: store.id }));
   const share = (): void => {
@@ -28,6 +31,7 @@ export const NotebookScreen = observer(function NotebookScreen({
     <AboveKeyboard>
       <Column>
         <View style={styles.header}>
+          <HeaderNotice />
           <PendingMark />
           {showing.kind === 'store' && (
             <IconButton label={t('store.menu')} glyph="more" onPress={() => openMenu(showing.store)} />
@@ -36,6 +40,7 @@ export const NotebookScreen = observer(function NotebookScreen({
         </View>
         <TabStrip onMenu={openMenu} />
         <Page onShare={share} />
+        <Notices except={fitsHeader} style={styles.notices} />
         <View style={styles.bar}>
           <IconButton label={t('notebook.type')} glyph="keyboard" onPress={() => navigation.navigate('Typing')} />
           <IconButton
@@ -58,6 +63,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingTop: space.xs,
   },
+  // The bag stands higher than the bar.
+  notices: { marginTop: space.xs, marginBottom: space.xl },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

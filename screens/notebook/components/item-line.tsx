@@ -16,6 +16,9 @@ import { color, LARGE_TEXT, size, space } from '../../../styles/theme';
 import { LIFT, OnTheLine, Ruled } from './ruled';
 import { StrikeThrough } from './strike-through';
 
+/** The page moves with a dragging finger, so a drag ends on the control that it began on. */
+const SLOP = 16;
+
 interface ItemLineProps {
   line: Line;
   isReadOnly: boolean;
@@ -28,11 +31,11 @@ const WrittenLine = observer(function WrittenLine({ line, isReadOnly }: ItemLine
   const hasRoomForIcon = useTextScale() < LARGE_TEXT;
   const { face, strike } = line;
   const toggle = (): void => {
-    if (pages.wasDragged) return;
+    pages.holdForRun();
     void lists.toggle(line);
     haptics.tick();
   };
-  const edit = (): void => void (pages.wasDragged || line.strike || editor.edit(line));
+  const edit = (): void => void (line.strike || editor.edit(line));
   const writing = (rules: number) => (
     <View style={styles.writing}>
       <OnTheLine style={strike && styles.struck}>
@@ -45,36 +48,41 @@ const WrittenLine = observer(function WrittenLine({ line, isReadOnly }: ItemLine
   const editLabel = t('item.edit', { name: face.name });
   return (
     <Ruled style={styles.line}>
-      {(rules) => (
-        <>
-          {isReadOnly ? (
-            <View style={[styles.name, styles.indented]}>{writing(rules)}</View>
-          ) : (
-            <>
-              <Tappable
-                role="checkbox"
-                label={spokenLabel(face)}
-                aria-checked={strike !== null}
-                onPress={toggle}
-                style={[styles.checkbox, { height: rule, paddingBottom: rule * LIFT }]}
-              >
-                <CheckMark isChecked={strike !== null} />
-              </Tappable>
-              <Tappable label={editLabel} onPress={edit} style={styles.name}>
-                {writing(rules)}
-              </Tappable>
-            </>
-          )}
-          <View style={[styles.aside, { height: rule }, !!strike?.by && styles.covered]}>
-            {hasRoomForIcon && <ItemIcon iconKey={face.iconKey} category={face.category} size={size.icon} />}
-          </View>
-          {!!strike?.by && (
-            <View style={[styles.ticker, { height: rule }]}>
-              <Tag text={strike.by} lines={1} />
+      {(rules) =>
+        line.isGone ? (
+          <View style={{ height: rules * rule }} />
+        ) : (
+          <>
+            {isReadOnly ? (
+              <View style={[styles.name, styles.indented]}>{writing(rules)}</View>
+            ) : (
+              <>
+                <Tappable
+                  role="checkbox"
+                  label={spokenLabel(face)}
+                  aria-checked={strike !== null}
+                  slop={SLOP}
+                  onPress={toggle}
+                  style={[styles.checkbox, { height: rule, paddingBottom: rule * LIFT }]}
+                >
+                  <CheckMark isChecked={strike !== null} />
+                </Tappable>
+                <Tappable label={editLabel} slop={SLOP} onPress={edit} style={styles.name}>
+                  {writing(rules)}
+                </Tappable>
+              </>
+            )}
+            <View style={[styles.aside, { height: rule }, !!strike?.by && styles.covered]}>
+              {hasRoomForIcon && <ItemIcon iconKey={face.iconKey} category={face.category} size={size.icon} />}
             </View>
-          )}
-        </>
-      )}
+            {!!strike?.by && (
+              <View style={[styles.ticker, { height: rule }]}>
+                <Tag text={strike.by} lines={1} />
+              </View>
+            )}
+          </>
+        )
+      }
     </Ruled>
   );
 });
@@ -82,7 +90,7 @@ const WrittenLine = observer(function WrittenLine({ line, isReadOnly }: ItemLine
 /** A line on the page, or its editor. It watches only itself, so a tick redraws no other line. */
 export const ItemLine = observer(function ItemLine({ line, isReadOnly }: ItemLineProps) {
   const { editor } = useAppState();
-  const form = editor.open?.line === line && !line.strike ? editor.open.form : null;
+  const form = editor.open?.line === line ? editor.open.form : null;
   if (!form) return <WrittenLine line={line} isReadOnly={isReadOnly} />;
   return (
     <View style={styles.editor}>

@@ -1,13 +1,13 @@
+import { reaction } from 'mobx';
 import { observer } from 'mobx-react';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { tapGuard } from '../../../components/controls/tap-guard';
 import { useAppState } from '../../../state/context';
 import { motion, size } from '../../../styles/theme';
 
-/** A touch that moves further than this is no tap. */
-const SLOP = 12;
 const SWIPE_START = 20;
 const SWIPE_DISTANCE = 60;
 /** The page follows the finger by this much. */
@@ -18,18 +18,23 @@ export const PageTurner = observer(function PageTurner({ children }: { children:
   const { pages, editor } = useAppState();
   const shift = useSharedValue(0);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-  const start = useRef({ x: 0, y: 0 });
+  // Any button or key ends a run of ticks, so that what it does shows at once.
+  useEffect(
+    () =>
+      reaction(
+        () => tapGuard.action,
+        (action) => action && pages.letRowsMove(),
+      ),
+    [pages],
+  );
   // The editor's fields and pickers need sideways drags for themselves.
-  const threshold = editor.open && pages.rows.includes(editor.open.line) ? size.column : SWIPE_START;
+  const threshold = editor.open ? size.column : SWIPE_START;
 
   const swipe = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-threshold, threshold],
     failOffsetY: [-SWIPE_START, SWIPE_START],
-    onBegin: ({ absoluteX: x, absoluteY: y }) => {
-      start.current = { x, y };
-      pages.fingerDown();
-    },
+    onBegin: () => pages.setTouched(true),
     onUpdate: ({ translationX }) => shift.set(translationX * GIVE),
     onDeactivate: ({ translationX, canceled }) => {
       if (!canceled && Math.abs(translationX) > SWIPE_DISTANCE && pages.turn(translationX < 0 ? 1 : -1)) {
@@ -37,8 +42,7 @@ export const PageTurner = observer(function PageTurner({ children }: { children:
       }
       shift.set(withTiming(0, { duration: motion.quick }));
     },
-    onFinalize: ({ absoluteX, absoluteY }) =>
-      pages.fingerUp(Math.hypot(absoluteX - start.current.x, absoluteY - start.current.y) > SLOP),
+    onFinalize: () => pages.setTouched(false),
   });
 
   return (

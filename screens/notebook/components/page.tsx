@@ -1,7 +1,9 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Settling } from '../../../components/layout/settling';
+import { Shield } from '../../../components/controls/shields';
+import { useRule } from '../../../hooks/use-rule';
 import { useAppState } from '../../../state/context';
 import { Line } from '../../../state/line';
 import type { Row } from '../../../state/pages';
@@ -10,35 +12,66 @@ import { ItemLine } from './item-line';
 import { CopyNote, EmptyHint, PageFoot } from './page-ends';
 import { PageTurner } from './page-turner';
 import { Paper } from './paper';
-import { PAGE_HEAD, useRowLayouts } from './use-row-layouts';
+import { PAGE_FOOT, PAGE_HEAD, RowLayout } from './row-layout';
 
 const keyOf = (row: Row): string => row.id;
 /** Sideways touches are the page turner's, not the browser's. */
 const SCROLLS_DOWN = { touchAction: 'pan-y' } as object;
+/**
+ * At the very top, a new first line shows instead of sliding in above the page's edge. Switching this on and off would
+ * give every row a new native parent, which takes the keyboard from an editor.
+ */
+const KEEPS_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 };
+
+/** Measures a part of the page, and shields it when it has just moved. */
+const Placed = observer(function Placed({
+  id,
+  layout,
+  children,
+}: {
+  id: string;
+  layout: RowLayout;
+  children: ReactNode;
+}) {
+  const hasJustMoved = useMemo(() => computed(() => layout.hasJustMoved(id)), [layout, id]).get();
+  return (
+    <View onLayout={({ nativeEvent }) => layout.measure(id, Math.round(nativeEvent.layout.height))}>
+      {children}
+      {hasJustMoved && <Shield />}
+    </View>
+  );
+});
 
 const Rows = observer(function Rows({ height, onShare }: { height: number; onShare(): void }) {
-  const { pages, editor } = useAppState();
+  const state = useAppState();
+  const { pages, editor } = state;
   const { showing, rows } = pages;
   const isReadOnly = showing.kind === 'copy';
   const list = useRef<FlatList<Row>>(null);
-  const [isAtTop, setIsAtTop] = useState(true);
-  const { measure, layoutOf } = useRowLayouts(rows);
+  const rule = useRule();
+  const layout = useMemo(() => new RowLayout(state, rule), [state, rule]);
+  useLayoutEffect(() => layout.watch(), [layout]);
+  useEffect(() => layout.resize(height || Infinity), [layout, height]);
   const renderItem = useCallback(
     ({ item }: { item: Row }) => (
-      <View onLayout={(event) => measure(item.id, event)}>
+      <Placed id={item.id} layout={layout}>
         {item instanceof Line ? <ItemLine line={item} isReadOnly={isReadOnly} /> : <GroupHeading heading={item} />}
-      </View>
+      </Placed>
     ),
-    [isReadOnly, measure],
+    [isReadOnly, layout],
   );
   const head = isReadOnly && (
-    <View onLayout={(event) => measure(PAGE_HEAD, event)}>
+    <Placed id={PAGE_HEAD} layout={layout}>
       <CopyNote notebookId={showing.id} />
-    </View>
+    </Placed>
   );
 
-  // An editor that opens low on the page, or that the keyboard covers, is brought into view.
+  // No editor stays open out of sight: not when its page goes, nor when its line is moved to another.
   const edited = editor.open?.line;
+  const isEditedHere = !!edited && rows.includes(edited);
+  useEffect(() => (isEditedHere ? () => void editor.leave() : undefined), [editor, isEditedHere]);
+
+  // An editor that opens low on the page, or that the keyboard covers, is brought into view.
   useEffect(() => {
     const frame = requestAnimationFrame(() => {
       const index = edited ? pages.rows.indexOf(edited) : -1;
@@ -51,32 +84,34 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
     <FlatList
       ref={list}
       data={rows}
+      extraData={layout.tops}
       renderItem={renderItem}
       keyExtractor={keyOf}
       initialNumToRender={16}
       windowSize={5}
-      getItemLayout={layoutOf}
+      getItemLayout={(_, index) => ({ index, ...layout.frameOf(rows[index]!.id) })}
       keyboardShouldPersistTaps="handled"
-      // At the very top, a new first line should show, not slide in above the page's edge.
-      maintainVisibleContentPosition={isAtTop ? undefined : { minIndexForVisible: 0 }}
-      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+      maintainVisibleContentPosition={KEEPS_PLACE}
+      onScroll={({ nativeEvent }) => layout.scrollTo(nativeEvent.contentOffset.y)}
       contentContainerStyle={SCROLLS_DOWN}
       ListHeaderComponent={head || undefined}
       ListEmptyComponent={isReadOnly ? undefined : <EmptyHint tab={showing} />}
-      ListFooterComponent={<PageFoot height={height} onShare={onShare} />}
+      ListFooterComponent={
+        <Placed id={PAGE_FOOT} layout={layout}>
+          <PageFoot height={height} onShare={onShare} />
+        </Placed>
+      }
     />
   );
 });
 
 /** The page that shows. No other is mounted. */
 export const Page = observer(function Page({ onShare }: { onShare(): void }) {
-  const { pages, editor } = useAppState();
-  const { showing } = pages;
+  const { showing } = useAppState().pages;
   const [height, setHeight] = useState(0);
   return (
     <Paper height={height}>
-      <Settling
-        subject={editor.closedId}
+      <View
         role="tabpanel"
         aria-label={showing.label}
         style={styles.panel}
@@ -85,7 +120,7 @@ export const Page = observer(function Page({ onShare }: { onShare(): void }) {
         <PageTurner>
           <Rows key={showing.id} height={height} onShare={onShare} />
         </PageTurner>
-      </Settling>
+      </View>
     </Paper>
   );
 });

@@ -7,9 +7,13 @@ import { Tappable } from '../../../components/controls/tappable';
 import { Glyph } from '../../../components/icon/glyph';
 import { SideScroller } from '../../../components/layout/side-scroller';
 import type { Store } from '../../../core/model/types';
+import { useTextScale } from '../../../hooks/use-text-scale';
 import { useAppState } from '../../../state/context';
 import type { Tab } from '../../../state/pages';
 import { color, radius, size, space } from '../../../styles/theme';
+
+/** A longer name is written smaller, and wraps. It is never cut, as its end may be all that sets it apart. */
+const ONE_LINE = 14;
 
 interface TabStripProps {
   onMenu(store: Store): void;
@@ -25,6 +29,7 @@ interface PaperTabProps extends TabStripProps {
 function PaperTab({ tab, tint, isShowing, reveal, onMenu }: PaperTabProps): ReactNode {
   const { t } = useTranslation();
   const { pages, dialogs } = useAppState();
+  const maxWidth = size.tabWidth * useTextScale();
   const [x, setX] = useState(0);
   useEffect(() => void (isShowing && reveal(x)), [isShowing, reveal, x]);
   return (
@@ -40,8 +45,8 @@ function PaperTab({ tab, tint, isShowing, reveal, onMenu }: PaperTabProps): Reac
       onLayout={({ nativeEvent }) => setX(nativeEvent.layout.x)}
       style={styles.target}
     >
-      <View style={[styles.tab, { backgroundColor: tint }, isShowing && styles.showing]}>
-        <Handwriting size="small" numberOfLines={1} style={styles.name}>
+      <View style={[styles.tab, { backgroundColor: tint, maxWidth }, isShowing && styles.showing]}>
+        <Handwriting size={tab.label.length > ONE_LINE ? 'tiny' : 'small'} style={styles.name}>
           {tab.label}
         </Handwriting>
         {tab.isShared && <Glyph name="people" size={size.smallGlyph} />}
@@ -56,7 +61,7 @@ export const TabStrip = observer(function TabStrip({ onMenu }: TabStripProps) {
   const strip = useRef<ScrollViewInstance>(null);
   const [reveal] = useState(() => (x: number) => strip.current?.scrollTo({ x: x - size.bigButton }));
   return (
-    <SideScroller ref={strip} style={styles.strip} contentContainerStyle={styles.row}>
+    <SideScroller ref={strip} takesWheel style={styles.strip} contentContainerStyle={styles.row}>
       <View role="tablist" aria-label={t('notebook.tabs')} style={styles.tabs}>
         {pages.tabs.map((tab, index) => (
           <PaperTab
@@ -89,7 +94,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xxs,
     minHeight: size.roundButton + space.xxs,
-    maxWidth: size.tabWidth,
     paddingLeft: space.lg,
     paddingRight: space.md,
     borderTopLeftRadius: radius.md,
