@@ -4,12 +4,11 @@ import { constants } from 'node:zlib';
 import fastifyCompress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 
-import { openHub } from '../core/hub/hub';
+import { Hub } from '../core/hub/hub';
 import { systemClock } from '../core/model/system-clock';
 import type { Engine } from './database/engine';
 import { createRepository } from './database/repository';
 import { recordInstalls } from './installs';
-import { readBodiesAsJson } from './json-body';
 import { limitRates } from './rate-limits';
 import type { Settings } from './settings';
 import { routeShares } from './share-routes';
@@ -19,7 +18,7 @@ import { explained } from './startup-error';
 export async function serveApi(app: FastifyInstance, engine: Engine, settings: Settings): Promise<void> {
   const repository = createRepository(engine);
   const hub = await explained('Cannot write to the database', () =>
-    openHub({
+    Hub.open({
       repository,
       wakeups: engine.wakeups,
       hash: (text) => hash('sha256', text),
@@ -43,7 +42,6 @@ export async function serveApi(app: FastifyInstance, engine: Engine, settings: S
       syncThreshold: 1_000_000,
     });
     await limitRates(api, settings);
-    readBodiesAsJson(api);
     recordInstalls(api, engine.db);
     routeShares(api, hub, settings);
   });

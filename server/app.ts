@@ -1,11 +1,11 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { LIMITS } from '../core/model/limits';
-import { ApiError } from '../core/wire/errors';
 import { serveApi } from './api';
 import { openPostgres } from './database/postgres';
 import { openSqlite } from './database/sqlite';
 import { answerError } from './failures';
+import { serveHealth } from './health';
 import { logOptions, logRequests } from './log';
 import type { Settings } from './settings';
 import { serveWeb } from './web';
@@ -30,20 +30,13 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     done();
   });
 
-  const { databaseUrl, dataDir } = settings;
-  const engine = await (databaseUrl ? openPostgres(databaseUrl, app.log) : openSqlite(dataDir));
+  const { databaseUrl, dataDir, storeLimit } = settings;
+  const engine = await (databaseUrl
+    ? openPostgres(databaseUrl, storeLimit, app.log)
+    : openSqlite(dataDir, storeLimit, app.log));
   app.addHook('onClose', engine.close);
 
-  app.get('/health', async (_request, reply) => {
-    await engine.db
-      .selectFrom('current_epoch')
-      .select('epoch')
-      .execute()
-      .catch(() => {
-        throw new ApiError('unavailable', 'The database cannot be reached.');
-      });
-    return reply.header('cache-control', 'no-store').send({ status: 'ok' });
-  });
+  serveHealth(app, engine);
   await serveApi(app, engine, settings);
   await serveWeb(app, settings);
   return app;

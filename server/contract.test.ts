@@ -138,7 +138,7 @@ describe.each(['the stand-in', ...ENGINES])('the API on %s', (target) => {
     expect([names(await stop()), names(await stop())]).toEqual([['present'], ['present']]);
     await ended;
     await owner.ok('DELETE', `/shares/${all.shareId}?erase=true`);
-    await expect(owner.list()).rejects.toThrow(/unknown-share/);
+    await expect(owner.list()).rejects.toThrow(/share-stopped/);
     expect(names(await neighbour.list())).toEqual(['milk']);
 
     const again = await owner.create(null);
@@ -165,7 +165,7 @@ describe.each(['the stand-in', ...ENGINES])('the API on %s', (target) => {
       at: Date.now() + 1000,
     });
     await owner.ok('DELETE', `/shares/${all.shareId}?erase=true`);
-    await expect(owner.list()).rejects.toThrow(/unknown-share/);
+    await expect(owner.list()).rejects.toThrow(/share-stopped/);
 
     const { cursor } = await owner.create(null);
     owner.cursor = cursor.replace(/\.\d+\./, '.0.');
@@ -285,6 +285,6 @@ describe.each(['the stand-in', ...ENGINES])('the API on %s', (target) => {
     for (const route of [...memberRoutes(newId()), ...memberRoutes('a%00b')]) {
       expect(refusal(await member.http(route))).toEqual(refused(404, 'unknown-share'));
     }
-    expect(refusal(await member.http({ method: 'GET', path: '/shares' }))).toEqual(refused(404, 'not-found'));
+    expect(refusal(await member.http({ method: 'GET', path: '/shares/a/b' }))).toEqual(refused(404, 'not-found'));
   });
 });

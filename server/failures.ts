@@ -7,7 +7,7 @@ export function refuse(reply: FastifyReply, error: ApiError): FastifyReply {
   return reply.code(error.status).header('cache-control', 'no-store').send(error.body);
 }
 
-/** A library's 401 or 403 is never passed on, since a phone takes those to mean that a share has ended. */
+/** A library's 401 or 403 is never passed on, since a phone would show its list as no longer shared. */
 export function answerError(
   error: FastifyError | ApiError,
   request: FastifyRequest,

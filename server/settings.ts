@@ -18,6 +18,8 @@ export interface Settings {
   trustedProxies: string[];
   /** Requests a minute from one device. */
   rateLimit: number;
+  /** Bytes in the whole database. */
+  storeLimit: number;
   logLevel: (typeof LOG_LEVELS)[number];
 }
 
@@ -78,6 +80,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     trustedProxies:
       read('TRUST_PROXY', addressRanges, '"loopback", or addresses and ranges such as 10.0.0.0/8, with commas') ?? [],
     rateLimit: read('RATE_LIMIT', wholeNumber(1, 1e9), 'a number of requests a minute, 1 or more') ?? 6000,
+    storeLimit: (read('STORE_LIMIT_MB', wholeNumber(1, 1e9), 'a number of megabytes, 1 or more') ?? 1000) * 1e6,
     logLevel: read('LOG_LEVEL', logLevel, `one of ${LOG_LEVELS.join(', ')}`) ?? 'info',
   };
 }

@@ -1,17 +1,18 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-import { replyText } from '../core/hub/reply-text';
-import type { Hub } from '../core/hub/types';
+import type { Hub, HubRequest } from '../core/hub/hub';
+import { replyText } from '../core/hub/reply';
 import { ApiError } from '../core/wire/errors';
 import { readToken } from '../core/wire/requests';
 import { bareOrigin, type Settings } from './settings';
 
-interface OfShare {
-  Params: { id: string };
-}
-
 function tokenOf(request: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+function forHub(request: FastifyRequest): HubRequest {
+  const { id = '' } = request.params as { id?: string };
+  return { token: tokenOf(request), shareId: id, query: request.query, body: request.body as string | undefined };
 }
 
 /**
@@ -52,6 +53,9 @@ function pollSignals(api: FastifyInstance): (reply: FastifyReply) => AbortSignal
 
 export function routeShares(api: FastifyInstance, hub: Hub, { publicUrl }: Settings): void {
   const signalFor = pollSignals(api);
+  // The hub parses a body, however it is labelled, once it knows that the caller is a member.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) => done(null, text));
   api.setReplySerializer(replyText);
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
@@ -59,12 +63,14 @@ export function routeShares(api: FastifyInstance, hub: Hub, { publicUrl }: Setti
     readToken(tokenOf(request));
   });
 
-  api.post('/shares', (request) => hub.create(tokenOf(request), request.body, publicUrl ?? originOf(request)));
-  api.post<OfShare>('/shares/:id/accept', (request) => hub.accept(tokenOf(request), request.params.id, request.body));
-  api.post<OfShare>('/shares/:id/leave', (request) => hub.leave(tokenOf(request), request.params.id, request.body));
-  api.delete<OfShare>('/shares/:id', (request) => hub.stop(tokenOf(request), request.params.id, request.query));
-  api.get<OfShare>('/shares/:id/changes', (request, reply) =>
-    hub.pull(tokenOf(request), request.params.id, request.query, signalFor(reply)),
+  api.get('/shares', (request) => hub.list(forHub(request)));
+  api.post('/shares', (request) => hub.create(forHub(request), publicUrl ?? originOf(request)));
+  api.post('/shares/:id/accept', (request) => hub.accept(forHub(request)));
+  api.get('/shares/:id/changes', (request, reply) => hub.pull(forHub(request), signalFor(reply)));
+  api.post('/shares/:id/changes', (request) => hub.push(forHub(request)));
+  api.post('/shares/:id/leave', (request) => hub.leave(forHub(request)));
+  api.delete<{ Params: { memberId: string } }>('/shares/:id/members/:memberId', (request) =>
+    hub.removeMember(forHub(request), request.params.memberId),
   );
-  api.post<OfShare>('/shares/:id/changes', (request) => hub.push(tokenOf(request), request.params.id, request.body));
+  api.delete('/shares/:id', (request) => hub.stop(forHub(request)));
 }

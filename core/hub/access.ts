@@ -1,11 +1,30 @@
 import { scopeOf, type Scope } from '../model/scope';
 import { parseCursor, type Cursor } from '../wire/cursor';
-import { ApiError } from '../wire/errors';
-import type { Head, MemberRecord, NotebookRecord, ShareRecord } from './types';
+import { shareRefusal, type ShareRefusal } from '../wire/errors';
+import { readToken } from '../wire/requests';
+import type { ExistingHead, Head, MemberRecord, NotebookRecord, ShareRecord } from './repository';
+
+/** SHA-256, in hex. */
+export type Hash = (text: string) => string;
 
 export interface Caller {
   tokenHash: string;
   memberId: string;
+  /** The server's id for the caller's own notebook. It depends on the token, so nobody else can name that notebook. */
+  notebookId(ownId: string): string;
+  /** An invite's secret. Without a seed it depends on the token, so only the share's owner gets the right one. */
+  inviteSecret(shareId: string, seed: string | null): string;
+  /** What an owner's share stores of its invite. The same removals give the same link, also on a restored server. */
+  invite(share: Pick<ShareRecord, 'id' | 'removals'>): Pick<ShareRecord, 'secretHash' | 'secretSeed'>;
+}
+
+/** A request about one share. */
+export interface ShareRequest {
+  caller: Caller;
+  shareId: string;
+  since?: string;
+  /** Without a cursor, the request covers every share that the caller holds in the notebook, and not just this one. */
+  allHeld?: boolean;
 }
 
 /** What one request may see and change. */
@@ -17,14 +36,25 @@ export interface Access {
   /** Null when the caller sent none, or one that this notebook's history does not hold. */
   cursor: Cursor | null;
   reset: boolean;
+  /** The shares that the cursor names and the caller does not hold. */
+  missing: readonly (readonly [shareId: string, why: ShareRefusal])[];
 }
 
-export interface ExistingHead extends Head {
-  notebook: NotebookRecord;
+export function identify(token: string | undefined, hash: Hash): Caller {
+  const tokenHash = hash(readToken(token));
+  const inviteSecret: Caller['inviteSecret'] = (shareId, seed) =>
+    hash(`invite:${seed ?? token}:${shareId}`).slice(0, 32);
+  return {
+    tokenHash,
+    memberId: hash(`member:${tokenHash}`).slice(0, 16),
+    notebookId: (ownId) => hash(`notebook:${token}:${ownId}`).slice(0, 32),
+    inviteSecret,
+    invite({ id, removals }) {
+      const secretSeed = removals.length > 0 ? hash(`seed:${token}:${id}:${removals.map(String).sort()}`) : null;
+      return { secretSeed, secretHash: hash(inviteSecret(id, secretSeed)) };
+    },
+  };
 }
-
-/** A cursor older than this many restarts counts as unknown, which costs its phone one full exchange. */
-const REMEMBERED_EPOCHS = 100;
 
 export function memberOf(share: ShareRecord, caller: Caller): MemberRecord | undefined {
   return share.members.find((member) => member.tokenHash === caller.tokenHash);
@@ -34,24 +64,24 @@ export function isOwner(member: MemberRecord | undefined): boolean {
   return member?.number === 1;
 }
 
-/** Such a share only marks that its rows are still being erased. */
-export function isErased(share: ShareRecord): boolean {
-  return share.members.length === 0;
-}
-
-function holds(share: ShareRecord, caller: Caller): boolean {
+/** An owner holds a stopped share until it is erased, so as to fetch its final state. */
+export function holds(share: ShareRecord, caller: Caller): boolean {
   const member = memberOf(share, caller);
   return share.stopped ? isOwner(member) : member !== undefined;
 }
 
-export function unknownShare(): ApiError {
-  return new ApiError('unknown-share', 'There is no such share.');
+function whyNotHeld(share: ShareRecord | undefined, caller: Caller): ShareRefusal {
+  if (!share) return 'unknown-share';
+  if (share.stopped) return 'share-stopped';
+  return share.removals.some(([memberId]) => memberId === caller.memberId) ? 'removed' : 'forbidden';
 }
 
-export function requireShare(head: Head, shareId: string, caller: Caller): { head: ExistingHead; share: ShareRecord } {
+export function requireShare(
+  head: Head,
+  { caller, shareId }: ShareRequest,
+): { head: ExistingHead; share: ShareRecord } {
   const share = head.shares.find(({ id }) => id === shareId);
-  if (!share || isErased(share) || !head.notebook) throw unknownShare();
-  if (!holds(share, caller)) throw new ApiError('forbidden', 'You are not a member of this share.');
+  if (!share || !head.notebook || !holds(share, caller)) throw shareRefusal(whyNotHeld(share, caller));
   return { head: { ...head, notebook: head.notebook }, share };
 }
 
@@ -63,19 +93,16 @@ function isInHistory(notebook: NotebookRecord | null, { epoch, version }: Cursor
 
 /**
  * Covers the share in the route and those that the cursor names, so a phone never gets rows of a share that it does
- * not know it holds. `history` is the notebook as it was before this request wrote anything.
+ * not know it holds. `before` is the notebook as it was before this request wrote anything.
  */
-export function accessTo(
-  shares: readonly ShareRecord[],
-  history: NotebookRecord | null,
-  request: { caller: Caller; shareId: string; since: string | undefined; allHeld?: boolean },
-): Access {
-  const { caller, shareId, since, allHeld = false } = request;
+export function accessTo({ shares }: Head, before: NotebookRecord | null, asked: ShareRequest): Access {
+  const { caller, shareId, since, allHeld = false } = asked;
   const sent = since ? parseCursor(since) : null;
   const held = shares.filter(
     (share) => holds(share, caller) && (share.id === shareId || (sent ? sent.shareIds.includes(share.id) : allHeld)),
   );
-  const cursor = sent && isInHistory(history, sent) ? sent : null;
+  const cursor = sent && isInHistory(before, sent) ? sent : null;
+  const withId = (among: readonly ShareRecord[], id: string) => among.find((share) => share.id === id);
   return {
     caller,
     isOwner: held.some((share) => isOwner(memberOf(share, caller))),
@@ -83,20 +110,8 @@ export function accessTo(
     scope: scopeOf(held),
     cursor,
     reset: Boolean(since) && !cursor,
+    missing: (sent?.shareIds ?? [])
+      .filter((id) => !withId(held, id))
+      .map((id) => [id, whyNotHeld(withId(shares, id), caller)]),
   };
-}
-
-/** The notebook after one more write. The first write in a new epoch records where the last one ended. */
-export function nextVersion({ epoch, notebook }: Head, changed: { roster: boolean }): NotebookRecord {
-  if (!notebook) return { version: 1, rosterVersion: 1, epoch, pastEpochs: [] };
-  const version = notebook.version + 1;
-  const pastEpochs =
-    notebook.epoch === epoch
-      ? notebook.pastEpochs
-      : [...notebook.pastEpochs, [notebook.epoch, notebook.version] as const].slice(-REMEMBERED_EPOCHS);
-  return { version, rosterVersion: changed.roster ? version : notebook.rosterVersion, epoch, pastEpochs };
-}
-
-export function withShare(shares: readonly ShareRecord[], share: ShareRecord): ShareRecord[] {
-  return [...shares.filter(({ id }) => id !== share.id), share];
 }

@@ -1,38 +1,49 @@
+import type { Clock } from '../model/ports';
 import { ERASED, isStub, stubOf } from '../model/rows';
 import { covers, scopeOf, type Scope } from '../model/scope';
-import { isErased, nextVersion, type ExistingHead } from './access';
 import { saveShare } from './membership';
-import { readItem, wasWithin, writeItem } from './records';
-import type { HubParts, ItemRecord, NotebookWriter, ShareRecord } from './types';
+import { readBatch } from './pages';
+import { nextVersion, readItem, writeItem } from './records';
+import type { ExistingHead, ItemRecord, NotebookWriter, Repository, ShareRecord } from './repository';
+import { wasWithin } from './visibility';
 
-/** Few enough that other requests hardly wait for a batch. */
-const BATCH_ROWS = 250;
 const RETRY_MS = 60_000;
+
+interface Parts {
+  repository: Repository;
+  clock: Clock;
+  onBackgroundError(error: unknown): void;
+}
 
 /** The version up to which items have been erased, or null when all are. */
 type Progress = number | null;
 
+export function isBeingErased(share: ShareRecord): boolean {
+  return share.members.length === 0;
+}
+
 function scopeLeft({ shares }: ExistingHead): Scope {
-  return scopeOf(shares.filter((share) => !isErased(share)));
+  return scopeOf(shares.filter((share) => !isBeingErased(share)));
 }
 
 async function eraseItems(writer: NotebookWriter, head: ExistingHead, records: readonly ItemRecord[]): Promise<void> {
   const scope = scopeLeft(head);
   const outside = records.filter(({ storeId }) => !covers(scope, storeId));
-  // A member who has not yet heard that an item left their store still has to, so that much of it stays.
-  const awaited =
+  if (outside.length === 0) return;
+  // A member who has not yet heard that an item left their store still has to, so a stub of it stays.
+  const kept =
     scope.size === 0 ? [] : outside.map((record) => readItem(record).row).filter((row) => wasWithin(scope, row));
-  const awaitedIds = new Set(awaited.map(({ id }) => id));
-  await writer.deleteItems(outside.map(({ id }) => id).filter((id) => !awaitedIds.has(id)));
-
-  // Marks that wait for their item after a restore are a stub already, and must not delete it when it comes.
-  const stubs = awaited
+  const keptIds = new Set(kept.map(({ id }) => id));
+  const goneIds = outside.map(({ id }) => id).filter((id) => !keptIds.has(id));
+  // Ticks that wait for their item after a restore are a stub already, and must not delete it when it comes.
+  const stubs = kept
     .filter((row) => !isStub(row))
     .map((row) => ({ ...stubOf(row, ERASED), deleted: true, formerStoreIds: row.formerStoreIds }));
-  if (stubs.length === 0) return;
-  const notebook = nextVersion(head, { roster: false });
-  await writer.putNotebook(notebook);
-  await writer.putItems(stubs.map((row) => writeItem({ row, notes: {} }, notebook.version)));
+
+  const notebook = stubs.length > 0 ? nextVersion(head, { roster: false }) : head.notebook;
+  await writer.putNotebook({ ...notebook, itemRows: notebook.itemRows - goneIds.length });
+  await writer.deleteItems(goneIds);
+  await writer.putItems(stubs.map((row) => writeItem({ row }, notebook.version)));
 }
 
 async function eraseBatch(
@@ -41,25 +52,28 @@ async function eraseBatch(
   shareId: string,
   after: number,
 ): Promise<Progress> {
-  const records = scopeLeft(head).has(null) ? [] : await writer.itemBatch(after, BATCH_ROWS);
-  await eraseItems(writer, head, records);
-  if (records.length >= BATCH_ROWS) return Math.max(...records.map(({ version }) => version));
-  await (head.shares.length === 1 ? writer.deleteNotebook() : writer.deleteShare(shareId));
+  if (!scopeLeft(head).has(null)) {
+    const { items, next } = await readBatch(writer, { after, onlyOpen: false });
+    await eraseItems(writer, head, items);
+    if (next !== null) return next;
+  }
+  await writer.deleteShare(shareId);
+  if (head.shares.length === 1) await writer.deleteNotebook();
   return null;
 }
 
 /**
- * Forgets a share at once, and then, a batch at a time, every row that no other share covers. The share's record goes
- * last, so a restart finds what is left to do.
+ * Forgets a share's members at once, and then, a batch at a time, every row that no other share covers. The share's
+ * record goes last, so a restart finds what is left to do.
  */
 export class Eraser {
   private readonly running = new Set<Promise<void>>();
   private readonly cancelRetries = new Set<() => void>();
   private isClosed = false;
 
-  constructor(private readonly parts: HubParts) {}
+  constructor(private readonly parts: Parts) {}
 
-  /** Within the request's own write, which is all that a short history takes. */
+  /** Runs within the request's own write, which is all that a short history takes. */
   async begin(writer: NotebookWriter, before: ExistingHead, share: ShareRecord): Promise<Progress> {
     const head = await saveShare(writer, before, { ...share, stopped: true, members: [] });
     const scope = scopeLeft(head);
@@ -68,15 +82,17 @@ export class Eraser {
   }
 
   async finish(notebookId: string, shareId: string, from: Progress = 0): Promise<void> {
+    const { repository } = this.parts;
     let progress = from;
     while (progress !== null) {
       const after = progress;
-      progress = await this.parts.repository.write(notebookId, async (writer) => {
+      progress = await repository.write(notebookId, async (writer) => {
         const { notebook, ...head } = await writer.head();
-        const isLeft = notebook && head.shares.some((share) => share.id === shareId && isErased(share));
+        const isLeft = notebook && head.shares.some((share) => share.id === shareId && isBeingErased(share));
         return isLeft ? eraseBatch(writer, { ...head, notebook }, shareId, after) : null;
       });
     }
+    await repository.scrub();
   }
 
   finishInBackground(notebookId: string, shareId: string, from?: Progress): void {

@@ -1,26 +1,29 @@
-import { isChange } from '../wire/change-schema';
-import { ApiError } from '../wire/errors';
 import { randomId } from '../model/ids';
+import type { Clock, RandomBytes } from '../model/ports';
+import { ApiError, shareRefusal } from '../wire/errors';
 import { inviteLink } from '../wire/invite';
-import { isId, readAccept, readCreate, readLeave, readPull, readPush, readStop, readToken } from '../wire/requests';
-import type { AcceptReply, Changes, CreateReply, DoneReply, PreviewReply, PushReply } from '../wire/types';
-import {
-  accessTo,
-  isErased,
-  isOwner,
-  memberOf,
-  requireShare,
-  unknownShare,
-  type Caller,
-  type ExistingHead,
-} from './access';
-import { readChanges } from './changes';
-import { Eraser } from './eraser';
-import { longPoll } from './long-poll';
-import { previewShare, saveShare, saveSharedStore, withMember, withoutMember } from './membership';
+import { isId, readAccept, readCreate, readLeave, readPull, readPush, readRemove, readStop } from '../wire/requests';
+import type {
+  AcceptReply,
+  CreateReply,
+  DoneReply,
+  ListedShare,
+  ListReply,
+  PreviewReply,
+  PushReply,
+} from '../wire/types';
+import { accessTo, holds, identify, isOwner, memberOf, requireShare } from './access';
+import type { ShareRequest, Caller, Hash } from './access';
+import { Eraser, isBeingErased } from './eraser';
+import { SERVER_LIMITS } from './limits';
+import { addMember, saveShare, saveSharedStore, withoutMember, withRemoval } from './membership';
+import { readPage } from './pages';
+import { readPreviews } from './preview';
+import { answerPull } from './pull';
 import { applyPush } from './push';
-import type { Unsent } from './reply-text';
-import type { Head, Hub, HubParts, NotebookWriter, ShareRecord } from './types';
+import { buildReply, type Outgoing } from './reply';
+import type { ExistingHead, Head, NotebookWriter, Repository, ShareRecord } from './repository';
+import type { Wakeups } from './wakeups';
 
 // Short, because every cursor carries them. Neither grants anything.
 const EPOCH_LENGTH = 8;
@@ -28,154 +31,247 @@ const SHARE_ID_LENGTH = 12;
 
 const ROSTER_DELAY_MS = 20;
 
-function invalidInvite(): ApiError {
-  return new ApiError('invite-invalid', 'This invite is wrong, or its list is no longer shared.');
+interface HubParts {
+  repository: Repository;
+  wakeups: Wakeups;
+  hash: Hash;
+  clock: Clock;
+  randomBytes: RandomBytes;
+  /** Told of a failure that no request was waiting on. The work is tried again. */
+  onBackgroundError(error: unknown): void;
 }
 
-class Routes implements Hub {
-  constructor(
-    private readonly parts: HubParts,
-    private readonly eraser: Eraser,
-  ) {}
+/** A request as it came, with nothing checked yet. */
+export interface HubRequest {
+  token: string | undefined;
+  /** Empty on the two routes that name no share. */
+  shareId: string;
+  query: unknown;
+  /** Still text, so that a stranger's body is never parsed. */
+  body: string | undefined;
+}
 
-  async create(token: string | undefined, body: unknown, origin: string): Promise<Unsent<CreateReply>> {
-    const { hash, clock, randomBytes } = this.parts;
-    const caller = this.identify(token);
-    const { store, name = null, since, ...request } = readCreate(body);
-    const storeId = store?.id ?? null;
-    // Derived from the owner's token, so nobody else can name this notebook or this secret, and neither is stored.
-    const notebookId = hash(`notebook:${token}:${request.notebookId}`).slice(0, 32);
-    const secretOf = (shareId: string): string => hash(`invite:${token}:${shareId}`).slice(0, 32);
+function invalidInvite(): ApiError {
+  return new ApiError('invite-invalid', 'This invite is wrong or was replaced, or its list is no longer shared.');
+}
 
-    return this.writeOnceErased(notebookId, async (writer, before) => {
-      const existing = before.shares.find((share) => share.storeId === storeId && !share.stopped);
-      const shareId = existing?.id ?? randomId(randomBytes, SHARE_ID_LENGTH);
-      const secret = secretOf(shareId);
-      const empty = { id: shareId, storeId, secretHash: hash(secret), stopped: false, members: [] };
-      const head = await this.admit(writer, before, existing ?? empty, caller, name);
-      if (store) await saveSharedStore(writer, head.notebook.version, store, clock.now());
-      const access = accessTo(head.shares, before.notebook, { caller, shareId, since });
-      const changes = await readChanges(writer, head, access, clock.now());
-      return {
-        ...changes,
-        shareId,
-        notebookId,
-        memberId: caller.memberId,
-        inviteLink: inviteLink({ origin, shareId, secret }),
-      };
-    });
+function requireOwner(stored: Head, asked: ShareRequest): { head: ExistingHead; share: ShareRecord } {
+  const held = requireShare(stored, asked);
+  if (!isOwner(memberOf(held.share, asked.caller))) throw new ApiError('forbidden', 'Only the owner may do that.');
+  return held;
+}
+
+/** The API, one method a route. Each resolves to what `replyText` makes a 200 of, or rejects with an `ApiError`. */
+export class Hub {
+  private readonly eraser: Eraser;
+
+  private constructor(private readonly parts: HubParts) {
+    this.eraser = new Eraser(parts);
   }
 
-  async accept(token: string | undefined, shareId: string, body: unknown): Promise<Unsent<AcceptReply> | PreviewReply> {
-    const { repository, wakeups, hash, clock } = this.parts;
-    const caller = this.identify(token);
+  /** Starts a new epoch, by which phones notice a database that was restored from a backup. */
+  static async open(parts: HubParts): Promise<Hub> {
+    const hub = new Hub(parts);
+    await parts.repository.startEpoch(randomId(parts.randomBytes, EPOCH_LENGTH));
+    for (const { notebookId, shareId } of await parts.repository.sharesWithoutMembers())
+      hub.eraser.finishInBackground(notebookId, shareId);
+    return hub;
+  }
+
+  async list({ token }: HubRequest): Promise<ListReply> {
+    const { repository, hash } = this.parts;
+    const caller = identify(token, hash);
+    const notebookIds = await repository.notebookIdsHeldBy(caller.tokenHash);
+    const shares: ListedShare[] = [];
+    for (const notebookId of notebookIds.slice(0, SERVER_LIMITS.listedNotebooks)) {
+      await repository.read(notebookId, async (reader) => {
+        const preview = await readPreviews(reader);
+        for (const share of (await reader.head()).shares.filter((one) => holds(one, caller))) {
+          const { id, storeId, stopped } = share;
+          const role = isOwner(memberOf(share, caller)) ? 'owner' : 'member';
+          shares.push({ id, notebookId, storeId, role, stopped, ...preview(share) });
+        }
+      });
+    }
+    return { memberId: caller.memberId, shares };
+  }
+
+  /** `origin` is the public address that the invite link starts with. */
+  async create({ token, body }: HubRequest, origin: string): Promise<Outgoing<CreateReply>> {
+    const { hash, clock } = this.parts;
+    const caller = identify(token, hash);
+    const { store, name = null, since, removals = [], ...wanted } = readCreate(body);
+    const storeId = store?.id ?? null;
+    const notebookId = await this.notebookOwnedBy(caller, wanted.notebookId);
+    const id = await this.newShareId(wanted.shareId);
+    const empty = { id, storeId, stopped: false, members: [], removals, ...caller.invite({ id, removals }) };
+
+    const reply = await this.writeOnceErased(notebookId, async (writer, before) => {
+      const share = before.shares.find((held) => held.storeId === storeId && !held.stopped) ?? empty;
+      const shareId = share.id;
+      const head = await addMember(writer, before, share, { caller, name, now: clock.now() });
+      if (store) await saveSharedStore(writer, head.notebook.version, store, clock.now());
+      const changes = await this.readChanges(writer, before, head, { caller, shareId, since });
+      const secret = caller.inviteSecret(shareId, share.secretSeed);
+      return { ...changes, shareId, inviteLink: inviteLink({ origin, shareId, secret }) };
+    });
+    return this.markStopped({ ...reply, notebookId, memberId: caller.memberId });
+  }
+
+  async accept({ token, shareId, body }: HubRequest): Promise<Outgoing<AcceptReply> | PreviewReply> {
+    const { repository, hash, clock } = this.parts;
+    const caller = identify(token, hash);
     const { secret, preview, name = null, since } = readAccept(body);
-    const notebookId = await this.notebookOf(shareId, invalidInvite);
+    const notebookId = isId(shareId) && (await repository.notebookIdOf(shareId));
+    if (!notebookId) throw invalidInvite();
     const invitedTo = (head: Head): ShareRecord => {
       const share = head.shares.find(({ id }) => id === shareId);
       if (!share || share.stopped || share.secretHash !== hash(secret)) throw invalidInvite();
       return share;
     };
 
-    if (preview)
-      return repository.read(notebookId, async (reader) => previewShare(reader, invitedTo(await reader.head())));
-    const reply = await repository.write(notebookId, async (writer) => {
+    if (preview) {
+      return repository.read(notebookId, async (reader) => {
+        const share = invitedTo(await reader.head());
+        return (await readPreviews(reader))(share);
+      });
+    }
+    const changes = await repository.write(notebookId, async (writer) => {
       const before = await writer.head();
-      const head = await this.admit(writer, before, invitedTo(before), caller, name);
-      const access = accessTo(head.shares, before.notebook, { caller, shareId, since });
-      const changes = await readChanges(writer, head, access, clock.now());
-      return { ...changes, shareId, notebookId, memberId: caller.memberId };
+      const head = await addMember(writer, before, invitedTo(before), { caller, name, now: clock.now() });
+      return this.readChanges(writer, before, head, { caller, shareId, since });
     });
     // The joiner is waiting for a list and the others only for a name, so their polls are answered afterwards.
-    clock.after(ROSTER_DELAY_MS, () => wakeups.notify(notebookId));
-    return reply;
+    clock.after(ROSTER_DELAY_MS, () => this.parts.wakeups.notify(notebookId));
+    return this.markStopped({ ...changes, shareId, notebookId, memberId: caller.memberId });
   }
 
-  async leave(token: string | undefined, shareId: string, body: unknown): Promise<DoneReply> {
-    const caller = this.identify(token);
-    const { since } = readLeave(body);
-    return this.write(await this.notebookOf(shareId), async (writer, before) => {
-      const { head, share } = requireShare(before, shareId, caller);
-      const left = withoutMember(share, caller);
-      if (accessTo(head.shares, head.notebook, { caller, shareId, since }).reset) return { ok: false };
-      await saveShare(writer, head, left);
-      return { ok: true };
+  /** Aborting `signal` makes a waiting poll answer at once, for a closed connection or a shutdown. */
+  pull(request: HubRequest, signal?: AbortSignal): Promise<Outgoing> {
+    return this.onShare(request, (notebookId, asked) => {
+      const { since, wait = 0 } = readPull(request.query);
+      return answerPull(this.parts, { ...asked, since, allHeld: true, notebookId, wait, signal });
     });
   }
 
-  async stop(token: string | undefined, shareId: string, query: unknown): Promise<Unsent<Changes> | DoneReply> {
-    const caller = this.identify(token);
-    const { since, erase } = readStop(query);
-    const notebookId = await this.notebookOf(shareId);
-    const owned = (stored: Head): { head: ExistingHead; share: ShareRecord } => {
-      const held = requireShare(stored, shareId, caller);
-      if (!isOwner(memberOf(held.share, caller))) throw new ApiError('forbidden', 'Only the owner stops sharing.');
-      return held;
-    };
-
-    if (erase) {
-      const progress = await this.write(notebookId, (writer, stored) => {
-        const { head, share } = owned(stored);
-        return this.eraser.begin(writer, head, share);
+  push(request: HubRequest): Promise<Outgoing<PushReply>> {
+    const { repository, wakeups, clock } = this.parts;
+    return this.onShare(request, async (notebookId, asked) => {
+      const { reply, commit } = await repository.write(notebookId, async (writer) => {
+        const { head } = requireShare(await writer.head(), asked);
+        const { since, changes } = readPush(request.body);
+        const access = accessTo(head, head.notebook, { ...asked, since, allHeld: true });
+        return applyPush(writer, head, access, changes, clock.now());
       });
-      this.eraser.finishInBackground(notebookId, shareId, progress);
-      return { ok: true };
-    }
-    return this.write(notebookId, async (writer, stored) => {
-      const { head: before, share } = owned(stored);
-      const head = share.stopped ? before : await saveShare(writer, before, { ...share, stopped: true });
-      const access = accessTo(head.shares, before.notebook, { caller, shareId, since });
-      return readChanges(writer, head, access, this.parts.clock.now());
+      if (commit) wakeups.notify(notebookId, commit);
+      return reply;
     });
   }
 
-  async pull(
-    token: string | undefined,
-    shareId: string,
-    query: unknown,
-    signal?: AbortSignal,
-  ): Promise<Unsent<Changes>> {
-    const { repository, clock } = this.parts;
-    const caller = this.identify(token);
-    const { since, wait = 0 } = readPull(query);
-    const notebookId = await this.notebookOf(shareId);
-    return longPoll(this.parts, { notebookId, seconds: wait, signal }, () =>
-      repository.read(notebookId, async (reader) => {
-        const { head } = requireShare(await reader.head(), shareId, caller);
-        const access = accessTo(head.shares, head.notebook, { caller, shareId, since, allHeld: true });
-        return readChanges(reader, head, access, clock.now());
+  leave(request: HubRequest): Promise<DoneReply> {
+    return this.onShare(request, (notebookId, asked) =>
+      this.write(notebookId, async (writer, stored) => {
+        const { head, share } = requireShare(stored, asked);
+        const { since } = readLeave(request.body);
+        const left = withoutMember(share, asked.caller.memberId);
+        if (accessTo(head, head.notebook, { ...asked, since }).reset) return { ok: false };
+        await saveShare(writer, head, left);
+        return { ok: true };
       }),
     );
   }
 
-  async push(token: string | undefined, shareId: string, body: unknown): Promise<Unsent<PushReply>> {
-    const { repository, wakeups, clock } = this.parts;
-    const caller = this.identify(token);
-    const { since, changes } = readPush(body);
-    const notebookId = await this.notebookOf(shareId);
-    const checked = changes.map((change) => (isChange(change) ? change : null));
-    const { reply, changed } = await repository.write(notebookId, async (writer) => {
-      const { head } = requireShare(await writer.head(), shareId, caller);
-      const access = accessTo(head.shares, head.notebook, { caller, shareId, since, allHeld: true });
-      return applyPush(writer, head, access, checked, clock.now());
-    });
-    if (changed) wakeups.notify(notebookId);
-    return reply;
+  removeMember(request: HubRequest, memberId: string): Promise<Outgoing> {
+    return this.onShare(request, (notebookId, asked) =>
+      this.write(notebookId, async (writer, stored) => {
+        const { head: before, share } = requireOwner(stored, asked);
+        const { since, at = this.parts.clock.now() } = readRemove(request.query, memberId);
+        const reduced = withRemoval(share, memberId, at);
+        const head = reduced
+          ? await saveShare(writer, before, { ...reduced, ...asked.caller.invite(reduced) })
+          : before;
+        return this.readChanges(writer, before, head, { ...asked, since });
+      }),
+    );
   }
 
+  stop(request: HubRequest): Promise<Outgoing | DoneReply> {
+    return this.onShare<Outgoing | DoneReply>(request, (notebookId, asked) => {
+      const { since, erase } = readStop(request.query);
+      if (erase) return this.erase(notebookId, asked);
+      return this.write(notebookId, async (writer, stored) => {
+        const { head: before, share } = requireOwner(stored, asked);
+        const head = share.stopped ? before : await saveShare(writer, before, { ...share, stopped: true });
+        return this.readChanges(writer, before, head, { ...asked, since });
+      });
+    });
+  }
+
+  /** Resolves once the erasing that is under way has ended. */
   close(): Promise<void> {
     return this.eraser.close();
   }
 
-  private identify(token: string | undefined): Caller {
-    const tokenHash = this.parts.hash(readToken(token));
-    return { tokenHash, memberId: this.parts.hash(`member:${tokenHash}`).slice(0, 16) };
+  private async erase(notebookId: string, asked: ShareRequest): Promise<DoneReply> {
+    const progress = await this.write(notebookId, (writer, stored) => {
+      const { head, share } = requireOwner(stored, asked);
+      return this.eraser.begin(writer, head, share);
+    });
+    if (progress === null) await this.parts.repository.scrub();
+    else this.eraser.finishInBackground(notebookId, asked.shareId, progress);
+    return { ok: true };
   }
 
-  private async notebookOf(shareId: string, refusal = unknownShare): Promise<string> {
-    const notebookId = isId(shareId) ? await this.parts.repository.notebookIdOf(shareId) : null;
-    if (!notebookId) throw refusal();
-    return notebookId;
+  /** An owner whose phone lost its database knows only the server's id for the notebook, from `list`. */
+  private async notebookOwnedBy(caller: Caller, ownId: string): Promise<string> {
+    const { repository } = this.parts;
+    const derivedId = caller.notebookId(ownId);
+    const isServerId = (await repository.head(ownId)).shares.some((share) => isOwner(memberOf(share, caller)));
+    return isServerId && !(await repository.head(derivedId)).notebook ? ownId : derivedId;
+  }
+
+  /** An owner asks for a share's old id when the server has lost it, so that its link and its members' phones go on. */
+  private async newShareId(wanted: string | undefined): Promise<string> {
+    const { repository, randomBytes } = this.parts;
+    const isFree =
+      wanted && !(await repository.notebookIdOf(wanted)) && (await repository.stoppedAmong([wanted])).length === 0;
+    return isFree ? wanted : randomId(randomBytes, SHARE_ID_LENGTH);
+  }
+
+  /** Runs a member's request. If its share is not found, says whether that is because it was stopped and erased. */
+  private async onShare<Reply extends Outgoing | DoneReply>(
+    { token, shareId }: HubRequest,
+    work: (notebookId: string, asked: ShareRequest) => Promise<Reply>,
+  ): Promise<Reply> {
+    const { repository, hash } = this.parts;
+    const caller = identify(token, hash);
+    if (!isId(shareId)) throw shareRefusal('unknown-share');
+    try {
+      const notebookId = await repository.notebookIdOf(shareId);
+      if (!notebookId) throw shareRefusal('unknown-share');
+      return await this.markStopped(await work(notebookId, { caller, shareId }));
+    } catch (error) {
+      const isUnknown = error instanceof ApiError && error.code === 'unknown-share';
+      throw isUnknown && (await repository.stoppedAmong([shareId])).length > 0 ? shareRefusal('share-stopped') : error;
+    }
+  }
+
+  /** Does the same for the other shares that the caller's cursor named. */
+  private async markStopped<Reply extends Outgoing | DoneReply>(reply: Reply): Promise<Reply> {
+    if (!('missing' in reply && reply.missing)) return reply;
+    const missing = { ...reply.missing };
+    for (const id of await this.parts.repository.stoppedAmong(Object.keys(missing))) missing[id] = 'share-stopped';
+    return { ...reply, missing };
+  }
+
+  private async readChanges(
+    writer: NotebookWriter,
+    before: Head,
+    head: ExistingHead,
+    asked: ShareRequest,
+  ): Promise<Outgoing> {
+    const access = accessTo(head, before.notebook, asked);
+    return buildReply(head, access, await readPage(writer, head, access), this.parts.clock.now());
   }
 
   private async write<Result>(
@@ -194,32 +290,11 @@ class Routes implements Hub {
   ): Promise<Result> {
     for (;;) {
       const outcome = await this.write(notebookId, async (writer, head) => {
-        const erased = head.shares.find(isErased);
+        const erased = head.shares.find(isBeingErased);
         return erased ? { erased } : { result: await work(writer, head) };
       });
       if (!outcome.erased) return outcome.result;
       await this.eraser.finish(notebookId, outcome.erased.id);
     }
   }
-
-  /** Adds the caller to a share, unless it is in it already. */
-  private async admit(
-    writer: NotebookWriter,
-    head: Head,
-    share: ShareRecord,
-    caller: Caller,
-    name: string | null,
-  ): Promise<ExistingHead> {
-    if (memberOf(share, caller)) return requireShare(head, share.id, caller).head;
-    return saveShare(writer, head, withMember(head, share, caller, name, this.parts.clock.now()));
-  }
-}
-
-/** Starts a new epoch, by which phones notice a database that was restored from a backup. */
-export async function openHub(parts: HubParts): Promise<Hub> {
-  await parts.repository.startEpoch(randomId(parts.randomBytes, EPOCH_LENGTH));
-  const eraser = new Eraser(parts);
-  for (const { notebookId, shareId } of await parts.repository.sharesWithoutMembers())
-    eraser.finishInBackground(notebookId, shareId);
-  return new Routes(parts, eraser);
 }

@@ -1,67 +1,95 @@
-import { LIMITS } from '../model/limits';
 import { targetOf, type ItemChange } from '../model/changes';
 import { pullBackRow } from '../model/future';
+import { LIMITS } from '../model/limits';
 import { withFormerStores } from '../model/merge';
 import { packItem, unpackItem } from '../model/packed';
 import { reduceItem } from '../model/reducer';
 import { isOpen, isStub, stubOf, type ItemRow } from '../model/rows';
 import { covers, storesOf } from '../model/scope';
-import type { ChangeResult } from '../wire/types';
-import type { Batch } from './batch';
-import { pullBackEdit } from './pull-back';
-import { isWithin, wasWithin, type Kept } from './records';
+import type { ChangeResult, Refusal } from '../wire/types';
+import { SERVER_LIMITS } from './limits';
+import { needsNoRoom, type PendingWrite } from './pending-write';
+import { itemJson, type Stored } from './records';
+import { canRead, wasWithin } from './visibility';
 
-type Held = Kept<ItemRow> | undefined;
+type Held = Stored<ItemRow> | undefined;
 
-/** Runs the reducer, and keeps the result unless it would leave the caller's shares or pass the limit. */
-function reduce(batch: Batch, held: Held, change: ItemChange, notes = held?.notes ?? {}): ChangeResult {
-  const { scope, caller } = batch.access;
+/** The most that one tick adds to a row's JSON. */
+const TICK_LENGTH = 64;
+
+function passedLimit(
+  write: PendingWrite,
+  before: ItemRow | undefined,
+  row: ItemRow,
+  change: ItemChange,
+): Refusal | null {
+  const wasOpen = before !== undefined && isOpen(before);
+  const { length } = itemJson(row);
+  // No limit keeps an item on the list, also when its tick comes back after a restore.
+  if (wasOpen && !isOpen(row) && length <= itemJson(before).length + TICK_LENGTH) return null;
+  if (write.isServerFull && !needsNoRoom(change)) return 'server-full';
+  if (!before && write.itemRows >= SERVER_LIMITS.itemRows) return 'notebook-full';
+  if (!wasOpen && isOpen(row) && write.openItems >= LIMITS.openItems) return 'too-many-items';
+  return length > SERVER_LIMITS.rowLength ? 'not-allowed' : null;
+}
+
+/** Runs the reducer, and keeps the result unless it would leave the caller's shares or pass a limit. */
+function reduce(write: PendingWrite, held: Held, change: ItemChange): ChangeResult {
+  const { scope, caller } = write.access;
   const before = held?.row;
   const row = reduceItem(before, change, caller.memberId);
   if (!row || row === before) return 'ok';
 
-  const from = before && !isStub(before) ? before.fields.storeId : undefined;
-  const isPlacedAnew = !isStub(row) && row.fields.storeId !== from;
+  const isPlacedAnew = !isStub(row) && row.fields.storeId !== before?.fields.storeId;
   if (isPlacedAnew && !covers(scope, row.fields.storeId)) return 'not-allowed';
-  if (from === undefined && isOpen(row) && batch.openItems >= LIMITS.openItems) return 'too-many-items';
+  const refusal = passedLimit(write, before, row, change);
+  if (refusal) return refusal;
 
-  batch.openItems += Number(isOpen(row)) - Number(before !== undefined && isOpen(before));
-  batch.putItem({ row, notes });
+  write.openItems += Number(isOpen(row)) - Number(before !== undefined && isOpen(before));
+  write.putItem({ ...held, row });
   return 'ok';
 }
 
-function putRow(batch: Batch, held: Held, change: Extract<ItemChange, { item: unknown }>): ChangeResult {
-  const { scope } = batch.access;
-  const offered = pullBackRow(unpackItem(change.item), batch.now);
-  const restore = (row: ItemRow): ChangeResult => reduce(batch, held, { op: 'restore-item', item: packItem(row) });
+/** The part of a whole row, added or restored, that its sender has the right to write. */
+function allowedPart(write: PendingWrite, held: Held, sent: ItemRow): ItemRow {
+  const { scope, caller } = write.access;
+  // After a restore anyone may pass on the ticks that they saw, but only a tick's maker withdraws it.
+  const ticks = sent.ticks.filter(([by, , withdrawn]) => !withdrawn || by === caller.memberId);
+  const row = { ...pullBackRow(sent, write.now), ticks };
+  const isHeldWhole = held !== undefined && !isStub(held.row);
 
   // Otherwise anyone who knew an item's id could move it into their own share, and read it.
-  if (held && !isStub(held.row) && !isWithin(scope, held.row))
-    return wasWithin(scope, held.row) ? restore(stubOf(offered)) : 'ok';
-  if (isStub(offered)) {
-    // After a restore the marks may arrive before their item, and then wait for it in a stub.
-    const isWaiting = !held || isStub(held.row);
-    return restore(withFormerStores(stubOf(offered), isWaiting ? storesOf(scope) : []));
-  }
-  const { storeId } = offered.fields;
-  const fields = { ...offered.fields, storeId: storeId && batch.unalias(storeId) };
-  const formerStoreIds = offered.formerStoreIds.map((id) => batch.unalias(id)).filter((id) => covers(scope, id));
-  return reduce(batch, held, { op: change.op, item: packItem({ ...offered, fields, formerStoreIds }) });
+  if (isHeldWhole && !canRead(write.access, held)) return stubOf(row);
+  // After a restore the ticks may arrive before their item, and then wait for it in a stub.
+  if (isStub(row)) return withFormerStores(stubOf(row), isHeldWhole ? [] : storesOf(scope));
+  const { storeId } = row.fields;
+  return {
+    ...row,
+    fields: { ...row.fields, storeId: storeId && write.unalias(storeId) },
+    formerStoreIds: row.formerStoreIds.map((id) => write.unalias(id)).filter((id) => covers(scope, id)),
+  };
 }
 
-function editRow(batch: Batch, held: Kept<ItemRow>, change: Extract<ItemChange, { op: 'edit-item' }>): ChangeResult {
-  if (!isWithin(batch.access.scope, held.row)) return 'not-allowed';
-  const timed = pullBackEdit(held, change, batch.access.caller.memberId, batch.now);
+function edit(write: PendingWrite, held: Stored<ItemRow>, change: ItemChange & { op: 'edit-item' }): ChangeResult {
+  const { access } = write;
+  if (isStub(held.row) || !covers(access.scope, held.row.fields.storeId)) return 'not-allowed';
+  // Moving an item from before one joined into a store that one had joined earlier would reveal it.
+  const timed = canRead(access, held) && write.timeEdit(held, change);
   if (!timed) return 'ok';
   const { storeId } = change.fields;
-  const fields = storeId ? { ...change.fields, storeId: batch.unalias(storeId) } : change.fields;
-  return reduce(batch, held, { ...change, fields, at: timed.at }, timed.notes);
+  const fields = storeId ? { ...change.fields, storeId: write.unalias(storeId) } : change.fields;
+  return reduce(write, timed.held, { ...change, fields, at: timed.at });
 }
 
-export function applyItemChange(batch: Batch, change: ItemChange): ChangeResult {
-  const held = batch.items.get(targetOf(change));
-  if ('item' in change) return putRow(batch, held, change);
+export function applyItemChange(write: PendingWrite, change: ItemChange): ChangeResult {
+  const held = write.items.get(targetOf(change));
   // A tick or a delete follows an item out of the caller's share. An item that was never in it might as well not exist.
-  if (!held || !wasWithin(batch.access.scope, held.row)) return 'ok';
-  return change.op === 'edit-item' ? editRow(batch, held, change) : reduce(batch, held, change);
+  const isKnown = held !== undefined && wasWithin(write.access.scope, held.row);
+  if ('item' in change) {
+    if (held && !isStub(held.row) && !isKnown) return 'ok';
+    const row = allowedPart(write, held, unpackItem(change.item));
+    return reduce(write, held, { op: isStub(row) ? 'restore-item' : change.op, item: packItem(row) });
+  }
+  if (!isKnown) return 'ok';
+  return change.op === 'edit-item' ? edit(write, held, change) : reduce(write, held, change);
 }

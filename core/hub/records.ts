@@ -1,54 +1,72 @@
 import { packItem, unpackItem, type PackedItem } from '../model/packed';
-import { isOpen, isStub, stubOf, type ItemRow, type StoreRow } from '../model/rows';
-import { covers, type Scope } from '../model/scope';
-import type { ItemRecord, StoreRecord } from './types';
+import { isLive, isOpen, standingTick, type ItemRow, type StoreRow } from '../model/rows';
+import type { Head, ItemRecord, NotebookRecord, ShareRecord, StoreRecord } from './repository';
+
+/** A cursor older than this many restarts counts as unknown, which costs its phone one full exchange. */
+const REMEMBERED_EPOCHS = 100;
 
 /** What only the server knows of a row. */
-export interface Notes {
+interface Notes {
   /** Edits whose far-future time was pulled back, so that a repeat is not taken for a later edit. */
   pulledBack?: readonly string[];
+  /** The version at which the row was ticked, deleted or merged. Later changes to a finished row leave it alone. */
+  finishedVersion?: number;
 }
 
-export interface Kept<Row> {
+export interface Stored<Row> extends Notes {
   row: Row;
-  notes: Notes;
 }
 
-function readNotes(record: StoreRecord): Notes {
-  return record.notes === null ? {} : (JSON.parse(record.notes) as Notes);
+function isFinished(row: ItemRow): boolean {
+  return row.deleted || standingTick(row) !== undefined;
 }
 
-function writeNotes(notes: Notes): string | null {
-  return Object.keys(notes).length > 0 ? JSON.stringify(notes) : null;
+// Most finished rows never change again, so `finishedVersion` is stored only when it differs from the row's version.
+function readNotes({ notes, version }: StoreRecord, finished: boolean): Notes {
+  return { finishedVersion: finished ? version : undefined, ...(notes && (JSON.parse(notes) as Notes)) };
 }
 
-export function readItem(record: ItemRecord): Kept<ItemRow> {
-  return { row: unpackItem(JSON.parse(record.data) as PackedItem), notes: readNotes(record) };
+function writeNotes({ pulledBack, finishedVersion }: Notes, finished: boolean): string | null {
+  const text = JSON.stringify({ pulledBack, finishedVersion: finished ? finishedVersion : undefined });
+  return text === '{}' ? null : text;
 }
 
-export function writeItem({ row, notes }: Kept<ItemRow>, version: number): ItemRecord {
-  const data = JSON.stringify(packItem(row));
-  return { id: row.id, version, storeId: row.fields.storeId, isOpen: isOpen(row), data, notes: writeNotes(notes) };
+export function itemJson(row: ItemRow): string {
+  return JSON.stringify(packItem(row));
 }
 
-export function readStore(record: StoreRecord): Kept<StoreRow> {
-  return { row: JSON.parse(record.data) as StoreRow, notes: readNotes(record) };
+export function readItem(record: ItemRecord): Stored<ItemRow> {
+  const row = unpackItem(JSON.parse(record.data) as PackedItem);
+  return { row, ...readNotes(record, isFinished(row)) };
 }
 
-export function writeStore({ row, notes }: Kept<StoreRow>, version: number): StoreRecord {
-  return { id: row.id, version, data: JSON.stringify(row), notes: writeNotes(notes) };
+export function writeItem(item: Stored<ItemRow>, version: number): ItemRecord {
+  const { row } = item;
+  const notes = writeNotes(item, isFinished(row));
+  return { id: row.id, version, storeId: row.fields.storeId, isOpen: isOpen(row), data: itemJson(row), notes };
 }
 
-export function isWithin(scope: Scope, row: ItemRow): boolean {
-  return !isStub(row) && covers(scope, row.fields.storeId);
+export function readStore(record: StoreRecord): Stored<StoreRow> {
+  const row = JSON.parse(record.data) as StoreRow;
+  return { row, ...readNotes(record, !isLive(row)) };
 }
 
-export function wasWithin(scope: Scope, row: ItemRow): boolean {
-  return covers(scope, row.fields.storeId) || row.formerStoreIds.some((id) => scope.has(id));
+export function writeStore(store: Stored<StoreRow>, version: number): StoreRecord {
+  const { row } = store;
+  return { id: row.id, version, data: JSON.stringify(row), notes: writeNotes(store, !isLive(row)) };
 }
 
-/** The one gate that items leave by: whole inside the scope, a stub once they have left it, else nothing. */
-export function seenThrough(scope: Scope, row: ItemRow): ItemRow | null {
-  if (isWithin(scope, row)) return { ...row, formerStoreIds: row.formerStoreIds.filter((id) => covers(scope, id)) };
-  return wasWithin(scope, row) ? stubOf(row, row.stamps.storeId) : null;
+/** The notebook after one more write. The first write in a new epoch records where the last one ended. */
+export function nextVersion({ epoch, notebook }: Head, changed: { roster: boolean }): NotebookRecord {
+  if (!notebook) return { version: 1, rosterVersion: 1, epoch, pastEpochs: [], itemRows: 0 };
+  const version = notebook.version + 1;
+  const pastEpochs =
+    notebook.epoch === epoch
+      ? notebook.pastEpochs
+      : [...notebook.pastEpochs, [notebook.epoch, notebook.version] as const].slice(-REMEMBERED_EPOCHS);
+  return { ...notebook, version, rosterVersion: changed.roster ? version : notebook.rosterVersion, epoch, pastEpochs };
+}
+
+export function withShare(shares: readonly ShareRecord[], share: ShareRecord): ShareRecord[] {
+  return [...shares.filter(({ id }) => id !== share.id), share];
 }

@@ -6,52 +6,69 @@ import { isLive, type StoreRow } from '../model/rows';
 import { covers } from '../model/scope';
 import { storeKey } from '../model/store-key';
 import type { ChangeResult } from '../wire/types';
-import type { Batch } from './batch';
-import { pullBackEdit } from './pull-back';
-import type { Kept } from './records';
-import type { ShareRecord } from './types';
+import { SERVER_LIMITS } from './limits';
+import { needsNoRoom, type PendingWrite } from './pending-write';
+import type { Stored } from './records';
+import type { ShareRecord } from './repository';
 
-function ownShareOf(batch: Batch, storeId: string): ShareRecord | undefined {
-  return batch.shares.find((share) => share.storeId === storeId && !share.stopped);
+function isTooLong(store: StoreRow): boolean {
+  return JSON.stringify(store).length > SERVER_LIMITS.rowLength;
+}
+
+/** The limit that one more store would pass, if any. */
+export function limitOnNewStore(
+  stores: readonly StoreRow[],
+  store: StoreRow,
+): 'too-many-stores' | 'notebook-full' | 'not-allowed' | null {
+  if (isLive(store) && stores.filter(isLive).length >= LIMITS.stores) return 'too-many-stores';
+  if (stores.length >= SERVER_LIMITS.storeRows) return 'notebook-full';
+  return isTooLong(store) ? 'not-allowed' : null;
+}
+
+function ownShareOf(write: PendingWrite, storeId: string): ShareRecord | undefined {
+  return write.shares.find((share) => share.storeId === storeId && !share.stopped);
 }
 
 /** The store that a new one becomes an alias of. One with its own share is never that: its members would see more. */
-function twinOf(batch: Batch, store: StoreRow, live: readonly StoreRow[]): string | null {
-  if (store.mergedInto && batch.stores.has(store.mergedInto)) return batch.unalias(store.mergedInto);
+function twinOf(write: PendingWrite, store: StoreRow, live: readonly StoreRow[]): string | null {
+  if (store.mergedInto && write.stores.has(store.mergedInto)) return write.unalias(store.mergedInto);
   if (store.deleted) return null;
   const key = storeKey(store.fields.name);
-  return live.find(({ id, fields }) => storeKey(fields.name) === key && !ownShareOf(batch, id))?.id ?? null;
+  return live.find(({ id, fields }) => storeKey(fields.name) === key && !ownShareOf(write, id))?.id ?? null;
 }
 
-function createStore(batch: Batch, store: StoreRow): ChangeResult {
-  const live = [...batch.stores.values()].map(({ row }) => row).filter(isLive);
-  const row = { ...pullBackRow(store, batch.now), mergedInto: twinOf(batch, store, live) };
-  if (isLive(row) && live.length >= LIMITS.stores) return 'too-many-stores';
-  batch.putStore({ row, notes: {} });
+function createStore(write: PendingWrite, store: StoreRow): ChangeResult {
+  const stores = [...write.stores.values()].map(({ row }) => row);
+  const row = { ...pullBackRow(store, write.now), mergedInto: twinOf(write, store, stores.filter(isLive)) };
+  const refusal = write.isServerFull ? 'server-full' : limitOnNewStore(stores, row);
+  if (refusal) return refusal;
+  write.putStore({ row });
   return 'ok';
 }
 
-function reduce(batch: Batch, held: Kept<StoreRow>, change: StoreChange, notes = held.notes): ChangeResult {
-  const row = reduceStore(held.row, change, batch.access.caller.memberId);
+function reduce(write: PendingWrite, held: Stored<StoreRow>, change: StoreChange): ChangeResult {
+  const row = reduceStore(held.row, change, write.access.caller.memberId);
   if (!row || row === held.row) return 'ok';
-  const endedShare = row.deleted ? ownShareOf(batch, row.id) : undefined;
-  if (endedShare && !batch.access.isOwner) return 'not-allowed';
-  if (endedShare) batch.putShare({ ...endedShare, stopped: true });
-  batch.putStore({ row, notes });
+  if (write.isServerFull && !needsNoRoom(change)) return 'server-full';
+  if (isTooLong(row)) return 'not-allowed';
+  const endedShare = row.deleted ? ownShareOf(write, row.id) : undefined;
+  if (endedShare && !write.access.isOwner) return 'not-allowed';
+  if (endedShare) write.putShare({ ...endedShare, stopped: true });
+  write.putStore({ ...held, row });
   return 'ok';
 }
 
-export function applyStoreChange(batch: Batch, change: StoreChange): ChangeResult {
+export function applyStoreChange(write: PendingWrite, change: StoreChange): ChangeResult {
   const id = targetOf(change);
-  if (!covers(batch.access.scope, id)) return 'not-allowed';
+  if (!covers(write.access.scope, id)) return 'not-allowed';
   if ('store' in change) {
-    const existing = batch.stores.get(id);
-    if (!existing) return createStore(batch, change.store);
-    return reduce(batch, existing, { ...change, store: pullBackRow(change.store, batch.now) });
+    const existing = write.stores.get(id);
+    if (!existing) return createStore(write, change.store);
+    return reduce(write, existing, { ...change, store: pullBackRow(change.store, write.now) });
   }
-  const held = batch.stores.get(batch.unalias(id));
+  const held = write.stores.get(write.unalias(id));
   if (!held) return 'ok';
-  if (change.op === 'delete-store') return reduce(batch, held, change);
-  const timed = pullBackEdit(held, change, batch.access.caller.memberId, batch.now);
-  return timed ? reduce(batch, held, { ...change, at: timed.at }, timed.notes) : 'ok';
+  if (change.op === 'delete-store') return reduce(write, held, change);
+  const timed = write.timeEdit(held, change);
+  return timed ? reduce(write, timed.held, { ...change, at: timed.at }) : 'ok';
 }

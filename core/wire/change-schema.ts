@@ -8,18 +8,14 @@ const MAX_AISLES = 64;
 /** Members come and go, so an item may carry more ticks than a share has members. */
 const MAX_TICKS = 200;
 
-function tuple(...entries: [yup.ISchema<unknown>, ...yup.ISchema<unknown>[]]): yup.Schema {
-  return yup.tuple(entries).typeError(v.WRONG_TYPE).defined();
-}
-
 /** Empty for what was written before its phone first shared anything. */
 const author = v.string.matches(/^\w{0,32}$/);
-const stamp = tuple(v.time.min(0), author);
-const ticks = v.listOf(tuple(author, v.time, v.flag), MAX_TICKS);
-const fieldStamps = tuple(stamp, stamp, stamp, stamp, stamp);
+const stamp = v.tuple(v.time.min(0), author);
+const ticks = v.listOf(v.tuple(author, v.time, v.flag), MAX_TICKS);
+const fieldStamps = v.tuple(stamp, stamp, stamp, stamp, stamp);
 const aisleOrder = v.listOf(v.key, MAX_AISLES);
 
-const stub = tuple(v.id, stamp, ticks, v.flag);
+const stub = v.tuple(v.id, stamp, ticks, v.flag);
 const wholeEntries = [
   v.id,
   v.id.nullable(),
@@ -32,10 +28,14 @@ const wholeEntries = [
   ticks,
   v.flag,
 ] as const;
-const unmoved = tuple(...wholeEntries);
+const unmoved = v.tuple(...wholeEntries);
 const formerStoreIds = v.listOf(v.id, LIMITS.stores);
 const amountKind = v.string.oneOf(AMOUNT_KINDS);
-const longer = [unmoved, tuple(...wholeEntries, formerStoreIds), tuple(...wholeEntries, formerStoreIds, amountKind)];
+const longer = [
+  unmoved,
+  v.tuple(...wholeEntries, formerStoreIds),
+  v.tuple(...wholeEntries, formerStoreIds, amountKind),
+];
 
 function whole(item: unknown): yup.Schema {
   return (Array.isArray(item) && longer[item.length - wholeEntries.length]) || unmoved;

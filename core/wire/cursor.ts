@@ -1,18 +1,28 @@
+/** The items that a reply had no room for: those with a version above `after`, but up to `openUntil` only open ones. */
+export interface Backlog {
+  after: number;
+  openUntil: number;
+}
+
 /** A point in one notebook's history, as seen through some of its shares. Opaque outside this project. */
 export interface Cursor {
   epoch: string;
+  /** The notebook's version at the reply, even with a backlog, so that a restore to any earlier one is noticed. */
   version: number;
+  backlog?: Backlog;
   shareIds: readonly string[];
 }
 
-const CURSOR = /^([\w-]+)\.(\d{1,15})((?:\.[\w-]+)+)$/;
+const CURSOR = /^([\w-]+)\.(\d{1,15})(?:~(\d{1,15})~(\d{1,15}))?((?:\.[\w-]+)+)$/;
 
-export function formatCursor({ epoch, version, shareIds }: Cursor): string {
-  return [epoch, version, ...[...shareIds].sort()].join('.');
+export function formatCursor({ epoch, version, backlog, shareIds }: Cursor): string {
+  const position = backlog ? [version, backlog.after, backlog.openUntil].join('~') : version;
+  return [epoch, position, ...[...shareIds].sort()].join('.');
 }
 
 export function parseCursor(text: string): Cursor | null {
-  const [, epoch, version, shares] = CURSOR.exec(text) ?? [];
+  const [, epoch, version, after, openUntil, shares] = CURSOR.exec(text) ?? [];
   if (!epoch || !shares) return null;
-  return { epoch, version: Number(version), shareIds: shares.slice(1).split('.') };
+  const backlog = after ? { after: Number(after), openUntil: Number(openUntil) } : undefined;
+  return { epoch, version: Number(version), backlog, shareIds: shares.slice(1).split('.') };
 }

@@ -3,16 +3,20 @@ export const ERROR_STATUS = {
   invalid: 400,
   unauthorized: 401,
   forbidden: 403,
+  'share-stopped': 403,
+  removed: 403,
   'invite-invalid': 403,
   'unknown-share': 404,
   'not-found': 404,
   'not-allowed': 409,
   'too-many-members': 409,
   'too-many-stores': 409,
+  'notebook-full': 409,
   'too-large': 413,
   'rate-limited': 429,
   internal: 500,
   unavailable: 503,
+  'server-full': 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
@@ -37,4 +41,21 @@ export class ApiError extends Error {
   get body(): ErrorBody {
     return { error: { code: this.code, message: this.message } };
   }
+}
+
+const SHARE_REFUSALS = {
+  'share-stopped': 'The owner stopped sharing.',
+  removed: 'The owner removed you from this share.',
+  forbidden: 'You are not a member of this share.',
+  'unknown-share': 'This server has never heard of that share.',
+} satisfies Partial<Record<ErrorCode, string>>;
+
+/**
+ * Why a caller does not hold a share. Only `share-stopped` and `removed` are final: a server on old or wrong data gives
+ * the other two.
+ */
+export type ShareRefusal = keyof typeof SHARE_REFUSALS;
+
+export function shareRefusal(code: ShareRefusal): ApiError {
+  return new ApiError(code, SHARE_REFUSALS[code]);
 }

@@ -23,6 +23,7 @@ const REPLIES = {
   create: accept.shape({ inviteLink: v.string }),
   push: changes.shape({ results: v.list }),
   preview: v.record({ storeName: v.string.nullable(), storeNames: v.list, ownerName: v.string, itemCount: v.number }),
+  list: v.record({ memberId: v.id, shares: v.list }),
   done: v.record({ ok: v.flag }),
 } satisfies Record<string, yup.AnyObjectSchema>;
 

@@ -1,6 +1,7 @@
 import type { Change } from '../model/changes';
 import type { PackedItem } from '../model/packed';
 import type { StoreRow } from '../model/rows';
+import type { ShareRefusal } from './errors';
 
 /** The caller's cursor for this notebook, if it has one. */
 interface Since {
@@ -9,10 +10,13 @@ interface Since {
 
 /** POST /shares */
 export interface CreateRequest extends Since {
-  /** The owner's own id for the notebook. It names a notebook only together with the owner's token. */
+  /** The owner's own id for the notebook, or the one in `ListedShare`. It names a notebook only together with the owner's token. */
   notebookId: string;
   /** The store to share, or null for the whole notebook. */
   store: StoreRow | null;
+  /** With `removals`, makes a share that the server has lost again, with the same link. Ignored if the id is known. */
+  shareId?: string;
+  removals?: readonly (readonly [memberId: string, at: number])[];
   name?: string | null;
 }
 
@@ -43,6 +47,12 @@ export interface StopQuery extends Since {
   erase?: boolean;
 }
 
+/** DELETE /shares/:id/members/:memberId. It answers with `Changes`. */
+export interface RemoveQuery extends Since {
+  /** The removal's time, which is its id: a repeat does nothing, even if the person has been invited back. */
+  at?: number;
+}
+
 export interface MemberInfo {
   id: string;
   name: string;
@@ -55,6 +65,8 @@ export interface ShareInfo {
   storeId: string | null;
   /** Only its owner still sees a stopped share, until it is erased. */
   stopped: boolean;
+  /** The invite's current secret. Null for a member while the first link stands: the server keeps only its hash. */
+  secret: string | null;
   members: readonly MemberInfo[];
 }
 
@@ -67,6 +79,10 @@ export interface Changes {
   epoch: string;
   /** The cursor was unknown: the server may have lost rows, and the caller should send all that it holds. */
   reset: boolean;
+  /** Not every item fitted, so the caller should pull again with this cursor. */
+  more?: true;
+  /** Why each share that the cursor named, and that the reply does not cover, is not held. */
+  missing?: Readonly<Record<string, ShareRefusal>>;
   /** Every share that the reply covers, or null when they and their members are as the cursor left them. */
   shares: readonly ShareInfo[] | null;
   stores: readonly StoreRow[];
@@ -88,10 +104,23 @@ export interface PreviewReply {
   storeName: string | null;
   storeNames: readonly string[];
   ownerName: string;
+  /** Lines, as the page shows them. */
   itemCount: number;
 }
 
-export type Refusal = 'invalid' | 'not-allowed' | 'too-many-items' | 'too-many-stores';
+export interface ListedShare extends PreviewReply, Pick<ShareInfo, 'id' | 'storeId' | 'stopped'> {
+  notebookId: string;
+  role: MemberInfo['role'];
+}
+
+/** GET /shares: what a token holds, for a phone that has lost its database. */
+export interface ListReply {
+  memberId: string;
+  shares: readonly ListedShare[];
+}
+
+export type Refusal =
+  'invalid' | 'not-allowed' | 'too-many-items' | 'too-many-stores' | 'notebook-full' | 'server-full';
 export type ChangeResult = 'ok' | Refusal;
 
 export interface PushReply extends Changes {

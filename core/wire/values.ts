@@ -3,7 +3,7 @@ import { LIMITS } from '../model/limits';
 import { exceeds } from '../model/text';
 
 // yup's own type errors print the value, which would repeat a caller's text and be slow for a deeply nested one.
-export const WRONG_TYPE = '${path} has the wrong type';
+const WRONG_TYPE = '${path} has the wrong type';
 
 /** The last millisecond that a JavaScript date can hold, which leaves room to count upwards. */
 const MAX_TIME = 8.64e15;
@@ -49,4 +49,8 @@ export function record(shape: yup.ObjectShape): yup.AnyObjectSchema {
 /** For what is stored as it comes, where an unknown key would be passed on to other phones. */
 export function exactRecord(shape: yup.ObjectShape): yup.AnyObjectSchema {
   return record(shape).noUnknown('${path} has an unknown key');
+}
+
+export function tuple(...entries: [yup.ISchema<unknown>, ...yup.ISchema<unknown>[]]): yup.Schema {
+  return yup.tuple(entries).typeError(WRONG_TYPE).defined();
 }

@@ -1,4 +1,4 @@
-import type { Wakeups } from '../../core/hub/types';
+import type { Wakeups } from '../../core/hub/wakeups';
 import type { Db } from './tables';
 
 /** All that differs between SQLite and PostgreSQL. */
@@ -6,6 +6,10 @@ export interface Engine {
   db: Db;
   /** A transaction that no other with this key overlaps, in any process. Resolves once it is on disk. */
   exclusively<Result>(key: string, work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Whether the database has reached its limit, or is about to fill its disk. Takes the transaction under way, if any. */
+  isFull(db: Db): Promise<boolean>;
+  /** As in `Repository`. */
+  scrub(): Promise<void>;
   wakeups: Wakeups;
   close(): Promise<void>;
 }

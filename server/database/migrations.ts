@@ -62,8 +62,54 @@ async function createTables(db: Db): Promise<void> {
   for (const statement of statements) await statement.execute();
 }
 
+async function addRemovalsAndLimits(db: Db): Promise<void> {
+  const statements = [
+    db.schema.alterTable('notebooks').addColumn('item_rows', 'bigint', (column) => required(column).defaultTo(0)),
+    db
+      .updateTable('notebooks')
+      .set({ item_rows: sql`(select count(*) from items where notebook_id = notebooks.id and items.version > 0)` }),
+    db.schema.alterTable('shares').addColumn('secret_seed', 'text'),
+    db.schema.alterTable('shares').addColumn('removals', 'text', (column) => required(column).defaultTo('[]')),
+    db.schema
+      .createTable('memberships')
+      .addColumn('share_id', 'text', required)
+      .addColumn('token_hash', 'text', required)
+      .addPrimaryKeyConstraint('memberships_key', ['share_id', 'token_hash']),
+    db.schema.createIndex('memberships_by_token').on('memberships').column('token_hash'),
+    db.schema.createTable('stopped_shares').addColumn('id', 'text', key),
+    db.schema.createTable('write_probe').addColumn('filler', 'text', required),
+    db.schema.dropIndex('open_items'),
+    db.schema
+      .createIndex('open_items')
+      .on('items')
+      .columns(['notebook_id', 'version'])
+      .where(sql<boolean>`is_open = 1`),
+  ];
+  for (const statement of statements) await statement.execute();
+
+  // When each member joined was not recorded, but it was no later than the last change to the notebook's members.
+  const shares = await db
+    .selectFrom('shares')
+    .innerJoin('notebooks', 'notebooks.id', 'shares.notebook_id')
+    .select(['shares.id', 'members', 'roster_version'])
+    .where('members', '!=', '[]')
+    .execute();
+  for (const { id, members: json, roster_version: joinedVersion } of shares) {
+    const members = (JSON.parse(json) as { tokenHash: string }[]).map((member) => ({ ...member, joinedVersion }));
+    await db
+      .updateTable('shares')
+      .set({ members: JSON.stringify(members) })
+      .where('id', '=', id)
+      .execute();
+    await db
+      .insertInto('memberships')
+      .values(members.map(({ tokenHash }) => ({ share_id: id, token_hash: tokenHash })))
+      .execute();
+  }
+}
+
 /** Only ever added to. Each new one also gets a database in server/testing/fixtures. */
-const MIGRATIONS = [createTables];
+const MIGRATIONS = [createTables, addRemovalsAndLimits];
 
 /** Takes a transaction. Kysely's own migrator uses none on SQLite, where a crash would leave half a schema. */
 export async function migrate(db: Db): Promise<void> {

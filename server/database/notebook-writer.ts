@@ -1,7 +1,7 @@
 import { type Insertable, sql } from 'kysely';
 
-import type { NotebookWriter } from '../../core/hub/types';
-import { BY_VERSION, ITEM_COLUMNS, notebookReader, toItem } from './notebook-reader';
+import type { NotebookWriter } from '../../core/hub/repository';
+import { IS_OPEN, ITEM_COLUMNS, notebookReader, toItem } from './notebook-reader';
 import type { Session } from './session';
 import type { Tables } from './tables';
 
@@ -9,7 +9,6 @@ const ROWS_A_STATEMENT = 100;
 
 const KEYS = {
   notebooks: ['id'],
-  shares: ['id'],
   stores: ['notebook_id', 'id'],
   items: ['id', 'notebook_id'],
 } as const;
@@ -40,8 +39,12 @@ async function put<Table extends keyof typeof KEYS>(
   for (const some of chunks(rows, ROWS_A_STATEMENT)) await cached(`put ${table}`, some.flatMap(Object.values), upsert);
 }
 
-export function notebookWriter(session: Session, notebookId: string): NotebookWriter {
-  const { db } = session;
+export function notebookWriter(
+  session: Session,
+  notebookId: string,
+  isServerFull: () => Promise<boolean>,
+): NotebookWriter {
+  const { db, cached } = session;
   const owned = { notebook_id: notebookId };
   const deleteFrom = (table: 'shares' | 'stores' | 'items') =>
     db.deleteFrom(table).where('notebook_id', '=', notebookId);
@@ -51,21 +54,53 @@ export function notebookWriter(session: Session, notebookId: string): NotebookWr
 
   return {
     ...notebookReader(session, notebookId),
-    putNotebook: ({ version, rosterVersion, epoch, pastEpochs }) =>
+    isServerFull,
+    async itemsById(ids) {
+      if (ids.length === 0) return [];
+      const rows = await cached('items by id', [notebookId, ...ids], ([notebook, ...wanted]) =>
+        db.selectFrom('items').select(ITEM_COLUMNS).where('notebook_id', '=', notebook).where('id', 'in', wanted),
+      );
+      return rows.map(toItem);
+    },
+    async countOpenItems() {
+      const [row] = await cached('open count', [notebookId], ([notebook]) =>
+        db
+          .selectFrom('items')
+          .select(({ fn }) => fn.countAll<number>().as('count'))
+          .where('notebook_id', '=', notebook)
+          .where(IS_OPEN),
+      );
+      return row?.count ?? 0;
+    },
+    putNotebook: ({ version, rosterVersion, epoch, pastEpochs, itemRows }) =>
       put(session, 'notebooks', [
-        { id: notebookId, version, roster_version: rosterVersion, epoch, past_epochs: JSON.stringify(pastEpochs) },
-      ]),
-    putShare: ({ id, storeId, secretHash, stopped, members }) =>
-      put(session, 'shares', [
         {
-          ...owned,
-          id,
-          store_id: storeId,
-          secret_hash: secretHash,
-          stopped: stopped ? 1 : 0,
-          members: JSON.stringify(members),
+          id: notebookId,
+          version,
+          roster_version: rosterVersion,
+          epoch,
+          past_epochs: JSON.stringify(pastEpochs),
+          item_rows: itemRows,
         },
       ]),
+    async putShare({ id, storeId, secretHash, secretSeed, stopped, members, removals }) {
+      const state = {
+        secret_hash: secretHash,
+        secret_seed: secretSeed,
+        stopped: stopped ? 1 : 0,
+        members: JSON.stringify(members),
+        removals: JSON.stringify(removals),
+      } as const;
+      await db
+        .insertInto('shares')
+        .values({ ...owned, id, store_id: storeId, ...state })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(state).where('shares.notebook_id', '=', notebookId))
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      await db.deleteFrom('memberships').where('share_id', '=', id).execute();
+      const memberships = members.map(({ tokenHash }) => ({ share_id: id, token_hash: tokenHash }));
+      if (memberships.length > 0) await db.insertInto('memberships').values(memberships).execute();
+    },
     putStores: (stores) =>
       put(
         session,
@@ -82,28 +117,15 @@ export function notebookWriter(session: Session, notebookId: string): NotebookWr
       ),
     async deleteShare(shareId) {
       await deleteFrom('shares').where('id', '=', shareId).execute();
+      await db
+        .insertInto('stopped_shares')
+        .values({ id: shareId })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     },
     deleteStores: (ids) => deleteRows('stores', ids),
     deleteItems: (ids) => deleteRows('items', ids),
-    async itemBatch(version, count) {
-      const later = db
-        .selectFrom('items')
-        .where('notebook_id', '=', notebookId)
-        .where('version', '>', version)
-        .where(BY_VERSION);
-      const last = await later
-        .select('version')
-        .orderBy('version')
-        .limit(1)
-        .offset(count - 1)
-        .executeTakeFirst();
-      return (await (last ? later.where('version', '<=', last.version) : later).select(ITEM_COLUMNS).execute()).map(
-        toItem,
-      );
-    },
     async deleteNotebook() {
-      for (const query of [deleteFrom('items').where(BY_VERSION), deleteFrom('stores'), deleteFrom('shares')])
-        await query.execute();
       await db.deleteFrom('notebooks').where('id', '=', notebookId).execute();
     },
   };

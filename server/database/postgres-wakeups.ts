@@ -5,8 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
-import type { Wakeups } from '../../core/hub/types';
-import { localWakeups } from '../../core/hub/wakeups';
+import { localWakeups, type Wakeups } from '../../core/hub/wakeups';
 
 const CHANNEL = 'notebook_changed';
 const RETRY_MS = 500;
@@ -60,8 +59,8 @@ export async function postgresWakeups(
 
   const listening = stayConnected(await connect());
   return {
-    notify(notebookId) {
-      local.notify(notebookId);
+    notify(notebookId, commit) {
+      local.notify(notebookId, commit);
       pool
         .query('select pg_notify($1, $2)', [CHANNEL, `${self} ${notebookId}`])
         .catch((err: unknown) => log.warn({ err }, 'could not wake the other processes'));

@@ -10,7 +10,10 @@ import type { Tables } from './tables';
 
 const POOL_SIZE = 10;
 
-async function open(connectionString: string, log: FastifyBaseLogger): Promise<Engine> {
+const TABLES_SIZE = sql<{ bytes: number }>`select sum(pg_total_relation_size(name))::bigint as bytes
+  from unnest('{notebooks,shares,memberships,stopped_shares,stores,items,installs}'::regclass[]) as name`;
+
+async function open(connectionString: string, maxBytes: number, log: FastifyBaseLogger): Promise<Engine> {
   const types = new pg.TypeOverrides();
   // Versions and counts stay far below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -46,6 +49,12 @@ async function open(connectionString: string, log: FastifyBaseLogger): Promise<E
   return {
     db,
     exclusively,
+    async isFull(on) {
+      const { rows } = await TABLES_SIZE.execute(on);
+      return rows.some(({ bytes }) => bytes >= maxBytes);
+    },
+    // PostgreSQL gives a client no way to overwrite its files.
+    scrub: async () => undefined,
     wakeups,
     async close() {
       await wakeups.close();
@@ -54,6 +63,6 @@ async function open(connectionString: string, log: FastifyBaseLogger): Promise<E
   };
 }
 
-export function openPostgres(url: string, log: FastifyBaseLogger): Promise<Engine> {
-  return explained('Cannot use the database at DATABASE_URL', () => open(url, log));
+export function openPostgres(url: string, maxBytes: number, log: FastifyBaseLogger): Promise<Engine> {
+  return explained('Cannot use the database at DATABASE_URL', () => open(url, maxBytes, log));
 }

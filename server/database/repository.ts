@@ -1,6 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import type { NotebookReader, Repository } from '../../core/hub/types';
+import type { Repository } from '../../core/hub/repository';
 import type { Engine } from './engine';
 import { notebookReader } from './notebook-reader';
 import { notebookWriter } from './notebook-writer';
@@ -8,7 +6,7 @@ import { sessionMaker } from './session';
 
 const REMEMBERED_SHARES = 50_000;
 
-export function createRepository({ db, exclusively }: Engine): Repository {
+export function createRepository({ db, exclusively, isFull, scrub }: Engine): Repository {
   const sessionOn = sessionMaker();
   // SQLite ignores the level: its transactions always see one state.
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
@@ -28,30 +26,33 @@ export function createRepository({ db, exclusively }: Engine): Repository {
       notebookIds.set(shareId, share.notebook_id);
       return share.notebook_id;
     },
+    async notebookIdsHeldBy(tokenHash) {
+      const held = await db
+        .selectFrom('memberships')
+        .innerJoin('shares', 'shares.id', 'share_id')
+        .select('notebook_id')
+        .distinct()
+        .where('token_hash', '=', tokenHash)
+        .execute();
+      return held.map((share) => share.notebook_id);
+    },
+    async stoppedAmong(shareIds) {
+      const stopped = await db.selectFrom('stopped_shares').select('id').where('id', 'in', shareIds).execute();
+      return stopped.map(({ id }) => id);
+    },
     sharesWithoutMembers: () =>
       db
         .selectFrom('shares')
         .select(['notebook_id as notebookId', 'id as shareId'])
         .where('members', '=', '[]')
         .execute(),
-    // Most reads are polls that find nothing new, where a transaction would triple the round trips. Every write changes
-    // the head, so rows read between two equal heads are of one state, and only a read that met a write needs one.
-    async read(notebookId, work) {
-      const reader = notebookReader(sessionOn(db), notebookId);
-      const head = await reader.head();
-      let hasReadRows = false;
-      const watched = new Proxy(reader, {
-        get(target, method: keyof NotebookReader) {
-          if (method === 'head') return async () => head;
-          hasReadRows = true;
-          return target[method];
-        },
-      });
-      const result = await work(watched);
-      if (!hasReadRows || isDeepStrictEqual(head, await reader.head())) return result;
-      return snapshot.execute((transaction) => work(notebookReader(sessionOn(transaction), notebookId)));
-    },
+    head: (notebookId) => notebookReader(sessionOn(db), notebookId).head(),
+    read: (notebookId, work) =>
+      snapshot.execute((transaction) => work(notebookReader(sessionOn(transaction), notebookId))),
     write: (notebookId, work) =>
-      exclusively(notebookId, (transaction) => work(notebookWriter(sessionOn(transaction), notebookId))),
+      exclusively(notebookId, (transaction) =>
+        work(notebookWriter(sessionOn(transaction), notebookId, () => isFull(transaction))),
+      ),
+    scrub,
   };
 }

@@ -1,7 +1,8 @@
-import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync, statfsSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
+import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 
 import { localWakeups } from '../../core/hub/wakeups';
@@ -9,9 +10,12 @@ import { explained, StartupError } from '../startup-error';
 import type { Engine } from './engine';
 import { groupCommit } from './group-commit';
 import { migrate } from './migrations';
+import { scrubber } from './sqlite-scrub';
 import type { Tables } from './tables';
 
 const FILE_NAME = 'lists.sqlite';
+/** The last of the disk is kept for ticks and for stopping shares. */
+const RESERVED_BYTES = 32e6;
 /** Lists of ids give statements of many lengths, so the cache needs a bound. */
 const CACHED_STATEMENTS = 200;
 
@@ -32,7 +36,7 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   };
 }
 
-async function open(file: string): Promise<Engine> {
+async function open(file: string, maxBytes: number, log: FastifyBaseLogger): Promise<Engine> {
   const connection = new Sqlite(file);
   // Each commit reaches the disk before it returns, and what is erased is overwritten.
   connection.pragma('synchronous = FULL');
@@ -47,21 +51,38 @@ async function open(file: string): Promise<Engine> {
   // Only now, so that a newer version's file is left as it was.
   connection.pragma('journal_mode = WAL');
 
+  const used = connection
+    .prepare<[], number>(
+      'select (page_count - freelist_count) * page_size from pragma_page_count, pragma_freelist_count, pragma_page_size',
+    )
+    .pluck();
+  const { scrub, finish } = scrubber(db, log);
+  // The last run may have been killed between erasing a share and scrubbing.
+  await scrub();
+
   return {
     db,
     exclusively: groupCommit(db),
+    async isFull() {
+      const { bavail, bsize } = statfsSync(file);
+      return (used.get() ?? 0) >= maxBytes || bavail * bsize < RESERVED_BYTES;
+    },
+    scrub,
     wakeups: localWakeups(),
-    close: async () => void connection.close(),
+    async close() {
+      await finish();
+      connection.close();
+    },
   };
 }
 
-export async function openSqlite(dataDir: string): Promise<Engine> {
+export async function openSqlite(dataDir: string, maxBytes: number, log: FastifyBaseLogger): Promise<Engine> {
   await explained(`Cannot write to DATA_DIR, ${dataDir}`, () => {
     mkdirSync(dataDir, { recursive: true });
     accessSync(dataDir, constants.W_OK);
   });
   const file = path.join(dataDir, FILE_NAME);
-  return explained(`Cannot open ${file}`, () => open(file));
+  return explained(`Cannot open ${file}`, () => open(file, maxBytes, log));
 }
 
 /** Safe while a server is running, unlike a copy of the file, which would miss its write-ahead log. */

@@ -5,7 +5,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const ROOT = path.resolve(__dirname, '../..');
-const SETTINGS = /^(PORT|HOST|DATA_DIR|WEB_DIR|PUBLIC_URL|DATABASE_URL|TRUST_PROXY|RATE_LIMIT|LOG_LEVEL)$/;
+const SETTINGS =
+  /^(PORT|HOST|DATA_DIR|WEB_DIR|PUBLIC_URL|DATABASE_URL|TRUST_PROXY|RATE_LIMIT|STORE_LIMIT_MB|LOG_LEVEL)$/;
 
 interface ServerOptions {
   /** Settings. Those of the surrounding environment are never used. */

@@ -1,11 +1,21 @@
 import { SerialQueue } from '../../model/serial-queue';
-import type { ItemRecord, NotebookRecord, NotebookWriter, Repository, ShareRecord, StoreRecord } from '../types';
+import type {
+  Head,
+  ItemRecord,
+  NotebookRecord,
+  NotebookWriter,
+  Repository,
+  ShareRecord,
+  StoreRecord,
+} from '../repository';
 
 interface Tables {
   notebook: NotebookRecord | null;
   shares: Map<string, ShareRecord>;
   stores: Map<string, StoreRecord>;
   items: Map<string, ItemRecord>;
+  /** These outlive the notebook. */
+  stoppedShareIds: readonly string[];
 }
 
 /** Tables are replaced and never changed once committed, so a copy of the outer map is a backup. */
@@ -17,39 +27,40 @@ function copyOf(tables?: Tables): Tables {
     shares: new Map(tables?.shares),
     stores: new Map(tables?.stores),
     items: new Map(tables?.items),
+    stoppedShareIds: tables?.stoppedShareIds ?? [],
   };
 }
 
-function writerOn(tables: Tables, epoch: string): NotebookWriter {
+function writerOn(tables: Tables, epoch: string, isFull = false): NotebookWriter {
   const { shares, stores, items } = tables;
-  const openIn = (storeIds: readonly (string | null)[] | null) =>
-    [...items.values()].filter((item) => item.isOpen && (!storeIds || storeIds.includes(item.storeId)));
   return {
     head: async () => ({ epoch, notebook: tables.notebook, shares: [...shares.values()] }),
     storesSince: async (version) => [...stores.values()].filter((store) => store.version > version),
-    itemsSince: async (version) => [...items.values()].filter((item) => item.version > version),
+    items: async ({ after, onlyOpen, limit }) =>
+      [...items.values()]
+        .filter((item) => item.version > after && (item.isOpen || !onlyOpen))
+        .sort((a, b) => a.version - b.version)
+        .slice(0, limit),
     itemsById: async (ids) => ids.flatMap((id) => items.get(id) ?? []),
-    openItemData: async (storeIds) =>
-      openIn(storeIds)
-        .map((item) => item.data)
-        .join(),
-    countOpenItems: async (storeId) => openIn(storeId === null ? null : [storeId]).length,
+    countOpenItems: async () => [...items.values()].filter((item) => item.isOpen).length,
+    isServerFull: async () => isFull,
     putNotebook: async (notebook) => void (tables.notebook = notebook),
     putShare: async (share) => void shares.set(share.id, share),
     putStores: async (records) => records.forEach((store) => stores.set(store.id, store)),
     putItems: async (records) => records.forEach((item) => items.set(item.id, item)),
-    deleteShare: async (shareId) => void shares.delete(shareId),
+    async deleteShare(shareId) {
+      shares.delete(shareId);
+      tables.stoppedShareIds = [...tables.stoppedShareIds, shareId];
+    },
     deleteStores: async (ids) => ids.forEach((id) => stores.delete(id)),
     deleteItems: async (ids) => ids.forEach((id) => items.delete(id)),
-    async itemBatch(version, count) {
-      const later = [...items.values()].filter((item) => item.version > version).sort((a, b) => a.version - b.version);
-      return later.filter((item) => item.version <= (later[count - 1]?.version ?? Infinity));
-    },
     deleteNotebook: async () => void (tables.notebook = null),
   };
 }
 
 export class MemoryRepository implements Repository {
+  /** Set by a test, to stand for a database at its limit. */
+  isFull = false;
   private notebooks = new Map<string, Tables>();
   private epoch = '';
   private readonly writes = new SerialQueue();
@@ -62,10 +73,25 @@ export class MemoryRepository implements Repository {
     return [...this.notebooks].find(([, tables]) => tables.shares.has(shareId))?.[0] ?? null;
   }
 
+  async notebookIdsHeldBy(tokenHash: string): Promise<string[]> {
+    const isHeld = ({ members }: ShareRecord) => members.some((member) => member.tokenHash === tokenHash);
+    return [...this.notebooks].filter(([, { shares }]) => [...shares.values()].some(isHeld)).map(([id]) => id);
+  }
+
+  async stoppedAmong(shareIds: readonly string[]): Promise<string[]> {
+    return [...this.notebooks.values()]
+      .flatMap((tables) => tables.stoppedShareIds)
+      .filter((id) => shareIds.includes(id));
+  }
+
   async sharesWithoutMembers() {
     return [...this.notebooks].flatMap(([notebookId, { shares }]) =>
       [...shares.values()].filter(({ members }) => members.length === 0).map(({ id }) => ({ notebookId, shareId: id })),
     );
+  }
+
+  head(notebookId: string): Promise<Head> {
+    return this.read(notebookId, (notebook) => notebook.head());
   }
 
   read<Result>(notebookId: string, work: (notebook: NotebookWriter) => Promise<Result>): Promise<Result> {
@@ -75,12 +101,13 @@ export class MemoryRepository implements Repository {
   write<Result>(notebookId: string, work: (notebook: NotebookWriter) => Promise<Result>): Promise<Result> {
     return this.writes.run(async () => {
       const tables = copyOf(this.notebooks.get(notebookId));
-      const result = await work(writerOn(tables, this.epoch));
-      if (tables.notebook) this.notebooks.set(notebookId, tables);
-      else this.notebooks.delete(notebookId);
+      const result = await work(writerOn(tables, this.epoch, this.isFull));
+      this.notebooks.set(notebookId, tables);
       return result;
     });
   }
+
+  async scrub(): Promise<void> {}
 
   backup(): Backup {
     return new Map(this.notebooks);
@@ -90,8 +117,11 @@ export class MemoryRepository implements Repository {
     this.notebooks = new Map(backup);
   }
 
-  /** Everything stored, as text to search. */
+  /** Everything stored but the ids of erased notebooks' shares, as text to search. */
   dump(): string {
-    return JSON.stringify([...this.notebooks], (_key, value) => (value instanceof Map ? [...value.values()] : value));
+    const existing = [...this.notebooks].filter(
+      ([, { notebook, stores, items }]) => notebook || stores.size + items.size > 0,
+    );
+    return JSON.stringify(existing, (_key, value) => (value instanceof Map ? [...value.values()] : value));
   }
 }

@@ -3,9 +3,8 @@ import { LIMITS } from '../../model/limits';
 import type { Clock, Http, HttpRequest, RandomBytes } from '../../model/ports';
 import { systemClock } from '../../model/system-clock';
 import { ApiError } from '../../wire/errors';
-import { openHub } from '../hub';
-import { replyText } from '../reply-text';
-import type { Hub } from '../types';
+import { Hub } from '../hub';
+import { replyText } from '../reply';
 import { localWakeups } from '../wakeups';
 import { MemoryRepository, type Backup } from './memory-repository';
 
@@ -23,23 +22,29 @@ export interface StandIn {
 function route(hub: Hub, token: string | undefined, { method, path, body, signal }: HttpRequest): Promise<unknown> {
   const json = JSON.stringify(body);
   if (json && Buffer.byteLength(json) > LIMITS.pushBytes) throw new ApiError('too-large', 'The body is too large.');
-  const received: unknown = json && JSON.parse(json);
   const url = new URL(path, STAND_IN_ORIGIN);
-  const query = Object.fromEntries(url.searchParams);
-  const shareId = url.pathname.split('/')[2] ?? '';
-  switch (`${method} ${url.pathname.replace(/^\/shares\/[^/]+/, '/shares/:id')}`) {
+  const [, , shareId = '', , memberId = ''] = url.pathname.split('/');
+  const request = { token, shareId, query: Object.fromEntries(url.searchParams), body: json };
+  const pattern = url.pathname
+    .replace(/^\/shares\/[^/]+/, '/shares/:id')
+    .replace(/members\/[^/]+$/, 'members/:memberId');
+  switch (`${method} ${pattern}`) {
+    case 'GET /shares':
+      return hub.list(request);
     case 'POST /shares':
-      return hub.create(token, received, STAND_IN_ORIGIN);
+      return hub.create(request, STAND_IN_ORIGIN);
     case 'POST /shares/:id/accept':
-      return hub.accept(token, shareId, received);
+      return hub.accept(request);
     case 'POST /shares/:id/leave':
-      return hub.leave(token, shareId, received);
+      return hub.leave(request);
+    case 'DELETE /shares/:id/members/:memberId':
+      return hub.removeMember(request, memberId);
     case 'DELETE /shares/:id':
-      return hub.stop(token, shareId, query);
+      return hub.stop(request);
     case 'GET /shares/:id/changes':
-      return hub.pull(token, shareId, query, signal);
+      return hub.pull(request, signal);
     case 'POST /shares/:id/changes':
-      return hub.push(token, shareId, received);
+      return hub.push(request);
     default:
       throw new ApiError('not-found', 'There is no such route.');
   }
@@ -52,7 +57,7 @@ export async function openStandIn(options: { clock?: Clock; randomBytes?: Random
   const backgroundErrors: unknown[] = [];
   const onBackgroundError = (error: unknown) => void backgroundErrors.push(error);
   const parts = { repository, wakeups: localWakeups(), hash, clock, randomBytes, onBackgroundError };
-  let hub = await openHub(parts);
+  let hub = await Hub.open(parts);
 
   return {
     repository,
@@ -68,7 +73,7 @@ export async function openStandIn(options: { clock?: Clock; randomBytes?: Random
     async restart(backup) {
       void hub.close();
       if (backup) repository.restore(backup);
-      hub = await openHub(parts);
+      hub = await Hub.open(parts);
     },
   };
 }

@@ -1,9 +1,6 @@
-import type { Clock, RandomBytes } from '../model/ports';
-import type { AcceptReply, Changes, CreateReply, DoneReply, PreviewReply, PushReply } from '../wire/types';
-import type { Unsent } from './reply-text';
-
+// What the hub needs from a database.
 // Times are milliseconds and need 64 bits. `data` and `notes` are JSON text that a repository stores as it is.
-// Store and item ids are unique only within their notebook. Any list passed to a repository may be empty.
+// Store and item ids are unique only within their notebook. Any list passed to a writer may be empty.
 
 export interface NotebookRecord {
   /** Rises by one with each write. Rows carry the version that last changed them. */
@@ -14,6 +11,8 @@ export interface NotebookRecord {
   epoch: string;
   /** The last version of each earlier epoch in which the notebook changed. Short, and read only as a whole. */
   pastEpochs: readonly (readonly [epoch: string, lastVersion: number])[];
+  /** Finished ones included. It is kept here because counting them would slow down as they pile up. */
+  itemRows: number;
 }
 
 export interface MemberRecord {
@@ -26,6 +25,8 @@ export interface MemberRecord {
   name: string | null;
   namedAt: number;
   joinedAt: number;
+  /** The notebook's version on joining. The member never gets the text of a row that was finished by then. */
+  joinedVersion: number;
 }
 
 export interface ShareRecord {
@@ -33,9 +34,13 @@ export interface ShareRecord {
   id: string;
   storeId: string | null;
   secretHash: string;
+  /** What the invite's secret is derived from once a removal has replaced it. Until then, that is the owner's token. */
+  secretSeed: string | null;
   stopped: boolean;
-  /** In any order. */
+  /** In any order. A share with none only marks that its rows are still being erased. */
   members: readonly MemberRecord[];
+  /** The latest ones. A removal's time is its id, so that a repeat of it does nothing. */
+  removals: readonly (readonly [memberId: string, at: number])[];
 }
 
 export interface StoreRecord {
@@ -50,7 +55,7 @@ export interface ItemRecord extends StoreRecord {
   isOpen: boolean;
 }
 
-/** What every request needs. */
+/** A notebook without its rows: enough to decide who may do what, and whether anything has changed. */
 export interface Head {
   /** The one last passed to `startEpoch`, by any process. */
   epoch: string;
@@ -58,35 +63,51 @@ export interface Head {
   shares: readonly ShareRecord[];
 }
 
-/** One notebook. None of these may slow down as finished items pile up. Results come in any order. */
+export interface ExistingHead extends Head {
+  notebook: NotebookRecord;
+}
+
+/** What one push wrote. */
+export interface Commit {
+  head: ExistingHead;
+  stores: readonly StoreRecord[];
+  items: readonly ItemRecord[];
+}
+
+export interface ItemQuery {
+  /** Items with a greater version, so 0 gives all. */
+  after: number;
+  onlyOpen: boolean;
+  limit: number;
+}
+
+/** One notebook. None of these may slow down as finished items pile up. */
 export interface NotebookReader {
   head(): Promise<Head>;
   /** Those with a greater version, so 0 gives all. */
   storesSince(version: number): Promise<StoreRecord[]>;
-  itemsSince(version: number): Promise<ItemRecord[]>;
-  /** At most 500 ids. Unknown ones are left out. */
-  itemsById(ids: readonly string[]): Promise<ItemRecord[]>;
-  /** The `data` of the open items in these stores, or with null, in the whole notebook, joined by commas. */
-  openItemData(storeIds: readonly string[] | null): Promise<string>;
-  /** In one store, or with null, in the whole notebook. */
-  countOpenItems(storeId: string | null): Promise<number>;
+  /** Lowest version first. */
+  items(query: ItemQuery): Promise<ItemRecord[]>;
 }
 
 /** Each `put` inserts or replaces. The notebook is always put before anything else that belongs to it. */
 export interface NotebookWriter extends NotebookReader {
+  /** At most 500 ids. Unknown ones are left out. */
+  itemsById(ids: readonly string[]): Promise<ItemRecord[]>;
+  countOpenItems(): Promise<number>;
+  /** Whether the database as a whole has reached its limit, or is about to fill its disk. */
+  isServerFull(): Promise<boolean>;
   putNotebook(notebook: NotebookRecord): Promise<void>;
-  /** Its members become exactly those given. */
+  /** Rejects if another notebook has a share with this id. */
   putShare(share: ShareRecord): Promise<void>;
   putStores(stores: readonly StoreRecord[]): Promise<void>;
   /** May be given more than a statement has room for. */
   putItems(items: readonly ItemRecord[]): Promise<void>;
-  /** With its members. */
+  /** Keeps only its id, for `stoppedAmong`. */
   deleteShare(shareId: string): Promise<void>;
   deleteStores(ids: readonly string[]): Promise<void>;
   deleteItems(ids: readonly string[]): Promise<void>;
-  /** The `count` items that come next after this version, and the rest of the last one's version. */
-  itemBatch(version: number, count: number): Promise<ItemRecord[]>;
-  /** With everything in it. */
+  /** Called once nothing else of it is left. */
   deleteNotebook(): Promise<void>;
 }
 
@@ -94,8 +115,14 @@ export interface Repository {
   /** Makes this the epoch of every process that shares the database. */
   startEpoch(epoch: string): Promise<void>;
   notebookIdOf(shareId: string): Promise<string | null>;
+  /** The notebooks in which this token is a member of some share. */
+  notebookIdsHeldBy(tokenHash: string): Promise<string[]>;
+  /** Those that were deleted, of one share or more. */
+  stoppedAmong(shareIds: readonly string[]): Promise<string[]>;
   /** Called once, at the start. */
   sharesWithoutMembers(): Promise<{ notebookId: string; shareId: string }[]>;
+  /** Needs no transaction, and is all that a poll with no news reads. */
+  head(notebookId: string): Promise<Head>;
   /** `work` sees one consistent state. */
   read<Result>(notebookId: string, work: (notebook: NotebookReader) => Promise<Result>): Promise<Result>;
   /**
@@ -103,42 +130,6 @@ export interface Repository {
    * writes are on disk, and undoes them all if `work` rejects.
    */
   write<Result>(notebookId: string, work: (notebook: NotebookWriter) => Promise<Result>): Promise<Result>;
-}
-
-/** Wakes long polls. A lost wake-up only delays a change until the next poll. */
-export interface Wakeups {
-  /** Called after a commit. Reaches listeners in every process, this one included, and never throws. */
-  notify(notebookId: string): void;
-  /** Returns a function that stops listening. */
-  listen(notebookId: string, wake: () => void): () => void;
-}
-
-export interface HubParts {
-  repository: Repository;
-  wakeups: Wakeups;
-  /** SHA-256, in hex. */
-  hash(text: string): string;
-  clock: Clock;
-  randomBytes: RandomBytes;
-  /** Told of a failure that no request was waiting on. The work is tried again. */
-  onBackgroundError(error: unknown): void;
-}
-
-type Token = string | undefined;
-
-/**
- * The API, one method a route. Each takes the bearer token and the parsed body or query string as they came, checks
- * them, and resolves to what `replyText` makes a 200 of, or rejects with an `ApiError`.
- */
-export interface Hub {
-  /** `origin` is the public address that the invite link starts with. */
-  create(token: Token, body: unknown, origin: string): Promise<Unsent<CreateReply>>;
-  accept(token: Token, shareId: string, body: unknown): Promise<Unsent<AcceptReply> | PreviewReply>;
-  leave(token: Token, shareId: string, body: unknown): Promise<DoneReply>;
-  stop(token: Token, shareId: string, query: unknown): Promise<Unsent<Changes> | DoneReply>;
-  /** Aborting `signal` makes a waiting poll answer at once, for a closed connection or a shutdown. */
-  pull(token: Token, shareId: string, query: unknown, signal?: AbortSignal): Promise<Unsent<Changes>>;
-  push(token: Token, shareId: string, body: unknown): Promise<Unsent<PushReply>>;
-  /** Resolves once the erasing that is under way has ended. */
-  close(): Promise<void>;
+  /** Removes what deleted rows have left behind in the database's files. It never rejects, and retries by itself. */
+  scrub(): Promise<void>;
 }
