@@ -44,8 +44,9 @@ describe('with default settings', () => {
     ['a prototype key', '{"changes":[],"__proto__":{"a":1}}'],
     ['deep arrays', `{"changes":${'['.repeat(200_000)}${']'.repeat(200_000)}}`],
     ['deep objects', `{"changes":[${'{"a":'.repeat(100_000)}1${'}'.repeat(100_000)}]}`],
-  ])('refuses %s', async (_kind, body) => {
+  ])('refuses %s, and from a stranger does not even read it', async (_kind, body) => {
     expect(refusal(await pushRaw(body))).toEqual([400, 'invalid']);
+    expect(refusal(await pushRaw(body, { authorization: `Bearer ${newToken()}` }))).toEqual([403, 'forbidden']);
   });
 
   test('refuses an oversized body, or one with no token, before it has arrived', async () => {
@@ -119,8 +120,8 @@ describe('with default settings', () => {
     for (const secret of [token, secretOf(share)]) expect(stored()).not.toContain(secret);
 
     await owner.ok('DELETE', `/shares/${share.shareId}?erase=true`);
-    await server.kill('SIGTERM');
     expect(stored()).not.toContain('surprise');
+    await server.kill('SIGTERM');
     expect(server.output()).toContain('"route":"/shares/:id/changes"');
     for (const secret of [token, secretOf(share), 'surprise']) expect(server.output()).not.toContain(secret);
   });

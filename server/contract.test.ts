@@ -1,18 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { openStandIn } from '../core/hub/testing/stand-in';
 import { LIMITS } from '../core/model/limits';
 import { unpackItem } from '../core/model/packed';
 import { isOpen } from '../core/model/rows';
-import { ENGINES, startBackend } from './testing/backends';
 import { add, Device, newId, newStore, newToken, secretOf, tick } from './testing/device';
-import { httpTo } from './testing/raw-request';
+import { names, openTarget, TARGETS } from './testing/targets';
 
 jest.setTimeout(25_000);
 /** Longer than a test may take, so a poll that is not woken fails it. */
 const LONG = 30;
 
-const names = ({ items }) => items.map((item) => unpackItem(item).fields.name).sort();
 const refusal = ({ status, body }) => [status, body.error?.code, Object.keys(body)];
 const refused = (status, code) => [status, code, ['error']];
 const stateOf = async (device) => ({ ...(await device.list()), now: 0 });
@@ -21,31 +18,15 @@ const memberRoutes = (id, changes = []) => [
   { method: 'GET', path: `/shares/${id}/changes` },
   { method: 'POST', path: `/shares/${id}/changes`, body: { changes } },
   { method: 'POST', path: `/shares/${id}/leave` },
+  { method: 'DELETE', path: `/shares/${id}/members/somebody` },
   { method: 'DELETE', path: `/shares/${id}` },
   { method: 'DELETE', path: `/shares/${id}?erase=true` },
 ];
 
-describe.each(['the stand-in', ...ENGINES])('the API on %s', (target) => {
-  let backend;
-  let connect;
-  const device = () => new Device(connect(newToken()));
-
-  beforeAll(async () => {
-    if (target === 'the stand-in') return void (connect = (await openStandIn()).http);
-    backend = await startBackend(target);
-    connect = (token) => httpTo(backend.nextUrl(), token);
-  });
-  afterAll(() => backend?.stop());
-
-  /** A grocer's list with milk on it, shared between two. */
-  async function household() {
-    const [owner, member, store, milk] = [device(), device(), newStore('grocer'), newId()];
-    const share = await owner.create(store, 'Ann');
-    await owner.push(add(milk, 'milk', store.id));
-    await member.accept(share);
-    await owner.pull();
-    return { owner, member, store, milk, share };
-  }
+describe.each(TARGETS)('the API on %s', (target) => {
+  let connect, device, household, stop;
+  beforeAll(async () => ({ connect, device, household, stop } = await openTarget(target)));
+  afterAll(() => stop());
 
   test('creating a share twice gives the same invite', async () => {
     const { owner, store, share } = await household();
@@ -204,6 +185,7 @@ describe.each(['the stand-in', ...ENGINES])('the API on %s', (target) => {
     const { owner, milk, share } = await household();
     const before = await stateOf(owner);
     const routes = [
+      { method: 'GET', path: '/shares' },
       { method: 'POST', path: '/shares', body: { notebookId: newId(), store: null } },
       { method: 'POST', path: `/shares/${share.shareId}/accept`, body: { secret: secretOf(share) } },
       ...memberRoutes(share.shareId, [tick(milk)]),

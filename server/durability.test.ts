@@ -7,7 +7,7 @@ import { parseInvite } from '../core/wire/invite';
 import { ENGINES, startBackend } from './testing/backends';
 import { add, Device, newId, newToken } from './testing/device';
 import { openPhone } from './testing/phone';
-import { httpTo } from './testing/raw-request';
+import { httpTo, rawRequest } from './testing/raw-request';
 import { serverCommand, startServer } from './testing/start-server';
 
 jest.setTimeout(60_000);
@@ -140,6 +140,7 @@ test('a server that cannot write any more says so, still answers pulls, and lose
     };
     await expect(fill()).rejects.toThrow(/^500.*internal/);
     expect(acknowledged.length).toBeGreaterThan(0);
+    for (const _ of [1, 2]) expect((await rawRequest(full.url, '/health')).status).toBe(503);
     expect((await heldIds(owner)).sort()).toEqual(acknowledged.sort());
     expect(full.output()).toMatch(/SQLITE_(FULL|IOERR)/);
     expect(full.output()).not.toContain('surprise');

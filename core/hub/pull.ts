@@ -19,8 +19,8 @@ interface Pull extends ShareRequest {
   signal?: AbortSignal;
 }
 
-function hasNews({ shares, stores, itemsJson, more = false }: Outgoing): boolean {
-  return shares !== null || stores.length > 0 || itemsJson.length > 0 || more;
+function hasNews({ shares, stores, itemsJson, more }: Outgoing): boolean {
+  return shares !== null || stores.length > 0 || itemsJson.length > 0 || more === true;
 }
 
 /** Nearly every poll lacks nothing, or only the push that woke it. Neither opens a transaction or reads a row. */

@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 
-import { add, Device, newId } from '../testing/device';
+import { add, Device, newId, newStore, newToken, tick } from '../testing/device';
 import { httpTo } from '../testing/raw-request';
 import { startServer } from '../testing/start-server';
 import { createRepository } from './repository';
@@ -44,6 +44,33 @@ test.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.sql')))('opens 
     await server.stop();
   }
 });
+
+test("a stopped share's text leaves every file, though its rows were moved among another household's", async () => {
+  const server = await startServer({ env: { DATA_DIR: dataDir } });
+  const found = (text) => readdirSync(dataDir).filter((name) => readFileSync(path.join(dataDir, name)).includes(text));
+  try {
+    const [ann, bob] = [1, 2].map(() => new Device(httpTo(server.url, newToken())));
+    const store = newStore('surprise shop');
+    await ann.create(store, 'surprise guest');
+    await bob.create();
+    const ticks = { ann: [], bob: [] };
+    for (let round = 0; round < 120; round += 1) {
+      const [hers, his] = [1, 2].map(() => Array.from({ length: 8 }, newId));
+      // A tick makes its row longer, so that SQLite moves its neighbours to other pages.
+      await ann.push(...ticks.ann.splice(0, round % 15), ...hers.map((id) => add(id, `surprise ${round}`, store.id)));
+      await bob.push(...ticks.bob.splice(0, round % 13), ...his.map((id) => add(id, 'rice'.repeat(1 + (round % 9)))));
+      ticks.ann.push(...hers.map(tick));
+      ticks.bob.push(...his.map(tick));
+    }
+    expect(found('surprise')).toContain('lists.sqlite-wal');
+
+    await ann.ok('DELETE', `/shares/${ann.shareId}?erase=true`);
+    expect(found('surprise')).toEqual([]);
+    expect(found('rice')).toEqual(['lists.sqlite']);
+  } finally {
+    await server.stop();
+  }
+}, 120_000);
 
 test('a database from a newer version is refused untouched', async () => {
   new Sqlite(file).exec(fixture('schema-1.sql')).exec('insert into schema_version values (1000)').close();

@@ -1,3 +1,7 @@
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
 import { createDatabase, TEST_DATABASE_URL, type TestDatabase } from './postgres';
 import { startServer, type TestServer } from './start-server';
 
@@ -10,6 +14,8 @@ export interface Backend {
   /** Each call gives the next process's address, so that two devices made in turn never share one. */
   nextUrl(): string;
   database: TestDatabase | null;
+  /** Runs a statement on the database, behind the server's back. */
+  run(statement: string): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -27,6 +33,10 @@ export async function startBackend(
     servers,
     nextUrl: () => servers[turn++ % servers.length]?.url ?? '',
     database,
+    async run(statement) {
+      if (database) await database.query(statement);
+      else new Sqlite(path.join(servers[0]?.dataDir ?? '', 'lists.sqlite')).exec(statement).close();
+    },
     async stop() {
       await Promise.all(servers.map((server) => server.stop()));
       await database?.drop();

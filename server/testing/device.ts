@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Change } from '../../core/model/changes';
+import { LIMITS } from '../../core/model/limits';
 import { packItem } from '../../core/model/packed';
 import { newItemRow, newStoreRow, type StoreRow } from '../../core/model/rows';
 import type { Http, HttpReply, HttpRequest } from '../../core/model/ports';
@@ -47,6 +48,18 @@ export class Device {
 
   async pull(wait = 0): Promise<Changes> {
     return this.advance(await this.ok('GET', `/shares/${this.shareId}/changes?since=${this.cursor}&wait=${wait}`));
+  }
+
+  /** Pushes any number of changes, as many at a time as a push takes. */
+  async pushAll(changes: readonly unknown[], batch: number = LIMITS.pushChanges): Promise<void> {
+    for (let from = 0; from < changes.length; from += batch) await this.push(...changes.slice(from, from + batch));
+  }
+
+  /** A reply, and those that follow it while it says that there is more. */
+  async pagesFrom(first: Changes): Promise<Changes[]> {
+    const pages = [this.advance(first)];
+    while (pages.at(-1)?.more) pages.push(await this.pull());
+    return pages;
   }
 
   /** The open list, asked for with no cursor. */
