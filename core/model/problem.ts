@@ -9,6 +9,8 @@ export type ProblemCode =
   | 'store-exists'
   | 'too-many-items'
   | 'too-many-stores'
+  | 'notebook-full'
+  | 'server-full'
   | 'too-many-members';
 
 /** A failure that the app can explain to a person by its code. */

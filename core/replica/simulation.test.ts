@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import * as records from '../hub/records';
+import * as visibility from '../hub/visibility';
 import * as merge from '../model/merge';
 import * as itemRows from '../local/item-rows';
 import { World } from '../testing/simulation/world';
@@ -30,7 +30,7 @@ test.each([
   ['rows are not sent again after a restore', /promise [12]/, uploads, 'uploadEverything', async () => {}],
   ['an item that stops being shared is not kept', /promise [12]/, itemRows, 'copyItem', () => {}],
   ['a tick is not recorded', /promise 3/, merge, 'mergeTick', (row) => row],
-  ['the server does not filter rows', /promise 4/, records, 'seenThrough', (_, row) => row],
+  ['the server does not filter rows', /promise 4/, visibility, 'visibleItemJson', (_, record) => record.data],
 ])(
   'it fails when %s',
   async (_, promise, module, rule, without) => {

@@ -28,7 +28,13 @@ const PROBLEMS: Partial<Record<ErrorCode, ProblemCode>> = {
   'too-many-stores': 'too-many-stores',
 };
 
-const MEANS_GONE: readonly unknown[] = ['unauthorized', 'forbidden', 'unknown-share'] satisfies ErrorCode[];
+const MEANS_GONE: readonly unknown[] = [
+  'unauthorized',
+  'forbidden',
+  'unknown-share',
+  'share-stopped',
+  'removed',
+] satisfies ErrorCode[];
 
 /** Resolves to null if the API itself says that the caller has no such share. */
 function unlessGone<Reply>(call: Promise<Reply>): Promise<Reply | null> {
