@@ -1,5 +1,6 @@
-import type { Category } from '../lexicon/aisles';
-import type { IconKey } from '../lexicon/icon-keys';
+import type { Merged } from './items/merge';
+
+export type { OffItem, ParsedItem } from './items/merge';
 
 export interface ParseOptions {
   /** Names of the stores that exist. A match is returned in this spelling. */
@@ -12,28 +13,7 @@ export interface ParseOptions {
   known?: readonly string[];
 }
 
-export interface ParsedItem {
-  name: string;
-  amount: string | null;
-  store: string | null;
-  category: Category;
-  iconKey: IconKey;
-  /** The amount adds to the one that is listed: "two more apples". */
-  more?: true;
-  /** Where all that was said about the item starts and ends in the given text. Exact only for spoken text. */
-  span: { start: number; end: number };
-}
-
-/** Something that is to come off the list. */
-export interface OffItem {
-  name: string;
-  as: 'got' | 'unwanted';
-  store: string | null;
-}
-
-export interface ParsedList {
-  items: ParsedItem[];
-  off: OffItem[];
+export interface ParsedList extends Merged {
   /** Pasted lines that have words but made no item, without their markup. `parseLine` makes items of one. */
   skipped: string[];
   /** The text was a question or a command that is not about adding or removing items. */
@@ -42,6 +22,4 @@ export interface ParsedList {
   truncated: boolean;
   /** The text after the last whole item that fitted; empty unless `truncated`. */
   leftOut: string;
-  /** The ends cut from names, amounts and store names that were over their limits. */
-  clipped: string[];
 }

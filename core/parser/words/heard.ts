@@ -17,11 +17,7 @@ by: buy, bye: buy, pickup: pick up, pick off: pick up, were out: we're out, wear
 without of: we're out of, i knead: i need, we knead: we need`;
 
 /** At the very start, these are "add" when a list is named later. */
-export const ADD_ALIKES = `
-at, had, ad, as, that, bad`;
-
-/** An item starts after one of these, or after punctuation. */
-export const BEFORE_AN_ITEM = 'and, then, also, need, add, buy, get, grab, up, of, some';
+export const ADD_ALIKES = '(at|had|ad|as|that|bad|and): add';
 
 /** Applied where an item starts. */
 export const AMOUNT_ALIKES = `

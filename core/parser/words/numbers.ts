@@ -1,4 +1,4 @@
-import { entries } from '../phrases';
+import { entries } from './format';
 
 const SMALL_NUMBERS = `zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen,
 fourteen, fifteen, sixteen, seventeen, eighteen, nineteen`;

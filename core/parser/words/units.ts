@@ -1,4 +1,4 @@
-import { entries } from '../phrases';
+import { entries } from './format';
 
 /** A line is `how it is shown: other spellings`. `one/many` is for a unit that has a plural. */
 const MEASURES = `
@@ -12,7 +12,7 @@ ml: mls milliliter milliliters millilitre millilitres
 cl: centilitre centilitres
 dl: decilitre decilitres
 tsp: tsps teaspoon teaspoons
-tbsp: tbsps tbs tablespoon tablespoons
+tbsp: tbsps tbs tbl tbls tblsp tablespoon tablespoons
 gallon/gallons: gal gals
 quart/quarts: qt qts
 pint/pints: pt pts
@@ -37,7 +37,7 @@ const regular = (words: string): string => words.replace(/(\w+)\s*/g, '$1/$1s:\n
 const CONTAINERS = `
 package/packages: pkg pkgs
 packet/packets: pkt pkts
-pack/packs: pk pks
+pack/packs: pk pks pck
 piece/pieces: pc pcs
 bottle/bottles: btl btls
 loaf/loaves: loafs
@@ -92,24 +92,7 @@ export const UNITS_THAT_ARE_PRODUCTS = {
   sheet: ['pastry', 'nori', 'paper', 'gelatine', 'filo', 'phyllo'],
 };
 
-export const ABBREVIATED_TITLES = 'dr, mt, mr, mrs, st, approx, fl, jr, lg, sm, med';
-
-/** Words between a number and its unit: "1 large tub". */
-export const UNIT_SIZES = `
-large, small, medium, big, little, heaped, heaping, level, rounded, generous, scant, thin, thick, whole, full, extra,
-family, size, sized, jumbo, mini, fat, good, huge, tiny, fl, fl., fluid, lg., sm., med.`;
-
-export const APPROXIMATIONS = `about, around, roughly, approx, approximately, at least, at most, up to, another, maybe,
-like, just, only, ~`;
-
-/** The number after one of these is part of a name: "size 4 diapers". */
-export const NUMBER_LABELS =
-  'size, age, ages, series, model, number, spf, factor, stage, step, type, omega, grade, formula, iphone, #';
-
-/** So is the number before one of these: "9 volt battery". */
-export const NUMBER_SUBJECTS = `
-volt, v, watt, w, amp, ply, grain, spice, seed, layer, hour, day, minute, year, month, way, ring, hole, grit, gauge,
-proof, in, star, blade, prong, tier, pm, am, o'clock, degree`;
-
-/** A percentage straight after one of these describes it, not the next item. */
-export const TAKES_PERCENT = 'milk, yogurt, yoghurt, cream, beef, mince, chocolate';
+/** They fall away before a number. */
+export const APPROXIMATIONS = `about, around, roughly, approx, approximately, at least, at most, up to, maybe, like, just,
+only, ~, ≈, ca, circa, qty, quantity, a total of, a good, scant, heaping, generous, min, max,
+(grated|finely grated|) (juice|zest|zest and juice|juice and zest) (of|from)`;
