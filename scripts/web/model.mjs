@@ -32,7 +32,7 @@ async function download() {
   }
 }
 
-/** Moonshine tiny for English: `{ encoder, decoder, licence }`, as bytes. */
+/** @returns {Promise<Record<'encoder' | 'decoder' | 'licence', Buffer>>} Moonshine tiny for English. */
 export async function fetchModel() {
   const tarball = await cached(`${PACKAGE}.tgz`, download);
   const files = [];
