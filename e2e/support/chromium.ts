@@ -1,14 +1,11 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
+import { findProgram } from './find-program';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The system's browser: CHROMIUM, or the first one on PATH. */
 export function chromiumLaunch(extraArgs: string[] = []) {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder: string) => NAMES.map((name) => join(folder, name)));
-  const executablePath = [process.env.CHROMIUM ?? '', ...onPath].find(existsSync);
+  const executablePath = findProgram(process.env.CHROMIUM, NAMES);
   if (!executablePath) {
     throw new Error(
       'The browser tests need Chromium. Install it (apt-get install chromium), or set CHROMIUM to its path.',
