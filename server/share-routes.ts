@@ -63,7 +63,7 @@ export function routeShares(api: FastifyInstance, hub: Hub, { publicUrl }: Setti
     readToken(tokenOf(request));
   });
 
-  api.get('/shares', (request) => hub.list(forHub(request)));
+  api.get('/shares', (request) => hub.list(forHub(request), publicUrl ?? originOf(request)));
   api.post('/shares', (request) => hub.create(forHub(request), publicUrl ?? originOf(request)));
   api.post('/shares/:id/accept', (request) => hub.accept(forHub(request)));
   api.get('/shares/:id/changes', (request, reply) => hub.pull(forHub(request), signalFor(reply)));

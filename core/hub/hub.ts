@@ -78,7 +78,7 @@ export class Hub {
     return hub;
   }
 
-  async list({ token }: HubRequest): Promise<ListReply> {
+  async list({ token }: HubRequest, origin: string): Promise<ListReply> {
     const { repository, hash } = this.parts;
     const caller = identify(token, hash);
     const notebookIds = await repository.notebookIdsHeldBy(caller.tokenHash);
@@ -93,7 +93,7 @@ export class Hub {
         }
       });
     }
-    return { memberId: caller.memberId, shares };
+    return { memberId: caller.memberId, origin, shares };
   }
 
   /** `origin` is the public address that the invite link starts with. */
@@ -171,11 +171,11 @@ export class Hub {
   leave(request: HubRequest): Promise<DoneReply> {
     return this.onShare(request, (notebookId, asked) =>
       this.write(notebookId, async (writer, stored) => {
-        const { head, share } = requireShare(stored, asked);
+        // This comes first, because a restore may have lost the caller's membership along with their changes.
         const { since } = readLeave(request.body);
-        const left = withoutMember(share, asked.caller.memberId);
-        if (accessTo(head, head.notebook, { ...asked, since }).reset) return { ok: false };
-        await saveShare(writer, head, left);
+        if (accessTo(stored, stored.notebook, { ...asked, since }).reset) return { ok: false };
+        const { head, share } = requireShare(stored, asked);
+        await saveShare(writer, head, withoutMember(share, asked.caller.memberId));
         return { ok: true };
       }),
     );

@@ -1,9 +1,7 @@
 import { targetOf, type ItemChange } from '../model/changes';
 import { pullBackRow } from '../model/future';
 import { LIMITS } from '../model/limits';
-import { withFormerStores } from '../model/merge';
-import { packItem, unpackItem } from '../model/packed';
-import { reduceItem } from '../model/reducer';
+import { passedOnBy, reduceItem, withFormerStores } from '../model/reducer';
 import { isOpen, isStub, stubOf, type ItemRow } from '../model/rows';
 import { covers, storesOf } from '../model/scope';
 import type { ChangeResult, Refusal } from '../wire/types';
@@ -53,9 +51,7 @@ function reduce(write: PendingWrite, held: Held, change: ItemChange): ChangeResu
 /** The part of a whole row, added or restored, that its sender has the right to write. */
 function allowedPart(write: PendingWrite, held: Held, sent: ItemRow): ItemRow {
   const { scope, caller } = write.access;
-  // After a restore anyone may pass on the ticks that they saw, but only a tick's maker withdraws it.
-  const ticks = sent.ticks.filter(([by, , withdrawn]) => !withdrawn || by === caller.memberId);
-  const row = { ...pullBackRow(sent, write.now), ticks };
+  const row = passedOnBy(caller.memberId, pullBackRow(sent, write.now));
   const isHeldWhole = held !== undefined && !isStub(held.row);
 
   // Otherwise anyone who knew an item's id could move it into their own share, and read it.
@@ -87,8 +83,8 @@ export function applyItemChange(write: PendingWrite, change: ItemChange): Change
   const isKnown = held !== undefined && wasWithin(write.access.scope, held.row);
   if ('item' in change) {
     if (held && !isStub(held.row) && !isKnown) return 'ok';
-    const row = allowedPart(write, held, unpackItem(change.item));
-    return reduce(write, held, { op: isStub(row) ? 'restore-item' : change.op, item: packItem(row) });
+    const row = allowedPart(write, held, change.item);
+    return reduce(write, held, { op: isStub(row) ? 'restore-item' : change.op, item: row });
   }
   if (!isKnown) return 'ok';
   return change.op === 'edit-item' ? edit(write, held, change) : reduce(write, held, change);

@@ -1,6 +1,6 @@
 import { isItemChange, isStoreChange, targetOf, type Change } from '../model/changes';
 import { isFarFuture } from '../model/future';
-import { timeToBeat } from '../model/merge';
+import { timeToBeat } from '../model/reducer';
 import type { ItemRow, Stamped, StoreRow } from '../model/rows';
 import type { Access } from './access';
 import { nextVersion, readItem, readStore, withShare, writeItem, writeStore, type Stored } from './records';

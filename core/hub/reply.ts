@@ -5,7 +5,7 @@ import type { Changes, MemberInfo, ShareInfo } from '../wire/types';
 import { isOwner, type Access } from './access';
 import type { Page } from './pages';
 import { itemJson, readStore, type Stored } from './records';
-import type { ExistingHead, MemberRecord, ShareRecord } from './repository';
+import type { ExistingHead, MemberRecord } from './repository';
 import { visibleItem, visibleItemJson, visibleStore } from './visibility';
 
 /** A reply whose items are JSON text already. Parsing a stored list only to send it would take half as long again. */
@@ -40,12 +40,13 @@ function describeShares({ notebook }: ExistingHead, access: Access, page: Page):
   const { cursor, shares, missing } = access;
   const isCurrent = cursor && !cursor.backlog && cursor.version >= notebook.rosterVersion;
   if (isCurrent && missing.length === 0 && shares.every(({ id }) => cursor.shareIds.includes(id))) return null;
-  return shares.map(({ id, storeId, stopped, secretSeed, members }) => ({
+  return shares.map(({ id, storeId, stopped, secretSeed, members, removals }) => ({
     id,
     storeId,
     // An owner's phone lets go of a stopped share, so it is told only once it has every row.
     stopped: stopped && !page.backlog,
     secret: secretSeed || access.isOwner ? access.caller.inviteSecret(id, secretSeed) : null,
+    removals: access.isOwner && removals.length > 0 ? removals : undefined,
     members: [...members].sort((a, b) => a.number - b.number).map(describeMember),
   }));
 }

@@ -6,8 +6,8 @@ import type { Place } from '../model/types';
 import { copyItem, deleteItem } from './item-rows';
 import { keepBothAmounts } from './line-amounts';
 import { addNotebook, hiddenIds, isShared, liveStores, openItems, placeOf, requireRoom, sharedScope } from './places';
-import type { ItemRecord } from './records';
-import { deleteStore, ensureStore } from './stores';
+import type { ItemRecord, NotebookRecord } from './records';
+import { deleteStore, ensureStore, storeNamed } from './stores';
 import type { Transaction } from './transaction';
 
 function copyItems(tx: Transaction, items: readonly ItemRecord[], homeOf: (storeId: string | null) => Place): void {
@@ -42,6 +42,19 @@ export function bringOwnLists(tx: Transaction, intoId: string): void {
   const { storeIds, items } = copyLists(tx, ownId, intoId, (storeId) => !covers(shared, storeId));
   for (const item of items) deleteItem(tx, item);
   for (const id of storeIds) deleteStore(tx, id);
+  const into = tx.notebooks.get(intoId);
+  if (into && storeIds.length + items.length > 0) tx.notebooks.set(intoId, { ...into, broughtOwn: true });
+}
+
+/** Copies lists into the phone's own notebook, or into a read-only copy if others would see them there. */
+export function copyPrivately(tx: Transaction, from: NotebookRecord, takes: (storeId: string | null) => boolean): void {
+  const { ownId } = tx.device;
+  const shared = sharedScope(tx, ownId);
+  const sharedStores = liveStores(tx, ownId).filter(({ id }) => shared.has(id));
+  const wouldShare =
+    shared.has(null) ||
+    liveStores(tx, from.id).some(({ id, fields }) => takes(id) && storeNamed(sharedStores, fields.name));
+  copyLists(tx, from.id, wouldShare ? addNotebook(tx, tx.newId(), 'copy', from.ownerName) : ownId, takes);
 }
 
 /** Keeps items that the server will not have: in the phone's own All, or in a copy if others can see that. */

@@ -46,10 +46,6 @@ export class Database {
     return new Database(session, tx.notices);
   }
 
-  get pending(): number {
-    return this.session.tables.pending_changes.size;
-  }
-
   /** A view of the saved data, for reading only: nothing written to it is kept. */
   read(): Transaction {
     return new Transaction(this.session);
@@ -95,9 +91,9 @@ export class Database {
   }
 
   private currentStatus(): SyncStatus {
-    const { notebooks } = this.session.tables;
-    const sharesAnything = [...notebooks.values()].some(({ shares }) => shares.length > 0);
-    return { pending: this.pending, failing: this.isFailing && sharesAnything };
+    const { notebooks, pending_changes: queue } = this.session.tables;
+    const shares = [...notebooks.values()].flatMap((notebook) => notebook.shares);
+    return { pending: queue.size, failing: shares.some(({ denial }) => denial || this.isFailing) };
   }
 
   private announce(change: Pick<Update, 'items' | 'closed' | 'outline'>): void {

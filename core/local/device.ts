@@ -1,3 +1,4 @@
+import type { Identity } from '../model/ports';
 import { copyLists } from './copies';
 import { addNotebook } from './places';
 import type { Transaction } from './transaction';
@@ -20,25 +21,37 @@ export function resetDevice(tx: Transaction, fingerprint: string | null): void {
   };
 }
 
+/** Moves a notebook's open lists into a new notebook, under new ids, and removes the old one. */
+export function replaceNotebook(tx: Transaction, oldId: string, newId: string, kind: 'own' | 'copy'): void {
+  addNotebook(tx, newId, kind, tx.notebooks.get(oldId)?.ownerName ?? null);
+  copyLists(tx, oldId, newId);
+  tx.eraseNotebook(oldId);
+  if (kind === 'own') tx.device = { ...tx.device, ownId: newId };
+}
+
 /** Every shared list goes on under new ids, because the person may join the very same notebooks again. */
 function loseShares(tx: Transaction): void {
   const shared = tx.notebooks.values().filter(({ shares }) => shares.length > 0);
-  for (const { id, kind, ownerName } of shared) {
-    const newId = addNotebook(tx, tx.newId(), kind === 'own' ? 'own' : 'copy', ownerName);
-    copyLists(tx, id, newId);
-    tx.eraseNotebook(id);
-    if (kind === 'own') tx.device = { ...tx.device, ownId: newId };
-  }
-  tx.exits.clear();
+  for (const { id, kind } of shared) replaceNotebook(tx, id, tx.newId(), kind === 'own' ? 'own' : 'copy');
   tx.forgetsHistory = true;
   if (shared.length > 0) tx.notices.push({ kind: 'identity-lost' });
 }
 
+/** Drops what only the earlier token could have said to the server. */
+export function adoptToken(tx: Transaction, fingerprint: string): void {
+  tx.exits.clear();
+  tx.device = { ...tx.device, fingerprint, mayHaveLostShares: false, isClearing: false };
+}
+
 /** A null fingerprint means that the token could not be read just now, which says nothing about whose it is. */
-export function checkIdentity(tx: Transaction, fingerprint: string | null): void {
-  if (tx.isBlank) return resetDevice(tx, fingerprint);
+export function checkIdentity(tx: Transaction, { fingerprint, wasUsed }: Identity): void {
+  if (tx.isBlank) resetDevice(tx, null);
   const known = tx.device.fingerprint;
   if (fingerprint === null || fingerprint === known) return;
-  if (known !== null) loseShares(tx);
-  tx.device = { ...tx.device, fingerprint };
+  if (known === null) {
+    tx.device = { ...tx.device, fingerprint, mayHaveLostShares: wasUsed && tx.device.memberId === '' };
+  } else {
+    loseShares(tx);
+    adoptToken(tx, fingerprint);
+  }
 }

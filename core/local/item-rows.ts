@@ -1,5 +1,4 @@
 import type { ItemChange } from '../model/changes';
-import { packItem } from '../model/packed';
 import { reduceItem } from '../model/reducer';
 import { isOpen, newItemRow, stubOf, wasErased, withAmountStamp, type ItemRow } from '../model/rows';
 import type { Place } from '../model/types';
@@ -11,7 +10,7 @@ import type { Transaction } from './transaction';
 export function createItem(tx: Transaction, notebookId: string, row: ItemRow): void {
   const shared = isShared(tx, { notebookId, storeId: row.fields.storeId });
   tx.items.set(row.id, { notebookId, isShared: shared, row });
-  if (shared) tx.enqueue(notebookId, { op: 'add-item', item: packItem(row) });
+  if (shared) tx.enqueue(notebookId, { op: 'add-item', item: row });
 }
 
 export function changeItem(tx: Transaction, record: ItemRecord, change: ItemChange): void {
@@ -73,5 +72,5 @@ export function matchItemToPlace(tx: Transaction, id: string): void {
 export function offerAgain(tx: Transaction, id: string): void {
   const record = tx.items.get(id);
   if (record?.notebookId !== tx.device.ownId || !isOpen(record.row)) return;
-  tx.enqueue(record.notebookId, { op: 'add-item', item: packItem(record.row) });
+  tx.enqueue(record.notebookId, { op: 'add-item', item: record.row });
 }

@@ -1,8 +1,7 @@
 import { LIMITS } from '../model/limits';
 import { amountPart, lineAmount, lineKey } from '../model/line';
-import { timeToBeat } from '../model/merge';
 import { Problem } from '../model/problem';
-import { reduceItem } from '../model/reducer';
+import { reduceItem, timeToBeat } from '../model/reducer';
 import { isOpen, newItemRow, withAmountStamp, type ItemFields } from '../model/rows';
 import { optionalText, requiredText } from '../model/text';
 import type { Destination, ItemDetails, Place } from '../model/types';

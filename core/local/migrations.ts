@@ -28,18 +28,9 @@ const MIGRATIONS = [
   `,
 ];
 
-async function versionOf(sql: Sql): Promise<number> {
-  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version', []);
-  return row?.user_version ?? 0;
-}
-
-/** False for a database that no version of the app has opened, as after a reinstall. */
-export async function hasLists(sql: Sql): Promise<boolean> {
-  return (await versionOf(sql)) > 0;
-}
-
 export async function migrate(sql: Sql): Promise<void> {
-  const version = await versionOf(sql);
+  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new Problem('newer-database');
   if (version === MIGRATIONS.length) return;
   const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;

@@ -2,7 +2,7 @@ import { LIMITS } from '../model/limits';
 import { Problem } from '../model/problem';
 import { isLive, isOpen, type StoreRow } from '../model/rows';
 import { covers, scopeOf, type Scope } from '../model/scope';
-import type { Place } from '../model/types';
+import type { Place, UnsentChange } from '../model/types';
 import type { HeldShare, ItemRecord, NotebookRecord } from './records';
 import type { Transaction } from './transaction';
 
@@ -62,6 +62,12 @@ export function memberName(tx: Transaction, notebookId: string, memberId: string
   return members?.find(({ id }) => id === memberId)?.name ?? null;
 }
 
+/** The name that this person gave in a notebook. "Member 2" is none: a server that lost it numbers people afresh. */
+export function givenName(tx: Transaction, notebookId: string): string | null {
+  const name = memberName(tx, notebookId, tx.device.memberId);
+  return /^Member \d+$/.test(name ?? '') ? null : name;
+}
+
 /** Deleted items whose Undo has not expired. */
 export function hiddenIds(tx: Transaction): Set<string> {
   return new Set(tx.undos.values().flatMap((undo) => undo.itemIds));
@@ -87,9 +93,10 @@ export function addNotebook(
   id: string,
   kind: NotebookRecord['kind'],
   ownerName: string | null,
+  unsent?: readonly UnsentChange[],
 ): string {
   const position = kind === 'own' ? 0 : Math.max(0, ...tx.notebooks.values().map((other) => other.position)) + 1;
-  tx.notebooks.set(id, { id, kind, ownerName, position, cursor: null, shares: [] });
+  tx.notebooks.set(id, { id, kind, ownerName, position, cursor: null, shares: [], unsent });
   return id;
 }
 

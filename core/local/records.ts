@@ -1,6 +1,7 @@
 import type { Change } from '../model/changes';
+import type { PackedItem } from '../model/packed';
 import type { ItemRow, StoreRow } from '../model/rows';
-import type { ShareInfo } from '../wire/types';
+import type { Member, UnsentChange } from '../model/types';
 import type { RecentName } from './types';
 
 // These are stored as JSON, so a change to their shape needs a migration.
@@ -20,10 +21,26 @@ export interface DeviceRecord {
   sweptTo: number | null;
   /** The latest keys given to `addItems`. */
   onceKeys: readonly string[];
+  /** The token was used before this database was made, so it may hold shares that the phone does not know of. */
+  mayHaveLostShares?: boolean;
+  /** The server's public address, for the links of shares that were brought back. */
+  origin?: string;
+  /** Set by Clear, until the token has ended its shares and been replaced. */
+  isClearing?: boolean;
 }
 
-export interface HeldShare extends ShareInfo {
+export type Removal = readonly [memberId: string, at: number];
+
+export interface HeldShare {
+  id: string;
+  storeId: string | null;
+  members: readonly Omit<Member, 'isMe'>[];
   inviteLink: string;
+  /** The server's last answer about this share, if that was a refusal. */
+  denial?: 'unauthorized' | 'forbidden' | 'unknown-share';
+  /** Only the owner has these: the removals that the server knows, and those that a restore made it forget. */
+  removals?: readonly Removal[];
+  lostRemovals?: readonly Removal[];
 }
 
 export interface NotebookRecord {
@@ -34,6 +51,8 @@ export interface NotebookRecord {
   /** Null exactly when there are no shares. */
   cursor: string | null;
   shares: readonly HeldShare[];
+  broughtOwn?: boolean;
+  unsent?: readonly UnsentChange[];
 }
 
 export interface StoreRecord {
@@ -73,6 +92,12 @@ export interface Exit {
   since: string | null;
   at: number;
   isDue: boolean;
+  /** The server may not know that the share has ended, so its members would see whatever is pushed first. */
+  mayBeLive?: boolean;
+  /** Rows that only this phone may have if the server is restored: those that the person wrote and left open. */
+  rows?: readonly PackedItem[];
+  /** The invite's secret, for handing rows to a server that was restored to before the person joined. */
+  secret?: string;
 }
 
 /** A name that was ticked, stored under its key. */

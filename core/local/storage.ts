@@ -1,12 +1,13 @@
-import { packItem, unpackItem, type PackedItem } from '../model/packed';
+import { packChange, packItem, unpackChange, unpackItem, type PackedChange, type PackedItem } from '../model/packed';
 import type { Sql, SqlValue } from '../model/ports';
 import { Problem } from '../model/problem';
 import { isOpen } from '../model/rows';
-import type { ItemRecord, RecentNameRecord, TableName, Tables, Writes } from './records';
+import type { ItemRecord, PendingChange, RecentNameRecord, TableName, Tables, Writes } from './records';
 
 // In a browser each call, and each row of its result, crosses to a worker. So a read is one call that gives one text.
 
 type StoredItem = [notebookId: string, isShared: 0 | 1, item: PackedItem];
+type StoredChange = Omit<PendingChange, 'change'> & { change: PackedChange };
 
 const PLAIN_TABLES = [
   'device',
@@ -41,7 +42,13 @@ export async function readTables(sql: Sql): Promise<Tables> {
   const [row] = await sql.all<Record<TableName, string>>(query, []);
   const plain = PLAIN_TABLES.map((name) => [name, new Map(JSON.parse(row?.[name] ?? '[]') as [string, unknown][])]);
   const items = new Map(parseItems(row?.items).map((item) => [item.row.id, item]));
-  return { ...(Object.fromEntries(plain) as Omit<Tables, 'items'>), items };
+  const stored = Object.fromEntries(plain) as Omit<Tables, 'items' | 'pending_changes'> & {
+    pending_changes: Map<string, StoredChange>;
+  };
+  const queue = [...stored.pending_changes].map(
+    ([id, entry]) => [id, { ...entry, change: unpackChange(entry.change) }] as const,
+  );
+  return { ...stored, pending_changes: new Map(queue), items };
 }
 
 export async function readRecentNames(sql: Sql): Promise<[key: string, record: RecentNameRecord][]> {
@@ -77,6 +84,10 @@ export async function readOrphans(
   return { orphans: await readItems(sql, condition, after, last?.n ?? Number.MAX_SAFE_INTEGER), end: last?.n ?? null };
 }
 
+function failSave(cause: unknown): never {
+  throw new Problem('save-failed', { cause });
+}
+
 export async function inTransaction(sql: Sql, work: () => Promise<void>): Promise<void> {
   try {
     await sql.exec('BEGIN IMMEDIATE');
@@ -85,7 +96,7 @@ export async function inTransaction(sql: Sql, work: () => Promise<void>): Promis
   } catch (cause) {
     // After some errors, a full disk among them, SQLite has rolled back already and refuses to do it again.
     await sql.exec('ROLLBACK').catch(() => {});
-    throw new Problem('save-failed', { cause });
+    failSave(cause);
   }
 }
 
@@ -132,8 +143,12 @@ function itemStatements(records: ReadonlyMap<string, ItemRecord | undefined>): S
 }
 
 function statementsFor({ tables }: Writes): Statement[] {
+  const queue = [...tables.pending_changes].map(
+    ([id, entry]) => [id, entry && { ...entry, change: packChange(entry.change) }] as const,
+  );
+  const stored = { ...tables, pending_changes: new Map(queue) };
   const plain = PLAIN_TABLES.filter((name) => tables[name].size > 0).flatMap((name) =>
-    plainStatements(name, tables[name]),
+    plainStatements(name, stored[name]),
   );
   return [...itemStatements(tables.items), ...plain];
 }
@@ -146,9 +161,7 @@ async function runTogether(sql: Sql, all: readonly Statement[], firstScript?: st
   };
   if (statements.length > 1 || firstScript) return inTransaction(sql, run);
   // One statement is a transaction by itself.
-  await run().catch((cause: unknown) => {
-    throw new Problem('save-failed', { cause });
-  });
+  await run().catch(failSave);
 }
 
 /** Writes everything, or rejects with `save-failed` having written nothing. */
@@ -162,4 +175,9 @@ export function save(sql: Sql, writes: Writes): Promise<void> {
 
 export function saveRecentNames(sql: Sql, records: ReadonlyMap<string, RecentNameRecord | undefined>): Promise<void> {
   return runTogether(sql, plainStatements('recent_names', records));
+}
+
+/** Deleted text lingers in free pages and in the write-ahead log until the file is rewritten and the log emptied. */
+export async function wipeDeletedText(sql: Sql): Promise<void> {
+  await sql.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)').catch(failSave);
 }

@@ -1,8 +1,7 @@
 import type { StoreChange } from '../model/changes';
 import { LIMITS } from '../model/limits';
-import { timeToBeat } from '../model/merge';
 import { Problem } from '../model/problem';
-import { reduceStore } from '../model/reducer';
+import { reduceStore, timeToBeat } from '../model/reducer';
 import { newStoreRow, type StoreFields, type StoreRow } from '../model/rows';
 import { storeKey } from '../model/store-key';
 import { requiredText } from '../model/text';
@@ -12,7 +11,7 @@ import { isShared, itemsIn, liveStores, requireWritable, resolvePlace, sharedSco
 import type { StoreRecord } from './records';
 import type { Transaction } from './transaction';
 
-function storeNamed(stores: readonly StoreRow[], name: string): StoreRow | undefined {
+export function storeNamed(stores: readonly StoreRow[], name: string): StoreRow | undefined {
   const key = storeKey(name);
   return stores.find((store) => storeKey(store.fields.name) === key);
 }

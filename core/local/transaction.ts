@@ -56,6 +56,9 @@ export class Table<Value> {
 
 const DEVICE = 'device';
 
+/** A clock that is off by less than this is left alone, so that most replies need not write the offset. */
+const CLOCK_SLACK_MS = 1000;
+
 /** What all transactions share. A failed transaction does not take the two counters back. */
 export interface Session {
   sql: Sql;
@@ -124,8 +127,15 @@ export class Transaction {
     if (!isFarFuture(at, this.now())) this.session.lastStampAt = Math.max(at, this.session.lastStampAt);
   }
 
-  setServerTime(now: number): void {
-    this.device = { ...this.device, clockOffset: Math.round(now - this.session.clock.now()) };
+  /** The phone's own time, uncorrected. */
+  clockTime(): number {
+    return this.session.clock.now();
+  }
+
+  /** Corrects the clock, unless the server's time falls within its request. A slow reply is then no wrong clock. */
+  noteServerTime(now: number, sentAt: number): void {
+    if (now >= sentAt + this.device.clockOffset - CLOCK_SLACK_MS && now <= this.now() + CLOCK_SLACK_MS) return;
+    this.device = { ...this.device, clockOffset: Math.round(now - this.clockTime()) };
     this.session.lastStampAt = 0;
   }
 

@@ -26,10 +26,12 @@ export interface Outline {
   /** The phone's own first, then the others from the oldest. */
   notebooks: readonly Notebook[];
   stores: readonly Store[];
-  /** Shares in force. */
+  /** Shares that have not ended, whatever their condition. */
   shares: readonly Share[];
   /** The notebook that takes new storeless items and new stores. */
   intakeId: string;
+  /** The database is new but its token is not, so the server may have shares to bring back. */
+  canRecover: boolean;
 }
 
 export interface ClosedItem {
@@ -41,7 +43,7 @@ export interface ClosedItem {
 export type Notice =
   /** The server refused a change. A refused add is kept in a private place; `kept` names those items. */
   | { kind: 'refused'; code: ProblemCode; kept: readonly string[] }
-  | { kind: 'share-ended'; copyId: string }
+  | { kind: 'share-ended'; copyId: string; why: 'stopped' | 'removed' }
   /** Two stores became one, or an item's store got another id. */
   | { kind: 'store-merged'; fromId: string; intoId: string }
   /** Someone else gave a store another name. */

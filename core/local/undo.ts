@@ -3,6 +3,7 @@ import { Problem } from '../model/problem';
 import type { Database } from './database';
 import { deleteItem, matchItemToPlace } from './item-rows';
 import { stillOpen } from './items';
+import type { ItemRecord } from './records';
 import type { Transaction } from './transaction';
 
 /** How long a delete can be undone. */
@@ -48,18 +49,26 @@ export class UndoableDeletes {
 
   async undo(undoId: string): Promise<void> {
     await this.db.transact((tx) => unhideItems(tx, undoId));
-    this.timers.get(undoId)?.();
-    this.timers.delete(undoId);
+    this.stopTimer(undoId);
   }
 
-  /** Ends every Undo now, such as those left when the app was killed. */
-  async expireAll(): Promise<void> {
-    for (const { id } of this.db.read().undos.values()) await this.expire(id);
+  /** Ends every Undo now, or only those of one notebook's shared items. */
+  async expireAll(notebookId?: string): Promise<void> {
+    const saved = this.db.read();
+    const isThere = (item?: ItemRecord): boolean => item?.isShared === true && item.notebookId === notebookId;
+    for (const { id, itemIds } of saved.undos.values()) {
+      if (!notebookId || itemIds.some((itemId) => isThere(saved.items.get(itemId)))) await this.expire(id);
+    }
   }
 
   close(): void {
     this.isClosed = true;
     for (const cancel of this.timers.values()) cancel();
+  }
+
+  private stopTimer(undoId: string): void {
+    this.timers.get(undoId)?.();
+    this.timers.delete(undoId);
   }
 
   private expireLater(undoId: string): void {
@@ -70,7 +79,7 @@ export class UndoableDeletes {
 
   /** If the disk is full, the items stay hidden and it is tried again. */
   private async expire(undoId: string): Promise<void> {
-    this.timers.delete(undoId);
+    this.stopTimer(undoId);
     await this.db.transact((tx) => deleteHiddenItems(tx, undoId)).catch(() => this.expireLater(undoId));
   }
 }

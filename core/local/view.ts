@@ -50,16 +50,23 @@ export function viewShare(tx: Transaction, notebookId: string, share: HeldShare)
     notebookId,
     storeId: share.storeId,
     role: ownsShare(tx, share) ? 'owner' : 'member',
+    condition: !share.denial ? 'in-force' : share.denial === 'unknown-share' ? 'unknown' : 'refused',
     inviteLink: share.inviteLink,
     members: share.members.map((member) => ({ ...member, isMe: isMe(tx, member.id) })),
   };
 }
 
 export function viewOutline(tx: Transaction): Outline {
-  const { ownId, intakeId } = tx.device;
+  const { ownId, intakeId, mayHaveLostShares = false, isClearing } = tx.device;
   const notebooks = tx.notebooks.values().sort((a, b) => a.position - b.position);
   return {
-    notebooks: notebooks.map(({ id, kind, ownerName }) => ({ id, kind, ownerName })),
+    notebooks: notebooks.map(({ id, kind, ownerName, broughtOwn = false, unsent = [] }) => ({
+      id,
+      kind,
+      ownerName,
+      broughtOwn,
+      unsent,
+    })),
     stores: notebooks.flatMap(({ id }) => liveStores(tx, id).map((store) => viewStore(tx, id, store))),
     // A deleted store's share is kept until the server has handed back its last adds.
     shares: notebooks.flatMap(({ id, shares }) =>
@@ -68,6 +75,7 @@ export function viewOutline(tx: Transaction): Outline {
         .map((share) => viewShare(tx, id, share)),
     ),
     intakeId: isWritable(tx, { notebookId: intakeId, storeId: null }) ? intakeId : ownId,
+    canRecover: mayHaveLostShares && !isClearing,
   };
 }
 

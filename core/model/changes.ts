@@ -1,9 +1,8 @@
-import type { PackedItem } from './packed';
-import type { ItemFields, StoreFields, StoreRow } from './rows';
+import type { ItemFields, ItemRow, StoreFields, StoreRow } from './rows';
 
 /** `restore` merges a whole row into a server that may have lost it; `add` leaves an existing row alone. */
 export type ItemChange =
-  | { op: 'add-item' | 'restore-item'; item: PackedItem }
+  | { op: 'add-item' | 'restore-item'; item: ItemRow }
   | { op: 'edit-item'; id: string; fields: Partial<ItemFields>; at: number }
   | { op: 'tick' | 'untick'; id: string; at: number }
   | { op: 'delete-item'; id: string };
@@ -31,6 +30,14 @@ export function isItemChange(change: Change): change is ItemChange {
 }
 
 export function targetOf(change: ItemChange | StoreChange): string {
-  if ('item' in change) return change.item[0];
+  if ('item' in change) return change.item.id;
   return 'store' in change ? change.store.id : change.id;
+}
+
+/** The items that changes of one kind name. */
+export function targetsOf(changes: readonly Change[], op: ItemChange['op']): string[] {
+  return changes
+    .filter(isItemChange)
+    .filter((change) => change.op === op)
+    .map(targetOf);
 }

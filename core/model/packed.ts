@@ -1,3 +1,4 @@
+import type { Change } from './changes';
 import { isStub, itemStamps, stubOf, type AmountKind, type ItemRow, type Stamp, type Tick } from './rows';
 
 type FieldStamps = readonly [storeId: Stamp, name: Stamp, amount: Stamp, category: Stamp, iconKey: Stamp];
@@ -83,4 +84,14 @@ export function unpackItem(packed: PackedItem): ItemRow {
     deleted: packed[9],
     formerStoreIds: packed[10] ?? [],
   };
+}
+
+export type PackedChange = Exclude<Change, { item: ItemRow }> | { op: 'add-item' | 'restore-item'; item: PackedItem };
+
+export function packChange(change: Change): PackedChange {
+  return 'item' in change ? { op: change.op, item: packItem(change.item) } : change;
+}
+
+export function unpackChange(change: PackedChange): Change {
+  return 'item' in change ? { op: change.op, item: unpackItem(change.item) } : change;
 }

@@ -34,3 +34,13 @@ export interface Clock {
 }
 
 export type RandomBytes = (count: number) => Uint8Array;
+
+/** What the replica may know and do about the member token. The token itself stays with `Http`. */
+export interface Identity {
+  /** A hash of the token that is no secret, or null if the token could not be read just now. */
+  fingerprint: string | null;
+  /** Whether the token has ever been sent to a server. */
+  wasUsed: boolean;
+  /** Makes and stores a new token, and resolves to its fingerprint. */
+  replace(): Promise<string>;
+}

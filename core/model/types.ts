@@ -40,11 +40,21 @@ export interface Store {
   createdAt: number;
 }
 
+/** A change that the server had not acknowledged when its share ended. */
+export interface UnsentChange {
+  name: string;
+  kind: 'added' | 'changed' | 'ticked' | 'deleted';
+}
+
 export interface Notebook {
   id: string;
   /** A `copy` is what is left, read-only, of one share that has ended. */
   kind: 'own' | 'joined' | 'copy';
   ownerName: string | null;
+  /** The person moved their own lists into this joined notebook. */
+  broughtOwn: boolean;
+  /** Empty except in a copy. */
+  unsent: readonly UnsentChange[];
 }
 
 export interface Member {
@@ -60,6 +70,12 @@ export interface Member {
 export interface Share extends Place {
   id: string;
   role: Member['role'];
+  /**
+   * `refused`: the server turns this phone away for now. `unknown`: it has never heard of the share, so it runs on wrong
+   * or lost data. Either way the phone keeps the list and its queue, and goes on asking.
+   */
+  condition: 'in-force' | 'refused' | 'unknown';
+  /** Empty for a member whose database was lost, until the link is replaced. */
   inviteLink: string;
   members: readonly Member[];
 }

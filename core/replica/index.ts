@@ -1,21 +1,27 @@
 import { adoptCopy, discardCopy } from '../local/copies';
 import { Database } from '../local/database';
-import { checkIdentity, resetDevice } from '../local/device';
+import { checkIdentity } from '../local/device';
 import { HistoryCleaner } from '../local/history-cleaner';
 import { addItems, editItems, mergeStores, tick, untick } from '../local/items';
 import { requireWritable } from '../local/places';
 import { RecentNames } from '../local/recent-names';
 import { addStore, confirmStoreName, deleteStore, editStore } from '../local/stores';
 import { UndoableDeletes } from '../local/undo';
-import type { Clock, Http, RandomBytes, Sql } from '../model/ports';
+import type { Clock, Http, Identity, RandomBytes, Sql } from '../model/ports';
 import { Api } from '../sync/api';
-import { renameMe, Sharing } from '../sync/sharing/index';
+import { ExitSender } from '../sync/exits';
+import { Clearing } from '../sync/sharing/clear';
+import type { Sharing } from '../sync/sharing/context';
+import { createShare, shareAfresh } from '../sync/sharing/create';
+import { leaveShare, stopSharing } from '../sync/sharing/end';
+import { acceptInvite, previewInvite } from '../sync/sharing/join';
+import { removeMember, renameMe } from '../sync/sharing/members';
+import { dismissRecovery, recoverShares } from '../sync/sharing/recover';
 import { Syncer } from '../sync/syncer';
 import type { Replica } from './types';
 
 export type * from '../local/types';
 export { UNDO_MS } from '../local/undo';
-export { hasLists } from '../local/migrations';
 export { Problem, type ProblemCode } from '../model/problem';
 export type { Destination, Invite } from '../model/types';
 export type { Replica } from './types';
@@ -25,29 +31,35 @@ interface ReplicaParts {
   http: Http;
   clock: Clock;
   randomBytes: RandomBytes;
-  /** A hash of the member token that is no secret, or null if the token could not be read just now. */
-  identity: { fingerprint: string | null };
+  identity: Identity;
 }
 
 /** Rejects with `newer-database`, having changed nothing, if a later version of the app has used this database. */
 export async function openReplica({ sql, http, clock, randomBytes, identity }: ReplicaParts): Promise<Replica> {
-  const db = await Database.open({ sql, clock, randomBytes }, (tx) => checkIdentity(tx, identity.fingerprint));
-  const api = new Api(http);
-  const syncer = new Syncer(db, api, clock);
-  const sharing = new Sharing(db, api, syncer);
+  const db = await Database.open({ sql, clock, randomBytes }, (tx) => checkIdentity(tx, identity));
   const deletes = new UndoableDeletes(db, clock);
   const cleaner = new HistoryCleaner(db, clock);
   const names = new RecentNames(db, clock);
+  const api = new Api(http);
+  const exits = new ExitSender(db, api, clock);
+  const syncer = new Syncer(db, api, exits, clock);
+  const clearing = new Clearing({ db, api, exits, names, identity, clock });
+  const sharing: Sharing = { db, api, syncer, exits, deletes, tokenIsReady: () => clearing.tokenIsReady() };
 
   await deletes.expireAll();
+  // The lists work without their suggestions, and a wipe that fails is repeated before the token is replaced.
+  names.load().catch(() => {});
+  if (db.read().device.isClearing) clearing.wipeFile().catch(() => {});
+
   db.onCommit = (tx, isNewOutline) => {
-    syncer.sendSoon();
-    names.follow(tx, isNewOutline);
+    if (tx.exits.writes.size > 0) exits.sendSoon();
+    if (tx.queue.writes.size + tx.notebooks.writes.size > 0) syncer.sendSoon();
     if (tx.device.sweptTo !== null) cleaner.resume();
+    if (tx.device.isClearing) clearing.resume();
+    names.follow(tx, isNewOutline);
   };
   db.onCommit(db.read(), false);
-  // The lists work without their suggestions.
-  names.load().catch(() => {});
+  void syncer.flush();
 
   return {
     snapshot: () => db.snapshot(),
@@ -70,12 +82,16 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
     onRecentNames: (listener) => names.subscribe(listener),
     forgetName: (name) => names.forget(name),
 
-    share: (storeId, memberName) => sharing.share(storeId, memberName),
-    previewInvite: (invite) => sharing.previewInvite(invite),
-    accept: (invite, options) => sharing.accept(invite, options),
+    share: (storeId, memberName) => createShare(sharing, storeId, memberName),
+    shareAfresh: (shareId) => shareAfresh(sharing, shareId),
+    previewInvite: (invite) => previewInvite(sharing, invite),
+    accept: (invite, options) => acceptInvite(sharing, invite, options),
     renameMe: (memberName) => db.transact((tx) => renameMe(tx, memberName)),
-    leave: (shareId) => sharing.leave(shareId),
-    stopSharing: (shareId) => sharing.stop(shareId),
+    removeMember: (shareId, memberId) => removeMember(sharing, shareId, memberId),
+    leave: (shareId, options) => leaveShare(sharing, shareId, options?.keepCopy ?? false),
+    stopSharing: (shareId) => stopSharing(sharing, shareId),
+    recoverShares: () => recoverShares(sharing),
+    dismissRecovery: () => db.transact(dismissRecovery),
     setIntake: (notebookId) =>
       db.transact((tx) => {
         requireWritable(tx, { notebookId, storeId: null });
@@ -90,13 +106,9 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
     memo: (key) => db.read().memos.get(key),
     saveMemo: (key, value) => db.transact((tx) => tx.memos.set(key, value)),
 
-    // With no fingerprint, the next start adopts whichever token the app has by then.
-    erase: () => db.transact((tx) => resetDevice(tx, null)),
+    erase: () => clearing.clear(),
     close() {
-      deletes.close();
-      cleaner.close();
-      syncer.close();
-      api.close();
+      for (const part of [deletes, cleaner, clearing, syncer, exits, api]) part.close();
       names.save().catch(() => {});
       return db.close();
     },

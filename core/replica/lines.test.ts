@@ -35,7 +35,11 @@ describe('amounts', () => {
     expect([ann.lines, bob.lines]).toEqual([['grocer: apples, 7'], ['grocer: apples, 7']]);
   });
 
-  const inGrocer = (ann) => ann.replica.snapshot().items.filter(({ storeId }) => storeId).map(({ id }) => id);
+  const inGrocer = (ann) =>
+    ann.replica
+      .snapshot()
+      .items.filter(({ storeId }) => storeId)
+      .map(({ id }) => id);
   const all = (ann) => ({ notebookId: ann.ownId, storeId: null });
   describe.each(['nothing', 'the store', 'All'])('with %s shared', (shared) => {
     test.each([

@@ -2,7 +2,11 @@ import { Household, newItem, sharedGrocer } from '../testing/household';
 import { settle } from '../testing/virtual-time';
 
 const names = (phone) => phone.replica.recentNames().map(({ name }) => name);
-const restarted = (phone) => phone.start().then(settle).then(() => phone);
+const restarted = (phone) =>
+  phone
+    .start()
+    .then(settle)
+    .then(() => phone);
 
 test("remembers anyone's ticks with the line's amount and place, latest first, over a restart", async () => {
   const { home, ann, bob } = await sharedGrocer('eggs');

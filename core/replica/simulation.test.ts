@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import * as visibility from '../hub/visibility';
-import * as merge from '../model/merge';
+import * as reducer from '../model/reducer';
 import * as itemRows from '../local/item-rows';
 import { World } from '../testing/simulation/world';
 import * as uploads from '../sync/uploads';
@@ -13,6 +13,9 @@ async function firstFailure(seeds) {
   }
   return null;
 }
+
+const { reduceItem } = reducer;
+const ignoringTicks = (row, change, by) => (change.op === 'tick' ? row : reduceItem(row, change, by));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -29,7 +32,7 @@ test('200 seeds break no promise', async () => {
 test.each([
   ['rows are not sent again after a restore', /promise [12]/, uploads, 'uploadEverything', async () => {}],
   ['an item that stops being shared is not kept', /promise [12]/, itemRows, 'copyItem', () => {}],
-  ['a tick is not recorded', /promise 3/, merge, 'mergeTick', (row) => row],
+  ['a tick is not recorded', /promise 3/, reducer, 'reduceItem', ignoringTicks],
   ['the server does not filter rows', /promise 4/, visibility, 'visibleItemJson', (_, record) => record.data],
 ])(
   'it fails when %s',

@@ -36,19 +36,30 @@ export interface Replica {
 
   /** Creates or reuses the share of one of the phone's own stores, or with null, of its own notebook. */
   share(storeId: string | null, memberName: string | null): Promise<Share>;
+  /** Puts a share that the server does not know back on it, with the same link. Its members rejoin by themselves. */
+  shareAfresh(shareId: string): Promise<Share>;
   previewInvite(invite: Invite): Promise<InvitePreview>;
   /** Resolves, once the list has arrived, to where it is. `bringOwn` moves the phone's unshared lists into a joined notebook. */
   accept(invite: Invite, options: { memberName: string | null; bringOwn: boolean }): Promise<Place>;
   /** Changes the name that others see in every share held. */
   renameMe(memberName: string | null): Promise<void>;
-  leave(shareId: string): Promise<void>;
+  /** Also replaces the share's link. */
+  removeMember(shareId: string, memberId: string): Promise<void>;
+  /** Leave and Stop first send the queue, deletes that wait for Undo included. `keepCopy` keeps the lists privately. */
+  leave(shareId: string, options?: { keepCopy: boolean }): Promise<void>;
   stopSharing(shareId: string): Promise<void>;
+  /** Fetches the shares that the token held before its database was lost, and resolves to their number. */
+  recoverShares(): Promise<number>;
+  dismissRecovery(): Promise<void>;
   setIntake(notebookId: string): Promise<void>;
   /** Moves a read-only copy's stores and items into the phone's own notebook. */
   adoptCopy(notebookId: string): Promise<void>;
   discardCopy(notebookId: string): Promise<void>;
 
-  /** One pull for a notebook with a share in force, held open by the server for up to `wait` seconds. Rejects if it failed. */
+  /**
+   * One pull for a shared notebook, held open by the server for up to `wait` seconds. It also asks again about refused
+   * and unknown shares. Rejects if it failed, or if none of the notebook's shares is in force.
+   */
   pull(notebookId: string, options: { wait: number; signal?: AbortSignal }): Promise<void>;
   /** Resets the backoff and pushes what is queued. Resolves when that try has ended, well or not. */
   flush(): Promise<void>;
@@ -57,7 +68,7 @@ export interface Replica {
   memo(key: string): unknown;
   saveMemo(key: string, value: unknown): Promise<void>;
 
-  /** Forgets everything and starts an empty notebook. Shares are not told. */
+  /** Empties the database at once. Its shares are stopped or left in the background, and then the token is replaced. */
   erase(): Promise<void>;
   /** Stops timers and requests, and resolves when the last write has ended. */
   close(): Promise<void>;

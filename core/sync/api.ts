@@ -1,9 +1,11 @@
+import type { Removal } from '../local/records';
 import type { Change } from '../model/changes';
 import { LIMITS } from '../model/limits';
-import type { Http, HttpRequest } from '../model/ports';
+import { packChange, type PackedChange } from '../model/packed';
+import type { Http, HttpReply, HttpRequest } from '../model/ports';
 import { Problem, type ProblemCode } from '../model/problem';
 import type { Invite } from '../model/types';
-import type { ErrorCode } from '../wire/errors';
+import type { ErrorCode, ShareRefusal } from '../wire/errors';
 import { errorCodeOf, isReply, type ReplyKind } from '../wire/replies';
 import type {
   AcceptReply,
@@ -13,43 +15,74 @@ import type {
   CreateRequest,
   DoneReply,
   LeaveRequest,
+  ListReply,
   PreviewReply,
   PushReply,
   PushRequest,
 } from '../wire/types';
 
-/** The errors that a person is told of. Any other, a 429 or a 5xx included, counts as being offline. */
-const PROBLEMS: Partial<Record<ErrorCode, ProblemCode>> = {
-  invalid: 'invalid',
-  unauthorized: 'unauthorized',
-  'invite-invalid': 'invite-invalid',
-  'not-allowed': 'not-allowed',
-  'too-many-members': 'too-many-members',
-  'too-many-stores': 'too-many-stores',
-};
+/** Why the server does not let this phone into a share. */
+export type Denial = ShareRefusal | 'unauthorized';
 
-const MEANS_GONE: readonly unknown[] = [
+const DENIALS: readonly unknown[] = [
   'unauthorized',
   'forbidden',
   'unknown-share',
   'share-stopped',
   'removed',
-] satisfies ErrorCode[];
+] satisfies Denial[];
 
-/** Resolves to null if the API itself says that the caller has no such share. */
-function unlessGone<Reply>(call: Promise<Reply>): Promise<Reply | null> {
+/** The errors that a person is told of. Any other, a 429 or a 503 included, counts as being offline. */
+const PROBLEMS: readonly (ErrorCode & ProblemCode)[] = [
+  'invalid',
+  'unauthorized',
+  'invite-invalid',
+  'not-allowed',
+  'too-many-members',
+  'too-many-stores',
+  'notebook-full',
+  'server-full',
+];
+
+/** A character takes up to three bytes, and the cursor needs some room too. */
+const BATCH_CHARACTERS = LIMITS.pushBytes / 4;
+
+export function isDenial(answer: unknown): answer is Denial {
+  return DENIALS.includes(answer);
+}
+
+function orDenial<Reply>(call: Promise<Reply>): Promise<Reply | Denial> {
   return call.catch((error: unknown) => {
-    if (error instanceof Problem && MEANS_GONE.includes(error.cause)) return null;
+    if (error instanceof Problem && isDenial(error.cause)) return error.cause;
     throw error;
   });
 }
 
-/** The server's routes. Each rejects with a `Problem`. */
+function problemOf({ status, body }: HttpReply): Problem {
+  // A gateway refuses in JSON of its own, whereas a captive portal sends a page.
+  const isRefusal = (status === 401 || status === 403) && typeof body === 'object' && body !== null;
+  const code = errorCodeOf(status, body) ?? (isRefusal ? 'unauthorized' : null);
+  return new Problem(PROBLEMS.find((known) => known === code) ?? 'offline', { cause: code });
+}
+
+function firstBatch(changes: readonly Change[]): PackedChange[] {
+  let characters = 0;
+  return changes
+    .slice(0, LIMITS.pushChanges)
+    .map(packChange)
+    .filter((change) => (characters += JSON.stringify(change).length) <= BATCH_CHARACTERS);
+}
+
+/** The server's routes. Each rejects with a `Problem`, but a member's routes resolve to a `Denial` if they get one. */
 export class Api {
   private readonly inFlight = new Set<AbortController>();
   private isClosed = false;
 
   constructor(private readonly http: Http) {}
+
+  list(): Promise<ListReply> {
+    return this.call('list', { method: 'GET', path: '/shares' });
+  }
 
   create(body: CreateRequest): Promise<CreateReply> {
     return this.call('create', { method: 'POST', path: '/shares', body });
@@ -64,36 +97,46 @@ export class Api {
     return this.call('accept', { method: 'POST', path: `/shares/${shareId}/accept`, body });
   }
 
-  pull(shareId: string, since: string | null, wait: number, signal?: AbortSignal): Promise<Changes | null> {
+  pull(shareId: string, since: string | undefined, wait = 0, signal?: AbortSignal): Promise<Changes | Denial> {
     const path = `/shares/${shareId}/changes?since=${since ?? ''}&wait=${wait}`;
-    return unlessGone(this.call<Changes>('changes', { method: 'GET', path, signal }));
+    return orDenial(this.call('changes', { method: 'GET', path, signal }));
   }
 
-  push(shareId: string, since: string, changes: readonly Change[]): Promise<PushReply | null> {
-    const body: PushRequest = { since, changes };
-    return unlessGone(this.call<PushReply>('push', { method: 'POST', path: `/shares/${shareId}/changes`, body }));
-  }
-
-  stop(shareId: string, since: string): Promise<Changes | null> {
-    return unlessGone(this.call<Changes>('changes', { method: 'DELETE', path: `/shares/${shareId}?since=${since}` }));
-  }
-
-  async erase(shareId: string): Promise<void> {
-    await unlessGone(this.call('done', { method: 'DELETE', path: `/shares/${shareId}?erase=true` }));
-  }
-
-  /** Resolves to false, the phone still being a member, if the server does not know the cursor. */
-  async leave(shareId: string, since: string): Promise<boolean> {
-    const body: LeaveRequest = { since };
-    const reply = await unlessGone(
-      this.call<DoneReply>('done', { method: 'POST', path: `/shares/${shareId}/leave`, body }),
+  /** Sends as many of the changes as fit, from the first. The reply has a result for each, or none after a reset. */
+  async push(shareId: string, since: string | undefined, changes: readonly Change[]): Promise<PushReply | Denial> {
+    const body: PushRequest = { since, changes: firstBatch(changes) };
+    const reply = await orDenial(
+      this.call<PushReply>('push', { method: 'POST', path: `/shares/${shareId}/changes`, body }),
     );
-    return reply?.ok ?? true;
+    if (!isDenial(reply) && !reply.reset && reply.results.length !== body.changes.length) throw new Problem('offline');
+    return reply;
+  }
+
+  remove(shareId: string, [memberId, at]: Removal, since = ''): Promise<Changes | Denial> {
+    const path = `/shares/${shareId}/members/${memberId}?at=${at}&since=${since}`;
+    return orDenial(this.call('changes', { method: 'DELETE', path }));
+  }
+
+  stop(shareId: string, since = ''): Promise<Changes | Denial> {
+    return orDenial(this.call('changes', { method: 'DELETE', path: `/shares/${shareId}?since=${since}` }));
+  }
+
+  erase(shareId: string): Promise<DoneReply | Denial> {
+    return orDenial(this.call('done', { method: 'DELETE', path: `/shares/${shareId}?erase=true` }));
+  }
+
+  leave(shareId: string, since: string): Promise<DoneReply | Denial> {
+    const body: LeaveRequest = { since };
+    return orDenial(this.call('done', { method: 'POST', path: `/shares/${shareId}/leave`, body }));
+  }
+
+  abortAll(): void {
+    for (const controller of this.inFlight) controller.abort();
   }
 
   close(): void {
     this.isClosed = true;
-    for (const controller of this.inFlight) controller.abort();
+    this.abortAll();
   }
 
   private async call<Reply>(kind: ReplyKind, request: HttpRequest): Promise<Reply> {
@@ -103,10 +146,10 @@ export class Api {
     request.signal?.addEventListener('abort', abort);
     this.inFlight.add(controller);
     try {
-      const { status, body } = await this.http({ ...request, signal: controller.signal });
-      if (status === 200 && isReply(kind, body)) return body as Reply;
-      const code = errorCodeOf(status, body);
-      throw new Problem((code && PROBLEMS[code]) ?? 'offline', { cause: code });
+      const reply = await this.http({ ...request, signal: controller.signal });
+      if (controller.signal.aborted) throw new Problem('offline');
+      if (reply.status === 200 && isReply(kind, reply.body)) return reply.body as Reply;
+      throw problemOf(reply);
     } catch (error) {
       throw error instanceof Problem ? error : new Problem('offline', { cause: error });
     } finally {
@@ -114,16 +157,4 @@ export class Api {
       request.signal?.removeEventListener('abort', abort);
     }
   }
-}
-
-/** A character takes up to three bytes, and the cursor needs some room too. */
-const BATCH_CHARACTERS = LIMITS.pushBytes / 4;
-
-/** How many of these changes, from the first, fit in one push. */
-export function batchLength(changes: readonly Change[]): number {
-  let characters = 0;
-  return changes.slice(0, LIMITS.pushChanges).filter((change) => {
-    characters += JSON.stringify(change).length;
-    return characters <= BATCH_CHARACTERS;
-  }).length;
 }

@@ -1,20 +1,23 @@
 import { changeItem, matchItemToPlace } from '../local/item-rows';
-import { isMe, memberName } from '../local/places';
+import { keepBothAmounts } from '../local/line-amounts';
+import { isMe, memberName, resolvePlace } from '../local/places';
 import type { ItemRecord, StoreRecord } from '../local/records';
 import type { Transaction } from '../local/transaction';
 import {
   isItemChange,
   isStoreChange,
   targetOf,
+  targetsOf,
   type Change,
   type ItemChange,
   type StoreChange,
 } from '../model/changes';
-import { mergeMarks, mergeTick } from '../model/merge';
-import { packItem, unpackItem, type PackedItem } from '../model/packed';
-import { reduceItem, reduceStore, ticksForRepeats } from '../model/reducer';
+import { groupBy } from '../model/group-by';
+import { unpackItem } from '../model/packed';
+import { mergeMarks, mergeTick, passedOnBy, reduceItem, reduceStore, ticksForRepeats } from '../model/reducer';
 import { ERASED, isLive, isOpen, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
 import { storeKey } from '../model/store-key';
+import type { Changes } from '../wire/types';
 
 // Replies are taken only in order, so the server's fields can simply replace the phone's, with the queue replayed on
 // top. An id that another notebook on this phone has is ignored: no member of one can reach into another.
@@ -24,11 +27,13 @@ function queuedByRow<Kind extends ItemChange | StoreChange>(
   notebookId: string,
   isKind: (change: Change) => change is Kind,
 ): Map<string, Kind[]> {
-  const byRow = new Map<string, Kind[]>();
-  for (const { change } of tx.queued(notebookId)) {
-    if (isKind(change)) byRow.set(targetOf(change), [...(byRow.get(targetOf(change)) ?? []), change]);
-  }
-  return byRow;
+  return groupBy(
+    tx
+      .queued(notebookId)
+      .map(({ change }) => change)
+      .filter(isKind),
+    targetOf,
+  );
 }
 
 /** Tells the person if someone else has renamed the store. Returns the name that they knew, while it differs. */
@@ -40,7 +45,7 @@ function noteRename(tx: Transaction, held: StoreRecord, row: StoreRow): string |
   return storeKey(known) === storeKey(to) ? undefined : known;
 }
 
-export function applyStores(
+function applyStores(
   tx: Transaction,
   notebookId: string,
   stores: readonly StoreRow[],
@@ -75,41 +80,32 @@ function keepErased(tx: Transaction, held: ItemRecord, stub: ItemRow): void {
   matchItemToPlace(tx, row.id);
 }
 
-/** Compares the rows that are news to this phone with the ticks and adds that it made without knowing of them. */
-async function tickRepeats(tx: Transaction, news: readonly ItemRow[], mine: readonly Change[]): Promise<void> {
-  if (news.length === 0) return;
-  const idsOf = (op: Change['op']): string[] =>
-    mine
-      .filter(isItemChange)
-      .filter((change) => change.op === op)
-      .map(targetOf);
-  const rowsOf = (op: Change['op']): ItemRow[] => idsOf(op).flatMap((id) => tx.items.get(id)?.row ?? []);
-  await tx.loadItems(idsOf('tick'));
-  const now = tx.now();
-  for (const change of [
-    ...ticksForRepeats(rowsOf('tick'), news, now),
-    ...ticksForRepeats(news, rowsOf('add-item'), now),
-  ]) {
+/** The server does this for a push. A pull moves the cursor past these rows, so the queue is compared with them here. */
+async function tickRepeats(tx: Transaction, unseen: readonly ItemRow[], queued: readonly Change[]): Promise<void> {
+  if (unseen.length === 0 || queued.length === 0) return;
+  await tx.loadItems(targetsOf(queued, 'tick'));
+  const rowsOf = (op: ItemChange['op']): ItemRow[] =>
+    targetsOf(queued, op).flatMap((id) => tx.items.get(id)?.row ?? []);
+  for (const change of ticksForRepeats({ ticked: rowsOf('tick'), added: rowsOf('add-item') }, unseen, tx.now())) {
     const record = tx.items.get(targetOf(change));
     if (record) changeItem(tx, record, change);
   }
 }
 
-export async function applyItems(
+async function applyItems(
   tx: Transaction,
   notebookId: string,
-  items: readonly PackedItem[],
+  items: readonly ItemRow[],
   pushed: readonly Change[],
 ): Promise<void> {
   if (items.length === 0) return;
-  await tx.loadItems(items.map((item) => item[0]));
+  await tx.loadItems(items.map(({ id }) => id));
   const queued = queuedByRow(tx, notebookId, isItemChange);
   const justRestored = new Set(pushed.flatMap((change) => (change.op === 'restore-item' ? targetOf(change) : [])));
   const { memberId } = tx.device;
   const news: ItemRow[] = [];
 
-  for (const packed of items) {
-    const incoming = unpackItem(packed);
+  for (const incoming of items) {
     const held = tx.items.get(incoming.id);
     if (held && (held.notebookId !== notebookId || !held.isShared)) continue;
     if (held && wasErased(incoming) && notebookId === tx.device.ownId && !isStub(held.row)) {
@@ -120,13 +116,33 @@ export async function applyItems(
       queued.get(incoming.id)?.reduce((item, change) => reduceItem(item, change, memberId) ?? item, incoming) ??
       incoming;
     // Ticks and deletes never go back, whatever the server says. If it has lost some, it is told again.
-    const row = held ? mergeMarks(replayed, held.row) : replayed;
+    const row = held ? mergeMarks(replayed, passedOnBy(memberId, held.row)) : replayed;
     tx.items.set(row.id, { notebookId, isShared: true, row });
     if (!held || isOpen(held.row)) news.push(row);
     for (const [, at] of row.ticks) tx.stampAfter(at);
     if (row !== replayed && !justRestored.has(row.id)) {
-      tx.enqueue(notebookId, { op: 'restore-item', item: packItem(stubOf(row)) });
+      tx.enqueue(notebookId, { op: 'restore-item', item: stubOf(row) });
     }
   }
-  await tickRepeats(tx, news, [...pushed, ...[...queued.values()].flat()]);
+  await tickRepeats(tx, news, [...queued.values()].flat());
+}
+
+export async function applyRows(
+  tx: Transaction,
+  notebookId: string,
+  reply: Changes,
+  pushed: readonly Change[],
+): Promise<void> {
+  const closing = reply.stores.filter(
+    (store) => !isLive(store) && resolvePlace(tx, notebookId, store.id).storeId === store.id,
+  );
+  // Whoever deleted or first made the store never saw this phone's latest adds to it, so their amounts are kept here.
+  const lateAdds = closing.map(({ id }) =>
+    [...pushed, ...tx.queued(notebookId).map(({ change }) => change)].flatMap((change) =>
+      change.op === 'add-item' && tx.items.get(change.item.id)?.row.fields.storeId === id ? change.item.id : [],
+    ),
+  );
+  applyStores(tx, notebookId, reply.stores, pushed);
+  await applyItems(tx, notebookId, reply.items.map(unpackItem), pushed);
+  if (closing.length > 0) keepBothAmounts(tx, ...lateAdds);
 }

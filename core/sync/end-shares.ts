@@ -1,31 +1,51 @@
-import { copyLists, keepPrivately } from '../local/copies';
+import { copyLists, copyPrivately, keepPrivately } from '../local/copies';
 import { copyItem, unshareItem } from '../local/item-rows';
-import { addNotebook, hiddenIds, openItems, ownsShare, unalias } from '../local/places';
+import { addNotebook, hiddenIds, openItems, ownsShare, resolvePlace, unalias } from '../local/places';
 import type { HeldShare, ItemRecord, NotebookRecord, PendingChange } from '../local/records';
 import type { Transaction } from '../local/transaction';
 import { isItemChange, isStoreChange, targetOf } from '../model/changes';
 import { packItem } from '../model/packed';
-import { isLive, isOpen, isStub, stubOf } from '../model/rows';
+import { isLive, isOpen, isStub, stubOf, type ItemRow } from '../model/rows';
 import { covers, scopeOf } from '../model/scope';
-import { formatCursor, parseCursor } from '../wire/cursor';
+import type { UnsentChange } from '../model/types';
+import { cursorWithout } from '../wire/cursor';
+import { parseInvite } from '../wire/invite';
 import { recordExit, repeatExits } from './exits';
 
-type How = 'ended' | 'left';
+/** `abandoned` is a Stop that the server has not confirmed, because it does not know the share. */
+type How = 'stopped' | 'abandoned' | 'removed' | 'left' | 'left-with-copy';
 
 /** Whether a store, or with null All, is among what the phone no longer shares. */
 type IsLost = (storeId: string | null) => boolean;
+
+/** The open rows of a share that this person wrote, and that the server has acknowledged. */
+function ownRows(tx: Transaction, notebookId: string, share: HeldShare): ItemRow[] {
+  const unsent = queuedIds(tx.queued(notebookId), ({ change }) => change.op === 'add-item');
+  const scope = scopeOf([share]);
+  const { memberId } = tx.device;
+  return openItems(tx, notebookId)
+    .map(({ row }) => row)
+    .filter(({ stamps }) => Object.values(stamps).some(([, by]) => by === memberId))
+    .filter(({ id, fields }) => !unsent.has(id) && covers(scope, unalias(tx, fields.storeId)));
+}
 
 function recordExits(tx: Transaction, notebook: NotebookRecord, ended: readonly HeldShare[], how: How): void {
   const { id: notebookId, cursor } = notebook;
   // This may be the last that the phone has to do with the server.
   repeatExits(tx);
   for (const share of ended) {
-    const kind = ownsShare(tx, share) ? 'stop' : 'leave';
-    // A member whose share has ended says nothing until the phone next hears from the server anyway.
-    const isDue = kind === 'stop' || how === 'left';
-    const since = how === 'left' && tx.queued(notebookId).length === 0 ? cursor : null;
-    recordExit(tx, { shareId: share.id, notebookId, kind, since, isDue });
-    if (!isDue) tx.device = { ...tx.device, serverEpoch: null };
+    const exit = { shareId: share.id, notebookId, since: null, isDue: true };
+    const secret = how === 'removed' ? undefined : parseInvite(share.inviteLink)?.secret;
+    if (ownsShare(tx, share)) {
+      recordExit(tx, { ...exit, kind: 'stop', mayBeLive: how === 'abandoned' });
+    } else if (how === 'left' || how === 'left-with-copy') {
+      const since = !share.denial && tx.queued(notebookId).length === 0 ? cursor : null;
+      recordExit(tx, { ...exit, kind: 'leave', since, secret, rows: ownRows(tx, notebookId, share).map(packItem) });
+    } else {
+      // A member whose share has ended says nothing until the phone next hears from the server anyway.
+      recordExit(tx, { ...exit, kind: 'leave', secret, isDue: false });
+      tx.device = { ...tx.device, serverEpoch: null };
+    }
   }
 }
 
@@ -50,7 +70,7 @@ function pruneQueue(tx: Transaction, notebook: NotebookRecord, lostItemIds: Read
   }
   if (!notebook.cursor) return;
   for (const { row } of [...pruned].flatMap((id) => tx.items.get(id) ?? [])) {
-    tx.enqueue(notebook.id, { op: 'restore-item', item: packItem(stubOf(row)) });
+    tx.enqueue(notebook.id, { op: 'restore-item', item: stubOf(row) });
   }
 }
 
@@ -67,8 +87,25 @@ async function lostItems(tx: Transaction, notebook: NotebookRecord, isLost: IsLo
     .filter(({ isShared, row }) => isShared && (isStub(row) || isLost(row.fields.storeId) || movedOut.has(row.id)));
 }
 
-function keepCopy(tx: Transaction, { id, ownerName }: NotebookRecord, isLost: IsLost): void {
-  const copyId = addNotebook(tx, tx.newId(), 'copy', ownerName);
+function unsentChanges(queue: readonly PendingChange[], lost: readonly ItemRecord[]): UnsentChange[] {
+  const changed = queuedIds(queue, ({ change }) => change.op !== 'restore-item');
+  const added = queuedIds(queue, ({ change }) => change.op === 'add-item');
+  return lost.flatMap(({ row }): UnsentChange[] => {
+    const { name } = row.fields;
+    if (!changed.has(row.id) || isStub(row)) return [];
+    if (added.has(row.id)) return isOpen(row) ? [{ name, kind: 'added' }] : [];
+    return [{ name, kind: row.deleted ? 'deleted' : isOpen(row) ? 'changed' : 'ticked' }];
+  });
+}
+
+/** Returns the id of the read-only copy. */
+function keepCopy(
+  tx: Transaction,
+  { id, ownerName }: NotebookRecord,
+  lost: readonly ItemRecord[],
+  isLost: IsLost,
+): string {
+  const copyId = addNotebook(tx, tx.newId(), 'copy', ownerName, unsentChanges(tx.queued(id), lost));
   copyLists(tx, id, copyId, isLost);
   // The server erases these before it hears of their move, and after a restore the owner may never have had them.
   const movedOut = queuedIds(tx.queued(id), ({ from }) => from !== undefined && isLost(from));
@@ -77,7 +114,7 @@ function keepCopy(tx: Transaction, { id, ownerName }: NotebookRecord, isLost: Is
     if (!movedOut.has(row.id) || hidden.has(row.id) || isLost(row.fields.storeId)) continue;
     copyItem(tx, row, { notebookId: copyId, storeId: null });
   }
-  tx.notices.push({ kind: 'share-ended', copyId });
+  return copyId;
 }
 
 /**
@@ -91,11 +128,10 @@ export async function endShares(
   how: How,
 ): Promise<void> {
   const before = tx.notebooks.get(notebookId);
-  const position = before?.cursor && parseCursor(before.cursor);
-  if (!before || !position) return;
+  if (!before?.cursor) return;
   const ended = before.shares.filter(({ id }) => shareIds.includes(id));
   const shares = before.shares.filter(({ id }) => !shareIds.includes(id));
-  const cursor = shares.length > 0 ? formatCursor({ ...position, shareIds: shares.map(({ id }) => id) }) : null;
+  const cursor = shares.length > 0 ? cursorWithout(before.cursor, shareIds) : null;
   const notebook = { ...before, shares, cursor };
   tx.notebooks.set(notebookId, notebook);
   recordExits(tx, before, ended, how);
@@ -112,8 +148,10 @@ export async function endShares(
   } else {
     const unsentIds = queuedIds(tx.queued(notebookId), ({ change }) => change.op === 'add-item');
     const unsent = open.filter(({ row }) => unsentIds.has(row.id));
-    if (how === 'ended') keepCopy(tx, notebook, isLost);
-    else keepPrivately(tx, unsent);
+    const why = how === 'removed' ? how : 'stopped';
+    if (how === 'left') keepPrivately(tx, unsent);
+    else if (how === 'left-with-copy') copyPrivately(tx, notebook, isLost);
+    else tx.notices.push({ kind: 'share-ended', why, copyId: keepCopy(tx, notebook, lost, isLost) });
     if (!cursor) {
       tx.device = { ...tx.device, sweptTo: 0 };
       return tx.eraseNotebook(notebookId);
@@ -124,4 +162,14 @@ export async function endShares(
   pruneQueue(tx, notebook, new Set(lost.map(({ row }) => row.id)), isLost);
   const stores = tx.stores.values().filter((store) => store.notebookId === notebookId && isLost(store.row.id));
   for (const { row } of stores) if (!isOwn || !isLive(row)) tx.stores.delete(row.id);
+}
+
+/** Deleting a store stops its share. A server that does not know the share will never say so, so it ends here. */
+export async function endStorelessShares(tx: Transaction, notebookId: string): Promise<void> {
+  const ids = (tx.notebooks.get(notebookId)?.shares ?? [])
+    .filter(
+      ({ denial, storeId }) => denial === 'unknown-share' && resolvePlace(tx, notebookId, storeId).storeId !== storeId,
+    )
+    .map(({ id }) => id);
+  if (ids.length > 0) await endShares(tx, notebookId, ids, 'abandoned');
 }

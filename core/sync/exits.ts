@@ -2,58 +2,139 @@ import type { Database } from '../local/database';
 import type { Exit } from '../local/records';
 import type { Transaction } from '../local/transaction';
 import type { Change } from '../model/changes';
-import { packItem } from '../model/packed';
+import { unpackItem } from '../model/packed';
+import type { Clock } from '../model/ports';
 import { Problem } from '../model/problem';
 import { stubOf } from '../model/rows';
-import { batchLength, type Api } from './api';
+import type { Changes, PushReply } from '../wire/types';
+import { isDenial, type Api, type Denial } from './api';
+import { RetriedTask } from './retried-task';
 
-const MEMORY_MS = 365 * 24 * 3600 * 1000;
+// A phone's Leaves and Stops. Each is kept after it is sent, and sent again to a server that may have been restored.
+
+const DAY_MS = 24 * 3600 * 1000;
+const REPEATED_FOR_MS = 365 * DAY_MS;
+
+/** For this long an exit keeps its rows and secret, and waits for a server that has never heard of its share. */
+const KEPT_WHOLE_FOR_MS = 30 * DAY_MS;
 
 export function recordExit(tx: Transaction, exit: Omit<Exit, 'at'>): void {
   tx.exits.set(exit.shareId, { ...exit, at: tx.now() });
 }
 
-export function dueExits(tx: Transaction): Exit[] {
-  return tx.exits.values().filter(({ isDue }) => isDue);
-}
-
 /** For a server that may have been restored from a backup in which these shares still stand. */
 export function repeatExits(tx: Transaction): void {
-  for (const exit of tx.exits.values()) {
-    if (!exit.isDue && tx.now() - exit.at > MEMORY_MS) tx.exits.delete(exit.shareId);
-    else tx.exits.set(exit.shareId, { ...exit, isDue: true });
+  for (const exit of tx.exits.values()) tx.exits.set(exit.shareId, { ...exit, isDue: true, mayBeLive: true });
+}
+
+export function expireExits(tx: Transaction): void {
+  for (const { rows, secret, ...exit } of tx.exits.values().filter(({ isDue }) => !isDue)) {
+    const age = tx.now() - exit.at;
+    if (age > REPEATED_FOR_MS) tx.exits.delete(exit.shareId);
+    else if (age > KEPT_WHOLE_FOR_MS && (rows || secret)) tx.exits.set(exit.shareId, exit);
   }
 }
 
-/** Resolves to the cursor that they led to, or null if the phone has no such share. */
-async function sendMarks(db: Database, api: Api, { shareId, notebookId }: Exit): Promise<string | null> {
-  let reply = await api.pull(shareId, null, 0);
-  if (!reply) return null;
-  const rows = await db.transact((tx) => tx.loadSharedItems(notebookId));
-  const marks = rows
-    .filter(({ ticks, deleted }) => deleted || ticks.length > 0)
-    .map((row): Change => ({ op: 'restore-item', item: packItem(stubOf(row)) }));
-  while (reply && marks.length > 0) {
-    reply = await api.push(shareId, reply.cursor, marks.splice(0, batchLength(marks)));
-    if (reply?.reset) throw new Problem('offline');
+/** Sends each exit by itself, so that one that hangs holds up nothing else. */
+export class ExitSender {
+  private readonly tasks = new Map<string, RetriedTask>();
+  /** Exits that are still due because the server does not know their share. They wait for the next `flush`. */
+  private unheard = new WeakSet<Exit>();
+
+  constructor(
+    private readonly db: Database,
+    private readonly api: Api,
+    private readonly clock: Clock,
+  ) {}
+
+  sendSoon(): void {
+    for (const { shareId } of this.due()) this.taskFor(shareId).start();
   }
-  return reply?.cursor ?? null;
-}
 
-/** A restored server may hear of this phone's ticks from nobody else, since an owner who shares nothing is silent. */
-async function leave(db: Database, api: Api, exit: Exit): Promise<void> {
-  const { shareId, since } = exit;
-  if (since && (await api.leave(shareId, since))) return;
-  const cursor = await sendMarks(db, api, exit);
-  if (cursor && !(await api.leave(shareId, cursor))) throw new Problem('offline');
-}
+  /** Sends the due exits that `picks` chooses, and rejects if one of them fails. */
+  async sendNow(picks: (exit: Exit) => boolean | undefined): Promise<void> {
+    await Promise.all(
+      this.due()
+        .filter(picks)
+        .map(({ shareId }) => this.taskFor(shareId).runNow()),
+    );
+  }
 
-export async function sendExit(db: Database, api: Api, shareId: string): Promise<void> {
-  const exit = db.read().exits.get(shareId);
-  if (!exit?.isDue) return;
-  await (exit.kind === 'stop' ? api.erase(shareId) : leave(db, api, exit));
-  await db.transact((tx) => {
-    // If it was set again meanwhile, the server has been restarted, and must hear it again.
-    if (tx.exits.get(shareId) === exit) tx.exits.set(shareId, { ...exit, isDue: false });
-  });
+  async flush(): Promise<void> {
+    this.unheard = new WeakSet();
+    await Promise.allSettled(this.due().map(({ shareId }) => this.taskFor(shareId).runNow()));
+  }
+
+  close(): void {
+    for (const task of this.tasks.values()) task.close();
+  }
+
+  private due(): Exit[] {
+    return this.db
+      .read()
+      .exits.values()
+      .filter((exit) => exit.isDue && !this.unheard.has(exit));
+  }
+
+  private taskFor(shareId: string): RetriedTask {
+    const task = this.tasks.get(shareId) ?? new RetriedTask(this.clock, () => this.send(shareId));
+    this.tasks.set(shareId, task);
+    return task;
+  }
+
+  private async send(shareId: string): Promise<void> {
+    const exit = this.due().find((due) => due.shareId === shareId);
+    if (!exit) return;
+    const answer = await (exit.kind === 'stop' ? this.api.erase(shareId) : this.leave(exit));
+    if (answer === 'unauthorized') throw new Problem(answer);
+    await this.db.transact((tx) => {
+      // If it was set again meanwhile, the server has been restarted, and must hear it again.
+      if (tx.exits.get(shareId) !== exit) return;
+      const since = !isDenial(answer) && 'since' in answer ? answer.since : exit.since;
+      if (answer === 'unknown-share' && tx.now() - exit.at < KEPT_WHOLE_FOR_MS) this.unheard.add(exit);
+      else tx.exits.set(shareId, { ...exit, since, isDue: false });
+    });
+  }
+
+  /** Resolves to a cursor at which the server had all that this phone knows. */
+  private async leave(exit: Exit): Promise<{ since: string } | Denial> {
+    const leaveAt = async (since: string): Promise<{ since: string } | Denial | null> => {
+      const answer = await this.api.leave(exit.shareId, since);
+      return isDenial(answer) ? answer : answer.ok ? { since } : null;
+    };
+    const left = exit.since && (await leaveAt(exit.since));
+    if (left) return left;
+    const reply = await this.handOverRows(exit);
+    const answer = isDenial(reply) ? reply : await leaveAt(reply.cursor);
+    if (!answer) throw new Problem('offline');
+    return answer;
+  }
+
+  /** A restored server may hear of this phone's adds and ticks from nobody else. */
+  private async handOverRows(exit: Exit): Promise<Changes | Denial> {
+    let reply = await this.enter(exit);
+    if (isDenial(reply)) return reply;
+    const held = await this.db.transact((tx) => tx.loadSharedItems(exit.notebookId));
+    const marks = held.filter(({ ticks, deleted }) => deleted || ticks.length > 0).map((row) => stubOf(row));
+    const rows = [...marks, ...(exit.rows ?? []).map(unpackItem)];
+    const changes = rows.map((item): Change => ({ op: 'restore-item', item }));
+    while (changes.length > 0) {
+      const pushed: PushReply | Denial = await this.api.push(exit.shareId, reply.cursor, changes);
+      if (isDenial(pushed)) return pushed;
+      if (pushed.reset) throw new Problem('offline');
+      changes.splice(0, pushed.results.length);
+      reply = pushed;
+    }
+    return reply;
+  }
+
+  private async enter({ shareId, secret }: Exit): Promise<Changes | Denial> {
+    const reply = await this.api.pull(shareId, undefined);
+    if (reply !== 'forbidden' || !secret) return reply;
+    return this.api.accept(shareId, { secret }).catch((error: unknown) => {
+      // The restored server will not know a replaced link until the owner's phone has been in touch.
+      if (error instanceof Problem && error.code === 'invite-invalid') return 'unknown-share' as const;
+      throw error;
+    });
+  }
 }

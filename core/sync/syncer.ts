@@ -1,135 +1,166 @@
 import type { Database } from '../local/database';
+import { findShare, givenName } from '../local/places';
+import type { HeldShare, NotebookRecord, PendingChange } from '../local/records';
 import type { Clock } from '../model/ports';
 import { Problem } from '../model/problem';
-import { SerialQueue } from '../model/serial-queue';
-import { batchLength, type Api } from './api';
-import { receive, routeTo } from './apply-reply';
-import { dueExits, sendExit } from './exits';
-
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 300_000;
+import { parseInvite } from '../wire/invite';
+import type { Changes, PushReply } from '../wire/types';
+import { isDenial, type Api, type Denial } from './api';
+import { applyDenial, applyReply, startRequest } from './apply-reply';
+import { endStorelessShares } from './end-shares';
+import { repeatExits, type ExitSender } from './exits';
+import { RetriedTask } from './retried-task';
+import { sendableQueue } from './uploads';
 
 /** A single failed poll is common on a mobile network, so it does not show the cloud-off icon. */
 const FAILED_PULLS_TO_SHOW = 2;
 
-/** Carries changes to and from the server: one push at a time, at once, and after a failure, with backoff. */
+/** The server limits wrong invites, so a link that it turned down is tried no more often than this. */
+const REJOIN_PAUSE_MS = 60_000;
+
+/** The share through which to reach a notebook, if any is in force. */
+function routeShare(notebook: NotebookRecord | undefined): HeldShare | undefined {
+  const inForce = notebook?.shares.filter(({ denial }) => !denial);
+  // Should every share turn out to have ended, ending the stores' first leaves one copy instead of several.
+  return inForce?.find(({ storeId }) => storeId !== null) ?? inForce?.[0];
+}
+
+/** Pushes and pulls. Each notebook has one push at a time and its own backoff, so none holds up another. */
 export class Syncer {
-  private readonly tasks = new SerialQueue();
-  private nextRun: Promise<void> | null = null;
-  private cancelRetry: (() => void) | null = null;
-  private skipsBackoff = false;
-  private failedPushes = 0;
-  private failedPulls = 0;
-  private isClosed = false;
+  private readonly pushes = new Map<string, RetriedTask>();
+  private readonly failedPulls = new Map<string, number>();
+  private readonly beingAsked = new Set<string>();
+  private readonly lastRejoins = new Map<string, number>();
 
   constructor(
     private readonly db: Database,
     private readonly api: Api,
+    private readonly exits: ExitSender,
     private readonly clock: Clock,
   ) {}
 
-  /** Sends whatever waits, unless a retry is already set. */
+  /** Sends whatever waits, except where a retry is already set. */
   sendSoon(): void {
-    if (!this.cancelRetry && this.hasWork()) void this.schedule();
+    for (const id of this.notebooksWithWork()) this.pushFor(id).start();
   }
 
-  flush(): Promise<void> {
-    this.skipsBackoff = true;
-    return this.schedule();
+  /** Sends all of a notebook's queue that its shares in force can carry, and rejects at the first failure. */
+  sendNow(notebookId: string): Promise<void> {
+    return this.pushFor(notebookId).runNow();
   }
 
-  /** Runs a task while no push is under way. It may call `deliver`. */
-  alone<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.tasks.run(task);
+  async flush(): Promise<void> {
+    this.lastRejoins.clear();
+    await Promise.allSettled([this.exits.flush(), ...this.notebooksWithWork().map((id) => this.sendNow(id))]);
   }
 
-  /** Sends the Leaves and Stops that are due, and a notebook's queue. Rejects at the first failure. */
-  async deliver(notebookId?: string): Promise<void> {
-    for (;;) {
-      // These go first: a share that a restored server has brought back must not get anything new.
-      for (const { shareId } of dueExits(this.db.read())) await sendExit(this.db, this.api, shareId);
-      const saved = this.db.read();
-      const route = notebookId ? routeTo(saved.notebooks.get(notebookId)) : null;
-      const queue = route ? saved.queued(route.notebookId) : [];
-      if (!route || queue.length === 0) return;
-
-      const changes = queue.map(({ change }) => change);
-      const entries = queue.slice(0, batchLength(changes));
-      const reply = await this.api.push(route.shareId, route.since, changes.slice(0, entries.length));
-      if (reply && !reply.reset && reply.results.length !== entries.length) throw new Problem('offline');
-      await this.db.transact((tx) => receive(tx, route, reply, { entries, results: reply?.results ?? [] }));
-    }
-  }
-
-  async pull(notebookId: string, wait: number, signal?: AbortSignal): Promise<void> {
-    const route = routeTo(this.db.read().notebooks.get(notebookId));
-    if (!route) return;
+  /** Also asks again about the notebook's denied shares, and rejects if it is left with none in force. */
+  async pull(notebookId: string, wait = 0, signal?: AbortSignal): Promise<void> {
+    const notebook = (): NotebookRecord | undefined => this.db.read().notebooks.get(notebookId);
+    const denied = notebook()?.shares.filter(({ denial }) => denial) ?? [];
+    const asking = Promise.allSettled(denied.map((share) => this.askAgain(notebookId, share)));
+    if (denied.length > 0 && (wait === 0 || !routeShare(notebook()))) await asking;
+    if (!notebook()?.cursor) return;
     try {
-      const reply = await this.api.pull(route.shareId, route.since, wait, signal);
-      await this.db.transact((tx) => receive(tx, route, reply));
-      this.failedPulls = 0;
-      if (this.cancelRetry) void this.flush();
+      const share = routeShare(notebook());
+      if (!share) throw new Problem('offline');
+      const answer = await this.exchange(notebookId, share.id, (since) => this.api.pull(share.id, since, wait, signal));
+      this.failedPulls.delete(notebookId);
+      if (isDenial(answer)) return;
+      if (this.pushes.get(notebookId)?.failures) this.sendNow(notebookId).catch(() => {});
+      if (answer.more) await this.pull(notebookId, 0, signal);
     } catch (error) {
-      if (!signal?.aborted) this.failedPulls += 1;
+      if (!signal?.aborted) this.failedPulls.set(notebookId, (this.failedPulls.get(notebookId) ?? 0) + 1);
       throw error;
     } finally {
       this.showHealth();
     }
   }
 
+  /** Makes a request with the notebook's cursor, and saves what the answer says. */
+  async exchange(
+    notebookId: string,
+    shareId: string,
+    request: (since: string | undefined) => Promise<Changes | PushReply | Denial>,
+    pushed?: readonly PendingChange[],
+  ): Promise<Changes | Denial> {
+    const sent = startRequest(this.db.read(), notebookId);
+    const reply = await request(sent.since);
+    await this.db.transact<unknown>((tx) =>
+      isDenial(reply) ? applyDenial(tx, sent, shareId, reply) : applyReply(tx, { ...sent, reply, pushed }),
+    );
+    return reply;
+  }
+
   close(): void {
-    this.isClosed = true;
-    this.cancelRetry?.();
+    for (const task of this.pushes.values()) task.close();
   }
 
-  private hasWork(): boolean {
-    return this.db.pending > 0 || dueExits(this.db.read()).length > 0;
+  private notebooksWithWork(): string[] {
+    const { notebooks, queue } = this.db.read();
+    const queuedIn = new Set(queue.values().map(({ notebookId }) => notebookId));
+    return notebooks
+      .values()
+      .filter(({ id, shares }) => queuedIn.has(id) || shares.some((share) => share.lostRemovals?.length))
+      .map(({ id }) => id);
   }
 
-  private schedule(): Promise<void> {
-    this.nextRun ??= this.tasks.run(() => {
-      this.nextRun = null;
-      return this.run();
-    });
-    return this.nextRun;
+  private pushFor(notebookId: string): RetriedTask {
+    const pushAll = async (onProgress: () => void): Promise<void> => {
+      while (await this.pushNext(notebookId)) {
+        this.failedPulls.delete(notebookId);
+        onProgress();
+      }
+    };
+    const task = this.pushes.get(notebookId) ?? new RetriedTask(this.clock, pushAll, () => this.showHealth());
+    this.pushes.set(notebookId, task);
+    return task;
   }
 
-  private async run(): Promise<void> {
-    if (this.skipsBackoff) {
-      this.cancelRetry?.();
-      this.cancelRetry = null;
-      this.skipsBackoff = false;
-      this.failedPushes = 0;
+  /** Resolves to false when nothing is left that can be sent. */
+  private async pushNext(notebookId: string): Promise<boolean> {
+    // Stops and removals that a restore undid go first, or the people whom it let back in would see what is new.
+    await this.exits.sendNow((exit) => exit.notebookId === notebookId && exit.kind === 'stop' && exit.mayBeLive);
+    const shares = this.db.read().notebooks.get(notebookId)?.shares ?? [];
+    for (const { id, denial, lostRemovals: [removal] = [] } of shares) {
+      if (denial || !removal) continue;
+      await this.exchange(notebookId, id, (since) => this.api.remove(id, removal, since));
+      return true;
     }
-    if (this.cancelRetry || this.isClosed) return;
 
-    const pendingBefore = this.db.pending;
-    const failed = this.hasWork() && !(await this.deliverAll());
-    if (!failed || this.db.pending < pendingBefore) this.failedPushes = 0;
-    if (!failed && pendingBefore > 0) this.failedPulls = 0;
-    if (failed && !this.isClosed) {
-      this.failedPushes += 1;
-      const delay = Math.min(FIRST_RETRY_MS * 2 ** (this.failedPushes - 1), LONGEST_RETRY_MS);
-      this.cancelRetry = this.clock.after(delay, () => {
-        this.cancelRetry = null;
-        void this.schedule();
-      });
-    }
-    this.showHealth();
+    const queue = shares.some(({ denial }) => denial)
+      ? await this.db.transact((tx) => endStorelessShares(tx, notebookId).then(() => sendableQueue(tx, notebookId)))
+      : this.db.read().queued(notebookId);
+    const share = routeShare(this.db.read().notebooks.get(notebookId));
+    if (!share || queue.length === 0) return false;
+    const changes = queue.map(({ change }) => change);
+    const answer = await this.exchange(notebookId, share.id, (since) => this.api.push(share.id, since, changes), queue);
+    if (answer === 'unauthorized') throw new Problem(answer);
+    return true;
   }
 
-  /** Resolves to whether everything went. One notebook's trouble does not hold up the others. */
-  private async deliverAll(): Promise<boolean> {
-    const { queue } = this.db.read();
-    const notebookIds = new Set(queue.values().map(({ notebookId }) => notebookId));
-    let delivered = true;
-    for (const notebookId of notebookIds.size > 0 ? notebookIds : [undefined]) {
-      await this.deliver(notebookId).catch(() => (delivered = false));
+  /** A server that was restored to before this person joined has forgotten them, so they join again with their link. */
+  private async askAgain(notebookId: string, { id, inviteLink }: HeldShare): Promise<void> {
+    if (this.beingAsked.has(id)) return;
+    this.beingAsked.add(id);
+    try {
+      const answer = await this.exchange(notebookId, id, (since) => this.api.pull(id, since));
+      const saved = this.db.read();
+      const secret = parseInvite(inviteLink)?.secret;
+      const isTooSoon = Math.abs(this.clock.now() - (this.lastRejoins.get(id) ?? Infinity)) < REJOIN_PAUSE_MS;
+      if (answer !== 'forbidden' || !secret || isTooSoon || !findShare(saved, id)) return;
+      this.lastRejoins.set(id, this.clock.now());
+      const name = givenName(saved, notebookId);
+      await this.exchange(notebookId, id, (since) => this.api.accept(id, { secret, name, since }));
+      if (!findShare(this.db.read(), id)) await this.db.transact(repeatExits);
+    } finally {
+      this.beingAsked.delete(id);
     }
-    return delivered;
   }
 
   private showHealth(): void {
-    this.db.setFailing(this.failedPushes > 0 || this.failedPulls >= FAILED_PULLS_TO_SHOW);
+    const isFailing = ({ id, cursor }: NotebookRecord): boolean =>
+      cursor !== null && (!!this.pushes.get(id)?.failures || (this.failedPulls.get(id) ?? 0) >= FAILED_PULLS_TO_SHOW);
+    this.db.setFailing(this.db.read().notebooks.values().some(isFailing));
   }
 }

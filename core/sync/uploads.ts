@@ -1,10 +1,11 @@
 import { shareItem } from '../local/item-rows';
 import { hiddenIds, liveStores, openItems, sharedScope, unalias } from '../local/places';
+import type { PendingChange } from '../local/records';
 import type { Transaction } from '../local/transaction';
+import { isItemChange, isStoreChange, targetOf } from '../model/changes';
 import { pullBackRow } from '../model/future';
-import { packItem } from '../model/packed';
-import { isOpen, stubOf, wasErased, type ItemRow } from '../model/rows';
-import { covers, type Scope } from '../model/scope';
+import { isOpen, isStub, stubOf, wasErased, type ItemFields, type ItemRow } from '../model/rows';
+import { covers, scopeOf, type Scope } from '../model/scope';
 
 /** Far longer than a line is struck through. */
 const UNTICKABLE_MS = 60_000;
@@ -42,6 +43,37 @@ export async function uploadEverything(tx: Transaction, notebookId: string): Pro
 
   for (const row of await tx.loadSharedItems(notebookId)) {
     const isWhole = (isOpen(row) || mayReopen(tx, row)) && covers(scope, unalias(tx, row.fields.storeId));
-    tx.enqueue(notebookId, { op: 'restore-item', item: packItem(isWhole ? row : stubOf(row)) });
+    tx.enqueue(notebookId, { op: 'restore-item', item: isWhole ? row : stubOf(row) });
   }
+}
+
+/** The queue without the changes that only a denied share covers. The server would refuse those, so they wait. */
+export async function sendableQueue(tx: Transaction, notebookId: string): Promise<PendingChange[]> {
+  const shares = tx.notebooks.get(notebookId)?.shares ?? [];
+  const [held, inForce] = [scopeOf(shares), scopeOf(shares.filter(({ denial }) => !denial))];
+  if (inForce.size === 0) return [];
+  const waits = (storeId: string | null | undefined): boolean =>
+    storeId !== undefined && !covers(inForce, storeId) && covers(held, storeId);
+
+  const queue = tx.queued(notebookId);
+  await tx.loadItems(
+    queue
+      .map(({ change }) => change)
+      .filter(isItemChange)
+      .map(targetOf),
+  );
+  // All of an item's changes wait together, so that they stay in order.
+  const waitingIds = new Set<string>();
+  for (const { change, from } of queue) {
+    if (!isItemChange(change)) continue;
+    const { fields }: { fields?: Partial<ItemFields> } =
+      'item' in change ? change.item : 'fields' in change ? change : {};
+    const places = [from, fields?.storeId, tx.items.get(targetOf(change))?.row.fields.storeId];
+    if (places.some(waits)) waitingIds.add(targetOf(change));
+  }
+  return queue.filter(({ change }) => {
+    if (isStoreChange(change)) return !waits(targetOf(change));
+    // A restored server may have the item in a share that is in force, so bare ticks always go.
+    return !isItemChange(change) || !waitingIds.has(targetOf(change)) || ('item' in change && isStub(change.item));
+  });
 }

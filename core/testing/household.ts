@@ -6,17 +6,29 @@ import type { Item, Place, Share } from '../model/types';
 import { openNodeSql } from './node-sql';
 import { parseInvite } from '../wire/invite';
 import type { Http, HttpReply, HttpRequest } from '../model/ports';
-import { openReplica, type Destination, type NewItem, type Notice, type Replica, type Update } from '../replica';
+import {
+  openReplica,
+  Problem,
+  type Destination,
+  type NewItem,
+  type Notice,
+  type Replica,
+  type Update,
+} from '../replica';
 import { VirtualTime } from './virtual-time';
 
 export function newItem(name: string, destination: Destination, amount: string | null = null): NewItem {
   return { name, amount, category: 'other', iconKey: 'bag', destination };
 }
 
+const newToken = (): string => randomBytes(32).toString('hex');
+const fingerprintOf = (token: string): string => token.slice(0, 8);
+
 /** A real replica on real SQLite, with short ways to do what a person does. */
 export class TestPhone {
   replica!: Replica;
-  token = randomBytes(32).toString('hex');
+  token = newToken();
+  wasTokenUsed = false;
   clockError = 0;
   offline = false;
   /** Stands between the phone and the server, to hold, drop or change a request or its reply. */
@@ -31,19 +43,26 @@ export class TestPhone {
   ) {}
 
   /** Also after a kill: nothing is saved or sent on the way out. */
-  async start(fingerprint: string | null = this.token.slice(0, 8)): Promise<this> {
+  async start(fingerprint: string | null = fingerprintOf(this.token)): Promise<this> {
     await this.replica?.close();
     const { time, server } = this.home;
     const http: Http = async (request) => {
       this.requests.push(request);
+      this.wasTokenUsed = true;
       if (this.offline) throw new Error('offline');
-      const send = () => server.http(this.token)(request);
+      const { token } = this;
+      const send = () => server.http(token)(request);
       const reply = await (this.intercept ? this.intercept(request, send) : send());
       this.replies.push(reply);
       return reply;
     };
     const clock = { now: () => time.now() + this.clockError, after: time.after.bind(time) };
-    this.replica = await openReplica({ sql: this.sql, http, clock, randomBytes, identity: { fingerprint } });
+    const replace = async () => {
+      [this.token, this.wasTokenUsed] = [newToken(), false];
+      return fingerprintOf(this.token);
+    };
+    const identity = { fingerprint, wasUsed: this.wasTokenUsed, replace };
+    this.replica = await openReplica({ sql: this.sql, http, clock, randomBytes, identity });
     this.replica.subscribe((update) => this.updates.push(update));
     return this;
   }
@@ -120,7 +139,7 @@ export class TestPhone {
   }
 
   async pull(): Promise<void> {
-    for (const { id } of this.outline.notebooks) await this.replica.pull(id, { wait: 0 });
+    await Promise.all(this.outline.notebooks.map(({ id }) => this.replica.pull(id, { wait: 0 })));
   }
 
   private placed(item: Item, text: string): string {
@@ -130,6 +149,11 @@ export class TestPhone {
   private marked({ notebookId }: { notebookId: string }, text: string): string {
     return this.outline.notebooks.find(({ id }) => id === notebookId)?.kind === 'copy' ? `(copy) ${text}` : text;
   }
+}
+
+/** A pull rejects when the server denies all of a notebook's shares, which a test may be about. */
+function ignoreOffline(error: unknown): void {
+  if (!(error instanceof Problem && error.code === 'offline')) throw error;
 }
 
 /** Phones around one stand-in server, on a clock that moves only when told to. */
@@ -156,7 +180,7 @@ export class Household {
   async sync(): Promise<void> {
     for (let round = 0; round < 3; round += 1) {
       for (const phone of this.phones.filter(({ offline }) => !offline)) {
-        await phone.pull();
+        await phone.pull().catch(ignoreOffline);
         await phone.replica.flush();
       }
     }

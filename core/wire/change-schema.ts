@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { LIMITS } from '../model/limits';
-import type { Change } from '../model/changes';
+import type { PackedChange } from '../model/packed';
 import { AMOUNT_KINDS } from '../model/rows';
 import * as v from './values';
 
@@ -79,14 +79,14 @@ const byOp = {
   'edit-store': v.record({ id: v.id, fields: storeEdit, at: v.time }),
   'delete-store': v.record({ id: v.id }),
   'rename-member': v.record({ name: v.memberName, at: v.time }),
-} satisfies Record<Change['op'], yup.AnyObjectSchema>;
+} satisfies Record<PackedChange['op'], yup.AnyObjectSchema>;
 
 // Changes are told apart by their keys, so a key of another kind of change must not slip through.
 const schemas = new Map<unknown, yup.AnyObjectSchema>(
   Object.entries(byOp).map(([op, schema]) => [op, schema.shape({ op: v.string }).noUnknown()]),
 );
 
-export function isChange(value: unknown): value is Change {
+export function isChange(value: unknown): value is PackedChange {
   const schema = schemas.get((value as { op?: unknown } | null)?.op);
   return schema?.isValidSync(value, { strict: true, disableStackTrace: true }) ?? false;
 }

@@ -26,3 +26,10 @@ export function parseCursor(text: string): Cursor | null {
   const backlog = after ? { after: Number(after), openUntil: Number(openUntil) } : undefined;
   return { epoch, version: Number(version), backlog, shareIds: shares.slice(1).split('.') };
 }
+
+/** The same point, seen through fewer shares. A cursor must name one, so the last gives way to an id that none has. */
+export function cursorWithout(text: string | null, dropped: readonly string[]): string | null {
+  const cursor = parseCursor(text ?? '');
+  const kept = cursor?.shareIds.filter((id) => !dropped.includes(id)) ?? [];
+  return cursor && formatCursor({ ...cursor, shareIds: kept.length > 0 ? kept : ['none'] });
+}

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import type { Change } from '../model/changes';
 import { LIMITS } from '../model/limits';
+import { unpackChange } from '../model/packed';
 import { isChange, storeRow } from './change-schema';
 import { ApiError } from './errors';
 import type { AcceptRequest, CreateRequest, LeaveRequest, PullQuery, RemoveQuery, StopQuery } from './types';
@@ -76,7 +77,7 @@ export function readAccept(body: string | undefined): AcceptRequest {
 }
 
 export function readLeave(body: string | undefined): LeaveRequest {
-  return check(leave, parse(body) ?? {});
+  return check(leave, parse(body, MAX_OPEN_BODY) ?? {});
 }
 
 /** A malformed change becomes null, so that it does not block the rest. */
@@ -85,7 +86,10 @@ export function readPush(body: string | undefined): { since?: string; changes: (
   if (request.changes.length > LIMITS.pushChanges) {
     throw new ApiError('too-large', `A push takes at most ${LIMITS.pushChanges} changes.`);
   }
-  return { since: request.since, changes: request.changes.map((change) => (isChange(change) ? change : null)) };
+  return {
+    since: request.since,
+    changes: request.changes.map((change) => (isChange(change) ? unpackChange(change) : null)),
+  };
 }
 
 export function readPull(query: unknown): PullQuery {

@@ -1,5 +1,4 @@
-import type { Change } from '../model/changes';
-import type { PackedItem } from '../model/packed';
+import type { PackedChange, PackedItem } from '../model/packed';
 import type { StoreRow } from '../model/rows';
 import type { ShareRefusal } from './errors';
 
@@ -38,7 +37,7 @@ export interface PullQuery extends Since {
 
 /** POST /shares/:id/changes */
 export interface PushRequest extends Since {
-  changes: readonly Change[];
+  changes: readonly PackedChange[];
 }
 
 /** DELETE /shares/:id. Without `erase` it answers with the final `Changes`, as often as it is asked. */
@@ -67,6 +66,8 @@ export interface ShareInfo {
   stopped: boolean;
   /** The invite's current secret. Null for a member while the first link stands: the server keeps only its hash. */
   secret: string | null;
+  /** Only for the owner, whose phone repeats those that a restore loses. */
+  removals?: CreateRequest['removals'];
   members: readonly MemberInfo[];
 }
 
@@ -116,6 +117,8 @@ export interface ListedShare extends PreviewReply, Pick<ShareInfo, 'id' | 'store
 /** GET /shares: what a token holds, for a phone that has lost its database. */
 export interface ListReply {
   memberId: string;
+  /** What invite links start with. */
+  origin: string;
   shares: readonly ListedShare[];
 }
 

@@ -1,8 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { Change } from '../../core/model/changes';
 import { LIMITS } from '../../core/model/limits';
-import { packItem } from '../../core/model/packed';
+import { packItem, type PackedChange } from '../../core/model/packed';
 import { newItemRow, newStoreRow, type StoreRow } from '../../core/model/rows';
 import type { Http, HttpReply, HttpRequest } from '../../core/model/ports';
 import { randomId } from '../../core/model/ids';
@@ -15,12 +14,12 @@ export function newStore(name: string): StoreRow {
   return newStoreRow(newId(), { name, position: 1, aisleOrder: [] }, [Date.now(), '']);
 }
 
-export function add(id: string, name: string, storeId: string | null = null): Change {
+export function add(id: string, name: string, storeId: string | null = null): PackedChange {
   const fields = { storeId, name, amount: null, category: 'other', iconKey: 'aisle-other' };
   return { op: 'add-item', item: packItem(newItemRow(id, fields, [Date.now(), ''])) };
 }
 
-export const tick = (id: string): Change => ({ op: 'tick', id, at: Date.now() });
+export const tick = (id: string): PackedChange => ({ op: 'tick', id, at: Date.now() });
 
 export const secretOf = ({ inviteLink }: CreateReply): string => new URL(inviteLink).hash.slice(1);
 

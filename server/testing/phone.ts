@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Agent } from 'node:http';
 
+import { testIdentity } from '../../core/testing/identity';
 import { openNodeSql } from '../../core/testing/node-sql';
 import type { Sql } from '../../core/model/ports';
 import { systemClock } from '../../core/model/system-clock';
@@ -13,7 +14,7 @@ import { httpTo } from './raw-request';
 export function openPhone(url: string, options: { token?: string; sql?: Sql; agent?: Agent } = {}): Promise<Replica> {
   const { token = newToken(), sql = openNodeSql(), agent } = options;
   const http = httpTo(url, token, { agent });
-  return openReplica({ sql, http, clock: systemClock, randomBytes, identity: { fingerprint: 'test' } });
+  return openReplica({ sql, http, clock: systemClock, randomBytes, identity: testIdentity });
 }
 
 export async function shareAll(owner: Replica): Promise<Invite> {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { createAppState } from '..';
 import { openStandIn, STAND_IN_ORIGIN } from '../../core/hub/testing/stand-in';
+import { testIdentity } from '../../core/testing/identity';
 import { openNodeSql } from '../../core/testing/node-sql';
 import { openReplica } from '../../core/replica';
 import { systemClock } from '../../core/model/system-clock';
@@ -36,7 +37,7 @@ async function openApp(sql = openNodeSql()) {
     http: server.http(randomBytes(32).toString('base64url')),
     clock: systemClock,
     randomBytes,
-    identity: { fingerprint: 'test' },
+    identity: testIdentity,
   });
   const services = {
     replica,

@@ -30,7 +30,7 @@ function route(hub: Hub, token: string | undefined, { method, path, body, signal
     .replace(/members\/[^/]+$/, 'members/:memberId');
   switch (`${method} ${pattern}`) {
     case 'GET /shares':
-      return hub.list(request);
+      return hub.list(request, STAND_IN_ORIGIN);
     case 'POST /shares':
       return hub.create(request, STAND_IN_ORIGIN);
     case 'POST /shares/:id/accept':

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Item } from '../../model/types';
+import { testIdentity } from '../identity';
 import { openNodeSql } from '../node-sql';
 import type { Http, HttpReply, Sql } from '../../model/ports';
 import { Problem } from '../../model/problem';
@@ -13,7 +14,7 @@ export class Phone {
   replica: Replica | null = null;
   /** Built from updates alone. */
   readonly items = new Map<string, Item>();
-  outline: Outline = { notebooks: [], stores: [], shares: [], intakeId: '' };
+  outline: Outline = { notebooks: [], stores: [], shares: [], intakeId: '', canRecover: false };
   isOffline = false;
   clockError = 0;
   /** Kills the app after this many more database calls, which may be in the middle of a transaction. */
@@ -39,7 +40,7 @@ export class Phone {
       http: this.link(),
       clock: { now: () => time.now() + this.clockError, after: (ms, run) => time.after(ms, run) },
       randomBytes: dice.bytes,
-      identity: { fingerprint: this.name },
+      identity: testIdentity,
     });
     this.replica = replica;
     const polled = new Set<string>();

@@ -126,5 +126,17 @@ export class World {
     await this.time.advance(12_000);
     for (const phone of this.phones) void phone.replica?.flush();
     await this.time.advance(28_000);
+    for (const { replica, outline } of this.phones) {
+      const lost = outline.shares.filter(({ role, condition }) => role === 'owner' && condition === 'unknown');
+      for (const { id } of lost) replica?.shareAfresh(id).catch(() => {});
+    }
+    await this.time.advance(70_000);
+    for (const { replica, outline } of this.phones) {
+      const over = outline.shares.filter(
+        ({ id, condition }) => condition === 'unknown' && this.oracle.stoppedShareIds.has(id),
+      );
+      for (const { id } of over) replica?.leave(id, { keepCopy: true }).catch(() => {});
+    }
+    await this.time.advance(10_000);
   }
 }

@@ -1,0 +1,78 @@
+import { findShare, givenName, isShared } from '../../local/places';
+import { writableStore } from '../../local/stores';
+import type { Transaction } from '../../local/transaction';
+import { viewShare } from '../../local/view';
+import { LIMITS } from '../../model/limits';
+import { Problem } from '../../model/problem';
+import { optionalText } from '../../model/text';
+import type { Share } from '../../model/types';
+import { applyReply, startRequest } from '../apply-reply';
+import { endShares } from '../end-shares';
+import { recordExit } from '../exits';
+import { repeatingExitsIfRefused, repeatUntilApplied, type Sharing } from './context';
+import { renameMe } from './members';
+
+function ownShare(tx: Transaction, storeId: string | null): Share | undefined {
+  const { ownId } = tx.device;
+  const store = storeId === null ? null : writableStore(tx, storeId);
+  if (store && store.notebookId !== ownId) throw new Problem('not-allowed');
+  const share = tx.notebooks.get(ownId)?.shares.find((held) => held.storeId === (store?.row.id ?? null));
+  return share && viewShare(tx, ownId, share);
+}
+
+async function tryCreate(
+  sharing: Sharing,
+  notebookId: string,
+  storeId: string | null,
+  name: string | null,
+): Promise<Share | undefined> {
+  const { db, api, syncer, exits } = sharing;
+  await sharing.tokenIsReady();
+  // The server may still have rows of a share that was stopped, or may yet merge this store into another.
+  await exits.sendNow((exit) => exit.notebookId === notebookId);
+  if (isShared(db.read(), { notebookId, storeId })) await syncer.sendNow(notebookId);
+  const saved = db.read();
+  if (saved.device.ownId !== notebookId) throw new Problem('not-allowed');
+  const existing = ownShare(saved, storeId);
+  if (existing && existing.condition !== 'unknown') return existing;
+
+  const lost = existing && findShare(saved, existing.id)?.share;
+  const removals = lost && [...(lost.removals ?? []), ...(lost.lostRemovals ?? [])];
+  const store = storeId === null ? null : writableStore(saved, storeId).row;
+  const sent = startRequest(saved, notebookId);
+  const request = { notebookId, store, name, since: sent.since, shareId: lost?.id, removals };
+  const reply = await repeatingExitsIfRefused(sharing, api.create(request));
+  return db.transact(async (tx) => {
+    const { shareId } = reply;
+    // A restored server may offer a share that was stopped, with its old members. And the store may be gone by now.
+    if (tx.exits.get(shareId) || (store && !tx.stores.get(store.id))) {
+      recordExit(tx, { shareId, notebookId, kind: 'stop', since: null, isDue: true, mayBeLive: true });
+      return undefined;
+    }
+    if (!(await applyReply(tx, { ...sent, reply, granted: reply }))) return undefined;
+    if (lost && lost.id !== shareId) await endShares(tx, notebookId, [lost.id], 'abandoned');
+    const held = findShare(tx, shareId);
+    return held && viewShare(tx, notebookId, held.share);
+  });
+}
+
+export async function createShare(sharing: Sharing, storeId: string | null, typedName: string | null): Promise<Share> {
+  const name = optionalText(typedName, LIMITS.memberName);
+  const saved = sharing.db.read();
+  const { ownId } = saved.device;
+  const share = ownShare(saved, storeId) ?? (await repeatUntilApplied(() => tryCreate(sharing, ownId, storeId, name)));
+  if (name === null) return share;
+  return sharing.db.transact((tx) => {
+    renameMe(tx, name);
+    return ownShare(tx, storeId) ?? share;
+  });
+}
+
+/** Makes a share that the server has lost again under its old id, so that its link works and its members come back. */
+export async function shareAfresh(sharing: Sharing, shareId: string): Promise<Share> {
+  const saved = sharing.db.read();
+  const { ownId } = saved.device;
+  const held = findShare(saved, shareId);
+  if (held?.notebook.id !== ownId) throw new Problem('not-allowed');
+  return repeatUntilApplied(() => tryCreate(sharing, ownId, held.share.storeId, givenName(saved, ownId)));
+}
