@@ -79,13 +79,8 @@ export function editStore(tx: Transaction, id: string, { name, position, aisleOr
     fields.position = position;
   }
   if (aisleOrder) fields.aisleOrder = [...new Set(aisleOrder)];
-  changeStore(tx, record, { op: 'edit-store', id: row.id, fields, at: timeToBeat(row, fields, tx.now()) });
-  if (name !== undefined) confirmStoreName(tx, row.id);
-}
-
-export function confirmStoreName(tx: Transaction, id: string): void {
-  const { notebookId, row } = writableStore(tx, id);
-  tx.stores.set(row.id, { notebookId, row });
+  const known = name === undefined ? record : { ...record, renamedFrom: undefined };
+  changeStore(tx, known, { op: 'edit-store', id: row.id, fields, at: timeToBeat(row, fields, tx.now()) });
 }
 
 export function deleteStore(tx: Transaction, id: string): void {

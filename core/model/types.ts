@@ -32,7 +32,7 @@ export interface Store {
   id: string;
   notebookId: string;
   name: string;
-  /** The name that this person knew, if someone else has renamed the store and they have not yet confirmed it. */
+  /** The name that this person knew, if someone else has renamed the store since. */
   renamedFrom: string | null;
   /** Tab order within its notebook; may be fractional. */
   position: number;

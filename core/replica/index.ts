@@ -5,7 +5,7 @@ import { HistoryCleaner } from '../local/history-cleaner';
 import { addItems, editItems, mergeStores, tick, untick } from '../local/items';
 import { requireWritable } from '../local/places';
 import { RecentNames } from '../local/recent-names';
-import { addStore, confirmStoreName, deleteStore, editStore } from '../local/stores';
+import { addStore, deleteStore, editStore } from '../local/stores';
 import { UndoableDeletes } from '../local/undo';
 import type { Clock, Http, Identity, RandomBytes, Sql } from '../model/ports';
 import { Api } from '../sync/api';
@@ -76,7 +76,6 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
     editStore: (id, changes) => db.transact((tx) => editStore(tx, id, changes)),
     deleteStore: (id) => db.transact((tx) => deleteStore(tx, id)),
     mergeStores: (fromId, intoId) => db.transact((tx) => mergeStores(tx, fromId, intoId)),
-    confirmStoreName: (id) => db.transact((tx) => confirmStoreName(tx, id)),
 
     recentNames: () => names.list(),
     onRecentNames: (listener) => names.subscribe(listener),

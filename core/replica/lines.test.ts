@@ -125,13 +125,13 @@ describe.each([
   });
 });
 
-test("another person's rename of a store is marked until it is confirmed, also over a restart", async () => {
+test("another person's rename of a store is marked until this person renames it, also over a restart", async () => {
   const { home, ann, bob } = await sharedGrocer();
   const { storeId } = ann.place('grocer');
   for (const name of ['chemist', 'pharmacy']) await bob.replica.editStore(storeId, { name }).then(() => home.sync());
   expect(ann.notices[0]).toEqual({ kind: 'store-renamed', storeId, from: 'grocer', to: 'chemist', by: 'Bob' });
   await ann.start();
   expect([ann, bob].map(({ outline }) => outline.stores[0].renamedFrom)).toEqual(['grocer', null]);
-  await ann.replica.confirmStoreName(storeId);
+  await ann.replica.editStore(storeId, { name: 'Pharmacy' });
   expect(ann.outline.stores[0].renamedFrom).toBeNull();
 });

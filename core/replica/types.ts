@@ -26,8 +26,6 @@ export interface Replica {
   deleteStore(id: string): Promise<void>;
   /** Moves a store's items into another store, in any notebook, and deletes it. */
   mergeStores(fromId: string, intoId: string): Promise<void>;
-  /** Records that the person knows the name which someone else gave this store. */
-  confirmStoreName(id: string): Promise<void>;
 
   /** The names last ticked by anyone, latest first. They arrive just after opening. Read from memory. */
   recentNames(): readonly RecentName[];
