@@ -1,7 +1,8 @@
-import { nameKey, placeName } from '../core/lexicon';
 import type { Category } from '../core/lexicon/aisles';
+import { nameKey } from '../core/lexicon/keys';
 import type { ItemDetails } from '../core/model/types';
 import type { Replica } from '../core/replica';
+import { language } from '../services/language';
 
 type Placement = Pick<ItemDetails, 'category' | 'iconKey'>;
 
@@ -9,7 +10,7 @@ type Placement = Pick<ItemDetails, 'category' | 'iconKey'>;
 export class AisleMemory {
   constructor(private readonly replica: Replica) {}
 
-  place(name: string, guess: Placement = placeName(name)): Placement {
+  place(name: string, guess: Placement = language().placeName(name)): Placement {
     const category = this.replica.memo(memoKey(name)) as Category | undefined;
     return category ? moveTo(category, guess) : { category: guess.category, iconKey: guess.iconKey };
   }

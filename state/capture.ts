@@ -1,11 +1,12 @@
 import { makeAutoObservable } from 'mobx';
 import { TIMING } from '../consts/timing';
+import { plainTranscript } from '../core/speech/transcript';
 import type { Presence } from '../services/presence/types';
 import type { Listening, Recognizer, RecognizerFault } from '../services/recognizer/types';
 import { t } from '../translations';
-import type { Batch, IntakeState } from './intake';
+import type { Batch } from './batch';
+import type { IntakeState } from './intake';
 import type { NoticesState } from './notices';
-import type { OutlineState } from './outline';
 import type { ReviewState } from './review';
 import { SilenceWatch } from './silence-watch';
 
@@ -29,11 +30,12 @@ export class CaptureState {
   private pressedAt: number | null = null;
   /** The bag was pressed again before the last transcript arrived. */
   private isRestarting = false;
+  /** False when the capture began outside the app, where the person could not see which page is open. */
+  private isOnPage = true;
 
   constructor(
     private readonly recognizer: Recognizer,
     private readonly presence: Presence,
-    private readonly outline: OutlineState,
     private readonly intake: IntakeState,
     private readonly review: ReviewState,
     private readonly notices: NoticesState,
@@ -48,7 +50,7 @@ export class CaptureState {
 
   /** The items forming under the live transcript. */
   get forming(): Batch {
-    return this.intake.understand(this.transcript, { spoken: true });
+    return this.intake.understandSpeech(plainTranscript(this.transcript), { onPage: this.isOnPage });
   }
 
   warmUp(): void {
@@ -58,6 +60,7 @@ export class CaptureState {
   press(): void {
     if (this.isHandsFree) return this.finish();
     this.pressedAt = Date.now();
+    this.isOnPage = true;
     if (this.phase === 'idle') this.begin();
     else if (this.phase === 'finishing') this.isRestarting = true;
     else if (this.phase === 'tail') this.resume();
@@ -80,7 +83,9 @@ export class CaptureState {
 
   /** The action button and the assistant never end a capture that is running. */
   startHandsFree(): void {
-    if (!this.isHandsFree && this.pressedAt === null) this.activate();
+    if (this.isHandsFree || this.pressedAt !== null) return;
+    this.activate();
+    this.isOnPage = false;
   }
 
   cancel(): void {
@@ -103,9 +108,8 @@ export class CaptureState {
     this.transcript = '';
     this.blocker = null;
     if (this.pressedAt === null) this.goHandsFree();
-    const hints = this.outline.stores.map(({ name }) => name);
     const { onListening, onLevel, onPartial, onFinal } = this;
-    this.listening = this.recognizer.listen(hints, { onListening, onLevel, onPartial, onFinal });
+    this.listening = this.recognizer.listen(this.intake.hints, { onListening, onLevel, onPartial, onFinal });
   }
 
   private onListening(): void {
@@ -130,10 +134,10 @@ export class CaptureState {
     this.isRestarting = false;
     this.reset();
     this.transcript = transcript;
-    const batch = this.forming;
-    if (batch.items.length > 0) this.review.hear(batch);
-    else if (fault && fault !== 'interrupted') this.blocker = fault;
-    else this.notices.show({ text: t(transcript ? 'capture.noItems' : 'capture.silence'), quote: transcript });
+    if (!this.review.hear(this.forming)) {
+      if (fault && fault !== 'interrupted') this.blocker = fault;
+      else this.notices.show({ text: t(transcript ? 'capture.noItems' : 'capture.silence'), quote: transcript });
+    }
 
     // Timers stop in the background, so the strip cannot wait there.
     if (!this.presence.inFront()) return void this.review.commit();

@@ -1,102 +1,91 @@
-import { makeAutoObservable } from 'mobx';
-import { LIMITS } from '../core/model/limits';
-import { destinationFor, destinationKey } from '../core/model/destination';
 import { placeOf } from '../core/model/line';
-import { parseList } from '../core/parser';
-import type { ParsedList } from '../core/parser/types';
-import type { Destination, NewItem, Replica } from '../core/replica';
-import { t } from '../translations';
+import type { ItemDetails, Place } from '../core/model/types';
+import type { ParsedItem, ParsedList, ParseOptions } from '../core/parser/types';
+import type { HeardItem, Transcript } from '../core/speech';
+import { language } from '../services/language';
 import type { AisleMemory } from './aisle-memory';
-import type { LabelsState } from './labels';
-import type { ListsState } from './lists';
-import type { NoticesState } from './notices';
+import type { Addition, Batch, Placing } from './batch';
+import type { DestinationsState } from './destinations';
+import type { KnownNames } from './known-names';
+import type { LineIndex } from './line-index';
 import type { OutlineState } from './outline';
-import type { PagesState } from './pages';
+import { findRemoval } from './removals';
 
-/** Items that are understood and placed, but not yet saved. */
-export interface Batch extends Pick<ParsedList, 'leftOut' | 'clipped'> {
-  items: readonly NewItem[];
-}
-
-export const EMPTY_BATCH: Batch = { items: [], leftOut: '', clipped: [] };
-
-/** Turns words into items and saves them, whether they were spoken, typed or sent by the assistant. */
+/** Turns words into a batch for this phone's lists, whether they were spoken, typed or sent by the assistant. */
 export class IntakeState {
-  /** What is in the typing sheet. It stays when the sheet is closed without adding. */
-  typed = '';
-
   constructor(
-    private readonly replica: Replica,
     private readonly outline: OutlineState,
-    private readonly lists: ListsState,
-    private readonly pages: PagesState,
-    private readonly labels: LabelsState,
+    private readonly index: LineIndex,
+    private readonly destinations: DestinationsState,
+    private readonly names: KnownNames,
     private readonly aisles: AisleMemory,
-    private readonly notices: NoticesState,
-  ) {
-    makeAutoObservable(this, {}, { autoBind: true });
+  ) {}
+
+  get places(): Place[] {
+    return this.destinations.all;
   }
 
-  /** Every place that an item can be sent to. */
-  get places(): Destination[] {
-    const storeless = this.outline.wholeNotebooks.map(({ id }) => ({ notebookId: id, storeId: null }));
-    const inUse = storeless.filter(({ notebookId }) => this.labels.notebooksInUse.some(({ id }) => id === notebookId));
-    return [...inUse, ...this.outline.stores.map(placeOf)];
+  /** Words for a recognizer to expect, the most useful first. */
+  get hints(): string[] {
+    return [...this.options.stores, ...this.options.known];
   }
 
-  get typedBatch(): Batch {
-    return this.understand(this.typed, { spoken: false });
+  /** `page` is the store's page that the words were given on. */
+  understand(text: string, { spoken = false, page = null }: { spoken?: boolean; page?: Place | null }): Batch {
+    return this.batch(language().parseList(text, { ...this.options, spoken }), page);
   }
 
-  understand(text: string, { spoken }: { spoken: boolean }): Batch {
-    const { stores, intakeId } = this.outline;
-    const { items, leftOut, clipped } = parseList(text, { spoken, stores: stores.map(({ name }) => name) });
-    const surroundings = { stores, intakeId, showingId: this.pages.showingStoreId };
-    const placed = items.map(({ name, amount, store, ...guess }) => ({
-      name,
-      amount,
-      ...this.aisles.place(name, guess),
-      destination: destinationFor(store, surroundings),
-    }));
-    return { items: placed, leftOut, clipped };
+  understandSpeech(transcript: Transcript, { onPage }: { onPage: boolean }): Batch {
+    return this.batch(language().parseSpeech(transcript, this.options), onPage ? this.destinations.page : null);
   }
 
-  isListed({ name, destination }: NewItem): boolean {
-    return 'storeId' in destination && this.lists.index.openLine(destination, name) !== undefined;
+  /** The batch with a line that the parser skipped made into items after all. */
+  includeLine(batch: Batch, line: string): Batch {
+    if (!batch.skipped.includes(line)) return batch;
+    const items = language().parseLine(line, this.options);
+    return {
+      ...batch,
+      items: [...batch.items, ...items.map((item) => this.addition(item, batch.page))],
+      skipped: batch.skipped.filter((other) => other !== line),
+    };
   }
 
-  setTyped(text: string): void {
-    this.typed = text;
+  private get options(): Required<Pick<ParseOptions, 'stores' | 'known'>> {
+    return { stores: this.outline.stores.map(({ name }) => name), known: this.names.all };
   }
 
-  /** Rejects, keeping the text, if the items cannot be saved. */
-  async addTyped(): Promise<void> {
-    const { typed, typedBatch } = this;
-    this.setTyped('');
-    try {
-      await this.add(typedBatch);
-    } catch (error) {
-      this.setTyped(typed);
-      throw error;
-    }
+  private batch({ items, off, skipped, isOtherRequest, leftOut, clipped }: ParsedList, page: Place | null): Batch {
+    return {
+      ...{ page, skipped, isOtherRequest, leftOut, clipped },
+      items: items.map((item) => this.addition(item, page)),
+      removals: off.map((item) => findRemoval(item, this.scopes(item.store, page), this.index)),
+    };
   }
 
-  /** Rejects if the items cannot be saved. */
-  async add({ items, leftOut, clipped }: Batch, onceKey?: string): Promise<void> {
-    if (items.length > 0) {
-      const text = this.summary(items);
-      await this.replica.addItems(items, onceKey);
-      this.notices.show({ text });
-    }
-    if (clipped.length > 0) this.notices.warn(t('add.clipped'), { quote: clipped.map((end) => `…${end}`).join('  ') });
-    if (leftOut === '') return;
-    const run = (): void => void this.notices.attempt(this.add(this.understand(leftOut, { spoken: false })));
-    this.notices.warn(t('add.leftOut', LIMITS), { quote: leftOut, action: { label: t('add.addRest'), run } });
+  private addition(item: ParsedItem & Partial<HeardItem>, page: Place | null): Addition {
+    return {
+      ...this.details(item),
+      ...this.placing(item, page),
+      more: item.more,
+      isDoubted: item.isDoubted,
+      otherReadings: item.otherReadings?.map((reading) => this.details(reading)),
+    };
   }
 
-  private summary(items: readonly NewItem[]): string {
-    const places = new Map(items.map(({ destination }) => [destinationKey(destination), destination]));
-    const names = [...places.values()].map((place) => this.labels.name(place));
-    return names.length > 3 ? t('add.toMany', { count: names.length }) : t('add.to', { places: names.join(', ') });
+  /** On All, "two more apples" means the apples that are listed, in whichever store. */
+  private placing({ name, store, more }: ParsedItem, page: Place | null): Placing {
+    const listed = more && !store && !page ? this.destinations.all.filter((at) => this.index.openLine(at, name)) : [];
+    return listed.length === 1 ? { destination: listed[0]! } : this.destinations.place(store, page);
+  }
+
+  private details(item: ParsedItem): ItemDetails {
+    return { name: item.name, amount: item.amount, ...this.aisles.place(item.name, item) };
+  }
+
+  /** Where to look for a line to take off: in the named store, or else on the open page and then everywhere. */
+  private scopes(storeName: string | null, page: Place | null): Place[][] {
+    const { all } = this.destinations;
+    if (!storeName) return [page ? [page] : [], all];
+    return [this.outline.storesNamed(storeName).map(placeOf), all.filter(({ storeId }) => storeId === null)];
   }
 }

@@ -85,9 +85,9 @@ test('a warning waits until it has been seen, and then goes', async () => {
 test('clearing local data leaves no typed text and no Undo', async () => {
   await app.type('milk');
   await app.state.lists.delete(lines()[0]);
-  app.state.intake.setTyped('surprise');
+  app.state.typing.setText('surprise');
   app.state.eraser.ask();
   await app.state.dialogs.current.choices[0].run();
-  expect(app.state.intake.typed).toBe('');
+  expect(app.state.typing.text).toBe('');
   expect(app.state.notices.shown.map(({ text }) => text)).toEqual(['Local data cleared']);
 });

@@ -1,6 +1,9 @@
 import { comparer, makeAutoObservable, computed, observable } from 'mobx';
+import { storeKey } from '../core/model/store-key';
 import type { Notebook, Place, Share, Store } from '../core/model/types';
 import type { Outline } from '../core/replica';
+
+type Somewhere = Pick<Place, 'notebookId'> & Partial<Place>;
 
 /** Notebooks, stores and shares, and the questions that the screens ask of them. */
 export class OutlineState {
@@ -17,7 +20,8 @@ export class OutlineState {
   }
 
   get intakeId(): string {
-    return this.current.intakeId;
+    const { intakeId } = this.current;
+    return this.copies.some(({ id }) => id === intakeId) ? this.ownId : intakeId;
   }
 
   get shares(): readonly Share[] {
@@ -25,23 +29,29 @@ export class OutlineState {
   }
 
   get copies(): Notebook[] {
-    return this.current.notebooks.filter(({ kind }) => kind === 'copy');
+    return this.current.notebooks.filter((notebook) => this.isReadOnly(notebook));
   }
 
   /** Notebooks held whole, which therefore have a part of All: the intake first. */
   get wholeNotebooks(): Notebook[] {
-    const whole = this.current.notebooks.filter(({ id }) => this.holdsWhole(id));
+    const whole = this.current.notebooks.filter(
+      (notebook) => this.holdsWhole(notebook.id) && !this.isReadOnly(notebook),
+    );
     return whole.sort((a, b) => Number(b.id === this.intakeId) - Number(a.id === this.intakeId));
   }
 
   /** The stores that can be written to, in tab order. */
   get stores(): Store[] {
-    return this.current.notebooks.flatMap(({ id, kind }) => (kind === 'copy' ? [] : this.storesOf(id)));
+    return this.current.notebooks.flatMap((notebook) => (this.isReadOnly(notebook) ? [] : this.storesOf(notebook.id)));
   }
 
   storesOf(notebookId: string): Store[] {
     const stores = this.current.stores.filter((store) => store.notebookId === notebookId);
     return stores.sort((a, b) => a.position - b.position || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+  }
+
+  storesNamed(name: string): Store[] {
+    return this.storesByName.get(storeKey(name)) ?? [];
   }
 
   store(id: string | null): Store | undefined {
@@ -61,8 +71,35 @@ export class OutlineState {
     return this.shares.find((share) => share.notebookId === notebookId && share.storeId === storeId);
   }
 
-  /** Whether anyone else may see what is put here. A store yet to be made counts as its notebook. */
-  isShared({ notebookId, storeId = null }: { notebookId: string; storeId?: string | null }): boolean {
-    return this.shares.some((share) => share.notebookId === notebookId && [null, storeId].includes(share.storeId));
+  /** The shares through which others may see what is put here. A store yet to be made counts as its notebook. */
+  sharesOver({ notebookId, storeId = null }: Somewhere): Share[] {
+    return this.shares.filter((share) => share.notebookId === notebookId && [null, storeId].includes(share.storeId));
+  }
+
+  isShared(place: Somewhere): boolean {
+    return this.sharesOver(place).length > 0;
+  }
+
+  /** The same for two places only if the same people may see them. */
+  audienceKey(place: Somewhere): string {
+    return this.sharesOver(place)
+      .map(({ id }) => id)
+      .sort()
+      .join();
+  }
+
+  private get storesByName(): Map<string, Store[]> {
+    const byName = new Map<string, Store[]>();
+    for (const store of this.stores) {
+      const key = storeKey(store.name);
+      byName.set(key, [...(byName.get(key) ?? []), store]);
+    }
+    return byName;
+  }
+
+  /** A notebook that the server refuses reads as a copy, until the server takes it again. */
+  private isReadOnly({ id, kind }: Notebook): boolean {
+    const isRefused = this.shares.every(({ notebookId, condition }) => notebookId !== id || condition === 'refused');
+    return kind === 'copy' || (kind === 'joined' && isRefused);
   }
 }

@@ -1,113 +1,130 @@
 import { makeAutoObservable, observable, reaction, runInAction } from 'mobx';
 import { TIMING } from '../consts/timing';
-import { destinationKey, namesStore } from '../core/model/destination';
-import type { Destination, NewItem, Replica } from '../core/replica';
+import type { Replica } from '../core/replica';
+import { t } from '../translations';
 import type { AisleMemory } from './aisle-memory';
-import { EMPTY_BATCH, type Batch, type IntakeState } from './intake';
-import { ItemForm } from './item-form';
+import { changesList, EMPTY_BATCH, hasQuestion, joinBatches, type Addition, type Batch } from './batch';
+import type { BatchWriter } from './batch-writer';
+import { ChipEditor } from './chip-editor';
+import type { Correction } from './corrections';
+import type { DestinationsState } from './destinations';
+import type { ItemForm } from './item-form';
 import type { NoticesState } from './notices';
 
 const HEARD_MEMO = 'heard';
+/** How many chips can be read in `TIMING.review`. */
+const CHIPS_AT_A_GLANCE = 6;
 
 /** The strip of chips between hearing a list and saving it. */
 export class ReviewState {
   batch: Batch;
+  editor: ChipEditor | null = null;
+  /** Set while the strip is going to commit by itself. */
+  countdown: { ms: number } | null = null;
   /** The person said these, so they are kept on disk in case the app ends first. A link's items are not. */
   private wasHeard: boolean;
-  /** The strip will commit by itself. */
-  isCountingDown = false;
-  form: ItemForm | null = null;
+  private isOutOfSight = false;
   private timer: ReturnType<typeof setTimeout> | undefined = undefined;
 
   constructor(
     replica: Replica,
-    private readonly intake: IntakeState,
+    private readonly writer: BatchWriter,
+    private readonly destinations: DestinationsState,
     private readonly aisles: AisleMemory,
     private readonly notices: NoticesState,
   ) {
-    this.batch = (replica.memo(HEARD_MEMO) ?? EMPTY_BATCH) as Batch;
-    this.wasHeard = this.batch.items.length > 0;
+    this.batch = { ...EMPTY_BATCH, ...(replica.memo(HEARD_MEMO) as Partial<Batch> | null) };
+    this.wasHeard = changesList(this.batch);
     makeAutoObservable<this, 'timer'>(
       this,
-      { batch: observable.ref, form: observable.ref, timer: false },
+      { batch: observable.ref, editor: observable.ref, countdown: observable.ref, timer: false },
       { autoBind: true },
     );
     // If this fails, so does the commit, which says so.
     const keep = (batch: Batch | null): Promise<void> => replica.saveMemo(HEARD_MEMO, batch).catch(() => {});
-    reaction(() => (this.wasHeard ? this.batch : null), keep);
+    reaction(() => (this.wasHeard ? this.edited : null), keep);
   }
 
   get isOpen(): boolean {
-    return this.batch.items.length > 0;
+    return changesList(this.batch) || hasQuestion(this.batch) || this.batch.skipped.length > 0;
   }
 
-  /** The one store that was named, when other items could follow it there. */
-  get soleStore(): Destination | null {
-    const named = this.batch.items.map(({ destination }) => destination).filter(namesStore);
-    const isSole = new Set(named.map(destinationKey)).size === 1 && named.length < this.batch.items.length;
-    return isSole ? named[0]! : null;
+  get isCountingDown(): boolean {
+    return this.countdown !== null;
   }
 
-  /** Shows what was said, to be added unless the person steps in. */
-  hear(batch: Batch): void {
-    this.offer(batch);
-    this.wasHeard = true;
-    this.countDown();
+  get form(): ItemForm | null {
+    return this.editor?.form ?? null;
+  }
+
+  /** Shows what was said, to be saved unless the person steps in. False if there was nothing to show or to answer. */
+  hear(batch: Batch): boolean {
+    if (changesList(batch) || hasQuestion(batch)) {
+      this.offer(batch);
+      this.wasHeard = true;
+      this.countDown();
+    } else if (batch.removals.length > 0) void this.notices.attempt(this.writer.save(batch));
+    else if (batch.isOtherRequest) this.notices.warn(t('add.whatToSay'));
+    else return false;
+    return true;
   }
 
   /** Shows items that wait for a tap. Chips that could not be saved are still here, and stay ahead of the new ones. */
   offer(batch: Batch): void {
-    const { items, leftOut, clipped } = this.batch;
     this.pause();
-    this.batch = {
-      items: [...items, ...batch.items],
-      leftOut: `${leftOut}\n${batch.leftOut}`.trim(),
-      clipped: [...clipped, ...batch.clipped],
-    };
+    this.batch = joinBatches(this.batch, batch);
   }
 
   pause(): void {
     clearTimeout(this.timer);
-    this.isCountingDown = false;
+    this.countdown = null;
   }
 
-  edit(item: NewItem): void {
+  /** Nothing is added unseen: the strip waits while some of it is scrolled away. */
+  setOutOfSight(isOutOfSight: boolean): void {
+    this.isOutOfSight = isOutOfSight;
+    if (isOutOfSight) this.pause();
+  }
+
+  /** The countdown starts again, so that the correction is the only tap needed. */
+  correct({ apply, remember }: Correction): void {
+    remember?.();
+    this.batch = apply(this.batch);
+    this.editor = null;
+    this.countDown();
+  }
+
+  edit(item: Addition): void {
     this.pause();
-    if (this.form?.original !== item && this.saveEdit()) this.form = new ItemForm(item, this.aisles);
+    this.editor = new ChipEditor(item, this.aisles, this.destinations);
   }
 
-  /** Returns whether no chip is left open. */
-  saveEdit(): boolean {
-    const { form } = this;
-    if (!form?.isValid) return !form;
-    const edited = { ...form.details, destination: form.destination };
-    this.setItems(this.batch.items.map((item) => (item === form.original ? edited : item)));
-    void this.notices.attempt(form.rememberAisle());
-    return true;
+  saveEdit(): void {
+    if (!this.editor?.isValid) return;
+    void this.notices.attempt(this.editor.form.rememberAisle());
+    this.batch = this.edited;
+    this.editor = null;
   }
 
   cancelEdit(): void {
-    this.form = null;
+    this.editor = null;
   }
 
-  removeEdited(): void {
-    this.setItems(this.batch.items.filter((item) => item !== this.form?.original));
+  /** Takes a chip out: an item is not added, and a struck line stays on its list. */
+  drop(chip: Batch['items' | 'removals'][number]): void {
+    const { items, removals } = this.batch;
+    const without = <Chip>(chips: readonly Chip[]): Chip[] => chips.filter((other) => other !== chip);
+    this.batch = { ...this.batch, items: without(items), removals: without(removals) };
+    this.editor = null;
     if (!this.isOpen) this.cancel();
   }
 
-  sendAllTo(destination: Destination): void {
-    if (!this.saveEdit()) return;
-    this.setItems(this.batch.items.map((item) => ({ ...item, destination })));
-    if (this.isCountingDown) this.countDown();
-  }
-
-  /** A chip whose edit is not valid is saved as it was heard. */
   async commit(): Promise<void> {
     if (!this.isOpen) return;
     this.saveEdit();
     const { batch, wasHeard } = this;
     // The items reach the disk before the strip's own copy leaves it.
-    const saving = this.notices.attempt(this.intake.add(batch));
+    const saving = this.notices.attempt(this.writer.save(batch));
     this.cancel();
     if (await saving) return;
     runInAction(() => {
@@ -120,17 +137,22 @@ export class ReviewState {
     this.pause();
     this.batch = EMPTY_BATCH;
     this.wasHeard = false;
-    this.form = null;
+    this.isOutOfSight = false;
+    this.editor = null;
+  }
+
+  /** The batch with what is being typed into a chip, which a restart must not lose. */
+  private get edited(): Batch {
+    return this.editor?.applyTo(this.batch) ?? this.batch;
   }
 
   private countDown(): void {
     this.pause();
-    this.isCountingDown = true;
-    this.timer = setTimeout(() => void this.commit(), TIMING.review);
-  }
-
-  private setItems(items: readonly NewItem[]): void {
-    this.batch = { ...this.batch, items };
-    this.form = null;
+    if (!this.wasHeard || this.isOutOfSight || hasQuestion(this.batch)) return;
+    const { items, removals } = this.batch;
+    const glances = Math.max(1, (items.length + removals.length) / CHIPS_AT_A_GLANCE);
+    const ms = TIMING.review * (glances + Number(items.some(({ isDoubted }) => isDoubted)));
+    this.countdown = { ms };
+    this.timer = setTimeout(() => void this.commit(), ms);
   }
 }

@@ -1,10 +1,10 @@
-import { makeObservable, observable, runInAction } from 'mobx';
-import { placeOf } from '../core/model/line';
+import { observable, runInAction } from 'mobx';
+import { placeKey, placeOf } from '../core/model/line';
 import type { Member, Place, Share } from '../core/model/types';
 import type { Replica } from '../core/replica';
 import { t } from '../translations';
 import type { DialogsState } from './dialogs';
-import type { LabelsState } from './labels';
+import { peopleIn, type LabelsState } from './labels';
 import type { ListsState } from './lists';
 import { explain, type NoticesState } from './notices';
 import type { OutlineState } from './outline';
@@ -12,15 +12,12 @@ import type { PagesState } from './pages';
 import type { SettingsState } from './settings';
 import type { TextField } from './text-field';
 
-function namesOnlyIn(members: readonly Member[], others: readonly Member[]): string {
-  const extra = members.filter(({ id, isMe }) => !isMe && !others.some((other) => other.id === id));
-  return extra.map(({ name }) => name).join(', ');
-}
+const isUnused = ({ members }: Share): boolean => members.every(({ isMe }) => isMe);
 
-/** Starting and ending shares, and what is left of ended ones. */
+/** Starting and ending shares, and saying who sees what. */
 export class SharingState {
-  /** Set while a share is being made, and after that has failed. */
-  creation: { error: string | null } | null = null;
+  /** By place: null while its share is being made, and the reason after that has failed. */
+  private readonly attempts = observable.map<string, string | null>();
 
   constructor(
     private readonly replica: Replica,
@@ -32,9 +29,7 @@ export class SharingState {
     private readonly settings: SettingsState,
     private readonly dialogs: DialogsState,
     private readonly notices: NoticesState,
-  ) {
-    makeObservable(this, { creation: observable.ref });
-  }
+  ) {}
 
   /** What Share means on the page that shows. A joined notebook comes before one's own, which takes a second tap. */
   get showingTarget(): Place {
@@ -48,12 +43,25 @@ export class SharingState {
     return { notebookId, storeId: isInJoinedNotebook ? null : store.id };
   }
 
-  /** The other people who see the page that shows. */
-  get company(): Member[] {
-    const { notebookId, storeId } = this.showingTarget;
-    const shares = [storeId, null].map((scope) => this.outline.shareOf({ notebookId, storeId: scope }));
-    const others = shares.flatMap((share) => share?.members ?? []).filter(({ isMe }) => !isMe);
-    return [...new Map(others.map((member) => [member.id, member])).values()];
+  /** The shares that cover any part of the page that shows. */
+  get showingShares(): Share[] {
+    const { outline } = this;
+    const store = outline.store(this.pages.showingStoreId);
+    if (store) return outline.sharesOver(placeOf(store));
+    return outline.shares.filter(({ notebookId }) => !outline.copies.some(({ id }) => id === notebookId));
+  }
+
+  /** Who else sees the page that shows. On All, one sentence for each part that has a share of its own. */
+  get audience(): string[] {
+    const { outline, labels, showingShares: shares } = this;
+    if (shares.length === 0) return outline.shares.length > 0 ? [t('audience.private')] : [];
+    const isWhole =
+      this.pages.showingStoreId || (shares.length === 1 && shares[0]!.storeId === null && !labels.isMixed);
+    if (isWhole) return [t('audience.page', { people: peopleIn(shares) })];
+    return shares.map((share) => {
+      const place = share.storeId ? labels.name(share) : labels.notebook(share.notebookId);
+      return t('audience.part', { place, people: peopleIn([share]) });
+    });
   }
 
   /** The person's own tabs that nobody else sees, All among them if it has items of its own. */
@@ -65,49 +73,45 @@ export class SharingState {
     return places.filter((place) => !this.outline.isShared(place)).map((place) => this.labels.name(place));
   }
 
+  /** Set while the place's share is being made, and after that has failed. */
+  creation(place: Place): { error: string | null } | null {
+    const error = this.attempts.get(placeKey(place));
+    return error === undefined ? null : { error };
+  }
+
   /** Makes the share of one's own place, if there is none. Only a tap may call this, since it uploads the list. */
   async ensure(place: Place): Promise<void> {
-    const reach = (creation: SharingState['creation']): void => void runInAction(() => (this.creation = creation));
-    if (!this.server || place.notebookId !== this.outline.ownId || this.outline.shareOf(place)) return reach(null);
-    reach({ error: null });
+    const key = placeKey(place);
+    if (!this.server || place.notebookId !== this.outline.ownId || this.outline.shareOf(place)) return;
+    if (this.attempts.get(key) === null) return;
+    runInAction(() => this.attempts.set(key, null));
     try {
       await this.replica.share(place.storeId, this.settings.current.memberName);
-      reach(null);
+      runInAction(() => this.attempts.delete(key));
     } catch (error) {
-      reach({ error: explain(error) });
+      runInAction(() => this.attempts.set(key, explain(error)));
     }
   }
 
-  /** Other people who see some or all of this share's items through another share. */
-  private overlaps(share: Share): { share: Share; people: Member[] }[] {
-    const crossing = this.outline.shares.filter(
-      (other) =>
-        other.id !== share.id &&
-        other.notebookId === share.notebookId &&
-        (other.storeId === null || share.storeId === null),
-    );
-    const overlaps = crossing.map((other) => ({ share: other, people: other.members.filter(({ isMe }) => !isMe) }));
-    return overlaps.filter(({ people }) => people.length > 0);
-  }
-
-  /** One sentence for each of them. */
-  describeOverlaps(share: Share): string[] {
-    return this.overlaps(share).map((overlap) => {
-      const people = overlap.people.map(({ name }) => name).join(', ');
-      const store = this.outline.store(overlap.share.storeId);
-      return store ? t('share.alsoStore', { people, store: store.name }) : t('share.alsoNotebook', { people });
+  askToShareAfresh(shares: readonly Share[]): void {
+    const run = async (): Promise<void> => {
+      for (const { id } of shares) await this.replica.shareAfresh(id);
+    };
+    this.dialogs.confirm(t('share.afreshTitle'), t('share.afreshEffect'), {
+      label: t('share.afresh'),
+      danger: false,
+      run,
     });
   }
 
-  /** Says who has joined or left, given the shares as they are about to be. */
-  announceMembers(next: readonly Share[]): void {
-    for (const share of next) {
-      const before = this.outline.shares.find(({ id }) => id === share.id)?.members ?? share.members;
-      const place = this.nameOf(share);
-      const [joined, left] = [namesOnlyIn(share.members, before), namesOnlyIn(before, share.members)];
-      if (joined) this.notices.show({ text: t('share.joined', { people: joined, place }) });
-      else if (left) this.notices.show({ text: t('share.left', { people: left, place }) });
-    }
+  /** One sentence for each other share through which some of this one's items are seen. */
+  describeOverlaps(share: Share): string[] {
+    return this.overlaps(share).map((other) => {
+      const store = this.outline.store(other.storeId)?.name;
+      if (isUnused(other)) return store ? t('share.alsoStoreLink', { store }) : t('share.alsoNotebookLink');
+      const people = peopleIn([other]);
+      return store ? t('share.alsoStore', { people, store }) : t('share.alsoNotebook', { people });
+    });
   }
 
   async rename(field: TextField): Promise<void> {
@@ -121,42 +125,43 @@ export class SharingState {
     return this.notices.attempt(this.replica.setIntake(notebookId));
   }
 
-  /** Says what stopping or leaving will do, and then does it. */
-  askToEnd(share: Share): void {
-    const name = this.nameOf(share);
-    const run = (): Promise<boolean> => this.notices.attempt(this.end(share));
-    if (share.role === 'member') {
-      return this.dialogs.confirm(t('share.leaveTitle', { name }), t('share.leaveEffect'), {
-        label: t('share.leave'),
-        run,
-      });
-    }
-    const message = [t('share.stopEffect'), ...this.describeOverlaps(share)].join(' ');
-    this.dialogs.confirm(t('share.stopTitle', { name }), message, { label: t('share.stop'), run });
-  }
-
-  /** Rejects if the server cannot be reached. */
-  end({ id, role }: Share): Promise<void> {
-    return role === 'owner' ? this.replica.stopSharing(id) : this.replica.leave(id);
-  }
-
-  adoptCopy(notebookId: string): void {
-    const run = async (): Promise<void> => {
-      if (await this.notices.attempt(this.replica.adoptCopy(notebookId)))
-        this.notices.show({ text: t('copy.adopted') });
+  /** Opening a store's share sheet makes its link, so unused ones go with the notebook's unless the owner keeps them. */
+  askToStop(share: Share): void {
+    const unused = share.storeId === null ? this.overlaps(share).filter(isUnused) : [];
+    const stores = unused.map((other) => this.labels.share(other)).join(', ');
+    const run = async (withUnused: boolean): Promise<void> => {
+      for (const { id } of withUnused ? [...unused, share] : [share]) {
+        if (this.outline.shares.some((held) => held.id === id)) await this.replica.stopSharing(id);
+      }
     };
-    if (!this.outline.shares.some((share) => share.notebookId === this.outline.ownId)) return void run();
-    this.dialogs.confirm(t('copy.adopt'), t('copy.adoptShared'), { label: t('copy.adopt'), danger: false, run });
+    this.dialogs.confirm(
+      t('share.stopTitle', { name: this.labels.share(share) }),
+      [t('share.stopEffect'), ...this.describeOverlaps(share)].join(' '),
+      { label: t('share.stop'), run },
+      stores ? { label: t('share.stopUnused', { stores }), isChecked: true } : undefined,
+    );
   }
 
-  askToDiscardCopy(notebookId: string): void {
-    const title = t('store.deleteTitle', { name: this.labels.copy(notebookId) });
-    const run = (): Promise<boolean> => this.notices.attempt(this.replica.discardCopy(notebookId));
-    this.dialogs.confirm(title, t('copy.discardEffect'), { label: t('common.delete'), run });
+  askToLeave(share: Share): void {
+    this.dialogs.confirm(
+      t('share.leaveTitle', { name: this.labels.share(share) }),
+      t('share.leaveEffect'),
+      { label: t('share.leave'), run: (keepCopy) => this.replica.leave(share.id, { keepCopy }) },
+      { label: t('share.keepCopy'), isChecked: !!this.outline.notebook(share.notebookId)?.broughtOwn },
+    );
   }
 
-  private nameOf({ notebookId, storeId }: Share): string {
-    if (storeId === null && notebookId === this.outline.ownId) return t('share.yourNotebook');
-    return this.outline.store(storeId)?.name ?? this.labels.notebook(notebookId);
+  askToRemove(share: Share, { id, name }: Member): void {
+    const others = this.overlaps(share).filter(({ members }) => members.some((member) => member.id === id));
+    const places = others.map((other) => this.labels.share(other)).join(', ');
+    const message = `${t('share.removeEffect')} ${places && t('share.removeStillSees', { places })}`.trim();
+    const run = (): Promise<void> => this.replica.removeMember(share.id, id);
+    this.dialogs.confirm(t('share.removeTitle', { name }), message, { label: t('share.removeConfirm'), run });
+  }
+
+  private overlaps({ id, notebookId, storeId }: Share): Share[] {
+    return this.outline.shares.filter(
+      (other) => other.id !== id && other.notebookId === notebookId && (other.storeId === null || storeId === null),
+    );
   }
 }

@@ -5,10 +5,12 @@ import { moved } from '../core/model/moved';
 import type { Store } from '../core/model/types';
 import { Problem, type Replica } from '../core/replica';
 import { t } from '../translations';
+import type { DestinationsState } from './destinations';
 import type { DialogChoice, DialogsState, StoreNameRequest } from './dialogs';
 import type { NoticesState } from './notices';
 import type { OutlineState } from './outline';
 import type { PagesState } from './pages';
+import type { SameNameStores } from './same-name-stores';
 import type { SharingState } from './sharing';
 
 /** Making, renaming, ordering and deleting stores. */
@@ -17,6 +19,8 @@ export class StoresState {
     private readonly replica: Replica,
     private readonly outline: OutlineState,
     private readonly pages: PagesState,
+    private readonly destinations: DestinationsState,
+    private readonly sameName: SameNameStores,
     private readonly sharing: SharingState,
     private readonly dialogs: DialogsState,
     private readonly notices: NoticesState,
@@ -24,15 +28,19 @@ export class StoresState {
 
   askForNew(): void {
     const save = async (name: string): Promise<void> =>
-      this.pages.show(await this.replica.addStore(this.outline.intakeId, name));
+      this.pages.show(
+        await this.replica.addStore(this.destinations.storeless(this.destinations.page).notebookId, name),
+      );
     this.askForName({ title: t('store.new'), submitLabel: t('store.add'), initial: '', save });
   }
 
   openMenu(store: Store, editOrder: () => void): void {
+    const merge = this.sameName.mergeFor(store.id);
     const choices = [
       { label: t('store.rename'), run: () => this.askToRename(store) },
       { label: t('store.order'), run: editOrder },
       ...this.moves(store),
+      ...(merge ? [{ label: t('merge.offer', { name: store.name }), run: () => this.sameName.askToMerge(merge) }] : []),
       ...this.removal(store),
     ];
     this.dialogs.open({ kind: 'choices', title: store.name, choices });
@@ -80,7 +88,7 @@ export class StoresState {
     if (share?.role !== 'member')
       return [{ label: t('store.delete'), danger: true, run: () => this.askToDelete(store) }];
     if (this.outline.holdsWhole(store.notebookId)) return [];
-    return [{ label: t('share.leave'), danger: true, run: () => this.sharing.askToEnd(share) }];
+    return [{ label: t('share.leave'), danger: true, run: () => this.sharing.askToLeave(share) }];
   }
 
   private askToDelete(store: Store): void {

@@ -22,10 +22,10 @@ const STATUS = { starting: 'starting', listening: 'listening', tail: 'finishing'
 const Hearing = observer(function Hearing({ phase }: { phase: keyof typeof STATUS }) {
   const { t } = useTranslation();
   const { capture } = useAppState();
-  const { items, leftOut } = capture.forming;
+  const { items, removals, leftOut } = capture.forming;
   return (
     <>
-      <Chips items={items} />
+      <Chips items={items} removals={removals} />
       {leftOut !== '' && <Banner text={t('add.overLimit', LIMITS)} />}
       <LevelMeter />
       <View>
@@ -50,23 +50,33 @@ export const CaptureOverlay = observer(function CaptureOverlay({ onType }: { onT
   return (
     <AboveKeyboard style={styles.veil}>
       <Column>
-        <Button label={t('common.cancel')} look="onDark" bulk="small" onPress={capture.cancel} style={styles.cancel} />
-        <ScrollView
-          ref={scroller}
-          keyboardShouldPersistTaps="handled"
-          onContentSizeChange={() => phase !== 'idle' && scroller.current?.scrollToEnd({ animated: false })}
-          onScrollBeginDrag={review.pause}
-          style={!review.form && styles.aboveBag}
-          contentContainerStyle={styles.content}
-        >
-          {transcript !== '' && (
-            <View style={styles.transcript}>
-              <Handwriting>{transcript}</Handwriting>
-            </View>
-          )}
-          {phase !== 'idle' && <Hearing phase={phase} />}
-          {phase === 'idle' && (blocker ? <BlockedCard blocker={blocker} onType={onType} /> : <ReviewStrip />)}
-        </ScrollView>
+        {!review.form && (
+          <Button
+            label={t('common.cancel')}
+            look="onDark"
+            bulk="small"
+            onPress={capture.cancel}
+            style={styles.cancel}
+          />
+        )}
+        {phase === 'idle' && !blocker ? (
+          <ReviewStrip transcript={transcript} />
+        ) : (
+          <ScrollView
+            ref={scroller}
+            onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+            style={styles.aboveBag}
+            contentContainerStyle={styles.content}
+          >
+            {transcript !== '' && (
+              <View style={styles.transcript}>
+                <Handwriting>{transcript}</Handwriting>
+              </View>
+            )}
+            {phase !== 'idle' && <Hearing phase={phase} />}
+            {blocker && <BlockedCard blocker={blocker} onType={onType} />}
+          </ScrollView>
+        )}
       </Column>
     </AboveKeyboard>
   );

@@ -23,10 +23,11 @@ export const ShareScreen = observer(function ShareScreen({
   const share = outline.shareOf(place);
   const store = outline.store(place.storeId);
   const isOwn = place.notebookId === outline.ownId;
-  const error = sharing.creation?.error;
+  const creation = sharing.creation(place);
+  const error = creation?.error;
 
   // The sheet closes when its share ends, whoever ended it, and when a browser's Forward button returns to it after.
-  const isOver = !share && !sharing.creation && sharing.server !== null;
+  const isOver = !share && !creation && sharing.server !== null;
   useEffect(() => void (isOver && navigation.goBack()), [isOver, navigation]);
 
   const tabs = [t('place.all'), ...outline.storesOf(place.notebookId).map(({ name }) => name)].join(', ');
@@ -51,13 +52,20 @@ export const ShareScreen = observer(function ShareScreen({
           {sharing.describeOverlaps(share).map((text) => (
             <Banner key={text} text={text} />
           ))}
-          <InviteLink link={share.inviteLink} />
-          <Members members={share.members} />
+          {share.condition !== 'in-force' && (
+            <Banner text={t(`share.${share.condition}`, { name: labels.share(share) })} />
+          )}
+          {share.inviteLink ? (
+            <InviteLink key={share.inviteLink} link={share.inviteLink} />
+          ) : (
+            <Banner text={t('share.noLink')} />
+          )}
+          <Members share={share} />
           {!store && <NotebookChoices notebookId={place.notebookId} onOpen={open} />}
           <Button
             label={t(isOwn ? 'share.stop' : 'share.leave')}
             look="danger"
-            onPress={() => sharing.askToEnd(share)}
+            onPress={() => (isOwn ? sharing.askToStop(share) : sharing.askToLeave(share))}
           />
         </>
       )}
