@@ -15,7 +15,12 @@ import { routeShares } from './share-routes';
 import { explained } from './startup-error';
 
 /** The routes under /shares, in a scope of their own so that the web app's files are not limited or recompressed. */
-export async function serveApi(app: FastifyInstance, engine: Engine, settings: Settings): Promise<void> {
+export async function serveApi(
+  app: FastifyInstance,
+  engine: Engine,
+  settings: Settings,
+  publicUrl: () => string | null,
+): Promise<void> {
   const repository = createRepository(engine);
   const hub = await explained('Cannot write to the database', () =>
     Hub.open({
@@ -43,6 +48,6 @@ export async function serveApi(app: FastifyInstance, engine: Engine, settings: S
     });
     await limitRates(api, settings);
     recordInstalls(api, engine.db);
-    routeShares(api, hub, settings);
+    routeShares(api, hub, publicUrl);
   });
 }

@@ -2,15 +2,18 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import { LIMITS } from '../core/model/limits';
 import { serveApi } from './api';
+import { serveAppLinks } from './app-links';
 import { openPostgres } from './database/postgres';
 import { openSqlite } from './database/sqlite';
 import { answerError } from './failures';
 import { serveHealth } from './health';
+import { serveHttps } from './lan/https';
 import { logOptions, logRequests } from './log';
 import type { Settings } from './settings';
 import { serveWeb } from './web';
 
-export async function createApp(settings: Settings): Promise<FastifyInstance> {
+/** `publicUrl` gives the address that other people's phones use, if the server knows it. */
+export async function createApp(settings: Settings): Promise<{ app: FastifyInstance; publicUrl(): string | null }> {
   const app = Fastify({
     ...logOptions(settings),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
@@ -23,10 +26,12 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   app.setErrorHandler(answerError);
   logRequests(app);
 
-  const isHttps = settings.publicUrl?.startsWith('https:');
+  const publicUrl = settings.lan ? await serveHttps(app, settings) : () => settings.publicUrl;
+  // Under HSTS a browser offers no way past its warning about a self-signed certificate.
+  const usesHsts = !settings.lan && settings.publicUrl?.startsWith('https:');
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('x-content-type-options', 'nosniff');
-    if (isHttps) reply.header('strict-transport-security', 'max-age=31536000');
+    if (usesHsts) reply.header('strict-transport-security', 'max-age=31536000');
     done();
   });
 
@@ -37,7 +42,8 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   app.addHook('onClose', engine.close);
 
   serveHealth(app, engine);
-  await serveApi(app, engine, settings);
+  serveAppLinks(app, settings);
+  await serveApi(app, engine, settings, publicUrl);
   await serveWeb(app, settings);
-  return app;
+  return { app, publicUrl };
 }

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import type { FastifyInstance } from 'fastify';
 
+import { isEveryInterface, originAt } from './lan/address';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';
 
@@ -29,6 +30,5 @@ export async function listen(app: FastifyInstance, settings: Settings): Promise<
     const reason = explain(error as NodeJS.ErrnoException, settings);
     throw reason ? new StartupError(reason) : error;
   }
-  const name = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
-  return `http://${name.includes(':') ? `[${name}]` : name}:${(app.server.address() as AddressInfo).port}`;
+  return originAt('http', isEveryInterface(host) ? '127.0.0.1' : host, (app.server.address() as AddressInfo).port);
 }

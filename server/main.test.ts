@@ -30,6 +30,10 @@ test('--version and --help', () => {
   expect(run(['--help'])).toMatchObject({ status: 0, stdout: expect.stringContaining('DATABASE_URL') });
 });
 
+test('on loopback, the start-up line says how to reach a phone', () => {
+  expect(server.output()).toMatch(/is at http:\/\/127.0.0.1:\d+\nOnly this machine can open it.* --lan\n/);
+});
+
 test('a wrong option, a wrong setting, a busy port and an unwritable folder each get one line', () => {
   const file = path.join(server.dataDir, 'file');
   writeFileSync(file, '');

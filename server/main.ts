@@ -3,34 +3,40 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { name, version } from '../package.json';
 import { createApp } from './app';
 import { backUpSqlite } from './database/sqlite';
+import { greeting } from './greeting';
 import { listen } from './listen';
 import { readSettings } from './settings';
 import { StartupError } from './startup-error';
 
-const HELP = `Usage: ${name} [--backup FILE | --help | --version]
+const HELP = `Usage: ${name} [--lan | --backup FILE | --help | --version]
 
-Serves the Voice Shopping List web app and its API. With --backup, it copies the SQLite
-database to FILE instead, which is safe while a server is running.
+Serves the Voice Shopping List web app and its API, by default to this machine only.
+
+  --lan          Serves https to the home network too, with a certificate of its own
+  --backup FILE  Copies the SQLite database to FILE, which is safe while a server is running
 
 Settings are environment variables:
 
-  PORT          Port to listen on (8080)
-  HOST          Address to listen on (127.0.0.1)
-  DATA_DIR      Folder for the SQLite database (~/.voice-shopping-list)
-  DATABASE_URL  PostgreSQL address, used instead of SQLite
-  PUBLIC_URL    Address in invite links (the one that the person used)
-  TRUST_PROXY   "loopback", or the addresses of your reverse proxies (none)
-  RATE_LIMIT    Requests a minute from one device (6000)
-  LOG_LEVEL     debug, info, warn, error or silent (info)
-  WEB_DIR       Folder of the web build (the one in this package)`;
+  PORT            Port to listen on (8080)
+  HOST            Address to listen on (127.0.0.1, or 0.0.0.0 with --lan)
+  DATA_DIR        Folder for the SQLite database and the certificate (~/.voice-shopping-list)
+  DATABASE_URL    PostgreSQL address, used instead of SQLite
+  PUBLIC_URL      Address in invite links (the one that --lan prints, or that the person used)
+  TRUST_PROXY     "loopback", or the addresses of your reverse proxies (none)
+  RATE_LIMIT      Requests a minute from one device (6000)
+  STORE_LIMIT_MB  Size at which the database takes nothing new (1000)
+  LOG_LEVEL       debug, info, warn, error or silent (info)
+  WEB_DIR         Folder of the web build (the one in this package)
+  IOS_APP_ID, ANDROID_APP_ID, ANDROID_CERT_SHA256
+                  The phone apps that may open invite links (none)`;
 
 /** How long requests under way get to finish before their connections are cut. */
 const GRACE_MS = 3000;
 
-async function serve(): Promise<void> {
-  const settings = readSettings(process.env);
-  const app = await createApp(settings);
-  const address = await listen(app, settings);
+async function serve({ lan }: { lan: boolean }): Promise<void> {
+  const settings = readSettings(process.env, lan);
+  const { app, publicUrl } = await createApp(settings);
+  const localUrl = await listen(app, settings);
 
   let closing: Promise<void> | undefined;
   const shutDown = (): void => {
@@ -40,8 +46,7 @@ async function serve(): Promise<void> {
   };
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
 
-  const publicNote = settings.publicUrl ? ` (public address: ${settings.publicUrl})` : '';
-  console.log(`Voice Shopping List is at ${address}${publicNote}`);
+  console.log(greeting(settings, localUrl, publicUrl()));
 }
 
 async function backUp(target: string | undefined): Promise<void> {
@@ -54,7 +59,7 @@ async function backUp(target: string | undefined): Promise<void> {
 async function run([option, value]: string[]): Promise<void> {
   // Lists are for this user's eyes only, in the database and in its backups.
   process.umask(0o077);
-  if (option === undefined) return serve();
+  if (option === undefined || option === '--lan') return serve({ lan: option === '--lan' });
   if (option === '--backup') return backUp(value);
   if (option === '--help' || option === '-h') return console.log(HELP);
   if (option === '--version' || option === '-v') return console.log(version);

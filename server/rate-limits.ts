@@ -2,6 +2,7 @@ import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../core/wire/errors';
+import { isLoopback } from './lan/address';
 import type { Settings } from './settings';
 
 const MINUTE = 60_000;
@@ -11,8 +12,8 @@ const DEVICES_AN_ADDRESS = 5;
 const REQUESTS_A_GRANT = 100;
 
 /** Either the host's own programs, or a proxy that TRUST_PROXY does not name and that stands for everybody. */
-function isLoopback({ ip }: FastifyRequest): boolean {
-  return ip === '::1' || /^(::ffff:)?127\./.test(ip);
+function isLocal({ ip }: FastifyRequest): boolean {
+  return isLoopback(ip);
 }
 
 /** Limits each token, and since anyone can make up tokens, each address too. Each process counts for itself. */
@@ -23,10 +24,10 @@ export async function limitRates(api: FastifyInstance, { rateLimit }: Settings):
       max: rateLimit,
       keyGenerator: ({ headers, ip }) => headers.authorization?.slice(0, 80) ?? ip,
     }),
-    api.createRateLimit({ max: rateLimit * DEVICES_AN_ADDRESS, allowList: isLoopback }),
+    api.createRateLimit({ max: rateLimit * DEVICES_AN_ADDRESS, allowList: isLocal }),
     api.createRateLimit({
       max: Math.ceil(rateLimit / REQUESTS_A_GRANT),
-      allowList: (request) => isLoopback(request) || !/^\/shares(\/:id\/accept)?$/.test(request.routeOptions.url ?? ''),
+      allowList: (request) => isLocal(request) || !/^\/shares(\/:id\/accept)?$/.test(request.routeOptions.url ?? ''),
     }),
   ];
 

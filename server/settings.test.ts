@@ -8,6 +8,11 @@ test('defaults are private: loopback, no proxy trusted, data outside the package
   expect(path.basename(settings.dataDir)).toBe('.voice-shopping-list');
 });
 
+test('--lan listens on every interface, and refuses to name a plain http address in invites', () => {
+  expect(readSettings({}, true).host).toBe('0.0.0.0');
+  expect(() => readSettings({ PUBLIC_URL: 'http://kitchen.local:8080' }, true)).toThrow(/^PUBLIC_URL must be an https/);
+});
+
 test('reads values as people write them', () => {
   const settings = readSettings({
     PORT: ' 3000\r',
@@ -41,6 +46,9 @@ test.each([
   ['TRUST_PROXY', '10.0.0.0/33'],
   ['RATE_LIMIT', '0'],
   ['LOG_LEVEL', 'loud'],
+  ['IOS_APP_ID', 'org.example.lists'],
+  ['ANDROID_APP_ID', 'org.example.lists'],
+  ['ANDROID_CERT_SHA256', 'AB:CD'],
 ])('refuses %s=%s by name, without repeating a password', (name, value) => {
   const read = () => readSettings({ [name]: value });
   expect(read).toThrow(new RegExp(`^${name} must be [^\\n]+$`));

@@ -4,7 +4,7 @@ import type { Hub, HubRequest } from '../core/hub/hub';
 import { replyText } from '../core/hub/reply';
 import { ApiError } from '../core/wire/errors';
 import { readToken } from '../core/wire/requests';
-import { bareOrigin, type Settings } from './settings';
+import { bareOrigin } from './settings';
 
 function tokenOf(request: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -51,7 +51,7 @@ function pollSignals(api: FastifyInstance): (reply: FastifyReply) => AbortSignal
   };
 }
 
-export function routeShares(api: FastifyInstance, hub: Hub, { publicUrl }: Settings): void {
+export function routeShares(api: FastifyInstance, hub: Hub, publicUrl: () => string | null): void {
   const signalFor = pollSignals(api);
   // The hub parses a body, however it is labelled, once it knows that the caller is a member.
   api.removeAllContentTypeParsers();
@@ -63,8 +63,8 @@ export function routeShares(api: FastifyInstance, hub: Hub, { publicUrl }: Setti
     readToken(tokenOf(request));
   });
 
-  api.get('/shares', (request) => hub.list(forHub(request), publicUrl ?? originOf(request)));
-  api.post('/shares', (request) => hub.create(forHub(request), publicUrl ?? originOf(request)));
+  api.get('/shares', (request) => hub.list(forHub(request), publicUrl() ?? originOf(request)));
+  api.post('/shares', (request) => hub.create(forHub(request), publicUrl() ?? originOf(request)));
   api.post('/shares/:id/accept', (request) => hub.accept(forHub(request)));
   api.get('/shares/:id/changes', (request, reply) => hub.pull(forHub(request), signalFor(reply)));
   api.post('/shares/:id/changes', (request) => hub.push(forHub(request)));

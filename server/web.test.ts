@@ -9,6 +9,7 @@ import { startServer } from './testing/start-server';
 const HASH = '0123456789abcdef0123456789abcdef';
 const PAGE = '<!doctype html><title>list</title>';
 const SCRIPT = `/_expo/static/js/web/index-${HASH}.js`;
+const APP_LINK_FILES = ['/.well-known/apple-app-site-association', '/.well-known/assetlinks.json'];
 const scratch = mkdtempSync(path.join(tmpdir(), 'web-'));
 let server;
 const get = (address, headers = {}) => rawRequest(server.url, address, { headers });
@@ -52,13 +53,39 @@ test('any other address is the app only to a navigation', async () => {
   expect((await rawRequest(server.url, '/settings', { method: 'POST' })).status).toBe(404);
 });
 
-test.each(['/shares/abc/other', '/speech/gone.wasm', '/assets/gone.png', '/_expo/static/gone.js'])(
+test.each(['/shares/abc/other', '/speech/gone.wasm', '/assets/gone.png', '/_expo/static/gone.js', ...APP_LINK_FILES])(
   '%s is a JSON 404, even to a navigation',
   async (address) => {
     const reply = await get(address, { accept: 'text/html' });
     expect([reply.status, JSON.parse(reply.text).error.code]).toEqual([404, 'not-found']);
   },
 );
+
+test('told the ids of the phone apps, it lets them open invites', async () => {
+  const told = await startServer({
+    env: {
+      IOS_APP_ID: 'ABCDE12345.org.example.lists',
+      ANDROID_APP_ID: 'org.example.lists',
+      ANDROID_CERT_SHA256: `${'ab'.repeat(32)}, ${'0F:'.repeat(31)}0F`,
+    },
+  });
+  const replies = await Promise.all(APP_LINK_FILES.map((file) => rawRequest(told.url, file))).finally(told.stop);
+  for (const { headers } of replies) expect(headers['content-type']).toMatch(/^application\/json/);
+  const [apple, android] = replies.map(({ text }) => JSON.parse(text));
+  expect(apple.applinks.details).toEqual([
+    { appIDs: ['ABCDE12345.org.example.lists'], components: [{ '/': '/join/*' }] },
+  ]);
+  expect(android).toEqual([
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: {
+        namespace: 'android_app',
+        package_name: 'org.example.lists',
+        sha256_cert_fingerprints: [`${'AB:'.repeat(31)}AB`, `${'0F:'.repeat(31)}0F`],
+      },
+    },
+  ]);
+});
 
 test('sends the precompressed copy that the browser accepts', async () => {
   const brotli = await get(SCRIPT, { 'accept-encoding': 'br, gzip' });

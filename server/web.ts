@@ -34,7 +34,7 @@ const FILE_HEADERS = {
 
 const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\./;
 const APP_ROUTE = /^\/(join\/[^/]+|capture|add|settings)?\/?$/;
-const NEVER_A_PAGE = /^\/(shares|health|_expo|assets|speech)(\/|$)/;
+const NEVER_A_PAGE = /^\/(shares|health|\.well-known|_expo|assets|speech)(\/|$)/;
 
 function wantsPage(request: FastifyRequest): boolean {
   const [pathname = ''] = request.url.split('?');

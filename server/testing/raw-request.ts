@@ -1,4 +1,5 @@
-import { type IncomingHttpHeaders, request, type RequestOptions } from 'node:http';
+import http, { type IncomingHttpHeaders, type RequestOptions } from 'node:http';
+import https from 'node:https';
 import { brotliDecompressSync } from 'node:zlib';
 
 import type { Http } from '../../core/model/ports';
@@ -17,7 +18,8 @@ export function rawRequest(
   { body, ...options }: RequestOptions & { body?: string | Buffer } = {},
 ): Promise<RawReply> {
   return new Promise((resolve, reject) => {
-    const { hostname, port } = new URL(url);
+    const { protocol, hostname, port } = new URL(url);
+    const { request } = protocol === 'https:' ? https : http;
     const outgoing = request({ hostname, port, path, agent: false, ...options }, (reply) => {
       const chunks: Buffer[] = [];
       reply.on('data', (chunk) => chunks.push(chunk)).on('error', reject);

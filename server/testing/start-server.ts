@@ -6,7 +6,7 @@ import path from 'node:path';
 
 const ROOT = path.resolve(__dirname, '../..');
 const SETTINGS =
-  /^(PORT|HOST|DATA_DIR|WEB_DIR|PUBLIC_URL|DATABASE_URL|TRUST_PROXY|RATE_LIMIT|STORE_LIMIT_MB|LOG_LEVEL)$/;
+  /^(PORT|HOST|DATA_DIR|WEB_DIR|PUBLIC_URL|DATABASE_URL|TRUST_PROXY|RATE_LIMIT|STORE_LIMIT_MB|LOG_LEVEL|(IOS|ANDROID)_\w+)$/;
 
 interface ServerOptions {
   /** Settings. Those of the surrounding environment are never used. */
@@ -61,7 +61,7 @@ export async function startServer({ env = {}, command = serverCommand() }: Serve
       child.stderr.on('data', (text) => (output += text));
       child.stdout.on('data', (text) => {
         output += text;
-        const address = / is at (http:\S+).*\n/.exec(output.slice(from))?.[1];
+        const address = / is at (https?:\S+).*\n/.exec(output.slice(from))?.[1];
         if (address) resolve(address);
       });
       ended.then(([code]) => reject(new Error(`The server exited with ${code}: ${output.slice(from)}`)), reject);
