@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS } from '../core/model/limits';
 import { unpackItem } from '../core/model/packed';
 import { isOpen } from '../core/model/rows';
-import { add, Device, newId, newStore, newToken, secretOf, tick } from './testing/device';
+import { add, newId, newStore, secretOf, tick } from './testing/device';
 import { names, openTarget, TARGETS } from './testing/targets';
 
 jest.setTimeout(25_000);

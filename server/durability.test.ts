@@ -140,7 +140,8 @@ test('a server that cannot write any more says so, still answers pulls, and lose
     };
     await expect(fill()).rejects.toThrow(/^500.*internal/);
     expect(acknowledged.length).toBeGreaterThan(0);
-    for (const _ of [1, 2]) expect((await rawRequest(full.url, '/health')).status).toBe(503);
+    const health = async () => (await rawRequest(full.url, '/health')).status;
+    expect([await health(), await health()]).toEqual([503, 503]);
     expect((await heldIds(owner)).sort()).toEqual(acknowledged.sort());
     expect(full.output()).toMatch(/SQLITE_(FULL|IOERR)/);
     expect(full.output()).not.toContain('surprise');
