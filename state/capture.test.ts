@@ -50,6 +50,49 @@ test('a tap listens hands-free until the speaker falls silent', async () => {
   expect(chips()).toEqual(['milk', 'eggs']);
 });
 
+test('a double tap starts one capture, and another ends it', async () => {
+  const { capture } = app.state;
+  async function doubleTap() {
+    for (const gesture of [capture.press, capture.release, capture.press, capture.release]) {
+      gesture();
+      await pass(80);
+    }
+    await pass(500);
+  }
+  app.recognizer.willHear('milk');
+  await doubleTap();
+  expect(capture).toMatchObject({ phase: 'listening', isHandsFree: true });
+  await doubleTap();
+  expect([capture.phase, chips(), app.recognizer.hints.length]).toEqual(['idle', ['milk'], 1]);
+});
+
+test('a tap and then a hold listens until the release', async () => {
+  const { capture } = app.state;
+  await hold('milk', 80);
+  capture.release();
+  await pass(80);
+  capture.press();
+  await pass(5000);
+  expect(capture).toMatchObject({ phase: 'listening', isHandsFree: false });
+  capture.release();
+  await pass(300);
+  expect(chips()).toEqual(['milk']);
+});
+
+test('pauses and doubts reach the chips', async () => {
+  const doubts = [{ start: 10, end: 15, instead: 'salt', chance: 0.4 }];
+  await speak({ said: 'chocolate sauce', final: { text: 'chocolate sauce', pauses: [10], doubts } });
+  expect(app.state.review.batch.items).toMatchObject([
+    { name: 'chocolate', isDoubted: false },
+    { name: 'sauce', isDoubted: true, otherReadings: [{ name: 'salt' }] },
+  ]);
+});
+
+test('a microphone that another app holds is not taken for silence', async () => {
+  await speak({ said: '', fault: 'interrupted' });
+  expect(app.state.capture.blocker).toBe('interrupted');
+});
+
 test.each(['cuts the touch short', 'swallows the release'])(
   'a permission prompt that %s does not leave the bag stuck',
   async (effect) => {
@@ -89,5 +132,5 @@ test('holding again commits the strip first', async () => {
   await hold('eggs', 0);
   expect(app.saved()).toEqual(['milk']);
   expect(chips()).toEqual([]);
-  expect(app.state.capture.transcript).toBe('eggs');
+  expect(app.state.capture.transcript.text).toBe('eggs');
 });

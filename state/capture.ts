@@ -1,6 +1,6 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, observable } from 'mobx';
 import { TIMING } from '../consts/timing';
-import { plainTranscript } from '../core/speech/transcript';
+import { plainTranscript, type Transcript } from '../core/speech/transcript';
 import type { Presence } from '../services/presence/types';
 import type { Listening, Recognizer, RecognizerFault } from '../services/recognizer/types';
 import { t } from '../translations';
@@ -12,22 +12,26 @@ import { SilenceWatch } from './silence-watch';
 
 /** `tail` is the moment after release in which the last word is still being caught. */
 export type CapturePhase = 'idle' | 'starting' | 'listening' | 'tail' | 'finishing';
-export type Blocker = Exclude<RecognizerFault, 'interrupted'>;
 
 /** Holding the bag: from touch-down to a transcript, which goes to the review strip. */
 export class CaptureState {
   phase: CapturePhase = 'idle';
   isHandsFree = false;
-  transcript = '';
+  transcript = plainTranscript('');
   level = 0;
+  /** How much of the speech model has arrived, while it is being fetched. */
+  downloadPercent: number | null = null;
   /** Why the last capture heard nothing. */
-  blocker: Blocker | null = null;
+  blocker: RecognizerFault | null = null;
 
   private listening: Listening | null = null;
   private silence: SilenceWatch | null = null;
   private tailTimer: ReturnType<typeof setTimeout> | undefined = undefined;
   /** When the press that is holding this capture open began. */
   private pressedAt: number | null = null;
+  private releasedAt = -Infinity;
+  /** The last press ended a hands-free capture. */
+  private wasEndedByTap = false;
   /** The bag was pressed again before the last transcript arrived. */
   private isRestarting = false;
   /** False when the capture began outside the app, where the person could not see which page is open. */
@@ -40,7 +44,7 @@ export class CaptureState {
     private readonly review: ReviewState,
     private readonly notices: NoticesState,
   ) {
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeAutoObservable(this, { transcript: observable.ref }, { autoBind: true });
     presence.onFrontChange((inFront) => inFront || this.leaveApp());
   }
 
@@ -50,7 +54,7 @@ export class CaptureState {
 
   /** The items forming under the live transcript. */
   get forming(): Batch {
-    return this.intake.understandSpeech(plainTranscript(this.transcript), { onPage: this.isOnPage });
+    return this.intake.understandSpeech(this.transcript, { onPage: this.isOnPage });
   }
 
   warmUp(): void {
@@ -58,7 +62,10 @@ export class CaptureState {
   }
 
   press(): void {
-    if (this.isHandsFree) return this.finish();
+    // The second half of a double tap means what the first did.
+    if (Date.now() - this.releasedAt >= TIMING.doubleTap) this.wasEndedByTap = this.isHandsFree;
+    if (this.wasEndedByTap) return this.finish();
+    this.endHandsFree();
     this.pressedAt = Date.now();
     this.isOnPage = true;
     if (this.phase === 'idle') this.begin();
@@ -68,6 +75,7 @@ export class CaptureState {
 
   /** A tap, or a touch that a permission prompt cut short, carries on hands-free. */
   release(): void {
+    this.releasedAt = Date.now();
     if (this.pressedAt === null) return;
     const isTap = Date.now() - this.pressedAt < TIMING.tap;
     this.pressedAt = null;
@@ -92,7 +100,7 @@ export class CaptureState {
     this.listening?.cancel();
     this.isRestarting = false;
     this.reset();
-    this.transcript = '';
+    this.transcript = plainTranscript('');
     this.blocker = null;
     this.review.cancel();
   }
@@ -105,11 +113,17 @@ export class CaptureState {
   private begin(): void {
     void this.review.commit();
     this.phase = 'starting';
-    this.transcript = '';
+    this.transcript = plainTranscript('');
     this.blocker = null;
     if (this.pressedAt === null) this.goHandsFree();
-    const { onListening, onLevel, onPartial, onFinal } = this;
-    this.listening = this.recognizer.listen(this.intake.hints, { onListening, onLevel, onPartial, onFinal });
+    const { onListening, onDownload, onLevel, onPartial, onFinal } = this;
+    this.listening = this.recognizer.listen(this.intake.hints, {
+      onListening,
+      onDownload,
+      onLevel,
+      onPartial,
+      onFinal,
+    });
   }
 
   private onListening(): void {
@@ -119,24 +133,29 @@ export class CaptureState {
     if (this.pressedAt === null || Date.now() - this.pressedAt > TIMING.prompt) this.goHandsFree();
   }
 
+  private onDownload(progress: number | null): void {
+    this.downloadPercent = progress && Math.floor(100 * progress);
+  }
+
   private onLevel(level: number): void {
     this.level = level;
     this.silence?.heardLevel(level);
   }
 
-  private onPartial(transcript: string): void {
-    if (transcript !== this.transcript) this.silence?.heardWords();
+  private onPartial(transcript: Transcript): void {
+    if (transcript.text !== this.transcript.text) this.silence?.heardWords();
     this.transcript = transcript;
   }
 
-  private onFinal(transcript: string, fault: RecognizerFault | null): void {
+  private onFinal(transcript: Transcript, fault: RecognizerFault | null): void {
     const { isRestarting, pressedAt } = this;
     this.isRestarting = false;
     this.reset();
     this.transcript = transcript;
     if (!this.review.hear(this.forming)) {
-      if (fault && fault !== 'interrupted') this.blocker = fault;
-      else this.notices.show({ text: t(transcript ? 'capture.noItems' : 'capture.silence'), quote: transcript });
+      if (fault) this.blocker = fault;
+      else
+        this.notices.show({ text: t(transcript.text ? 'capture.noItems' : 'capture.silence'), quote: transcript.text });
     }
 
     // Timers stop in the background, so the strip cannot wait there.
@@ -148,7 +167,7 @@ export class CaptureState {
 
   private goHandsFree(): void {
     this.isHandsFree = true;
-    if (this.phase === 'listening') this.silence ??= new SilenceWatch(this.transcript !== '', this.finish);
+    if (this.phase === 'listening') this.silence ??= new SilenceWatch(this.transcript.text !== '', this.finish);
   }
 
   private resume(): void {
@@ -189,6 +208,7 @@ export class CaptureState {
     clearTimeout(this.tailTimer);
     this.endHandsFree();
     this.listening = null;
+    this.downloadPercent = null;
     this.phase = 'idle';
     this.level = 0;
   }

@@ -13,7 +13,7 @@ import { Chips } from '../item/chips';
 import { AboveKeyboard } from '../layout/above-keyboard';
 import { Banner } from '../layout/banner';
 import { Column } from '../layout/column';
-import { BlockedCard } from './blocked-card';
+import { BlockedCard, DownloadCard } from './blocked-card';
 import { LevelMeter } from './level-meter';
 import { ReviewStrip } from './review-strip';
 
@@ -44,9 +44,13 @@ const Hearing = observer(function Hearing({ phase }: { phase: keyof typeof STATU
 export const CaptureOverlay = observer(function CaptureOverlay({ onType }: { onType(): void }) {
   const { t } = useTranslation();
   const { capture, review } = useAppState();
-  const { phase, transcript, blocker } = capture;
+  const { phase, transcript, blocker, downloadPercent } = capture;
   const scroller = useRef<ScrollViewInstance>(null);
   useEscape(capture.cancel);
+  const typeInstead = (): void => {
+    capture.cancel();
+    onType();
+  };
   return (
     <AboveKeyboard style={styles.veil}>
       <Column>
@@ -60,7 +64,7 @@ export const CaptureOverlay = observer(function CaptureOverlay({ onType }: { onT
           />
         )}
         {phase === 'idle' && !blocker ? (
-          <ReviewStrip transcript={transcript} />
+          <ReviewStrip transcript={transcript.text} />
         ) : (
           <ScrollView
             ref={scroller}
@@ -68,13 +72,14 @@ export const CaptureOverlay = observer(function CaptureOverlay({ onType }: { onT
             style={styles.aboveBag}
             contentContainerStyle={styles.content}
           >
-            {transcript !== '' && (
+            {transcript.text !== '' && (
               <View style={styles.transcript}>
-                <Handwriting>{transcript}</Handwriting>
+                <Handwriting>{transcript.text}</Handwriting>
               </View>
             )}
+            {downloadPercent !== null && <DownloadCard percent={downloadPercent} onType={typeInstead} />}
             {phase !== 'idle' && <Hearing phase={phase} />}
-            {blocker && <BlockedCard blocker={blocker} onType={onType} />}
+            {blocker && <BlockedCard blocker={blocker} onType={typeInstead} />}
           </ScrollView>
         )}
       </Column>

@@ -1,5 +1,6 @@
+import { nameKey } from '../lexicon';
 import { parseList, type ParsedItem, type ParsedList, type ParseOptions } from '../parser';
-import type { Transcript } from './transcript';
+import type { Doubt, Transcript } from './transcript';
 
 export type { Transcript } from './transcript';
 
@@ -13,8 +14,55 @@ export interface HeardList extends ParsedList {
   items: HeardItem[];
 }
 
-/** Turns what a recognizer heard into items. */
-export function parseSpeech({ text }: Transcript, options: ParseOptions = {}): HeardList {
-  const list = parseList(text, { ...options, spoken: true });
-  return { ...list, items: list.items.map((item) => ({ ...item, isDoubted: false, otherReadings: [] })) };
+const MOST_READINGS = 3;
+/** An item is marked when the chance that it was something else is at least this. */
+const DOUBTED = 0.2;
+
+type Span = ParsedItem['span'];
+
+const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
+
+const isSame = (a: ParsedItem, b: ParsedItem): boolean =>
+  a.amount === b.amount &&
+  a.store === b.store &&
+  nameKey(a.name).replace(/ /g, '') === nameKey(b.name).replace(/ /g, '');
+
+/** The items that would stand in the doubted words' place, or beside it, if the other words were the right ones. */
+function itemsInstead(
+  { text, pauses }: Transcript,
+  { start, end, instead }: Doubt,
+  options: ParseOptions,
+): ParsedItem[] {
+  if (instead === null) return [];
+  const growth = instead.length - (end - start);
+  const { items } = parseList(text.slice(0, start) + instead + text.slice(end), {
+    ...options,
+    pauses: pauses.flatMap((offset) => (offset <= start ? offset : offset >= end ? offset + growth : [])),
+  });
+  return items;
+}
+
+/** Turns what a recognizer heard into items. A doubt counts only against the items that it would change. */
+export function parseSpeech(transcript: Transcript, given: ParseOptions = {}): HeardList {
+  const options = { ...given, spoken: true };
+  const list = parseList(transcript.text, { ...options, pauses: transcript.pauses });
+  const found = list.items.map((item) => ({ item, chance: 0, readings: [] as ParsedItem[] }));
+
+  for (const doubt of [...transcript.doubts].sort((a, b) => b.chance - a.chance)) {
+    const others = itemsInstead(transcript, doubt, options);
+    const lost = found.filter(({ item }) => overlap(item.span, doubt) && !others.some((other) => isSame(other, item)));
+    const gained = others.filter((other) => !list.items.some((item) => isSame(other, item)));
+    lost.forEach((each, index) => {
+      each.chance += doubt.chance;
+      const reading = gained[index];
+      if (reading && !each.readings.some((other) => isSame(other, reading))) each.readings.push(reading);
+    });
+  }
+
+  const items = found.map(({ item, chance, readings }) => ({
+    ...item,
+    isDoubted: chance >= DOUBTED,
+    otherReadings: readings.slice(0, MOST_READINGS),
+  }));
+  return { ...list, items };
 }

@@ -31,21 +31,22 @@ export async function buildSpeech(site) {
 
   const model = await fetchModel();
   await writeFile(path.join(folder, 'LICENSES.txt'), await licenceNotice(model.licence));
+  const emitLarge = async (file, bytes) => ({ url: await emit(file, bytes), size: bytes.length });
   const files = {
-    encoder: await emit('encoder.onnx', model.encoder),
-    decoder: await emit('decoder.onnx', model.decoder),
-    runtime: await emit('runtime.wasm', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.wasm')),
+    encoder: await emitLarge('encoder.onnx', model.encoder),
+    decoder: await emitLarge('decoder.onnx', model.decoder),
+    runtime: await emitLarge('runtime.wasm', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.wasm')),
   };
   const threads = await emit('runtime.mjs', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.mjs'));
   const worker = await bundle('services/recognizer/web/worker.ts', {
     format: 'esm',
     conditions: ['onnxruntime-web-use-extern-wasm'],
-    constants: { SPEECH_FILES: { ...files, threads } },
+    constants: { SPEECH_FILES: files, THREAD_SCRIPT: threads },
   });
   const scripts = {
     worker: await emit('worker.js', worker),
     worklet: await emit('worklet.js', await bundle('services/recognizer/web/worklet.ts')),
   };
   const tags = Object.entries(scripts).map(([name, url]) => `<meta name="speech-${name}" content="${url}" />`);
-  return { headTags: tags.join(''), onDemand: Object.values(files) };
+  return { headTags: tags.join(''), onDemand: Object.values(files).map(({ url }) => url) };
 }

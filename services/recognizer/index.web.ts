@@ -1,12 +1,14 @@
+import { plainTranscript } from '../../core/speech/transcript';
 import type { Listening, Recognizer, RecognizerFault, RecognizerListener } from './types';
 import { framesIn } from './web/audio';
 import { Loudness } from './web/loudness';
-import type { FromWorker, ToWorker } from './web/messages';
+import type { FromWorker, Progress, ToWorker } from './web/messages';
 import { openMicrophone } from './web/microphone';
 
 const LEVEL_EVERY = framesIn(0.08);
 
 let worker: Worker | null = null;
+let download: Progress = null;
 
 /** The build names its scripts in the page. Null on the development server, and where a page gets no microphone. */
 function findScripts(): { worker: string; worklet: string } | null {
@@ -28,12 +30,14 @@ function startWorker(url: string): Worker {
     event.preventDefault();
     discard(started);
   });
+  started.addEventListener('message', ({ data }: MessageEvent<Progress>) => (download = data));
+  download = null;
   worker = started;
   return started;
 }
 
 function refuse(listener: RecognizerListener): Listening {
-  const timer = setTimeout(() => listener.onFinal('', 'unavailable'));
+  const timer = setTimeout(() => listener.onFinal(plainTranscript(''), 'unavailable'));
   return { stop: () => {}, cancel: () => clearTimeout(timer) };
 }
 
@@ -47,7 +51,7 @@ function listen(hints: readonly string[], listener: RecognizerListener): Listeni
   const loudness = new Loudness();
   let frames = 0;
   let peak = 0;
-  let transcript = '';
+  let transcript = plainTranscript('');
   let fault: RecognizerFault | null = null;
   let isOver = false;
 
@@ -56,7 +60,10 @@ function listen(hints: readonly string[], listener: RecognizerListener): Listeni
       send(frame);
       loudness.push(frame);
       peak = Math.max(peak, loudness.level);
-      if (++frames === 1) listener.onListening();
+      if (++frames === 1) {
+        listener.onListening();
+        showDownload();
+      }
       if (frames % LEVEL_EVERY !== 0) return;
       listener.onLevel(peak);
       peak = 0;
@@ -81,6 +88,7 @@ function listen(hints: readonly string[], listener: RecognizerListener): Listeni
     port.onmessage = null;
     port.close();
     transcriber.removeEventListener('error', fail);
+    transcriber.removeEventListener('message', showDownload);
   }
 
   function finish(): void {
@@ -89,9 +97,13 @@ function listen(hints: readonly string[], listener: RecognizerListener): Listeni
     listener.onFinal(transcript, fault);
   }
 
+  function showDownload(): void {
+    listener.onDownload(download);
+  }
+
   function fail(): void {
     discard(transcriber);
-    fault ??= 'failed';
+    fault ??= download === null ? 'failed' : 'download-failed';
     finish();
   }
 
@@ -102,6 +114,7 @@ function listen(hints: readonly string[], listener: RecognizerListener): Listeni
     else fail();
   };
   transcriber.addEventListener('error', fail);
+  transcriber.addEventListener('message', showDownload);
   transcriber.postMessage(hints, [workerPort]);
   return { stop, cancel };
 }

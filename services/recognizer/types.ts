@@ -1,3 +1,5 @@
+import type { Transcript } from '../../core/speech/transcript';
+
 export type RecognizerFault =
   /** The microphone permission was refused. */
   | 'denied'
@@ -5,22 +7,28 @@ export type RecognizerFault =
   | 'unavailable'
   /** The system can recognise on the device once it has downloaded the language. */
   | 'language-missing'
-  /** A call or another app took the microphone. */
+  /** On iOS, the recognizer is switched off with Dictation. */
+  | 'dictation-off'
+  /** The browser could not fetch the speech model. */
+  | 'download-failed'
+  /** A call or another app has the microphone. */
   | 'interrupted'
   | 'failed';
 
 export interface RecognizerListener {
   /** The microphone is live, so from now on no word is missed. */
   onListening(): void;
+  /** The speech model is being fetched, and no words come until it is here. From 0 to 1, then null. */
+  onDownload(progress: number | null): void;
   /** Loudness from 0 to 1, several times a second. */
   onLevel(level: number): void;
   /** Everything heard so far in this capture, across pauses. */
-  onPartial(transcript: string): void;
+  onPartial(transcript: Transcript): void;
   /**
    * Called exactly once, and last, unless cancelled. The transcript is the best that there is: after a fault or an
    * empty final result, the last good partial.
    */
-  onFinal(transcript: string, fault: RecognizerFault | null): void;
+  onFinal(transcript: Transcript, fault: RecognizerFault | null): void;
 }
 
 export interface Listening {

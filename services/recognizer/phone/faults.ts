@@ -6,9 +6,14 @@ import type { RecognizerFault } from '../types';
 const NOT_DOWNLOADED = 13;
 /** Android's ERROR_AUDIO, as when a call takes the microphone. */
 const RECORDING_LOST = 3;
+/** The same on iOS, where errors have no code. */
+const INPUT_BUSY = 'The audio input is busy';
 
 /** Null for what the library calls an error but is only the end of speech. */
-export function faultOf({ error, code }: ExpoSpeechRecognitionErrorEvent, isStopping: boolean): RecognizerFault | null {
+export function faultOf(
+  { error, code, message }: ExpoSpeechRecognitionErrorEvent,
+  isStopping: boolean,
+): RecognizerFault | null {
   switch (error) {
     case 'no-speech':
     case 'speech-timeout':
@@ -19,7 +24,7 @@ export function faultOf({ error, code }: ExpoSpeechRecognitionErrorEvent, isStop
     case 'not-allowed':
       return 'denied';
     case 'service-not-allowed':
-      return Platform.OS === 'android' ? 'denied' : 'unavailable';
+      return Platform.OS === 'android' ? 'denied' : 'dictation-off';
     case 'language-not-supported':
       return code === NOT_DOWNLOADED ? 'language-missing' : 'unavailable';
     case 'interrupted':
@@ -27,7 +32,7 @@ export function faultOf({ error, code }: ExpoSpeechRecognitionErrorEvent, isStop
       return 'interrupted';
     case 'audio-capture':
       // The library also gives this name to a recognizer that would not start, and to errors that it does not know.
-      return code === RECORDING_LOST ? 'interrupted' : 'failed';
+      return code === RECORDING_LOST || message === INPUT_BUSY ? 'interrupted' : 'failed';
     default:
       return 'failed';
   }

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { parseSpeech } from '../../../core/speech';
 import { createPhoneRecognizer } from './phone-recognizer';
 import { emit, ExpoSpeechRecognitionModule as native, listenerCount, resetNativeModule } from './testing/native-module';
 
@@ -8,11 +9,13 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 const isIos = Platform.OS === 'ios';
 const wait = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds);
-const result = (transcript, isFinal) =>
-  emit('result', { isFinal, results: transcript === null ? [] : [{ transcript }] });
+const reading = (transcript, confidence = 0, segments = []) => ({ transcript, confidence, segments });
+const result = (transcript, isFinal, confidence?) =>
+  emit('result', { isFinal, results: transcript === null ? [] : [reading(transcript, confidence)] });
 const partial = (transcript) => result(transcript, false);
 const final = (transcript) => result(transcript, true);
-const error = (name, code?) => emit('error', { error: name, message: '', code });
+const error = (name, detail?) =>
+  emit('error', { error: name, [typeof detail === 'string' ? 'message' : 'code']: detail });
 const end = () => (emit('end'), wait());
 const setVersion = (version) => Object.defineProperty(Platform, 'Version', { value: version, configurable: true });
 
@@ -33,10 +36,12 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 async function listen(hints = []) {
-  const listener = { onListening: jest.fn(), onLevel: jest.fn(), onPartial: jest.fn(), onFinal: jest.fn() };
+  const finals = [];
+  const onFinal = jest.fn(({ text }, fault) => finals.push([text, fault]));
+  const listener = { onListening: jest.fn(), onLevel: jest.fn(), onPartial: jest.fn(), onFinal };
   const listening = recognizer.listen(hints, listener);
   await wait();
-  return { ...listener, ...listening, finals: listener.onFinal.mock.calls };
+  return { ...listener, ...listening, finals };
 }
 
 async function listening() {
@@ -148,6 +153,72 @@ describe('permission', () => {
   });
 });
 
+describe('what the system knows besides the words', () => {
+  const word = (segment, startTimeMillis, endTimeMillis, confidence = -1) => ({
+    segment,
+    startTimeMillis,
+    endTimeMillis,
+    confidence,
+  });
+
+  async function itemsAfter(events) {
+    const capture = await listening();
+    await events();
+    capture.stop();
+    await end();
+    return parseSpeech(capture.onFinal.mock.calls[0][0]).items;
+  }
+  const itemsOf = (...results) => itemsAfter(() => emit('result', { isFinal: true, results }));
+  const names = (items) => items.map(({ name }) => name);
+
+  test.each([
+    ['a gap between the words', 500, 1100, ['chocolate', 'sauce']],
+    ['a word that lasts until the next, as on Android', 1299, 1300, ['chocolate', 'sauce']],
+    ['no pause', 500, 520, ['chocolate sauce']],
+  ])('%s', async (_, firstEnd, secondStart, expected) => {
+    const words = [word('Chocolate', 0, firstEnd), word('sauce', secondStart, secondStart + 400)];
+    expect(names(await itemsOf(reading(' Chocolate sauce', 0, words)))).toEqual(expected);
+  });
+
+  test('an unsure word marks its item, which offers the other readings', async () => {
+    const words = [word('Milk', 0, 300, 0.9), word('and', 300, 400, 0.9), word('ranch', 400, 800, 0.3)];
+    const items = await itemsOf(
+      reading('Milk and ranch', 0.7, words),
+      reading('Milk and wrench'),
+      reading('milk, and ranch.'),
+    );
+    expect(items).toMatchObject([
+      { name: 'milk', isDoubted: false, otherReadings: [] },
+      { name: 'ranch', isDoubted: true, otherReadings: [{ name: 'wrench' }] },
+    ]);
+  });
+
+  test('other readings with no confidence are offered, and mark nothing', async () => {
+    expect(await itemsOf(reading('ranch'), reading('wrench'))).toMatchObject([
+      { isDoubted: false, otherReadings: [{ name: 'wrench' }] },
+    ]);
+  });
+
+  if (isIos) {
+    test.each([
+      ['starts afresh after a pause', ['Two apples', 2000, 'Two', 'Two lemons'], ['apples', 'lemons']],
+      ['starts afresh after rating its words', ['Milk', ['Milk'], 'Eggs'], ['milk', 'eggs']],
+      ['carries on after a pause', ['Milk', 2000, 'Milk eggs'], ['milk', 'eggs']],
+      ['corrects itself at once', ['Silk', 'Milk'], ['milk']],
+      ['corrects itself in the pause', ['Silk', 2000, ['Milk']], ['milk']],
+    ])('iOS 16 %s', async (_, steps, expected) => {
+      setVersion('16.4');
+      const items = await itemsAfter(async () => {
+        for (const step of steps) {
+          if (typeof step === 'number') await wait(step);
+          else result(String(step), false, Array.isArray(step) ? 0.9 : 0);
+        }
+      });
+      expect(names(items)).toEqual(expected);
+    });
+  }
+});
+
 describe('a capture', () => {
   test('reports listening, levels, partials and one final, then lets go of everything', async () => {
     const capture = await listen();
@@ -161,7 +232,7 @@ describe('a capture', () => {
     await end();
     expect(capture.onListening).toHaveBeenCalledTimes(1);
     expect(capture.onLevel.mock.calls.flat()).toEqual([0, 0.5, 1]);
-    expect(capture.onPartial.mock.calls.flat().slice(0, 2)).toEqual(['Mill', 'Milk eggs']);
+    expect(capture.onPartial.mock.calls.map(([{ text }]) => text).slice(0, 2)).toEqual(['Mill', 'Milk eggs']);
     expect(capture.finals).toEqual([['Milk, eggs.', null]]);
     expect([listenerCount(), jest.getTimerCount()]).toEqual([0, 0]);
     expect(native.setAudioSessionActiveIOS).toHaveBeenCalledTimes(isIos ? 1 : 0);
@@ -191,10 +262,11 @@ describe('a capture', () => {
     ['interrupted', undefined, 'interrupted'],
     ['busy', undefined, 'interrupted'],
     ['not-allowed', undefined, 'denied'],
-    ['service-not-allowed', undefined, isIos ? 'unavailable' : 'denied'],
+    ['service-not-allowed', undefined, isIos ? 'dictation-off' : 'denied'],
     ['language-not-supported', 12, 'unavailable'],
     ['language-not-supported', 13, 'language-missing'],
     ['audio-capture', 3, 'interrupted'],
+    ['audio-capture', 'The audio input is busy', 'interrupted'],
     ['audio-capture', -1, 'failed'],
     ['network', undefined, 'failed'],
     ['client', undefined, 'failed'],

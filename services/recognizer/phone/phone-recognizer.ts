@@ -2,8 +2,8 @@ import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import type { Listening, Recognizer, RecognizerFault, RecognizerListener } from '../types';
 import { findLanguage, type Language } from './language';
+import { Results } from './results';
 import { startSession, type Session } from './session';
-import { Transcript } from './transcript';
 
 /** A recognizer that gives up sooner than this is broken, and starting it again would only spin. */
 const SHORTEST_SESSION_MS = 1000;
@@ -37,7 +37,7 @@ export function createPhoneRecognizer(): Recognizer {
 
   function listen(hints: readonly string[], listener: RecognizerListener): Listening {
     latest?.stop();
-    const transcript = new Transcript();
+    const results = new Results();
     let state: 'opening' | 'listening' | 'stopping' | 'over' = 'opening';
     let session: Session | null = null;
     const isWanted = (): boolean => state === 'opening' || state === 'listening';
@@ -45,7 +45,7 @@ export function createPhoneRecognizer(): Recognizer {
     function finish(fault: RecognizerFault | null): void {
       if (state === 'over') return;
       state = 'over';
-      listener.onFinal(transcript.text, fault);
+      listener.onFinal(results.transcript, fault);
     }
 
     const open = (locale: string): Session =>
@@ -58,10 +58,11 @@ export function createPhoneRecognizer(): Recognizer {
         onLevel(level) {
           if (state === 'listening') listener.onLevel(level);
         },
-        onResult(words, isFinal) {
-          const before = transcript.text;
-          transcript.hear(words, isFinal);
-          if (state !== 'over' && transcript.text !== before) listener.onPartial(transcript.text);
+        onResult(result, isFinal) {
+          const before = results.transcript.text;
+          results.hear(result, isFinal);
+          const { transcript } = results;
+          if (state !== 'over' && transcript.text !== before) listener.onPartial(transcript);
         },
       });
 
@@ -76,7 +77,7 @@ export function createPhoneRecognizer(): Recognizer {
         const startedAt = Date.now();
         lastSession = session = open(found.locale);
         const fault = await session.ended;
-        transcript.keepPartial();
+        results.keepPartial();
         releaseAudio();
         if (fault) return fault;
         if (isWanted() && Date.now() - startedAt < SHORTEST_SESSION_MS) return 'failed';

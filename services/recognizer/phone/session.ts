@@ -1,11 +1,12 @@
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 import type { Listening, RecognizerFault } from '../types';
 import { faultOf } from './faults';
+import type { Result } from './result';
 
 interface SessionListener {
   onStart(): void;
   onLevel(level: number): void;
-  onResult(words: string, isFinal: boolean): void;
+  onResult(result: Result, isFinal: boolean): void;
 }
 
 export interface Session extends Listening {
@@ -68,9 +69,9 @@ export function startSession(locale: string, hints: readonly string[], listener:
     }),
     speech.addListener('volumechange', ({ value }) => listener.onLevel(Math.min(1, Math.max(0, value / FULL_VOLUME)))),
     speech.addListener('result', ({ results, isFinal }) => {
-      if (hasStarted) listener.onResult(results[0]?.transcript ?? '', isFinal);
+      if (hasStarted) listener.onResult(results, isFinal);
     }),
-    speech.addListener('nomatch', () => listener.onResult('', true)),
+    speech.addListener('nomatch', () => listener.onResult([], true)),
     speech.addListener('error', (event) => {
       if (event.error === 'aborted') return;
       error ??= { fault: faultOf(event, closing !== null) };
@@ -89,7 +90,7 @@ export function startSession(locale: string, hints: readonly string[], listener:
     continuous: true,
     interimResults: true,
     addsPunctuation: true,
-    maxAlternatives: 1,
+    maxAlternatives: 5,
     contextualStrings: hints.slice(0, MOST_HINTS),
     iosTaskHint: 'dictation',
     volumeChangeEventOptions: { enabled: true, intervalMillis: 80 },

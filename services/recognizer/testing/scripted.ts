@@ -1,10 +1,11 @@
+import { plainTranscript, type Transcript } from '../../../core/speech/transcript';
 import type { Recognizer, RecognizerFault, RecognizerListener } from '../types';
 
 export interface Script {
   /** Replayed a word at a time as partials. */
   said: string;
   /** The final transcript, if it is not what was said. */
-  final?: string;
+  final?: Transcript;
   /** Ends the capture by itself after the words. With nothing said, the microphone never opens. */
   fault?: RecognizerFault;
   /** Keeps the microphone closed until `open()`, as a permission prompt does. */
@@ -41,7 +42,7 @@ export function createScriptedRecognizer(...scripts: (string | Script)[]): Scrip
   const finish = (capture: Capture | null, fault: RecognizerFault | null): void => {
     if (!capture || capture !== current) return;
     current = null;
-    capture.listener.onFinal(capture.script.final ?? capture.words.join(' '), fault);
+    capture.listener.onFinal(capture.script.final ?? plainTranscript(capture.words.join(' ')), fault);
   };
 
   const recognizer: ScriptedRecognizer = {
@@ -59,7 +60,7 @@ export function createScriptedRecognizer(...scripts: (string | Script)[]): Scrip
       for (const word of words.split(' ').filter(Boolean)) {
         current?.words.push(word);
         current?.listener.onLevel(0.6);
-        current?.listener.onPartial(current.words.join(' '));
+        current?.listener.onPartial(plainTranscript(current.words.join(' ')));
       }
     },
     open() {

@@ -5,3 +5,9 @@ export const FRAME_LENGTH = 320;
 export const PROCESSOR_NAME = 'frames';
 
 export const framesIn = (seconds: number): number => Math.round((seconds * SAMPLE_RATE) / FRAME_LENGTH);
+
+export function join(parts: readonly Float32Array[]): Float32Array {
+  const samples = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
+  parts.reduce((offset, part) => (samples.set(part, offset), offset + part.length), 0);
+  return samples;
+}

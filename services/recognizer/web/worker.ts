@@ -1,9 +1,11 @@
 // The speech worker. Bundled by scripts/web/speech.mjs.
-import { startEngine } from './engine';
+import { plainTranscript } from '../../../core/speech/transcript';
+import { startEngine, type EngineFiles } from './engine';
 import type { FromWorker, ToWorker } from './messages';
-import { loadModelFiles } from './model-files';
+import { loadModelFiles, type ModelFile } from './model-files';
 
-declare const SPEECH_FILES: { threads: string; runtime: string; encoder: string; decoder: string };
+declare const SPEECH_FILES: Record<keyof EngineFiles, ModelFile>;
+declare const THREAD_SCRIPT: string;
 
 /** Lets waiting messages in, without the 4 ms that a timer would add to every token. */
 const tick = new MessageChannel();
@@ -13,10 +15,8 @@ const readMessages = (): Promise<unknown> =>
     tick.port2.postMessage(null);
   });
 
-const files = loadModelFiles([SPEECH_FILES.runtime, SPEECH_FILES.encoder, SPEECH_FILES.decoder]).then(
-  ([runtime, encoder, decoder]) => ({ runtime: runtime!, encoder: encoder!, decoder: decoder! }),
-);
-const { transcribe, loaded } = startEngine(files, SPEECH_FILES.threads, readMessages);
+const files = loadModelFiles(SPEECH_FILES, (progress) => postMessage(progress));
+const { transcribe, loaded } = startEngine(files, THREAD_SCRIPT, readMessages);
 // The page hears of it as an error event, and starts a new worker for the next capture.
 loaded.catch(reportError);
 
@@ -24,8 +24,9 @@ self.onmessage = ({ data: hints, ports }: MessageEvent<readonly string[]>) => {
   const port = ports[0]!;
   const reply = (message: FromWorker): void => port.postMessage(message);
   const transcription = transcribe(hints, {
-    onPartial: (transcript) => reply({ kind: 'partial', transcript }),
-    onFinal: (transcript, failed) => reply({ kind: failed ? 'failed' : 'final', transcript }),
+    onPartial: (transcript) => reply({ kind: 'partial', transcript: plainTranscript(transcript) }),
+    onFinal: (transcript, failed) =>
+      reply({ kind: failed ? 'failed' : 'final', transcript: plainTranscript(transcript) }),
   });
   port.onmessage = ({ data }: MessageEvent<ToWorker>) => {
     if (data === 'stop') transcription.stop();
