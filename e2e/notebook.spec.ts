@@ -1,11 +1,5 @@
-import { Phone } from './support/phone';
+import { madeUpNames, Phone } from './support/phone';
 import { expect, test } from './support/test';
-
-const many = (count: number) =>
-  Array.from(
-    { length: count },
-    (_, index) => `zq${String.fromCharCode(97 + (index % 26), 97 + Math.floor(index / 26))}`,
-  );
 
 test('unticking in time keeps the line', async ({ phone }) => {
   await phone.type('eggs');
@@ -135,18 +129,18 @@ test('a swipe turns the page and ticks nothing, by mouse and by touch', async ({
 });
 
 test('a tick keeps the scroll position', async ({ phone }) => {
-  const names = many(60);
+  const names = madeUpNames(60);
   await phone.type(names.join(', '));
   await phone.line(names[32]).evaluate((box) => box.scrollIntoView({ block: 'center' }));
   await expect(phone.line(names[30])).toBeInViewport();
   await phone.line(names[32]).click();
   const before = await phone.line(names[30]).boundingBox();
-  await expect(phone.line(names[32])).toBeHidden();
+  await expect.poll(async () => (await phone.line(names[33]).boundingBox()).y).toBe(before.y + before.height * 2);
   expect(await phone.line(names[30]).boundingBox()).toEqual(before);
 });
 
 test('the end of a long page, with wrapped lines on it, is one scroll away', async ({ phone }) => {
-  const names = many(300);
+  const names = madeUpNames(300);
   const long = 'zzaa zzbb zzcc zzdd zzee zzff zzgg zzhh zzii zzjj';
   await phone.type(long);
   for (let from = 0; from < names.length; from += 75) await phone.type(names.slice(from, from + 75).join(','));
@@ -221,6 +215,24 @@ test('a double tap does not act on what its first half brought under the finger'
   await phone.expectLines(['milk', 'rice', 'tea', 'soap', 'aspirin']);
   await phone.button('New store').dblclick();
   await expect(phone.field('Store name')).toBeVisible();
+});
+
+test('long tab names that start alike show whole, and a mouse wheel moves the strip', async ({ phone }) => {
+  const names = ['Neighbourhood market on Elm St', 'Neighbourhood market on Oak St'];
+  for (const name of names) {
+    await phone.button('New store').click();
+    await phone.field('Store name').fill(name);
+    await phone.field('Store name').press('Enter');
+    const isCut = await phone
+      .tab(name)
+      .getByText(name)
+      .evaluate((text) => text.scrollWidth > text.clientWidth);
+    expect(isCut).toBe(false);
+  }
+  await phone.tab(names[1]).hover();
+  await expect(phone.tab('All')).not.toBeInViewport();
+  await phone.page.mouse.wheel(0, -1000);
+  await expect(phone.tab('All')).toBeInViewport();
 });
 
 test('no store is called All', async ({ phone }) => {

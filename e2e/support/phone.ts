@@ -2,6 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, serviceWorkers: 'block' as const };
 
+/** Names that no aisle claims, so that they stay in the order given. */
+export const madeUpNames = (count: number) =>
+  Array.from(
+    { length: count },
+    (_, index) => `zq${String.fromCharCode(97 + (index % 26), 97 + Math.floor(index / 26))}`,
+  );
+
 /** One person's browser, driven by the names that they see. */
 export class Phone {
   constructor(readonly page: Page) {}
@@ -40,6 +47,9 @@ export class Phone {
           .map((box) => box.getAttribute('aria-label')),
       );
   }
+
+  struck = () =>
+    this.page.getByRole('checkbox', { checked: true }).evaluateAll((boxes) => boxes.map((box) => box.ariaLabel));
 
   expectLines = (names: string[]) => expect.poll(() => this.lines()).toEqual(names);
   expectTabs = (names: string[]) => expect(this.page.getByRole('tab')).toHaveText(names);

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NotebookAdvice } from '../../components/advice/notebook-advice';
 import { IconButton } from '../../components/controls/icon-button';
 import { AboveKeyboard } from '../../components/layout/above-keyboard';
 import { Column } from '../../components/layout/column';
@@ -30,6 +31,7 @@ export const NotebookScreen = observer(function NotebookScreen({
   return (
     <AboveKeyboard>
       <Column>
+        <NotebookAdvice onJoin={() => navigation.navigate('Join')} />
         <View style={styles.header}>
           <HeaderNotice />
           <PendingMark />
