@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { AndroidConfig, XML } from 'expo/config-plugins';
-import { linked, prebuilt, read, ROOT } from './project';
+import { HOST, linked, prebuilt, read, ROOT } from './project';
 
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
@@ -31,7 +31,7 @@ test('Android: with the libraries merged in, these are the only permissions', as
   );
 });
 
-test('Android: one activity is open to other apps, for the launcher and our scheme', async () => {
+test('Android: one activity is open to other apps, for the launcher, our scheme and the server’s invites', async () => {
   const app = await appManifest();
   const exported = [app, ...(await libraryManifests())]
     .flatMap(({ manifest }) => manifest.application ?? [])
@@ -41,13 +41,19 @@ test('Android: one activity is open to other apps, for the launcher and our sche
     exported.map(({ $ }) => $['android:name']),
     ['.MainActivity'],
   );
-  const filters = getMainActivityOrThrow(app)['intent-filter']?.map(({ action, data = [] }) => ({
+  const filters = getMainActivityOrThrow(app)['intent-filter']?.map(({ $, action, data = [] }) => ({
+    ...($?.['android:autoVerify'] === 'true' && { isVerified: true }),
     action: action?.[0]?.$['android:name'],
     data: data.map(({ $ }) => ({ ...$ })),
   }));
   assert.deepEqual(filters, [
     { action: 'android.intent.action.MAIN', data: [] },
     { action: 'android.intent.action.VIEW', data: [{ 'android:scheme': 'voiceshoppinglist' }] },
+    {
+      isVerified: true,
+      action: 'android.intent.action.VIEW',
+      data: [{ 'android:scheme': 'https', 'android:host': HOST, 'android:pathPrefix': '/join/' }],
+    },
   ]);
 });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { inAdvance, linked, read, ROOT, run, SCRATCH, type Phone } from './project';
+import { HOST, inAdvance, linked, read, ROOT, run, SCRATCH, type Phone } from './project';
 
 const OUT = join(SCRATCH, 'export');
 const FLAGS = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--no-minify', '--source-maps'];
@@ -25,6 +25,11 @@ function needsNativeCode(name: string): boolean {
   const folder = join(ROOT, 'node_modules', name);
   return ['android', 'expo-module.config.json'].some((file) => existsSync(join(folder, file)));
 }
+
+test('a malformed server address fails the build', async () => {
+  const build = run('expo/bin/cli', ['export', ...FLAGS, '--output-dir', join(SCRATCH, 'refused')], { server: HOST });
+  await assert.rejects(build, /EXPO_PUBLIC_SERVER_URL must be/);
+});
 
 for (const phone of ['ios', 'android'] as const) {
   test(`${phone} bundle: it has this phone's services, and no test double, server or web speech code`, async () => {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
-import { prebuilt, read } from './project';
+import { HOST, prebuilt, read } from './project';
 
 const APP = 'VoiceShoppingList';
 const EXTENSION = 'ExpoWidgetsTarget';
@@ -27,16 +27,17 @@ test('iOS: these are the only usage texts, and there is no background mode', asy
   assert.equal(info.NSSupportsLiveActivities, true);
 });
 
-test('iOS: the only entitlement is the group that the app shares with its Live Activity', async () => {
+test('iOS: the only entitlements are the server’s links and the group that the app shares with its Live Activity', async () => {
   const { ExpoWidgetsAppGroupIdentifier: group } = await readPlist(`${APP}/Info.plist`);
-  for (const target of [APP, EXTENSION]) {
-    assert.deepEqual(await readPlist(`${target}/${target}.entitlements`), {
-      'com.apple.security.application-groups': [group],
-    });
-  }
+  const shared = { 'com.apple.security.application-groups': [group] };
+  assert.deepEqual(await readPlist(`${EXTENSION}/${EXTENSION}.entitlements`), shared);
+  assert.deepEqual(await readPlist(`${APP}/${APP}.entitlements`), {
+    ...shared,
+    'com.apple.developer.associated-domains': [`applinks:${HOST}`],
+  });
 });
 
-test('iOS: the only links are our scheme and the bundle identifier that Expo adds', async () => {
+test('iOS: the only schemes are ours and the bundle identifier that Expo adds', async () => {
   const { CFBundleURLTypes } = await readPlist(`${APP}/Info.plist`);
   const appId = IOSConfig.BundleIdentifier.getBundleIdentifierFromPbxproj(await prebuilt);
   assert.deepEqual(CFBundleURLTypes, [{ CFBundleURLSchemes: ['voiceshoppinglist', appId] }]);

@@ -7,14 +7,19 @@ import { promisify } from 'node:util';
 export type Phone = 'ios' | 'android';
 
 export const ROOT = resolve(__dirname, '../..');
+export const HOST = 'lists.example.org';
 export const SCRATCH = mkdtempSync(join(tmpdir(), 'check-phones-'));
 process.on('exit', () => rmSync(SCRATCH, { recursive: true, force: true }));
 
 export const read = (...path: string[]): string => readFileSync(join(...path), 'utf8');
 
 /** Runs a package's script and resolves to what it printed. */
-export async function run(script: string, args: string[], cwd = ROOT): Promise<string> {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export async function run(
+  script: string,
+  args: string[],
+  { cwd = ROOT, server = `https://${HOST}` } = {},
+): Promise<string> {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_URL: server };
   const command = [join(ROOT, 'node_modules', script), ...args];
   const { stdout } = await promisify(execFile)(process.execPath, command, { cwd, env, maxBuffer: Infinity });
   return stdout;
@@ -33,7 +38,7 @@ async function prebuild(): Promise<string> {
   const copy = join(SCRATCH, 'project');
   for (const input of PREBUILD_INPUTS) cpSync(join(ROOT, input), join(copy, input), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'), 'junction');
-  await run('expo/bin/cli', ['prebuild', '--no-install'], copy);
+  await run('expo/bin/cli', ['prebuild', '--no-install'], { cwd: copy });
   return copy;
 }
 
