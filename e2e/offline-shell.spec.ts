@@ -5,6 +5,7 @@ import { expect, test as base, type Page } from '@playwright/test';
 import { startServer, type TestServer } from '../server/testing/start-server';
 import { chromiumLaunch, microphoneArgs } from './support/chromium';
 import { Phone, PHONE } from './support/phone';
+import { untilKeptOffline } from './support/test';
 
 /** A server of its own on a copy of the build, since these tests switch it off and change what it serves. */
 const test = base.extend<{ site: TestServer & { folder: string } }>({
@@ -36,7 +37,7 @@ const isKept = (page: Page, url: string) =>
 async function visit(page: Page, url: string): Promise<Phone> {
   const phone = new Phone(page);
   await phone.open(url);
-  await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
+  await untilKeptOffline(page);
   return phone;
 }
 

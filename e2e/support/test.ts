@@ -1,4 +1,11 @@
-import { test as base, chromium, expect, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
+import {
+  test as base,
+  chromium,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { startServer } from '../../server/testing/start-server';
 import { chromiumLaunch, microphoneArgs } from './chromium';
 import { Phone, PHONE } from './phone';
@@ -8,6 +15,8 @@ interface PhoneOptions extends BrowserContextOptions {
   hears?: string;
   /** Stores its data in files, as an ordinary window does, and not in memory, as a private one does. */
   keepsProfile?: boolean;
+  /** Has not been to the site yet. */
+  isBlank?: boolean;
 }
 
 interface Fixtures {
@@ -30,7 +39,7 @@ export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof st
   newPhone: async ({ browser, server }, provide) => {
     const opened: BrowserContext[] = [];
     const errors: string[] = [];
-    await provide(async ({ hears, keepsProfile, ...options } = {}) => {
+    await provide(async ({ hears, keepsProfile, isBlank, ...options } = {}) => {
       const launch = chromiumLaunch(hears ? microphoneArgs(hears) : []);
       const context =
         hears || keepsProfile
@@ -41,7 +50,7 @@ export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof st
       if (!hears) await context.addInitScript(withoutSpeechWorker);
       const phone = new Phone(await context.newPage());
       phone.page.on('pageerror', (error) => errors.push(String(error)));
-      await phone.open(server.url);
+      if (!isBlank) await phone.open(server.url);
       return phone;
     });
     await Promise.all(opened.map((part) => part.close()));
@@ -59,5 +68,9 @@ function withoutSpeechWorker() {
         : new Real(url, options),
   });
 }
+
+/** Waits until the service worker holds the whole app. */
+export const untilKeptOffline = (page: Page) =>
+  expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
 
 export { expect };

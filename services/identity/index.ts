@@ -1,13 +1,10 @@
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomBytes } from 'expo-crypto';
+import type { Identity } from '../../core/model/ports';
 import type { Vault } from '../vault/types';
 
 const TOKEN_BYTES = 32;
 
-export interface Identity {
-  /** Null if the token could not be read just now. */
-  fingerprint: string | null;
-  wasUsed: boolean;
-  replace(): Promise<string>;
+interface TokenHolder extends Identity {
   /** For a request, so the token counts as used from then on. */
   token(): Promise<string>;
 }
@@ -38,7 +35,7 @@ async function loadToken(vault: Vault): Promise<Token> {
 }
 
 /** A stored token is kept even when the lists are gone, since it is the only way back to their shares. */
-export async function openIdentity(vault: Vault): Promise<Identity> {
+export async function openIdentity(vault: Vault): Promise<TokenHolder> {
   let current = loadToken(vault);
   const atStart = await current.catch(() => null);
 

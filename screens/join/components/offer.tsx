@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { InviteAdvice } from '../../../components/advice/invite-advice';
 import { Button } from '../../../components/controls/button';
 import { Checkbox } from '../../../components/controls/checkbox';
 import { NameInput } from '../../../components/controls/name-input';
@@ -51,6 +52,7 @@ export const Offer = observer(function Offer({ invitation, preview, onDecline }:
           <OwnLists invitation={invitation} />
         </>
       )}
+      <InviteAdvice link={invitation.link} />
       <NameInput field={invitation.memberName} />
       {!!invitation.acceptError && <Banner text={invitation.acceptError} />}
       <Button label={t('join.accept')} isBusy={invitation.isAccepting} onPress={invitation.accept} />
