@@ -10,8 +10,8 @@ import { reaction } from 'mobx';
 import { observer } from 'mobx-react';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Shields } from '../components/controls/shields';
 import { Layer } from '../components/layout/layer';
-import { Toasts } from '../components/layout/toasts';
 import type { Routes } from '../consts/routes';
 import { JoinScreen } from '../screens/join';
 import { useAppState } from '../state/context';
@@ -74,7 +74,7 @@ export const Navigation = observer(function Navigation() {
         </NavigationContainer>
       </Layer>
       {screens && <screens.DialogHost />}
-      <Toasts />
+      <Shields />
     </>
   );
 });

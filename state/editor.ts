@@ -17,7 +17,7 @@ interface OpenEditor {
 export class EditorState {
   open: OpenEditor | null = null;
   /** A save can itself take the line away, by joining it to another. */
-  private isSaving = false;
+  private saving: OpenEditor | null = null;
 
   constructor(
     private readonly replica: Replica,
@@ -25,36 +25,36 @@ export class EditorState {
     private readonly aisles: AisleMemory,
     private readonly notices: NoticesState,
   ) {
-    makeAutoObservable(this, { open: observable.ref }, { autoBind: true });
+    makeAutoObservable<this, 'saving'>(this, { open: observable.ref, saving: observable.ref }, { autoBind: true });
     reaction(() => this.orphan, this.rescue);
   }
 
-  /** An editor that is already open is saved first, and stays if it cannot be. */
-  async edit(line: Line): Promise<void> {
-    if (this.open && !(await this.save())) return;
+  /** An editor that is already open is saved, unless it shows an error: then it stays. */
+  edit(line: Line): void {
+    if (this.open?.form.error) return;
+    void this.leave();
     const { notebookId, storeId } = line.face;
     const form = new ItemForm({ ...line.face, destination: { notebookId, storeId } }, this.aisles);
-    runInAction(() => (this.open = { line, form }));
+    this.open = { line, form };
   }
 
-  /** Resolves to whether no editor is left open. */
-  async save(): Promise<boolean> {
+  /** The editor stays open until its changes are on disk. */
+  async save(): Promise<void> {
     const { open } = this;
-    if (!open?.form.isValid || this.isSaving) return !open;
-    this.isSaving = true;
+    if (!open?.form.isValid || this.saving === open) return;
+    this.saving = open;
     const saved = await this.notices.attempt(this.write(open));
     runInAction(() => {
       if (saved && this.open === open) this.cancel();
-      this.isSaving = false;
+      if (this.saving === open) this.saving = null;
     });
-    return saved;
   }
 
   /** The editor has gone out of sight. It closes whether or not it can be saved, and says which. */
   async leave(): Promise<void> {
     const { open } = this;
     this.cancel();
-    if (!open?.form.isChanged || this.isSaving) return;
+    if (!open?.form.isChanged || this.saving === open) return;
     const { error, details, original } = open.form;
     const failure = error ?? (await this.write(open).catch(explain));
     const typed = spokenLabel(details);
@@ -74,7 +74,7 @@ export class EditorState {
 
   /** The open editor, once someone has taken its line away. */
   private get orphan(): OpenEditor | null {
-    return !this.isSaving && (this.open?.line.strike || this.open?.line.isGone) ? this.open : null;
+    return this.open !== this.saving && (this.open?.line.strike || this.open?.line.isGone) ? this.open : null;
   }
 
   /** Follows a line that has joined another. If it is off the list, what was typed is offered as a new item. */

@@ -54,6 +54,7 @@ export const size = {
   glyph: 24,
   smallGlyph: 16,
   checkbox: 22,
+  checkboxColumn: 46,
   /** The distance between the page's rules at the normal text size. */
   rule: 48,
   /** From the page's left edge to its red margin. */

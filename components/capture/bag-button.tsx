@@ -1,12 +1,14 @@
 import { observer } from 'mobx-react';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { TIMING } from '../../consts/timing';
 import { haptics } from '../../services/haptics';
 import { useAppState } from '../../state/context';
+import { tapGuard } from '../../state/tap-guard';
 import { size } from '../../styles/theme';
+import { pointOf } from '../controls/point-of';
 import { PaperBag } from '../icon/paper-bag';
 
 const LISTENING_SCALE = 1.25;
@@ -23,13 +25,17 @@ export const BagButton = observer(function BagButton() {
 
   // A touch is also reported as a press. A press that comes with no touch is a screen reader's.
   const touchEndsAt = useRef(0);
+  const touchedAt = useRef(0);
   const pressIn = (): void => {
+    touchedAt.current = Date.now();
     touchEndsAt.current = Infinity;
     pages.letRowsMove();
     capture.press();
   };
-  const pressOut = (): void => {
+  const pressOut = (event: GestureResponderEvent): void => {
     touchEndsAt.current = Date.now() + TIMING.tap;
+    // A thumb that slips off during a long hold may come straight back.
+    if (Date.now() - touchedAt.current < TIMING.tap) tapGuard.acted(pointOf(event));
     haptics.release();
     capture.release();
   };

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { useTextScale } from '../../hooks/use-text-scale';
 import { useAppState } from '../../state/context';
+import { tapGuard } from '../../state/tap-guard';
 import type { TextField } from '../../state/text-field';
 import { color, font, radius, size, space, typeSize } from '../../styles/theme';
 import { handStyle } from './handwriting';
-import { tapGuard } from './tap-guard';
 import { Text } from './text';
 
 interface InputProps extends TextInputProps {

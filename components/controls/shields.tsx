@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { TIMING } from '../../consts/timing';
-import { tapGuard, type Area } from './tap-guard';
+import { tapGuard, type Area } from '../../state/tap-guard';
 
 /** A browser would otherwise take the focus, and so the keyboard, from a field that has just opened. */
 const KEEPS_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() } as object;

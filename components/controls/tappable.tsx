@@ -8,8 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { PLATFORM } from '../../consts/platform';
+import { tapGuard, type Point } from '../../state/tap-guard';
 import { motion, size } from '../../styles/theme';
-import { pointOf, tapGuard, type Point } from './tap-guard';
+import { pointOf } from './point-of';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'aria-label'> {
   /** Its accessible name. */

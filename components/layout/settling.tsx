@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { tapGuard } from '../../state/tap-guard';
 import { Shield } from '../controls/shields';
-import { tapGuard } from '../controls/tap-guard';
 
 /** Takes no touch for a moment after it appears, or after `subject` changes: that was aimed at what was there before. */
 export function Settling({ subject = '', children, ...rest }: ViewProps & { subject?: string }): ReactNode {

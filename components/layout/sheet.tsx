@@ -4,10 +4,11 @@ import { Animated, Pressable, ScrollView, StyleSheet, View, type GestureResponde
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/use-entrance';
 import { useEscape } from '../../hooks/use-escape';
+import { tapGuard } from '../../state/tap-guard';
 import { color, radius, size, space } from '../../styles/theme';
 import { IconButton } from '../controls/icon-button';
+import { pointOf } from '../controls/point-of';
 import { ShieldOnClose } from '../controls/shields';
-import { pointOf, tapGuard } from '../controls/tap-guard';
 import { Title } from '../controls/text';
 import { AboveKeyboard } from './above-keyboard';
 import { Notices } from './notices';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { tapGuard } from '../../components/controls/tap-guard';
+import { tapGuard } from '../../state/tap-guard';
 
 const closers: (() => void)[] = [];
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/button';
 import { Handwriting } from '../../components/controls/handwriting';
-import { ShieldOnClose } from '../../components/controls/shields';
+import { Shield, ShieldOnClose } from '../../components/controls/shields';
 import { Text, Title } from '../../components/controls/text';
 import { PaperBag } from '../../components/icon/paper-bag';
 import { Banner } from '../../components/layout/banner';
@@ -83,6 +83,8 @@ export const MarketScreen = observer(function MarketScreen() {
           )}
           <Button {...main} subject={line?.id} bulk="big" />
           <Button {...other} subject={line?.id} look="secondary" />
+          {/* Until its tick is saved, the line stays. */}
+          {line?.strike && <Shield />}
         </Settling>
       </Column>
     </View>

@@ -101,7 +101,7 @@ export const ItemLine = observer(function ItemLine({ line, isReadOnly }: ItemLin
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start' },
-  checkbox: { width: size.touch + space.xxs, alignItems: 'center', justifyContent: 'flex-end' },
+  checkbox: { width: size.checkboxColumn, alignItems: 'center', justifyContent: 'flex-end' },
   name: { flex: 1, justifyContent: 'flex-start' },
   indented: { paddingLeft: space.md },
   writing: { alignSelf: 'flex-start', maxWidth: '100%' },

@@ -8,7 +8,6 @@ import { useRule } from '../../../hooks/use-rule';
 import { useAppState } from '../../../state/context';
 import type { Tab } from '../../../state/pages';
 import { color, size, space } from '../../../styles/theme';
-import { PageNotes } from './page-notes';
 import { OnTheLine, Ruled } from './ruled';
 
 /** Room for the share button, and to scroll the last line clear of the bag. */
@@ -34,8 +33,6 @@ export function EmptyHint({ tab }: { tab: Tab }): ReactNode {
     </Ruled>
   );
 }
-
-export const CopyNote = (_: { notebookId: string }): ReactNode => _ && <PageNotes />;
 
 /** The blank rules under the list, with the share button on them. */
 export const PageFoot = observer(function PageFoot({ height, onShare }: { height: number; onShare(): void }) {

@@ -4,8 +4,8 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { tapGuard } from '../../../components/controls/tap-guard';
 import { useAppState } from '../../../state/context';
+import { tapGuard } from '../../../state/tap-guard';
 import { motion, size } from '../../../styles/theme';
 
 const SWIPE_START = 20;
@@ -24,6 +24,15 @@ export const PageTurner = observer(function PageTurner({ children }: { children:
       reaction(
         () => tapGuard.action,
         (action) => action && pages.letRowsMove(),
+      ),
+    [pages],
+  );
+  // A page that someone deletes is replaced by another, which nobody turned to.
+  useEffect(
+    () =>
+      reaction(
+        () => pages.showing.id,
+        (_, before) => pages.tabs.some(({ id }) => id === before) || tapGuard.shield({}),
       ),
     [pages],
   );

@@ -1,15 +1,17 @@
 import { computed } from 'mobx';
 import { observer } from 'mobx-react';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Shield } from '../../../components/controls/shields';
 import { useRule } from '../../../hooks/use-rule';
 import { useAppState } from '../../../state/context';
 import { Line } from '../../../state/line';
 import type { Row } from '../../../state/pages';
+import { size } from '../../../styles/theme';
 import { GroupHeading } from './group-heading';
 import { ItemLine } from './item-line';
-import { CopyNote, EmptyHint, PageFoot } from './page-ends';
+import { EmptyHint, PageFoot } from './page-ends';
+import { PageNotes } from './page-notes';
 import { PageTurner } from './page-turner';
 import { Paper } from './paper';
 import { PAGE_FOOT, PAGE_HEAD, RowLayout } from './row-layout';
@@ -23,21 +25,23 @@ const SCROLLS_DOWN = { touchAction: 'pan-y' } as object;
  */
 const KEEPS_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 };
 
-/** Measures a part of the page, and shields it when it has just moved. */
-const Placed = observer(function Placed({
-  id,
-  layout,
-  children,
-}: {
+interface PlacedProps {
   id: string;
   layout: RowLayout;
   children: ReactNode;
-}) {
-  const hasJustMoved = useMemo(() => computed(() => layout.hasJustMoved(id)), [layout, id]).get();
+}
+
+/** Measures a part of the page, and shields it when it has just moved. */
+const Placed = observer(function Placed({ id, layout, children }: PlacedProps) {
+  const shielded = useMemo(() => computed(() => layout.shieldedPart(id)), [layout, id]).get();
+  const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
+    // A covered screen measures as nothing.
+    if (nativeEvent.layout.width > 0) layout.measure(id, Math.round(nativeEvent.layout.height));
+  };
   return (
-    <View onLayout={({ nativeEvent }) => layout.measure(id, Math.round(nativeEvent.layout.height))}>
+    <View onLayout={measure}>
       {children}
-      {hasJustMoved && <Shield />}
+      {shielded && <Shield style={shielded === 'checkbox' && styles.overCheckbox} />}
     </View>
   );
 });
@@ -59,11 +63,6 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
       </Placed>
     ),
     [isReadOnly, layout],
-  );
-  const head = isReadOnly && (
-    <Placed id={PAGE_HEAD} layout={layout}>
-      <CopyNote notebookId={showing.id} />
-    </Placed>
   );
 
   // No editor stays open out of sight: not when its page goes, nor when its line is moved to another.
@@ -94,7 +93,11 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
       maintainVisibleContentPosition={KEEPS_PLACE}
       onScroll={({ nativeEvent }) => layout.scrollTo(nativeEvent.contentOffset.y)}
       contentContainerStyle={SCROLLS_DOWN}
-      ListHeaderComponent={head || undefined}
+      ListHeaderComponent={
+        <Placed id={PAGE_HEAD} layout={layout}>
+          <PageNotes />
+        </Placed>
+      }
       ListEmptyComponent={isReadOnly ? undefined : <EmptyHint tab={showing} />}
       ListFooterComponent={
         <Placed id={PAGE_FOOT} layout={layout}>
@@ -125,4 +128,4 @@ export const Page = observer(function Page({ onShare }: { onShare(): void }) {
   );
 });
 
-const styles = StyleSheet.create({ panel: { flex: 1 } });
+const styles = StyleSheet.create({ panel: { flex: 1 }, overCheckbox: { width: size.margin + size.checkboxColumn } });

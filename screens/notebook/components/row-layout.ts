@@ -1,7 +1,7 @@
 import { makeAutoObservable, observable, reaction } from 'mobx';
-import { tapGuard } from '../../../components/controls/tap-guard';
 import { TIMING } from '../../../consts/timing';
 import type { AppState } from '../../../state';
+import { tapGuard } from '../../../state/tap-guard';
 
 /** The ids under which what is not a row is measured. */
 export const PAGE_HEAD = 'head';
@@ -16,6 +16,8 @@ interface Sight {
   tops: ReadonlyMap<string, number>;
   scroll: number;
   height: number;
+  /** The person made the change themselves. */
+  isExpected: boolean;
 }
 
 /** Where each row lies, so that a long page has its full length at once, and which rows have only just come there. */
@@ -51,18 +53,19 @@ export class RowLayout {
     return { offset: this.tops.get(id) ?? 0, length: this.heights.get(this.keyOf(id)) ?? this.rule };
   }
 
-  /** Whether a tap here may have been aimed at something else. */
-  hasJustMoved(id: string): boolean {
-    return this.sights.some(({ tops, scroll, height }) => {
+  /** What to shield, where a tap may have been aimed at something else. After a change of one's own, only a tick waits. */
+  shieldedPart(id: string): 'row' | 'checkbox' | null {
+    const missed = this.sights.filter(({ tops, scroll, height }) => {
       const before = (tops.get(id) ?? Infinity) - scroll;
       return before > height || Math.abs(this.frameOf(id).offset - this.scroll - before) > NUDGE;
     });
+    if (missed.some(({ isExpected }) => !isExpected)) return 'row';
+    return missed.length > 0 && this.keyOf(id) !== EDITOR ? 'checkbox' : null;
   }
 
   measure(id: string, height: number): void {
     const known = this.heights.get(this.keyOf(id));
-    // A covered screen measures as nothing.
-    if (height === 0 || height === known || id === PAGE_FOOT) return;
+    if (height === known || id === PAGE_FOOT) return;
     this.heights.set(this.keyOf(id), height);
     // A first measure only corrects the estimate: nothing moves on screen.
     if (known !== undefined) this.change();
@@ -80,9 +83,9 @@ export class RowLayout {
   }
 
   private change(): void {
-    const sight = { tops: this.tops, scroll: this.scroll, height: this.height };
+    const sight = { tops: this.tops, scroll: this.scroll, height: this.height, isExpected: !!tapGuard.action };
     this.layOut();
-    const wasEmpty = sight.tops.get(PAGE_FOOT) === 0;
+    const wasEmpty = sight.tops.get(PAGE_FOOT) === (this.heights.get(PAGE_HEAD) ?? 0);
     if (wasEmpty) return;
     this.sights = [...this.sights, sight];
     // Rows stay in view behind a sheet, so a finger can be on its way to one even when a key moves it.

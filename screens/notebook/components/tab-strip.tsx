@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type ScrollViewInstance } from 'react-native';
 import { Handwriting } from '../../../components/controls/handwriting';
+import { pointOf } from '../../../components/controls/point-of';
 import { Tappable } from '../../../components/controls/tappable';
 import { Glyph } from '../../../components/icon/glyph';
 import { SideScroller } from '../../../components/layout/side-scroller';
@@ -10,6 +11,7 @@ import type { Store } from '../../../core/model/types';
 import { useTextScale } from '../../../hooks/use-text-scale';
 import { useAppState } from '../../../state/context';
 import type { Tab } from '../../../state/pages';
+import { tapGuard } from '../../../state/tap-guard';
 import { color, radius, size, space } from '../../../styles/theme';
 
 /** A longer name is written smaller, and wraps. It is never cut, as its end may be all that sets it apart. */
@@ -32,6 +34,10 @@ function PaperTab({ tab, tint, isShowing, reveal, onMenu }: PaperTabProps): Reac
   const maxWidth = size.tabWidth * useTextScale();
   const [x, setX] = useState(0);
   useEffect(() => void (isShowing && reveal(x)), [isShowing, reveal, x]);
+  const openMenu = (store: Store, event: GestureResponderEvent): void => {
+    tapGuard.acted(pointOf(event));
+    onMenu(store);
+  };
   return (
     <Tappable
       role="tab"
@@ -39,7 +45,7 @@ function PaperTab({ tab, tint, isShowing, reveal, onMenu }: PaperTabProps): Reac
       aria-selected={isShowing}
       accessibilityHint={tab.isShared ? t('common.shared') : undefined}
       onPress={() => pages.show(tab.id)}
-      onLongPress={tab.kind === 'store' ? () => onMenu(tab.store) : undefined}
+      onLongPress={tab.kind === 'store' ? (event) => openMenu(tab.store, event) : undefined}
       // A browser would end the long press with a click on the menu that it opened.
       onTouchEnd={(event) => dialogs.current && event.preventDefault()}
       onLayout={({ nativeEvent }) => setX(nativeEvent.layout.x)}

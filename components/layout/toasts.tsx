@@ -1,1 +1,0 @@
-export { Shields as Toasts } from '../controls/shields';
