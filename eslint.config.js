@@ -5,16 +5,27 @@ const typescript = require('typescript-eslint');
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
 
-/** Each layer may import only from those after it. */
-const LAYERS = [['navigation'], ['screens'], ['components', 'hooks'], ['state'], ['services'], ['core']];
-const APP = [...LAYERS.flat().filter((folder) => folder !== 'core'), 'consts', 'styles', 'translations'];
+// A folder may import only from the layers after its own, so folders cannot form a circle.
+const APP_LAYERS = [['navigation'], ['screens'], ['components'], ['hooks'], ['state'], ['services']];
+const CORE_LAYERS = [['replica', 'hub', 'speech'], ['sync', 'parser'], ['local', 'wire'], ['model'], ['lexicon']].map(
+  (layer) => layer.map((folder) => `core/${folder}`),
+);
+const APP = [...APP_LAYERS.flat(), 'consts', 'styles', 'translations'];
+
 const zone = (target, from) => ({ target: `./${target}`, from: from.map((folder) => `./${folder}`) });
-const zones = [
-  ...LAYERS.slice(1).flatMap((layer, index) => layer.map((folder) => zone(folder, LAYERS.slice(0, index + 1).flat()))),
-  ...[...APP, 'core'].map((folder) => zone(folder, ['server'])),
-  zone('core', APP),
-  zone('server', APP),
-];
+const oneWay = (layers) =>
+  layers.flatMap((layer, index) =>
+    layer.map((folder) =>
+      zone(folder, [
+        ...layers
+          .slice(0, index + 1)
+          .flat()
+          .filter((other) => other !== folder),
+        'server',
+      ]),
+    ),
+  );
+const zones = [...oneWay(APP_LAYERS), ...oneWay(CORE_LAYERS), zone('core', APP), zone('server', APP)];
 
 module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'data', 'test-results'] },
@@ -36,6 +47,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
