@@ -37,7 +37,7 @@ test('a name that is empty or too long is refused beside its field', async ({ ph
 });
 
 test('a pasted list past the limit shows what was left out, and can add it', async ({ phone }) => {
-  await phone.type(`${'- milk\r\n'.repeat(75)}- marmalade\r\n- eggs`);
+  await phone.type(`${'- milk\r\n'.repeat(300)}- marmalade\r\n- eggs`);
   await expect(phone.page.getByRole('alert')).toContainText('marmalade');
   await phone.expectLines(['milk']);
   await phone.button('Add more').click();

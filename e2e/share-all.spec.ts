@@ -11,16 +11,22 @@ test('owner, partner and neighbour: nothing private or outside a share travels',
   await neighbour.join(await owner.share('grocer', 'Sam'), { name: 'Kit' });
   expect(ownerTraffic.sent.join()).not.toMatch(/bread|rice|Costco|aspirin|pharmacy/);
   await partner.join(await owner.share('All'));
-  await partner.expectTabs(['All', 'Costco', 'florist', 'Costco · Sam', 'grocer', 'pharmacy']);
+  await partner.expectTabs(['All', 'Costco · only me', 'florist', 'Costco', 'grocer', 'pharmacy']);
   await neighbour.expectTabs(['All', 'grocer']);
 
-  // The showing tab takes a store's name first, and otherwise the joined notebook does.
-  await partner.tab('Costco').click();
-  await partner.type('earrings from Costco');
+  // What is added on a private page stays private, a new store too.
+  await partner.tab('Costco · only me').click();
+  await partner.type('earrings from Costco, roses, cufflinks from the jeweller');
   await expect(partner.text('Only you see this page')).toBeVisible();
   await partner.tab('All').click();
-  await partner.type('butter, flour from Costco, nails from Home Depot, limes from grocer');
-  await neighbour.type('pears from grocer, cigars');
+  await partner.button('Type items').click();
+  await partner.field('Items').fill('butter, flour from Costco, nails from Home Depot, limes from grocer');
+  await expect(partner.text('Which one did you mean?')).toBeVisible();
+  await partner.button('Costco · with Sam').click();
+  await partner.button('Add').click();
+  await neighbour.type('pears');
+  await neighbour.tab('All').click();
+  await neighbour.type('cigars');
   await owner.expectLines(['bread', 'butter', 'rice', 'flour', 'lemons', 'limes', 'pears', 'aspirin', 'nails']);
 
   // A move out of the neighbour's store tells them only that the row has left.
@@ -35,7 +41,7 @@ test('owner, partner and neighbour: nothing private or outside a share travels',
   await expect(owner.text('grocer is also shared by itself, and stays visible to Kit.')).toBeVisible();
 
   expect(partnerTraffic.sent.join()).toContain('nails');
-  expect(partnerTraffic.sent.join()).not.toMatch(/diary|necklace|earrings|tulips|florist/);
+  expect(partnerTraffic.sent.join()).not.toMatch(/diary|necklace|earrings|roses|cufflinks|jeweller|tulips|florist/);
   expect(neighbourTraffic.sent.join()).not.toMatch(/whisky|cigars/);
   expect(neighbourTraffic.received.join()).toContain('limes');
   expect(neighbourTraffic.received.join()).not.toMatch(
@@ -127,4 +133,62 @@ test('new items can be sent back to one’s own notebook, and leaving keeps the 
   await partner.expectLines(['necklace']);
   await partner.expectTabs(['All']);
   await owner.expectLines(['milk']);
+});
+
+test('a private and a joined store of one name can be merged', async ({ phone: owner, newPhone }) => {
+  const partner = await newPhone();
+  await owner.type('rice from Costco');
+  await partner.type('apples from Costco');
+  await partner.join(await owner.share('All', 'Sam'));
+  await partner.storeMenu('Costco · only me', 'Merge the two Costco tabs');
+  await expect(partner.text('They will be shared with Sam.')).toBeVisible();
+  await partner.button('Merge').click();
+  for (const phone of [owner, partner]) {
+    await phone.expectTabs(['All', 'Costco']);
+    await phone.expectLines(['apples', 'rice']);
+  }
+});
+
+test('stopping the notebook’s share also stops a store’s link that nobody used', async ({ phone, newPhone }) => {
+  await phone.type('limes from grocer');
+  await phone.share('All');
+  const storeLink = await phone.share('grocer');
+  await phone.endShare('All', 'Stop sharing');
+  const stranger = await newPhone({ isBlank: true });
+  await stranger.page.goto(storeLink);
+  await expect(stranger.text('This invite no longer works.')).toBeVisible();
+});
+
+test('a removed member keeps a copy, the old link stops working, and the others stay', async ({
+  phone: owner,
+  newPhone,
+}) => {
+  const [partner, lodger] = [await newPhone(), await newPhone()];
+  await owner.type('milk');
+  const link = await owner.share('All', 'Sam');
+  await partner.join(link);
+  await lodger.join(link, { name: 'Kit' });
+  await owner.button('Share').click();
+  await owner.button('Remove Kit').click();
+  await owner.button('Remove').click();
+  await expect(lodger.text('You were removed')).toBeVisible();
+  await expect(owner.field('Invite link')).not.toHaveValue(link);
+  await owner.button('Close').click();
+
+  await owner.type('eggs');
+  await partner.expectLines(['milk', 'eggs']);
+  await lodger.page.goto(link);
+  await expect(lodger.text('This invite no longer works.')).toBeVisible();
+});
+
+test('someone who brought their lists in keeps a private copy when they leave', async ({ phone: owner, newPhone }) => {
+  const partner = await newPhone();
+  await partner.type('apples from Costco');
+  await partner.join(await owner.share('All'), { bringOwn: true });
+  await owner.expectLines(['apples']);
+  await partner.endShare('All', 'Leave');
+  await partner.expectTabs(['All', 'Costco']);
+  await partner.line('apples').click();
+  await partner.expectLines([]);
+  await owner.expectLines(['apples']);
 });
