@@ -1,4 +1,4 @@
-import { createHash, randomBytes as systemRandomBytes } from 'node:crypto';
+import { hash, randomBytes as systemRandomBytes } from 'node:crypto';
 import { LIMITS } from '../../model/limits';
 import type { Clock, Http, HttpRequest, RandomBytes } from '../../model/ports';
 import { systemClock } from '../../model/system-clock';
@@ -9,6 +9,8 @@ import { localWakeups } from '../wakeups';
 import { MemoryRepository, type Backup } from './memory-repository';
 
 export const STAND_IN_ORIGIN = 'https://lists.example';
+
+export const sha256 = (text: string): string => hash('sha256', text);
 
 /** The server's routes and rules in memory. */
 export interface StandIn {
@@ -53,10 +55,9 @@ function route(hub: Hub, token: string | undefined, { method, path, body, signal
 export async function openStandIn(options: { clock?: Clock; randomBytes?: RandomBytes } = {}): Promise<StandIn> {
   const { clock = systemClock, randomBytes = systemRandomBytes } = options;
   const repository = new MemoryRepository();
-  const hash = (text: string) => createHash('sha256').update(text).digest('hex');
   const backgroundErrors: unknown[] = [];
   const onBackgroundError = (error: unknown) => void backgroundErrors.push(error);
-  const parts = { repository, wakeups: localWakeups(), hash, clock, randomBytes, onBackgroundError };
+  const parts = { repository, wakeups: localWakeups(), hash: sha256, clock, randomBytes, onBackgroundError };
   let hub = await Hub.open(parts);
 
   return {

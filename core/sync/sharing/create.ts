@@ -7,7 +7,6 @@ import { Problem } from '../../model/problem';
 import { optionalText } from '../../model/text';
 import type { Share } from '../../model/types';
 import { applyReply, startRequest } from '../apply-reply';
-import { endShares } from '../end-shares';
 import { recordExit } from '../exits';
 import { repeatingExitsIfRefused, repeatUntilApplied, type Sharing } from './context';
 import { renameMe } from './members';
@@ -44,13 +43,14 @@ async function tryCreate(
   const reply = await repeatingExitsIfRefused(sharing, api.create(request));
   return db.transact(async (tx) => {
     const { shareId } = reply;
-    // A restored server may offer a share that was stopped, with its old members. And the store may be gone by now.
-    if (tx.exits.get(shareId) || (store && !tx.stores.get(store.id))) {
+    // The server answers with any share that it has of this store. After a restore, that may be one that was stopped,
+    // or one that is in the way of the lost share whose link the members hold. The store may also be gone by now.
+    const isWrongShare = tx.exits.get(shareId) !== undefined || (lost !== undefined && lost.id !== shareId);
+    if (isWrongShare || (store && !tx.stores.get(store.id))) {
       recordExit(tx, { shareId, notebookId, kind: 'stop', since: null, isDue: true, mayBeLive: true });
       return undefined;
     }
     if (!(await applyReply(tx, { ...sent, reply, granted: reply }))) return undefined;
-    if (lost && lost.id !== shareId) await endShares(tx, notebookId, [lost.id], 'abandoned');
     const held = findShare(tx, shareId);
     return held && viewShare(tx, notebookId, held.share);
   });

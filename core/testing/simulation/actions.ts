@@ -1,16 +1,29 @@
+import { faceOf, placeKey } from '../../model/line';
 import type { Item, Place } from '../../model/types';
-import { parseInvite } from '../../wire/invite';
 import type { Replica } from '../../replica';
-import { keyOf, kindOf } from './oracle';
+import { parseInvite } from '../../wire/invite';
+import { keyOf, kindOf, sharesOver } from './history';
 import type { Phone } from './phone';
 import type { World } from './world';
 
-type Action = (world: World, phone: Phone, replica: Replica) => Promise<unknown> | void;
+export type Action = (world: World, phone: Phone, replica: Replica) => Promise<unknown> | void;
 
 const HOUR = 3_600_000;
 
-function someItem({ dice }: World, phone: Phone): Item | undefined {
-  return dice.pick([...phone.items.values()].filter((item) => kindOf(phone.outline, item.notebookId) !== 'copy'));
+/** An action on the rows of one line that the phone shows. */
+function onLine(act: (world: World, phone: Phone, replica: Replica, rows: Item[]) => Promise<unknown>): Action {
+  return (world, phone, replica) => {
+    const items = [...phone.items.values()].filter((item) => kindOf(phone.outline, item.notebookId) !== 'copy');
+    // The latest are picked more often, so that two people meet on one line.
+    const picked = world.dice.pick(world.dice.chance(40) ? items.slice(-3) : items);
+    if (!picked) return;
+    const rows = items.filter((item) => item.name === picked.name && placeKey(item) === placeKey(picked));
+    return act(world, phone, replica, rows);
+  };
+}
+
+function idsOf(rows: readonly Item[]): string[] {
+  return rows.map(({ id }) => id);
 }
 
 function somePlace({ dice }: World, { outline }: Phone): Place {
@@ -28,67 +41,84 @@ function pause({ time, dice }: World, upToMs: number): Promise<void> {
   return new Promise((resolve) => time.after(dice.below(upToMs), resolve));
 }
 
+function noteFinished({ items }: World, rows: readonly Item[]): void {
+  for (const row of rows) items.addOf(row).finishes += 1;
+}
+
+/** After an untick or an Undo. A row that someone else has finished too stays away. */
+function noteBack({ items }: World, phone: Phone, rows: readonly Item[]): void {
+  for (const row of rows) if (phone.items.has(row.id)) items.addOf(row).finishes -= 1;
+}
+
 const add: Action = (world, phone, replica) => {
-  const isToNewStore = world.dice.chance(15);
-  const destination = isToNewStore
+  const { dice } = world;
+  const destination = dice.chance(15)
     ? { notebookId: phone.outline.intakeId, newStore: someStoreName(world) }
     : somePlace(world, phone);
-  const name = () => `${world.unique('item')} ${world.unique('text')}`;
-  const item = () => ({ name: name(), amount: null, category: 'other' as const, iconKey: 'bag', destination });
-  return replica.addItems(Array.from({ length: 1 + world.dice.below(2) }, item));
+  const item = () => {
+    const key = world.unique('item');
+    const amount = dice.chance(30) ? '3' : null;
+    return { name: `${key} ${world.unique('text')}`, amount, category: 'other' as const, iconKey: key, destination };
+  };
+  return replica.addItems(Array.from({ length: 1 + dice.below(2) }, item));
 };
 
-const tick: Action = async (world, phone, replica) => {
-  const { oracle, dice } = world;
-  const item = someItem(world, phone);
-  if (!item) return;
-  const { id } = item;
-  oracle.excuse(keyOf(item), 1);
-  await replica.tick([id]);
-  oracle.of(phone).ticks.add(id);
-  if (!dice.chance(25)) return;
+/** Says something that is already listed: plainly, with its amount, with another, or as "two more". */
+const repeat = onLine((world, _phone, replica, rows) => {
+  const { name, amount, notebookId, storeId } = faceOf(rows);
+  const said = world.dice.pick([{ amount: null }, { amount }, { amount: '7' }, { amount: '2', more: true }])!;
+  const destination = { notebookId, storeId };
+  return replica.addItems([{ ...said, name, category: 'other', iconKey: world.unique('item'), destination }]);
+});
+
+const tick = onLine(async (world, phone, replica, rows) => {
+  const made = { by: phone, at: world.time.now(), amount: faceOf(rows).amount, isWithdrawn: false };
+  noteFinished(world, rows);
+  await replica.tick(idsOf(rows));
+  const ticks = rows.map((item) => ({ ...made, item, shareIds: sharesOver(phone.outline, item) }));
+  world.items.ticks.push(...ticks);
+  if (!world.dice.chance(25)) return;
 
   await pause(world, 1500);
-  if (phone.replica !== replica || !oracle.of(phone).ticks.delete(id)) return;
-  oracle.untickers.set(id, (oracle.untickers.get(id) ?? new Set<string>()).add(phone.name));
-  world.log(`${phone.name} unticks ${item.name}`);
-  await replica.untick([id]);
-  if (phone.items.has(id)) oracle.excuse(keyOf(item), -1);
-};
+  if (phone.replica !== replica) return;
+  world.log(`${phone.name} unticks ${rows.map(keyOf)}`);
+  for (const withdrawn of ticks) withdrawn.isWithdrawn = true;
+  await replica.untick(idsOf(rows));
+  noteBack(world, phone, rows);
+});
 
-const remove: Action = async (world, phone, replica) => {
-  const item = someItem(world, phone);
-  if (!item) return;
-  world.oracle.excuse(keyOf(item), 1);
-  const undoId = await replica.deleteItems([item.id]);
+const remove = onLine(async (world, phone, replica, rows) => {
+  noteFinished(world, rows);
+  const undoId = await replica.deleteItems(idsOf(rows));
   if (!world.dice.chance(40)) return;
   await pause(world, 6000);
   await replica.undoDelete(undoId);
-  if (phone.items.has(item.id)) world.oracle.excuse(keyOf(item), -1);
-};
+  noteBack(world, phone, rows);
+});
 
-const edit: Action = (world, phone, replica) => {
-  const item = someItem(world, phone);
-  const change =
-    world.dice.chance(60) && item
-      ? { name: `${keyOf(item)} ${world.unique('text')}` }
-      : { amount: `${world.dice.below(9)}` };
-  return item && replica.editItems([item.id], change);
-};
+const edit = onLine((world, _phone, replica, rows) => {
+  for (const row of rows) world.items.addOf(row).wasEdited = true;
+  const change = world.dice.chance(60) ? { name: world.unique('text') } : { amount: `${1 + world.dice.below(9)}` };
+  return replica.editItems(idsOf(rows), change);
+});
 
-const move: Action = (world, phone, replica) => {
-  const item = someItem(world, phone);
-  if (!item) return;
-  world.oracle.forked.add(keyOf(item));
-  const name = world.dice.chance(30) ? `${keyOf(item)} ${world.unique('text')}` : undefined;
-  return replica.editItems([item.id], { place: somePlace(world, phone), name });
-};
+const move = onLine((world, phone, replica, rows) => {
+  for (const row of rows) {
+    world.items.addOf(row).wasEdited = true;
+    phone.person.movedKeys.add(keyOf(row));
+  }
+  const name = world.dice.chance(30) ? world.unique('text') : undefined;
+  return replica.editItems(idsOf(rows), { place: somePlace(world, phone), name });
+});
 
 const changeStore: Action = (world, phone, replica) => {
   const { dice } = world;
   const store = dice.pick(phone.outline.stores);
   if (!store || dice.chance(25)) return replica.addStore(phone.outline.intakeId, someStoreName(world));
-  if (dice.chance(30)) return replica.deleteStore(store.id);
+  if (dice.chance(30)) {
+    world.shares.deletedStoreIds.add(store.id);
+    return replica.deleteStore(store.id);
+  }
   const edits = [
     { name: someStoreName(world) },
     { position: dice.below(50) / 10 },
@@ -97,41 +127,68 @@ const changeStore: Action = (world, phone, replica) => {
   return replica.editStore(store.id, dice.pick(edits)!);
 };
 
-const share: Action = async (world, phone, replica) => {
+const share: Action = (world, phone, replica) => {
   const { stores, notebooks } = phone.outline;
   const store = world.dice.pick(stores.filter(({ notebookId }) => notebookId === notebooks[0]!.id));
   const storeId = world.dice.chance(65) && store ? store.id : null;
-  const { offered } = world.oracle.of(phone);
-  offered.add(storeId);
+  const { offeredStoreIds } = phone.person;
+  offeredStoreIds.add(storeId);
   const unsubscribe = replica.subscribe(({ notices }) => {
     for (const notice of notices)
-      if (notice.kind === 'store-merged' && notice.fromId === storeId) offered.add(notice.intoId);
+      if (notice.kind === 'store-merged' && notice.fromId === storeId) offeredStoreIds.add(notice.intoId);
   });
-  world.links.push((await replica.share(storeId, phone.name).finally(unsubscribe)).inviteLink);
+  return replica.share(storeId, phone.name).finally(unsubscribe);
 };
 
-const join: Action = (world, phone, replica) => {
-  const link = world.dice.pick(world.links.slice(-4));
-  const bringOwn = world.dice.chance(20);
-  world.oracle.of(phone).wantsToBringOwn ||= bringOwn;
-  return link ? replica.accept(parseInvite(link)!, { memberName: phone.name, bringOwn }) : undefined;
+const shareAfresh: Action = ({ dice }, { outline }, replica) => {
+  const lost = dice.pick(outline.shares.filter(({ role, condition }) => role === 'owner' && condition === 'unknown'));
+  return lost && replica.shareAfresh(lost.id);
 };
 
-const endShare: Action = ({ dice }, phone, replica) => {
+export function openLink({ person, replica, name }: Phone, link: string, bringOwn: boolean): Promise<Place> {
+  person.wantsToBringOwn ||= bringOwn;
+  person.openedLinks.add(link);
+  return replica!.accept(parseInvite(link)!, { memberName: name, bringOwn });
+}
+
+const join: Action = ({ dice, links }, phone) => {
+  const link = dice.pick([...links].slice(-4));
+  return link ? openLink(phone, link, dice.chance(20)) : undefined;
+};
+
+export function leave({ person, replica }: Phone, shareId: string, keepCopy: boolean): Promise<void> {
+  person.leftShareIds.add(shareId);
+  return replica!.leave(shareId, { keepCopy });
+}
+
+const endShare: Action = ({ dice, shares }, phone, replica) => {
   const held = dice.pick(phone.outline.shares);
-  return held && (held.role === 'owner' ? replica.stopSharing(held.id) : replica.leave(held.id));
+  if (held?.role !== 'owner') return held && leave(phone, held.id, dice.chance(40));
+  shares.stoppedIds.add(held.id);
+  return replica.stopSharing(held.id);
 };
 
-const handleCopy: Action = ({ dice, oracle }, phone, replica) => {
-  const copy = dice.pick(phone.outline.notebooks.filter(({ kind }) => kind === 'copy'));
+const removeMember: Action = async ({ dice, shares, phones, links, losses }, { outline }, replica) => {
+  const held = dice.pick(outline.shares.filter(({ role }) => role === 'owner'));
+  const listed = dice.pick(held?.members.filter(({ isMe }) => !isMe) ?? []);
+  const member = phones.find(({ memberId }) => memberId === listed?.id);
+  if (!held || !member) return;
+  const removal = { shareId: held.id, member, oldLinks: new Set(links), losses, isConfirmed: false, wasTold: false };
+  shares.removals.push(removal);
+  await replica.removeMember(held.id, member.memberId);
+  removal.isConfirmed = true;
+};
+
+const handleCopy: Action = (world, phone, replica) => {
+  const copy = world.dice.pick(phone.outline.notebooks.filter(({ kind }) => kind === 'copy'));
   if (!copy) return;
-  const keys = [...phone.items.values()].filter(({ notebookId }) => notebookId === copy.id).map(keyOf);
-  const keeps = dice.chance(70);
-  for (const key of keys) {
-    if (keeps) oracle.forked.add(key);
-    else oracle.excuse(key, 1);
+  const rows = [...phone.items.values()].filter(({ notebookId }) => notebookId === copy.id);
+  if (world.dice.chance(30)) {
+    noteFinished(world, rows);
+    return replica.discardCopy(copy.id);
   }
-  return keeps ? replica.adoptCopy(copy.id) : replica.discardCopy(copy.id);
+  for (const row of rows) phone.person.movedKeys.add(keyOf(row));
+  return replica.adoptCopy(copy.id);
 };
 
 const goOfflineOrOnline: Action = ({ dice }, phone, replica) => {
@@ -139,8 +196,10 @@ const goOfflineOrOnline: Action = ({ dice }, phone, replica) => {
   return phone.isOffline ? undefined : replica.flush();
 };
 
-const setClock: Action = ({ dice }, phone) => {
-  phone.clockError = dice.pick([0, HOUR, -HOUR, 8760 * HOUR, -8760 * HOUR, 30_000])!;
+const setClock: Action = (world, phone) => {
+  if (!world.mishaps.wrongClocks) return;
+  world.wasClockChanged = true;
+  phone.clockError = world.dice.pick([0, HOUR, -HOUR, 8760 * HOUR, -8760 * HOUR, 30_000])!;
 };
 
 const kill: Action = ({ dice }, phone) => {
@@ -149,23 +208,33 @@ const kill: Action = ({ dice }, phone) => {
 
 const restartServer: Action = (world) => world.restartServer();
 
+const breakProxy: Action = async (world) => {
+  world.weather.dropsTokens = true;
+  await pause(world, 4000);
+  world.weather.dropsTokens = false;
+};
+
 export const OPENING = { add, changeStore, share, join };
 
 const WEIGHTED = {
-  add: [add, 18],
+  add: [add, 16],
+  repeat: [repeat, 10],
   tick: [tick, 14],
   remove: [remove, 4],
-  edit: [edit, 8],
-  move: [move, 11],
+  edit: [edit, 7],
+  move: [move, 10],
   changeStore: [changeStore, 8],
   share: [share, 5],
+  shareAfresh: [shareAfresh, 3],
   join: [join, 12],
   endShare: [endShare, 3],
+  removeMember: [removeMember, 2],
   handleCopy: [handleCopy, 1],
   goOfflineOrOnline: [goOfflineOrOnline, 7],
-  setClock: [setClock, 2],
+  setClock: [setClock, 3],
   kill: [kill, 3],
-  restartServer: [restartServer, 4],
+  restartServer: [restartServer, 5],
+  breakProxy: [breakProxy, 1],
 } as const;
 
 /** Each action, as many times as its weight. */

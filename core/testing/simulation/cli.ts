@@ -1,6 +1,7 @@
 // npm run simulate -- 10000        runs that many seeds
 // npm run simulate -- 500 2000     runs 500, starting at seed 2000
 // npm run simulate -- 1 2317       replays one, and prints all that happens
+import { EXCEPTIONS, type Exception } from './verdict';
 import { World } from './world';
 
 async function main(count: number, first: number): Promise<void> {
@@ -9,18 +10,18 @@ async function main(count: number, first: number): Promise<void> {
     process.exit(2);
   }
   let broken = 0;
-  const excused: number[] = [];
+  const seedsWith = new Map(Object.keys(EXCEPTIONS).map((exception) => [exception as Exception, [] as number[]]));
   for (let seed = first; seed < first + count; seed += 1) {
-    const world = new World(seed, count === 1 ? console.log : undefined);
-    const [failure] = await world.run();
-    if (world.oracle.unrecoverableTicks > 0) excused.push(seed);
-    if (!failure) continue;
+    const { failures, exceptions } = await new World(seed, count === 1 ? console.log : undefined).run();
+    for (const exception of exceptions) seedsWith.get(exception)!.push(seed);
+    if (!failures[0]) continue;
     broken += 1;
-    console.log(`seed ${seed}: ${failure.slice(0, 160)}`);
+    console.log(`seed ${seed}: ${failures[0].slice(0, 160)}`);
   }
   console.log(`${count} seeds, ${broken} with a broken promise`);
-  if (excused.length > 0)
-    console.log(`${excused.length} lost a tick that no phone could send again: ${excused.join(', ')}`);
+  for (const [exception, seeds] of seedsWith) {
+    console.log(`${seeds.length} in which ${EXCEPTIONS[exception]}${seeds.length > 0 ? `, such as ${seeds[0]}` : ''}`);
+  }
   process.exitCode = broken > 0 ? 1 : 0;
 }
 

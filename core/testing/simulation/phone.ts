@@ -1,12 +1,20 @@
-import { createHash } from 'node:crypto';
-import type { Item } from '../../model/types';
+import { identify } from '../../hub/access';
+import { sha256 } from '../../hub/testing/stand-in';
+import type { Item, Share } from '../../model/types';
 import { testIdentity } from '../identity';
 import { openNodeSql } from '../node-sql';
-import type { Http, HttpReply, Sql } from '../../model/ports';
+import type { Http, HttpReply, HttpRequest, Sql } from '../../model/ports';
 import { Problem } from '../../model/problem';
-import { openReplica, type Outline, type Replica } from '../../replica';
+import { openReplica, type Outline, type Replica, type Update } from '../../replica';
+import { Person } from './history';
 import { unreliable } from './network';
 import type { World } from './world';
+
+/** What an update took off the screen. */
+export interface Gone {
+  items: ReadonlyMap<string, Item>;
+  shares: readonly Share[];
+}
 
 /** The app as the replica meets it: a screen fed by updates, a poll for each notebook, and a process that can die. */
 export class Phone {
@@ -21,6 +29,8 @@ export class Phone {
   callsToLive = Infinity;
   readonly token: string;
   readonly tokenHash: string;
+  readonly memberId: string;
+  readonly person = new Person();
 
   private readonly database = openNodeSql();
 
@@ -29,11 +39,11 @@ export class Phone {
     readonly name: string,
   ) {
     this.token = Buffer.from(world.dice.bytes(32)).toString('hex');
-    this.tokenHash = createHash('sha256').update(this.token).digest('hex');
+    ({ tokenHash: this.tokenHash, memberId: this.memberId } = identify(this.token, sha256));
   }
 
   async start(): Promise<void> {
-    const { time, dice, oracle } = this.world;
+    const { time, dice } = this.world;
     const life = { isOver: false };
     const replica = await openReplica({
       sql: this.mortalSql(life),
@@ -44,12 +54,8 @@ export class Phone {
     });
     this.replica = replica;
     const polled = new Set<string>();
-    const show: Parameters<Replica['subscribe']>[0] = (update) => {
-      const before = { items: new Map(this.items), outline: this.outline };
-      for (const { id } of update.closed) this.items.delete(id);
-      for (const item of update.items) this.items.set(item.id, item);
-      this.outline = update.outline ?? this.outline;
-      oracle.sawUpdate(this, update, before);
+    const show = (update: Update): void => {
+      this.show(update);
       for (const { notebookId } of this.outline.shares) void this.poll(replica, notebookId, polled);
     };
     const snapshot = replica.snapshot();
@@ -68,12 +74,32 @@ export class Phone {
     this.database.close();
   }
 
+  private show(update: Update): void {
+    const { world, items } = this;
+    if (update.closed.some(({ id }) => !items.has(id))) {
+      return world.verdict.fail('screen', `${this.name} was told to close what it did not show`);
+    }
+    const outline = update.outline ?? this.outline;
+    const gone: Gone = {
+      items: new Map(update.closed.map(({ id }) => [id, items.get(id)!])),
+      shares: this.outline.shares.filter((share) => !outline.shares.some(({ id }) => id === share.id)),
+    };
+    const appeared = update.items.filter(({ id }) => !items.has(id));
+    for (const { id } of update.closed) items.delete(id);
+    for (const item of update.items) items.set(item.id, item);
+    this.outline = outline;
+    for (const { inviteLink } of outline.shares) world.links.add(inviteLink);
+    world.logUpdate(this, update, gone);
+    world.shares.sawUpdate(this, update, gone);
+    world.items.sawUpdate(this, update, gone, appeared);
+  }
+
   private async poll(replica: Replica, notebookId: string, polled: Set<string>): Promise<void> {
     if (polled.has(notebookId)) return;
     polled.add(notebookId);
     while (this.replica === replica && this.outline.shares.some((share) => share.notebookId === notebookId)) {
       await replica.pull(notebookId, { wait: 5 }).catch((error) => {
-        if (!(error instanceof Problem)) this.world.oracle.fail('crash', String(error.stack));
+        if (!(error instanceof Problem)) this.world.verdict.fail('crash', String(error.stack));
         return new Promise<void>((resolve) => this.world.time.after(3000, resolve));
       });
     }
@@ -81,25 +107,19 @@ export class Phone {
   }
 
   private link(): Http {
-    const { server, time, dice, weather, oracle } = this.world;
-    const restoresBefore = new WeakMap<HttpReply, number>();
-    const watched: Http = async (request) => {
-      const { restores } = this.world;
-      const reply = await server.http(this.token)(request);
-      oracle.sawReply(this, request, reply);
-      restoresBefore.set(reply, restores);
+    const { world } = this;
+    const watched = async (request: HttpRequest, hasToken: boolean): Promise<HttpReply> => {
+      const reply = await world.server.http(hasToken ? this.token : undefined)(request);
+      world.logTraffic(`${this.name} is answered (${request.method} ${request.path})`, reply);
+      world.shares.sawReply(this, reply);
+      world.items.sawReply(reply.body as object);
       return reply;
     };
-    const send = unreliable(watched, time, dice, weather, () => this.isOffline);
-    return async (request) => {
-      oracle.sawRequest(this, request);
-      const [, , shareId, action] = request.path.split(/[/?]/);
-      const isFarewell = shareId && action !== 'accept' && !this.outline.shares.some(({ id }) => id === shareId);
-      const reply = await send(request);
-      if (isFarewell) return reply;
-      const witness = oracle.of(this);
-      witness.restoresHeardOf = Math.max(witness.restoresHeardOf, restoresBefore.get(reply) ?? 0);
-      return reply;
+    const send = unreliable(watched, world.time, world.dice, world.weather, () => this.isOffline);
+    return (request) => {
+      world.logTraffic(`${this.name} sends`, request);
+      world.shares.sawRequest(this, request);
+      return send(request);
     };
   }
 

@@ -1,0 +1,142 @@
+import { groupBy } from '../../model/group-by';
+import { faceOf, lineKey } from '../../model/line';
+import { unpackItem } from '../../model/packed';
+import { standingTick } from '../../model/rows';
+import type { Item } from '../../model/types';
+import type { Update } from '../../replica';
+import type { Changes } from '../../wire/types';
+import { Add, keyOf, kindOf, sharesOver, type Tick } from './history';
+import type { Gone, Phone } from './phone';
+import type { Exception, Verdict } from './verdict';
+import type { World } from './world';
+
+/** Stamps run a little ahead of a true clock, because no two on a phone are alike. */
+const STAMP_SLACK_MS = 20;
+
+/** Promises 2 and 3: an add is never lost, and a ticked item never comes back. Also the rules for repeats and amounts. */
+export class ItemsCheck {
+  readonly ticks: Tick[] = [];
+
+  private readonly adds = new Map<string, Add>();
+  /** For each row that the server has shown as ticked, how often it had lost data by the first time. */
+  private readonly arrived = new Map<string, number>();
+
+  constructor(private readonly world: World) {}
+
+  addOf(item: Item): Add {
+    if (!this.adds.has(keyOf(item))) this.adds.set(keyOf(item), new Add(item, this.world.time.now()));
+    return this.adds.get(keyOf(item))!;
+  }
+
+  sawUpdate(phone: Phone, update: Update, gone: Gone, appeared: readonly Item[]): void {
+    const { person } = phone;
+    for (const { unsent } of update.outline?.notebooks ?? []) for (const { name } of unsent) person.toldUnsent.add(name);
+    const hasLeft = gone.shares.some(({ id }) => person.leftShareIds.has(id));
+    for (const { id, tickedBy } of update.closed) {
+      const item = gone.items.get(id)!;
+      if (tickedBy) person.seenTicked.set(id, { key: keyOf(item), by: tickedBy.isMe ? phone.name : tickedBy.name });
+      this.addOf(item).wasLeft ||= hasLeft;
+    }
+    const wasRefused = update.notices.some(({ kind }) => kind === 'refused');
+    for (const item of update.items) {
+      const add = this.addOf(item);
+      const isBrought = person.wantsToBringOwn && kindOf(phone.outline, item.notebookId) === 'joined';
+      const isMeant = person.movedKeys.has(keyOf(item)) || isBrought || hasLeft || wasRefused;
+      add.wasCopied ||= isMeant && add.ids.size > 0 && !add.ids.has(item.id);
+      add.ids.add(item.id);
+      add.names.add(item.name);
+      if (item.amountKind === 'total') add.totals.add(item.amount);
+    }
+    for (const item of update.outline ? phone.items.values() : update.items) {
+      for (const id of sharesOver(phone.outline, item)) this.addOf(item).shareIds.add(id);
+    }
+    for (const item of appeared) this.checkStaysTicked(phone, item);
+  }
+
+  sawReply({ items = [] }: Partial<Changes>): void {
+    for (const row of items.map(unpackItem)) {
+      if (standingTick(row) && !this.arrived.has(row.id)) this.arrived.set(row.id, this.world.losses);
+    }
+  }
+
+  checkAtRest(verdict: Verdict): void {
+    const { phones, losses, shares } = this.world;
+    const shown = phones.flatMap((phone) => [...phone.items.values()]);
+    const [shownKeys, shownIds] = [new Set(shown.map(keyOf)), new Set(shown.map(({ id }) => id))];
+
+    for (const [key, add] of this.adds) {
+      if (shownKeys.has(key) || add.finishes > 0) continue;
+      const covering = this.ticks.filter((tick) => this.asksNothingNew(add, tick));
+      if (covering.some(({ at }) => add.at <= at + STAMP_SLACK_MS)) continue;
+      const isCutOff = add.wasLeft && losses > 0 && [...add.shareIds].some((id) => shares.hasShutOut(id));
+      const exception = covering.length > 0 && this.world.wasClockChanged ? 'wrongClock' : isCutOff && 'lostAdd';
+      verdict.failUnless(exception, 'promise 2', `${key} is lost`);
+    }
+    for (const tick of this.ticks.filter(({ isWithdrawn, item }) => !isWithdrawn && shownIds.has(item.id))) {
+      verdict.failUnless(this.whyLost(tick), 'promise 3', `${tick.by.name}'s tick of ${keyOf(tick.item)} is lost`);
+    }
+    for (const item of shown) this.checkRepeatIsCovered(verdict, item);
+    for (const phone of phones) {
+      const lines = groupBy(phone.items.values(), (item) => lineKey(item, item.name));
+      for (const rows of lines.values()) this.checkMoreAddsUp(verdict, rows);
+    }
+  }
+
+  private asksNothingNew(add: Add, { item, amount }: Tick): boolean {
+    const ticked = this.addOf(item);
+    const isSameName = [...add.names].some((name) => ticked.names.has(name));
+    return ticked !== add && isSameName && [null, amount, ...ticked.totals].some((total) => add.totals.has(total));
+  }
+
+  private whyLost({ by: { person }, item, shareIds }: Tick): Exception | false {
+    const { losses, shares } = this.world;
+    if (!shareIds.some((id) => shares.hasShutOut(id))) return false;
+    const arrivedAt = this.arrived.get(item.id);
+    if (arrivedAt !== undefined) return arrivedAt < losses && 'lostTick';
+    const wasTold = [...this.addOf(item).names].some((name) => person.toldUnsent.has(name));
+    return (wasTold || shareIds.some((id) => person.leftShareIds.has(id))) && 'unsentTick';
+  }
+
+  private checkStaysTicked({ person, name }: Phone, item: Item): void {
+    for (const [id, { key, by }] of person.seenTicked) {
+      if (key !== keyOf(item)) continue;
+      const add = this.addOf(item);
+      const own = this.ticks.filter((tick) => tick.item.id === id);
+      const made = own.filter((tick) => by === null || tick.by.name === by);
+      if (made.some(({ isWithdrawn }) => isWithdrawn)) {
+        person.seenTicked.delete(id);
+        continue;
+      }
+      const ticks = made.length > 0 ? made : this.ticks.filter((tick) => this.asksNothingNew(add, tick));
+      const exception = add.wasCopied ? 'moved' : ticks.map((tick) => this.whyLost(tick)).find(Boolean);
+      this.world.verdict.failUnless(id !== item.id && exception, 'promise 3', `${key} is back on ${name}`);
+    }
+    if (this.ticks.some((tick) => tick.item.id === item.id && tick.by.person === person && !tick.isWithdrawn)) {
+      this.world.verdict.fail('promise 3', `${keyOf(item)} is back on ${name}, who ticked it`);
+    }
+  }
+
+  /** Judged where the order of events is beyond doubt: true clocks, no lost data, and rows that nobody changed. */
+  private checkRepeatIsCovered(verdict: Verdict, item: Item): void {
+    const isPlain = ({ wasEdited, ids }: Add): boolean => !wasEdited && ids.size === 1;
+    const add = this.addOf(item);
+    if (this.world.wasClockChanged || this.world.losses > 0 || add.first.amount !== null || !isPlain(add)) return;
+    const tick = this.ticks
+      .filter((made) => !made.isWithdrawn && made.at > add.at + STAMP_SLACK_MS && this.arrived.has(made.item.id))
+      .filter((made) => made.item.name === item.name && made.item.storeId === add.first.storeId)
+      .filter((made) => isPlain(this.addOf(made.item)) && !made.shareIds.some((id) => this.world.shares.hasShutOut(id)))
+      .find((made) => made.shareIds.some((id) => add.shareIds.has(id)));
+    if (tick) verdict.fail('repeats', `${keyOf(item)} outlived ${tick.by.name}'s tick of ${keyOf(tick.item)}`);
+  }
+
+  /** Where a line is one add and any number of "two more" that were said of it, all of them count. */
+  private checkMoreAddsUp(verdict: Verdict, rows: readonly Item[]): void {
+    const adds = rows.map((row) => this.addOf(row));
+    const isPlain = ({ wasEdited, first }: Add): boolean =>
+      !wasEdited && (first.amountKind === 'more' || first.name.startsWith(`${keyOf(first)} `));
+    if (!adds.every(isPlain)) return;
+    const sum = [...new Set(adds)].reduce((total, { first }) => total + Number(first.amount), 0);
+    const { name, amount } = faceOf(rows);
+    if (Number(amount) !== sum) verdict.fail('amounts', `${name} shows ${amount} instead of ${sum}`);
+  }
+}
