@@ -1,7 +1,7 @@
 import type { Aisle } from '../core/lexicon/aisles';
 import { meansAll } from '../core/model/destination';
 import { placeOf } from '../core/model/line';
-import { moved } from '../core/model/moved';
+import { moved } from '../core/model/collections';
 import type { Store } from '../core/model/types';
 import { Problem, type Replica } from '../core/replica';
 import { t } from '../translations';

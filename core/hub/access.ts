@@ -1,8 +1,12 @@
-import { scopeOf, type Scope } from '../model/scope';
+import { isOpen, isStub, newStoreRow, stubOf, type ItemRow, type StoreRow } from '../model/rows';
+import { covers, scopeOf, type Scope } from '../model/scope';
 import { parseCursor, type Cursor } from '../wire/cursor';
-import { shareRefusal, type ShareRefusal } from '../wire/errors';
+import { shareDenial, type ShareDenial } from '../wire/errors';
 import { readToken } from '../wire/requests';
-import type { ExistingHead, Head, MemberRecord, NotebookRecord, ShareRecord } from './repository';
+import { itemJson, readItem, type Stored } from './records';
+import type { ExistingHead, Head, ItemRecord, MemberRecord, NotebookRecord, ShareRecord } from './repository';
+
+// Who the caller is, which shares they hold, and how much of each row they may see.
 
 /** SHA-256, in hex. */
 export type Hash = (text: string) => string;
@@ -37,7 +41,7 @@ export interface Access {
   cursor: Cursor | null;
   reset: boolean;
   /** The shares that the cursor names and the caller does not hold. */
-  missing: readonly (readonly [shareId: string, why: ShareRefusal])[];
+  missing: readonly (readonly [shareId: string, why: ShareDenial])[];
 }
 
 export function identify(token: string | undefined, hash: Hash): Caller {
@@ -70,7 +74,7 @@ export function holds(share: ShareRecord, caller: Caller): boolean {
   return share.stopped ? isOwner(member) : member !== undefined;
 }
 
-function whyNotHeld(share: ShareRecord | undefined, caller: Caller): ShareRefusal {
+function whyNotHeld(share: ShareRecord | undefined, caller: Caller): ShareDenial {
   if (!share) return 'unknown-share';
   if (share.stopped) return 'share-stopped';
   return share.removals.some(([memberId]) => memberId === caller.memberId) ? 'removed' : 'forbidden';
@@ -81,7 +85,7 @@ export function requireShare(
   { caller, shareId }: ShareRequest,
 ): { head: ExistingHead; share: ShareRecord } {
   const share = head.shares.find(({ id }) => id === shareId);
-  if (!share || !head.notebook || !holds(share, caller)) throw shareRefusal(whyNotHeld(share, caller));
+  if (!share || !head.notebook || !holds(share, caller)) throw shareDenial(whyNotHeld(share, caller));
   return { head: { ...head, notebook: head.notebook }, share };
 }
 
@@ -114,4 +118,48 @@ export function accessTo({ shares }: Head, before: NotebookRecord | null, asked:
       .filter((id) => !withId(held, id))
       .map((id) => [id, whyNotHeld(withId(shares, id), caller)]),
   };
+}
+
+/**
+ * Replaces the name of a store that was gone before the caller joined. It is valid, so a phone can send the row back.
+ */
+const WITHHELD_NAME = '-';
+
+/** Whether the row is on the list now, or was at some time since the caller joined a share that covers it. */
+function wasListedForCaller(access: Access, storeId: string | null, finishedVersion: number | undefined): boolean {
+  if (finishedVersion === undefined || access.isOwner) return covers(access.scope, storeId);
+  return access.shares
+    .filter((share) => share.storeId === null || share.storeId === storeId)
+    .some((share) => (memberOf(share, access.caller)?.joinedVersion ?? Infinity) < finishedVersion);
+}
+
+export function canRead(access: Access, { row, finishedVersion }: Stored<ItemRow>): boolean {
+  // A row that the current push has reopened still carries the version at which it was finished.
+  return !isStub(row) && wasListedForCaller(access, row.fields.storeId, isOpen(row) ? undefined : finishedVersion);
+}
+
+export function wasWithin(scope: Scope, row: ItemRow): boolean {
+  return covers(scope, row.fields.storeId) || row.formerStoreIds.some((id) => scope.has(id));
+}
+
+/** The whole item if the caller may read it, a stub if it is or was in their shares, and otherwise nothing. */
+export function visibleItem(access: Access, item: Stored<ItemRow>): ItemRow | null {
+  const { scope } = access;
+  const { row } = item;
+  if (canRead(access, item)) return { ...row, formerStoreIds: row.formerStoreIds.filter((id) => covers(scope, id)) };
+  return wasWithin(scope, row) ? stubOf(row, row.stamps.storeId) : null;
+}
+
+/** `visibleItem` as JSON. A member of the whole notebook sees an open item as it is stored, so that is not parsed. */
+export function visibleItemJson(access: Access, record: ItemRecord): string | null {
+  if (record.isOpen && access.scope.has(null)) return record.data;
+  const row = visibleItem(access, readItem(record));
+  return row && itemJson(row);
+}
+
+/** For a store in the caller's shares. A phone needs deleted and merged ones too, to know where their items go. */
+export function visibleStore(access: Access, { row, finishedVersion }: Stored<StoreRow>): StoreRow {
+  if (wasListedForCaller(access, row.id, finishedVersion)) return row;
+  const { fields, stamps } = newStoreRow(row.id, { name: WITHHELD_NAME, position: 0, aisleOrder: [] }, [0, '']);
+  return { ...row, fields, stamps };
 }

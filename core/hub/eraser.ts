@@ -1,11 +1,10 @@
 import type { Clock } from '../model/ports';
 import { ERASED, isStub, stubOf } from '../model/rows';
 import { covers, scopeOf, type Scope } from '../model/scope';
+import { wasWithin } from './access';
 import { saveShare } from './membership';
-import { readBatch } from './pages';
-import { nextVersion, readItem, writeItem } from './records';
+import { nextVersion, readBatch, readItem, writeItem } from './records';
 import type { ExistingHead, ItemRecord, NotebookWriter, Repository, ShareRecord } from './repository';
-import { wasWithin } from './visibility';
 
 const RETRY_MS = 60_000;
 
@@ -30,12 +29,12 @@ async function eraseItems(writer: NotebookWriter, head: ExistingHead, records: r
   const scope = scopeLeft(head);
   const outside = records.filter(({ storeId }) => !covers(scope, storeId));
   if (outside.length === 0) return;
-  // A member who has not yet heard that an item left their store still has to, so a stub of it stays.
+  // An item that came from a store that is still shared leaves a stub, so that its members learn that it is gone.
   const kept =
     scope.size === 0 ? [] : outside.map((record) => readItem(record).row).filter((row) => wasWithin(scope, row));
   const keptIds = new Set(kept.map(({ id }) => id));
   const goneIds = outside.map(({ id }) => id).filter((id) => !keptIds.has(id));
-  // Ticks that wait for their item after a restore are a stub already, and must not delete it when it comes.
+  // An existing stub holds ticks whose item is yet to be restored. Marking it deleted would delete that item.
   const stubs = kept
     .filter((row) => !isStub(row))
     .map((row) => ({ ...stubOf(row, ERASED), deleted: true, formerStoreIds: row.formerStoreIds }));
@@ -73,7 +72,7 @@ export class Eraser {
 
   constructor(private readonly parts: Parts) {}
 
-  /** Runs within the request's own write, which is all that a short history takes. */
+  /** Runs the first batch within the request's own write. A short history needs no more. */
   async begin(writer: NotebookWriter, before: ExistingHead, share: ShareRecord): Promise<Progress> {
     const head = await saveShare(writer, before, { ...share, stopped: true, members: [] });
     const scope = scopeLeft(head);

@@ -1,6 +1,5 @@
-import { randomId } from '../model/ids';
-import type { Clock, RandomBytes } from '../model/ports';
-import { ApiError, shareRefusal } from '../wire/errors';
+import { randomId, type Clock, type RandomBytes } from '../model/ports';
+import { ApiError, shareDenial } from '../wire/errors';
 import { inviteLink } from '../wire/invite';
 import { isId, readAccept, readCreate, readLeave, readPull, readPush, readRemove, readStop } from '../wire/requests';
 import type {
@@ -12,24 +11,32 @@ import type {
   PreviewReply,
   PushReply,
 } from '../wire/types';
-import { accessTo, holds, identify, isOwner, memberOf, requireShare } from './access';
-import type { ShareRequest, Caller, Hash } from './access';
+import {
+  accessTo,
+  holds,
+  identify,
+  isOwner,
+  memberOf,
+  requireShare,
+  type Caller,
+  type Hash,
+  type ShareRequest,
+} from './access';
 import { Eraser, isBeingErased } from './eraser';
 import { SERVER_LIMITS } from './limits';
+import { answerPull, type Wakeups } from './long-poll';
 import { addMember, saveShare, saveSharedStore, withoutMember, withRemoval } from './membership';
-import { readPage } from './pages';
 import { readPreviews } from './preview';
-import { answerPull } from './pull';
 import { applyPush } from './push';
-import { buildReply, type Outgoing } from './reply';
+import { buildReply, readPage, type Outgoing } from './reply';
 import type { ExistingHead, Head, NotebookWriter, Repository, ShareRecord } from './repository';
-import type { Wakeups } from './wakeups';
 
-// Short, because every cursor carries them. Neither grants anything.
+// These ids are short because every cursor carries them. They need not be secret, as neither grants anything.
 const EPOCH_LENGTH = 8;
 const SHARE_ID_LENGTH = 12;
 
-const ROSTER_DELAY_MS = 20;
+/** How long the others' polls wait after a join, so that the joiner's list is sent first. */
+const JOIN_WAKEUP_DELAY_MS = 20;
 
 interface HubParts {
   repository: Repository;
@@ -141,8 +148,7 @@ export class Hub {
       const head = await addMember(writer, before, invitedTo(before), { caller, name, now: clock.now() });
       return this.readChanges(writer, before, head, { caller, shareId, since });
     });
-    // The joiner is waiting for a list and the others only for a name, so their polls are answered afterwards.
-    clock.after(ROSTER_DELAY_MS, () => this.parts.wakeups.notify(notebookId));
+    clock.after(JOIN_WAKEUP_DELAY_MS, () => this.parts.wakeups.notify(notebookId));
     return this.markStopped({ ...changes, shareId, notebookId, memberId: caller.memberId });
   }
 
@@ -171,7 +177,7 @@ export class Hub {
   leave(request: HubRequest): Promise<DoneReply> {
     return this.onShare(request, (notebookId, asked) =>
       this.write(notebookId, async (writer, stored) => {
-        // This comes first, because a restore may have lost the caller's membership along with their changes.
+        // The cursor is checked before membership, because a restore may have lost both the member and their changes.
         const { since } = readLeave(request.body);
         if (accessTo(stored, stored.notebook, { ...asked, since }).reset) return { ok: false };
         const { head, share } = requireShare(stored, asked);
@@ -245,18 +251,18 @@ export class Hub {
   ): Promise<Reply> {
     const { repository, hash } = this.parts;
     const caller = identify(token, hash);
-    if (!isId(shareId)) throw shareRefusal('unknown-share');
+    if (!isId(shareId)) throw shareDenial('unknown-share');
     try {
       const notebookId = await repository.notebookIdOf(shareId);
-      if (!notebookId) throw shareRefusal('unknown-share');
+      if (!notebookId) throw shareDenial('unknown-share');
       return await this.markStopped(await work(notebookId, { caller, shareId }));
     } catch (error) {
       const isUnknown = error instanceof ApiError && error.code === 'unknown-share';
-      throw isUnknown && (await repository.stoppedAmong([shareId])).length > 0 ? shareRefusal('share-stopped') : error;
+      throw isUnknown && (await repository.stoppedAmong([shareId])).length > 0 ? shareDenial('share-stopped') : error;
     }
   }
 
-  /** Does the same for the other shares that the caller's cursor named. */
+  /** Among the shares that a reply lists as missing, marks those that were stopped and erased. */
   private async markStopped<Reply extends Outgoing | DoneReply>(reply: Reply): Promise<Reply> {
     if (!('missing' in reply && reply.missing)) return reply;
     const missing = { ...reply.missing };

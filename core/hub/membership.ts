@@ -1,7 +1,6 @@
 // Writes to shares and their members.
-import { pullBackRow } from '../model/future';
 import { LIMITS } from '../model/limits';
-import { isLive, type StoreRow } from '../model/rows';
+import { isLive, pullBackRow, type StoreRow } from '../model/rows';
 import { ApiError } from '../wire/errors';
 import { MAX_REMOVALS } from '../wire/requests';
 import { isOwner, memberOf, type Caller } from './access';

@@ -1,14 +1,12 @@
-import { isItemChange, isStoreChange, targetOf, type Change } from '../model/changes';
-import { isFarFuture } from '../model/future';
-import { timeToBeat } from '../model/reducer';
-import type { ItemRow, Stamped, StoreRow } from '../model/rows';
+import { isItemChange, isStoreChange, targetOf, timeToBeat, type Change } from '../model/reducer';
+import { isFarFuture, type ItemRow, type Stamped, type StoreRow } from '../model/rows';
 import type { Access } from './access';
 import { nextVersion, readItem, readStore, withShare, writeItem, writeStore, type Stored } from './records';
 import type { Commit, ExistingHead, NotebookWriter, ShareRecord } from './repository';
 
 const REMEMBERED_EDITS = 50;
 
-/** These hardly make a row longer, so a full server still takes them. */
+/** A full server still takes these changes, since they hardly make a row longer. */
 export function needsNoRoom({ op }: Change): boolean {
   return op === 'tick' || op === 'untick' || op === 'delete-item' || op === 'delete-store';
 }

@@ -2,8 +2,7 @@ import { lineKey } from '../model/line';
 import { isLive } from '../model/rows';
 import type { PreviewReply } from '../wire/types';
 import { isOwner } from './access';
-import { readBatches } from './pages';
-import { readItem, readStore } from './records';
+import { readBatches, readItem, readStore } from './records';
 import { displayName } from './reply';
 import type { NotebookReader, ShareRecord } from './repository';
 

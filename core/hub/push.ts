@@ -1,16 +1,108 @@
-import { isStoreChange, targetOf, targetsOf, type Change, type ItemChange, type NameChange } from '../model/changes';
-import { ticksForRepeats } from '../model/reducer';
-import type { ItemRow } from '../model/rows';
-import type { ChangeResult, PushReply } from '../wire/types';
-import { memberOf, type Access } from './access';
-import { applyItemChange } from './item-rules';
-import { knownPage, readPage, type Page } from './pages';
-import { PendingWrite } from './pending-write';
-import { readItem, type Stored } from './records';
-import { buildReply, type Outgoing } from './reply';
+import { LIMITS } from '../model/limits';
+import {
+  isStoreChange,
+  passedOnBy,
+  reduceItem,
+  targetOf,
+  targetsOf,
+  withFormerStores,
+  type Change,
+  type ItemChange,
+  type NameChange,
+} from '../model/reducer';
+import { ticksForRepeats } from '../model/repeats';
+import { isOpen, isStub, pullBackRow, stubOf, type ItemRow } from '../model/rows';
+import { covers, storesOf } from '../model/scope';
+import type { ChangeResult, PushReply, Refusal } from '../wire/types';
+import { canRead, memberOf, wasWithin, type Access } from './access';
+import { SERVER_LIMITS } from './limits';
+import { needsNoRoom, PendingWrite } from './pending-write';
+import { itemJson, readItem, type Stored } from './records';
+import { buildReply, knownPage, readPage, type Outgoing, type Page } from './reply';
 import type { Commit, ExistingHead, NotebookWriter } from './repository';
 import { applyStoreChange } from './store-rules';
-import { canRead } from './visibility';
+
+// Applies a push: the rules for each change to an item, then the push as a whole. Stores have store-rules.ts.
+
+type HeldItem = Stored<ItemRow> | undefined;
+
+/** The most that one tick adds to a row's JSON. */
+const TICK_LENGTH = 64;
+
+function passedLimit(
+  write: PendingWrite,
+  before: ItemRow | undefined,
+  row: ItemRow,
+  change: ItemChange,
+): Refusal | null {
+  const wasOpen = before !== undefined && isOpen(before);
+  const { length } = itemJson(row);
+  // A change that only takes an item off the list is never refused, even a tick sent as `restore-item`.
+  if (wasOpen && !isOpen(row) && length <= itemJson(before).length + TICK_LENGTH) return null;
+  if (write.isServerFull && !needsNoRoom(change)) return 'server-full';
+  if (!before && write.itemRows >= SERVER_LIMITS.itemRows) return 'notebook-full';
+  if (!wasOpen && isOpen(row) && write.openItems >= LIMITS.openItems) return 'too-many-items';
+  return length > SERVER_LIMITS.rowLength ? 'not-allowed' : null;
+}
+
+/** Runs the reducer, and keeps the result unless it would leave the caller's shares or pass a limit. */
+function writeItemChange(write: PendingWrite, held: HeldItem, change: ItemChange): ChangeResult {
+  const { scope, caller } = write.access;
+  const before = held?.row;
+  const row = reduceItem(before, change, caller.memberId);
+  if (!row || row === before) return 'ok';
+
+  const isPlacedAnew = !isStub(row) && row.fields.storeId !== before?.fields.storeId;
+  if (isPlacedAnew && !covers(scope, row.fields.storeId)) return 'not-allowed';
+  const refusal = passedLimit(write, before, row, change);
+  if (refusal) return refusal;
+
+  write.openItems += Number(isOpen(row)) - Number(before !== undefined && isOpen(before));
+  write.putItem({ ...held, row });
+  return 'ok';
+}
+
+/** The part of a whole row, added or restored, that its sender has the right to write. */
+function allowedPart(write: PendingWrite, held: HeldItem, sent: ItemRow): ItemRow {
+  const { scope, caller } = write.access;
+  const row = passedOnBy(caller.memberId, pullBackRow(sent, write.now));
+  const isHeldWhole = held !== undefined && !isStub(held.row);
+
+  // Otherwise anyone who knew an item's id could move it into their own share, and read it.
+  if (isHeldWhole && !canRead(write.access, held)) return stubOf(row);
+  // After a restore the ticks may arrive before their item, and then wait for it in a stub.
+  if (isStub(row)) return withFormerStores(stubOf(row), isHeldWhole ? [] : storesOf(scope));
+  const { storeId } = row.fields;
+  return {
+    ...row,
+    fields: { ...row.fields, storeId: storeId && write.unalias(storeId) },
+    formerStoreIds: row.formerStoreIds.map((id) => write.unalias(id)).filter((id) => covers(scope, id)),
+  };
+}
+
+function editItem(write: PendingWrite, held: Stored<ItemRow>, change: ItemChange & { op: 'edit-item' }): ChangeResult {
+  const { access } = write;
+  if (isStub(held.row) || !covers(access.scope, held.row.fields.storeId)) return 'not-allowed';
+  // Editing an item that the caller may not read does nothing, or they could move it to where they can read it.
+  const timed = canRead(access, held) && write.timeEdit(held, change);
+  if (!timed) return 'ok';
+  const { storeId } = change.fields;
+  const fields = storeId ? { ...change.fields, storeId: write.unalias(storeId) } : change.fields;
+  return writeItemChange(write, timed.held, { ...change, fields, at: timed.at });
+}
+
+function applyItemChange(write: PendingWrite, change: ItemChange): ChangeResult {
+  const held = write.items.get(targetOf(change));
+  // The caller may still tick or delete an item that has left their share. One that was never in it is ignored.
+  const isKnown = held !== undefined && wasWithin(write.access.scope, held.row);
+  if ('item' in change) {
+    if (held && !isStub(held.row) && !isKnown) return 'ok';
+    const row = allowedPart(write, held, change.item);
+    return writeItemChange(write, held, { op: isStub(row) ? 'restore-item' : change.op, item: row });
+  }
+  if (!isKnown) return 'ok';
+  return change.op === 'edit-item' ? editItem(write, held, change) : writeItemChange(write, held, change);
+}
 
 function renameCaller(write: PendingWrite, { name, at }: NameChange): ChangeResult {
   for (const share of write.shares) {

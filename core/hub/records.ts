@@ -1,9 +1,20 @@
 import { packItem, unpackItem, type PackedItem } from '../model/packed';
 import { isLive, isOpen, standingTick, type ItemRow, type StoreRow } from '../model/rows';
-import type { Head, ItemRecord, NotebookRecord, ShareRecord, StoreRecord } from './repository';
+import type {
+  Head,
+  ItemQuery,
+  ItemRecord,
+  NotebookReader,
+  NotebookRecord,
+  ShareRecord,
+  StoreRecord,
+} from './repository';
 
 /** A cursor older than this many restarts counts as unknown, which costs its phone one full exchange. */
 const REMEMBERED_EPOCHS = 100;
+
+/** No version has more items than this: a push names at most 500, and erasing writes one batch at a time. */
+const BATCH_ITEMS = 1000;
 
 /** What only the server knows of a row. */
 interface Notes {
@@ -54,6 +65,27 @@ export function readStore(record: StoreRecord): Stored<StoreRow> {
 export function writeStore(store: Stored<StoreRow>, version: number): StoreRecord {
   const { row } = store;
   return { id: row.id, version, data: JSON.stringify(row), notes: writeNotes(store, !isLive(row)) };
+}
+
+/** The next items by version, never part of a version. `next` is the `after` of the batch that follows, if any. */
+export async function readBatch(
+  reader: NotebookReader,
+  query: Omit<ItemQuery, 'limit'>,
+): Promise<{ items: ItemRecord[]; next: number | null }> {
+  const items = await reader.items({ ...query, limit: BATCH_ITEMS + 1 });
+  const cut = items[BATCH_ITEMS]?.version;
+  return cut ? { items: items.filter(({ version }) => version < cut), next: cut - 1 } : { items, next: null };
+}
+
+export async function* readBatches(
+  reader: NotebookReader,
+  query: Omit<ItemQuery, 'limit'>,
+): AsyncGenerator<ItemRecord[]> {
+  for (let after: number | null = query.after; after !== null;) {
+    const { items, next } = await readBatch(reader, { ...query, after });
+    yield items;
+    after = next;
+  }
 }
 
 /** The notebook after one more write. The first write in a new epoch records where the last one ended. */

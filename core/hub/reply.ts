@@ -1,18 +1,82 @@
 import { stubOf, type ItemRow, type StoreRow } from '../model/rows';
-import { covers } from '../model/scope';
-import { formatCursor } from '../wire/cursor';
+import { covers, scopeOf, type Scope } from '../model/scope';
+import { formatCursor, type Backlog } from '../wire/cursor';
 import type { Changes, MemberInfo, ShareInfo } from '../wire/types';
-import { isOwner, type Access } from './access';
-import type { Page } from './pages';
-import { itemJson, readStore, type Stored } from './records';
-import type { ExistingHead, MemberRecord } from './repository';
-import { visibleItem, visibleItemJson, visibleStore } from './visibility';
+import { isOwner, visibleItem, visibleItemJson, visibleStore, type Access } from './access';
+import { SERVER_LIMITS } from './limits';
+import { itemJson, readBatches, readStore, type Stored } from './records';
+import type { Commit, ExistingHead, ItemRecord, MemberRecord, NotebookReader, StoreRecord } from './repository';
+
+/** The rows that a caller lacks, as many as fit in one reply. */
+export interface Page {
+  stores: readonly StoreRecord[];
+  items: readonly ItemRecord[];
+  /** What did not fit. */
+  backlog?: Backlog;
+}
+
+/** The part of the caller's scope that its cursor did not cover. */
+function newScope({ shares, scope, cursor }: Access): Scope {
+  const known = scopeOf(shares.filter(({ id }) => cursor?.shareIds.includes(id)));
+  return new Set([...scope].filter((storeId) => !covers(known, storeId)));
+}
+
+/** Whether the caller has every row as of exactly this version. */
+function isAt(version: number, access: Access): boolean {
+  return access.cursor?.version === version && !access.cursor.backlog && newScope(access).size === 0;
+}
+
+/** The page without reading the database, if the caller is up to date or lacks only the latest `commit`. */
+export function knownPage({ notebook }: ExistingHead, access: Access, commit?: Commit): Page | null {
+  if (isAt(notebook.version, access)) return { stores: [], items: [] };
+  return commit && isAt(notebook.version - 1, access) ? commit : null;
+}
+
+async function* backlogItems(
+  reader: NotebookReader,
+  { after, openUntil }: Backlog,
+  latestVersion: number,
+  openIn: Scope,
+): AsyncGenerator<ItemRecord[]> {
+  if (after < openUntil) {
+    for await (const open of readBatches(reader, { after, onlyOpen: true }))
+      yield open.filter(({ version, storeId }) => version <= openUntil && covers(openIn, storeId));
+  }
+  if (openUntil < latestVersion) yield* readBatches(reader, { after: Math.max(after, openUntil), onlyOpen: false });
+}
+
+/** The changes since the caller's cursor, and the open list of whatever the cursor did not cover. */
+export async function readPage(reader: NotebookReader, { notebook }: ExistingHead, access: Access): Promise<Page> {
+  const { cursor, scope } = access;
+  const fresh = newScope(access);
+  const since = cursor?.version ?? notebook.version;
+  const stores = (await reader.storesSince(fresh.size > 0 ? 0 : since)).filter(
+    ({ id, version }) => version > since || covers(fresh, id),
+  );
+
+  const held = cursor?.backlog ?? { after: since, openUntil: since };
+  const openUntil = Math.max(held.after, held.openUntil);
+  let after = fresh.size > 0 ? 0 : held.after;
+  const batches = backlogItems(reader, { after, openUntil }, notebook.version, cursor?.backlog ? scope : fresh);
+  const items: ItemRecord[] = [];
+  let length = 0;
+  for await (const batch of batches) {
+    for (const item of batch) {
+      const isFull = length >= SERVER_LIMITS.replyLength;
+      if (isFull && item.version > after) return { stores, items, backlog: { after, openUntil } };
+      items.push(item);
+      length += item.data.length + (item.notes?.length ?? 0);
+      after = item.version;
+    }
+  }
+  return { stores, items };
+}
 
 /** A reply whose items are JSON text already. Parsing a stored list only to send it would take half as long again. */
 export type Outgoing<Reply extends Changes = Changes> = Omit<Reply, 'items'> & { itemsJson: readonly string[] };
 
 /** Rows that a push named, as they are now. An id with no row maps to undefined. */
-export interface Named {
+interface Named {
   items: ReadonlyMap<string, Stored<ItemRow> | undefined>;
   stores: readonly Stored<StoreRow>[];
 }

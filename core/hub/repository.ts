@@ -1,3 +1,5 @@
+import type { Removal } from '../model/types';
+
 // What the hub needs from a database.
 // Times are milliseconds and need 64 bits. `data` and `notes` are JSON text that a repository stores as it is.
 // Store and item ids are unique only within their notebook. Any list passed to a writer may be empty.
@@ -39,8 +41,8 @@ export interface ShareRecord {
   stopped: boolean;
   /** In any order. A share with none only marks that its rows are still being erased. */
   members: readonly MemberRecord[];
-  /** The latest ones. A removal's time is its id, so that a repeat of it does nothing. */
-  removals: readonly (readonly [memberId: string, at: number])[];
+  /** The latest `MAX_REMOVALS`. */
+  removals: readonly Removal[];
 }
 
 export interface StoreRecord {

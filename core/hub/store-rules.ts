@@ -1,8 +1,6 @@
 import { LIMITS } from '../model/limits';
-import { targetOf, type StoreChange } from '../model/changes';
-import { pullBackRow } from '../model/future';
-import { reduceStore } from '../model/reducer';
-import { isLive, type StoreRow } from '../model/rows';
+import { reduceStore, targetOf, type StoreChange } from '../model/reducer';
+import { isLive, pullBackRow, type StoreRow } from '../model/rows';
 import { covers } from '../model/scope';
 import { storeKey } from '../model/store-key';
 import type { ChangeResult } from '../wire/types';
@@ -29,7 +27,9 @@ function ownShareOf(write: PendingWrite, storeId: string): ShareRecord | undefin
   return write.shares.find((share) => share.storeId === storeId && !share.stopped);
 }
 
-/** The store that a new one becomes an alias of. One with its own share is never that: its members would see more. */
+/**
+ * The store of the same name that a new one merges into. Never one with its own share, whose members would see more.
+ */
 function twinOf(write: PendingWrite, store: StoreRow, live: readonly StoreRow[]): string | null {
   if (store.mergedInto && write.stores.has(store.mergedInto)) return write.unalias(store.mergedInto);
   if (store.deleted) return null;
@@ -46,7 +46,7 @@ function createStore(write: PendingWrite, store: StoreRow): ChangeResult {
   return 'ok';
 }
 
-function reduce(write: PendingWrite, held: Stored<StoreRow>, change: StoreChange): ChangeResult {
+function writeStoreChange(write: PendingWrite, held: Stored<StoreRow>, change: StoreChange): ChangeResult {
   const row = reduceStore(held.row, change, write.access.caller.memberId);
   if (!row || row === held.row) return 'ok';
   if (write.isServerFull && !needsNoRoom(change)) return 'server-full';
@@ -64,11 +64,11 @@ export function applyStoreChange(write: PendingWrite, change: StoreChange): Chan
   if ('store' in change) {
     const existing = write.stores.get(id);
     if (!existing) return createStore(write, change.store);
-    return reduce(write, existing, { ...change, store: pullBackRow(change.store, write.now) });
+    return writeStoreChange(write, existing, { ...change, store: pullBackRow(change.store, write.now) });
   }
   const held = write.stores.get(write.unalias(id));
   if (!held) return 'ok';
-  if (change.op === 'delete-store') return reduce(write, held, change);
+  if (change.op === 'delete-store') return writeStoreChange(write, held, change);
   const timed = write.timeEdit(held, change);
-  return timed ? reduce(write, timed.held, { ...change, at: timed.at }) : 'ok';
+  return timed ? writeStoreChange(write, timed.held, { ...change, at: timed.at }) : 'ok';
 }

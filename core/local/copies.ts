@@ -1,4 +1,4 @@
-import { groupBy } from '../model/group-by';
+import { groupBy } from '../model/collections';
 import { LIMITS } from '../model/limits';
 import { Problem } from '../model/problem';
 import { covers } from '../model/scope';

@@ -1,9 +1,9 @@
+import { SerialQueue } from '../model/collections';
 import type { Sql } from '../model/ports';
 import { Problem } from '../model/problem';
-import { SerialQueue } from '../model/serial-queue';
 import { migrate } from './migrations';
 import { readTables, save } from './storage';
-import { Transaction, type Session } from './transaction';
+import { Transaction, type DatabaseState } from './transaction';
 import type { Notice, Snapshot, SyncStatus, Update } from './types';
 import { View } from './view';
 
@@ -22,7 +22,7 @@ export class Database {
   private isClosed = false;
 
   private constructor(
-    private readonly session: Session,
+    private readonly state: DatabaseState,
     /** Notices from opening are kept until somebody subscribes. */
     private waitingNotices: Notice[],
   ) {
@@ -32,28 +32,28 @@ export class Database {
 
   /** `prepare` runs as a transaction before anything is shown. */
   static async open(
-    ports: Pick<Session, 'sql' | 'clock' | 'randomBytes'>,
+    ports: Pick<DatabaseState, 'sql' | 'clock' | 'randomBytes'>,
     prepare: (tx: Transaction) => void,
   ): Promise<Database> {
     await migrate(ports.sql);
     const tables = await readTables(ports.sql);
     const lastSeq = [...tables.pending_changes.values()].reduce((last, { seq }) => Math.max(last, seq), 0);
-    const session = { ...ports, tables, lastSeq, lastStampAt: 0 };
-    const tx = new Transaction(session);
+    const state = { ...ports, tables, lastSeq, lastStampAt: 0 };
+    const tx = new Transaction(state);
     prepare(tx);
     await save(ports.sql, tx.writes());
     tx.commit();
-    return new Database(session, tx.notices);
+    return new Database(state, tx.notices);
   }
 
   /** A view of the saved data, for reading only: nothing written to it is kept. */
   read(): Transaction {
-    return new Transaction(this.session);
+    return new Transaction(this.state);
   }
 
   /** Runs between transactions, for what the tables in memory do not hold. */
   withSql<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-    return this.isClosed ? Promise.reject(new Problem('save-failed')) : this.tasks.run(() => work(this.session.sql));
+    return this.isClosed ? Promise.reject(new Problem('save-failed')) : this.tasks.run(() => work(this.state.sql));
   }
 
   transact<Result>(work: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
@@ -91,7 +91,7 @@ export class Database {
   }
 
   private currentStatus(): SyncStatus {
-    const { notebooks, pending_changes: queue } = this.session.tables;
+    const { notebooks, pending_changes: queue } = this.state.tables;
     const shares = [...notebooks.values()].flatMap((notebook) => notebook.shares);
     return { pending: queue.size, failing: shares.some(({ denial }) => denial || this.isFailing) };
   }

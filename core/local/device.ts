@@ -16,7 +16,7 @@ export function resetDevice(tx: Transaction, fingerprint: string | null): void {
     namedAt: 0,
     clockOffset: 0,
     serverEpoch: null,
-    sweptTo: null,
+    cleanedTo: null,
     onceKeys: [],
   };
 }
@@ -29,7 +29,9 @@ export function replaceNotebook(tx: Transaction, oldId: string, newId: string, k
   if (kind === 'own') tx.device = { ...tx.device, ownId: newId };
 }
 
-/** Every shared list goes on under new ids, because the person may join the very same notebooks again. */
+/**
+ * Turns shared lists into private ones and copies. They get new ids, since the person may join the same lists again.
+ */
 function loseShares(tx: Transaction): void {
   const shared = tx.notebooks.values().filter(({ shares }) => shares.length > 0);
   for (const { id, kind } of shared) replaceNotebook(tx, id, tx.newId(), kind === 'own' ? 'own' : 'copy');
@@ -37,13 +39,15 @@ function loseShares(tx: Transaction): void {
   if (shared.length > 0) tx.notices.push({ kind: 'identity-lost' });
 }
 
-/** Drops what only the earlier token could have said to the server. */
+/** Unsent Leaves and Stops are dropped, because only the earlier token could have sent them. */
 export function adoptToken(tx: Transaction, fingerprint: string): void {
   tx.exits.clear();
   tx.device = { ...tx.device, fingerprint, mayHaveLostShares: false, isClearing: false };
 }
 
-/** A null fingerprint means that the token could not be read just now, which says nothing about whose it is. */
+/**
+ * Notices a token or a database that was lost without the other. A token that cannot be read just now changes nothing.
+ */
 export function checkIdentity(tx: Transaction, { fingerprint, wasUsed }: Identity): void {
   if (tx.isBlank) resetDevice(tx, null);
   const known = tx.device.fingerprint;

@@ -8,11 +8,11 @@ const BATCH_ROWS = 250;
 const PAUSE_MS = 20;
 
 async function cleanBatch(tx: Transaction): Promise<void> {
-  const { sweptTo } = tx.device;
-  if (sweptTo === null) return;
-  const { orphans, end } = await tx.readOrphans(sweptTo, BATCH_ROWS);
+  const { cleanedTo } = tx.device;
+  if (cleanedTo === null) return;
+  const { orphans, end } = await tx.readOrphans(cleanedTo, BATCH_ROWS);
   for (const item of orphans) if (!isStub(item.row)) tx.items.set(item.row.id, { ...item, row: stubOf(item.row) });
-  tx.device = { ...tx.device, sweptTo: end };
+  tx.device = { ...tx.device, cleanedTo: end };
 }
 
 /**
@@ -27,7 +27,9 @@ export class HistoryCleaner {
     private readonly clock: Clock,
   ) {}
 
-  /** Called after each commit while work is left, a batch's own included. A failed batch waits for the next commit. */
+  /**
+   * Called after every commit while work is left, so each batch starts the next, and any commit retries a failed one.
+   */
   resume(): void {
     if (this.cancel) return;
     this.cancel = this.clock.after(PAUSE_MS, () => {

@@ -1,5 +1,4 @@
-import type { ItemChange } from '../model/changes';
-import { reduceItem } from '../model/reducer';
+import { reduceItem, type ItemChange } from '../model/reducer';
 import { isOpen, newItemRow, stubOf, wasErased, withAmountStamp, type ItemRow } from '../model/rows';
 import type { Place } from '../model/types';
 import { isShared, placeOf, unalias } from './places';
@@ -32,7 +31,7 @@ export function deleteItem(tx: Transaction, record: ItemRecord): void {
 export function copyItem(tx: Transaction, row: ItemRow, { notebookId, storeId }: Place): string {
   const { memberId } = tx.device;
   const copy = newItemRow(tx.newId(), { ...row.fields, storeId }, [row.createdAt, memberId]);
-  // It arrives now, however old it is, so a partner's earlier tick of that line does not cover it.
+  // The move is stamped now, or a partner's earlier tick of that line would take the old item for a repeat.
   if (isShared(tx, { notebookId, storeId })) copy.stamps.storeId = [tx.now(), memberId];
   createItem(tx, notebookId, withAmountStamp(copy, [row.stamps.amount[0], memberId]));
   for (const undo of tx.undos.values()) {
@@ -68,8 +67,8 @@ export function matchItemToPlace(tx: Transaction, id: string): void {
   else tx.items.set(id, { ...record, row: stubOf(row) });
 }
 
-/** Sends an unticked item whole, because the server erased it if its owner stopped sharing and then shared again. */
-export function offerAgain(tx: Transaction, id: string): void {
+/** Queues an unticked item whole, since the server no longer has it if the owner stopped sharing and shared again. */
+export function sendWholeAgain(tx: Transaction, id: string): void {
   const record = tx.items.get(id);
   if (record?.notebookId !== tx.device.ownId || !isOpen(record.row)) return;
   tx.enqueue(record.notebookId, { op: 'add-item', item: record.row });

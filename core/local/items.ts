@@ -5,7 +5,7 @@ import { reduceItem, timeToBeat } from '../model/reducer';
 import { isOpen, newItemRow, withAmountStamp, type ItemFields } from '../model/rows';
 import { optionalText, requiredText } from '../model/text';
 import type { Destination, ItemDetails, Place } from '../model/types';
-import { changeItem, copyItem, createItem, deleteItem, matchItemToPlace, offerAgain } from './item-rows';
+import { changeItem, copyItem, createItem, deleteItem, matchItemToPlace, sendWholeAgain } from './item-rows';
 import { keepBothAmounts, statedLines } from './line-amounts';
 import { hiddenIds, isMe, isShared, itemsIn, placeOf, requireRoom, requireWritable, resolvePlace } from './places';
 import type { ItemRecord } from './records';
@@ -56,14 +56,18 @@ export function addItems(tx: Transaction, items: readonly NewItem[], onceKey?: s
   for (const notebookId of new Set(items.map((item) => item.destination.notebookId))) requireRoom(tx, notebookId);
 }
 
-/** An edit names only the fields that differ, so that saving an editor does not undo a partner's change to another field. */
+/**
+ * An edit names only the fields that differ, so that saving an editor does not undo a partner's change to another
+ * field.
+ */
 function differences(held: ItemFields, wanted: Partial<ItemDetails>): Partial<ItemFields> {
   const fields: Partial<ItemFields> = {};
   const name = wanted.name === undefined ? held.name : requiredText(wanted.name, LIMITS.itemName);
   const amount = wanted.amount === undefined ? held.amount : optionalText(wanted.amount, LIMITS.amount);
   if (name !== held.name) fields.name = name;
   if (amount !== held.amount || (wanted.amount && held.amountKind !== 'total')) fields.amount = amount;
-  // A new name's aisle and picture win or lose together with it.
+  // A rename carries its aisle and picture even if unchanged, so that two renames never mix one's name with the
+  // other's.
   for (const key of ['category', 'iconKey'] as const) {
     if (wanted[key] !== undefined && (fields.name || wanted[key] !== held[key])) fields[key] = wanted[key];
   }
@@ -103,7 +107,7 @@ export function editItems(
 export function tick(tx: Transaction, ids: readonly string[]): void {
   const records = stillOpen(tx, ids);
   const [now, me] = tx.newStamp();
-  // The rows of a line get one time, by which others can tell what amount the person saw.
+  // All rows get the same time, so that the rule for repeats can tell which rows, and so what amount, one tick was for.
   const earlier = records.flatMap(({ row }) => row.ticks).filter(([by]) => by === me);
   const at = Math.max(now, ...earlier.map(([, tickedAt]) => tickedAt + 1));
   for (const record of records) changeItem(tx, record, { op: 'tick', id: record.row.id, at });
@@ -119,7 +123,7 @@ export async function untick(tx: Transaction, ids: readonly string[]): Promise<v
     if (record.isShared) changeItem(tx, record, { op: 'untick', id, at: mine[1] });
     else tx.items.set(id, { ...record, row: { ...record.row, ticks: [] } });
     matchItemToPlace(tx, id);
-    if (record.isShared) offerAgain(tx, id);
+    if (record.isShared) sendWholeAgain(tx, id);
   }
 }
 

@@ -1,5 +1,5 @@
 import { nameKey } from '../lexicon/keys';
-import { groupBy } from '../model/group-by';
+import { groupBy } from '../model/collections';
 import { amountPart, countedParts, lineKey, type AmountPart } from '../model/line';
 import { isOpen, type ItemFields } from '../model/rows';
 import { changeItem } from './item-rows';
@@ -7,7 +7,7 @@ import { hiddenIds, placeOf } from './places';
 import type { ItemRecord } from './records';
 import type { Transaction } from './transaction';
 
-/** The open rows whose amounts could meet those of `wanted`, by line. */
+/** The open rows that have an amount and the same name as one of `wanted` that has an amount, grouped by line. */
 export function statedLines(
   tx: Transaction,
   wanted: readonly Pick<ItemFields, 'name' | 'amount'>[],
@@ -24,7 +24,7 @@ function partsOf(items: readonly ItemRecord[]): AmountPart[] {
 }
 
 function putBeside(tx: Transaction, arrived: readonly ItemRecord[], listed: readonly AmountPart[]): void {
-  // A copy that meets the row that it was made from is the same need, not a second one.
+  // A copy that lands on the line of its own original must not double the amount.
   const parts = partsOf(arrived).filter(
     (part) => !listed.some(({ createdAt, amount }) => createdAt === part.createdAt && amount === part.amount),
   );
@@ -33,13 +33,13 @@ function putBeside(tx: Transaction, arrived: readonly ItemRecord[], listed: read
   for (const item of arrived) {
     const { id, fields } = item.row;
     const index = parts.findIndex((part) => part.id === id);
-    const amountKind = index === 0 ? 'beside' : fields.amountKind;
+    const amountKind = index === 0 && fields.amountKind === 'total' ? 'beside' : fields.amountKind;
     const edit = index < 0 ? { amount: null } : { amount: fields.amount, amountKind };
     changeItem(tx, item, { op: 'edit-item', id, fields: edit, at: after + Math.max(index, 0) });
   }
 }
 
-/** Takes the ids of rows that were just renamed or moved, by where they came from. Where lines meet, all amounts stay. */
+/** Where renamed or moved rows join a line, puts their amounts beside its own. Each array is the ids from one place. */
 export function keepBothAmounts(tx: Transaction, ...arrivals: (readonly string[])[]): void {
   const sources = new Map(arrivals.flatMap((ids, source) => ids.map((id) => [id, source] as const)));
   const wanted = arrivals.flat().flatMap((id) => tx.items.get(id)?.row.fields ?? []);

@@ -19,11 +19,12 @@ const MIGRATIONS = [
     is_open INTEGER NOT NULL,
     data TEXT NOT NULL
   );
-  -- It holds whole rows, so a start reads none of the pages that finished items fill.
+  -- The index holds whole rows, so opening the app reads none of the pages that finished items fill.
   CREATE INDEX open_items ON items (is_open, notebook_id, is_shared, data) WHERE is_open = 1;
   `,
   `
   ALTER TABLE farewells RENAME TO exits;
+  UPDATE device SET data = json_remove(json_set(data, '$.cleanedTo', data -> '$.sweptTo'), '$.sweptTo');
   CREATE TABLE recent_names (id TEXT PRIMARY KEY, data TEXT NOT NULL) WITHOUT ROWID;
   `,
 ];

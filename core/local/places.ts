@@ -22,6 +22,7 @@ export function requireWritable(tx: Transaction, place: Place): void {
   if (!isWritable(tx, place)) throw new Problem('not-allowed');
 }
 
+/** A store that was merged into another keeps its id as an alias of that one. */
 export function unalias(tx: Transaction, storeId: string | null): string | null {
   return storeId && (tx.stores.get(storeId)?.row.mergedInto ?? storeId);
 }
@@ -62,7 +63,7 @@ export function memberName(tx: Transaction, notebookId: string, memberId: string
   return members?.find(({ id }) => id === memberId)?.name ?? null;
 }
 
-/** The name that this person gave in a notebook. "Member 2" is none: a server that lost it numbers people afresh. */
+/** The name that this person gave in a notebook, or null if the server made one up, such as "Member 2". */
 export function givenName(tx: Transaction, notebookId: string): string | null {
   const name = memberName(tx, notebookId, tx.device.memberId);
   return /^Member \d+$/.test(name ?? '') ? null : name;
@@ -84,6 +85,11 @@ export function findShare(
   return undefined;
 }
 
+/** Whether the share is of a store that has been deleted or merged. */
+export function isStoreGone(tx: Transaction, notebookId: string, { storeId }: HeldShare): boolean {
+  return resolvePlace(tx, notebookId, storeId).storeId !== storeId;
+}
+
 export function ownsShare(tx: Transaction, share: HeldShare): boolean {
   return share.members.some((member) => member.id === tx.device.memberId && member.role === 'owner');
 }
@@ -100,6 +106,7 @@ export function addNotebook(
   return id;
 }
 
+/** What a phone wrote before it first shared anything has an empty member id. */
 export function isMe(tx: Transaction, memberId: string): boolean {
   return memberId === '' || memberId === tx.device.memberId;
 }

@@ -1,5 +1,5 @@
 import { nameKey } from '../lexicon/keys';
-import { groupBy } from '../model/group-by';
+import { groupBy } from '../model/collections';
 import { faceOf, lineKey } from '../model/line';
 import type { Clock } from '../model/ports';
 import { isStub, standingTick } from '../model/rows';
@@ -99,7 +99,7 @@ export class RecentNames {
   private remember({ name, amount, category, iconKey, notebookId, storeId }: Item, tickedAt: number): void {
     const key = nameKey(name);
     const earlier = this.records.get(key);
-    // A repeat that the same tick covers says nothing new.
+    // A repeat that the same tick covers must not replace the amount that the person saw.
     if (earlier?.tickedAt === tickedAt) return;
     const place = { notebookId, storeId };
     this.put(key, { name, amount, category, iconKey, place, tickedAt, order: ++this.lastOrder });
@@ -112,7 +112,7 @@ export class RecentNames {
     if (this.records.get(key)?.tickedAt === tickedAt) this.put(key, this.replaced.get(key));
   }
 
-  /** A name goes with its list, and follows its store into one that it is merged with. */
+  /** Forgets the names of lists that have left the phone, and moves those of a merged store. */
   private followPlaces(tx: Transaction): void {
     this.replaced.clear();
     this.isChanged ||= this.records.size > 0;

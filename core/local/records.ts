@@ -1,24 +1,26 @@
-import type { Change } from '../model/changes';
-import type { PackedItem } from '../model/packed';
+import type { Change } from '../model/reducer';
 import type { ItemRow, StoreRow } from '../model/rows';
-import type { Member, UnsentChange } from '../model/types';
+import type { Member, Removal, UnsentChange } from '../model/types';
 import type { RecentName } from './types';
 
 // These are stored as JSON, so a change to their shape needs a migration.
 
 export interface DeviceRecord {
+  /** The phone's own notebook. */
   ownId: string;
+  /** The notebook that takes new storeless items and new stores. */
   intakeId: string;
   /** A hash of the member token, by which a database that was restored without it is noticed. */
   fingerprint: string | null;
   /** Empty until the phone first shares or joins. */
   memberId: string;
+  /** When the person last changed their name. */
   namedAt: number;
   /** The server's time less the phone's. */
   clockOffset: number;
   serverEpoch: string | null;
-  /** How far the text of finished items has been cleared since a notebook left the phone, or null when it all has. */
-  sweptTo: number | null;
+  /** The rowid up to which `HistoryCleaner` has got, or null when it has nothing to do. */
+  cleanedTo: number | null;
   /** The latest keys given to `addItems`. */
   onceKeys: readonly string[];
   /** The token was used before this database was made, so it may hold shares that the phone does not know of. */
@@ -28,8 +30,6 @@ export interface DeviceRecord {
   /** Set by Clear, until the token has ended its shares and been replaced. */
   isClearing?: boolean;
 }
-
-export type Removal = readonly [memberId: string, at: number];
 
 export interface HeldShare {
   id: string;
@@ -88,14 +88,15 @@ export interface Exit {
   shareId: string;
   notebookId: string;
   kind: 'leave' | 'stop';
-  /** A cursor at which the server had every tick that the phone has, if there is one. */
+  /** A cursor at which the server had all that this phone knew. With null, the phone first sends its ticks again. */
   since: string | null;
   at: number;
+  /** Whether it is waiting to be sent. */
   isDue: boolean;
-  /** The server may not know that the share has ended, so its members would see whatever is pushed first. */
+  /** The share may still be in force on the server, so a Stop must go before any push that its members would see. */
   mayBeLive?: boolean;
   /** Rows that only this phone may have if the server is restored: those that the person wrote and left open. */
-  rows?: readonly PackedItem[];
+  rows?: readonly ItemRow[];
   /** The invite's secret, for handing rows to a server that was restored to before the person joined. */
   secret?: string;
 }

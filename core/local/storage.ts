@@ -2,12 +2,14 @@ import { packChange, packItem, unpackChange, unpackItem, type PackedChange, type
 import type { Sql, SqlValue } from '../model/ports';
 import { Problem } from '../model/problem';
 import { isOpen } from '../model/rows';
-import type { ItemRecord, PendingChange, RecentNameRecord, TableName, Tables, Writes } from './records';
+import type { Exit, ItemRecord, PendingChange, RecentNameRecord, TableName, Tables, Writes } from './records';
 
-// In a browser each call, and each row of its result, crosses to a worker. So a read is one call that gives one text.
+// All of the phone's SQL. In a browser, each call and each result row is a message to a worker, so every read is one
+// query that returns one JSON text.
 
 type StoredItem = [notebookId: string, isShared: 0 | 1, item: PackedItem];
 type StoredChange = Omit<PendingChange, 'change'> & { change: PackedChange };
+type StoredExit = Omit<Exit, 'rows'> & { rows?: readonly PackedItem[] };
 
 const PLAIN_TABLES = [
   'device',
@@ -18,6 +20,10 @@ const PLAIN_TABLES = [
   'exits',
   'memos',
 ] as const satisfies readonly TableName[];
+
+function mapTable<From, To>(table: ReadonlyMap<string, From>, convert: (record: From) => To): Map<string, To> {
+  return new Map([...table].map(([id, record]) => [id, convert(record)]));
+}
 
 function itemsWhere(condition: string): string {
   const item = `'[' || json_quote(notebook_id) || ',' || is_shared || ',' || data || ']'`;
@@ -42,13 +48,16 @@ export async function readTables(sql: Sql): Promise<Tables> {
   const [row] = await sql.all<Record<TableName, string>>(query, []);
   const plain = PLAIN_TABLES.map((name) => [name, new Map(JSON.parse(row?.[name] ?? '[]') as [string, unknown][])]);
   const items = new Map(parseItems(row?.items).map((item) => [item.row.id, item]));
-  const stored = Object.fromEntries(plain) as Omit<Tables, 'items' | 'pending_changes'> & {
+  const stored = Object.fromEntries(plain) as Omit<Tables, 'items' | 'pending_changes' | 'exits'> & {
     pending_changes: Map<string, StoredChange>;
+    exits: Map<string, StoredExit>;
   };
-  const queue = [...stored.pending_changes].map(
-    ([id, entry]) => [id, { ...entry, change: unpackChange(entry.change) }] as const,
-  );
-  return { ...stored, pending_changes: new Map(queue), items };
+  return {
+    ...stored,
+    items,
+    pending_changes: mapTable(stored.pending_changes, (entry) => ({ ...entry, change: unpackChange(entry.change) })),
+    exits: mapTable(stored.exits, (exit) => ({ ...exit, rows: exit.rows?.map(unpackItem) })),
+  };
 }
 
 export async function readRecentNames(sql: Sql): Promise<[key: string, record: RecentNameRecord][]> {
@@ -70,7 +79,9 @@ export function readSharedItems(sql: Sql, notebookId: string): Promise<ItemRecor
   return readItems(sql, 'notebook_id = ? AND is_shared = 1', notebookId);
 }
 
-/** Looks at the next `count` rows for those whose notebook has gone. `end` is where to go on from, if anywhere. */
+/**
+ * Of the `count` rows after rowid `after`, those whose notebook is gone. `end` is the next `after`, or null at the end.
+ */
 export async function readOrphans(
   sql: Sql,
   after: number,
@@ -143,10 +154,14 @@ function itemStatements(records: ReadonlyMap<string, ItemRecord | undefined>): S
 }
 
 function statementsFor({ tables }: Writes): Statement[] {
-  const queue = [...tables.pending_changes].map(
-    ([id, entry]) => [id, entry && { ...entry, change: packChange(entry.change) }] as const,
-  );
-  const stored = { ...tables, pending_changes: new Map(queue) };
+  const stored = {
+    ...tables,
+    pending_changes: mapTable(
+      tables.pending_changes,
+      (entry) => entry && { ...entry, change: packChange(entry.change) },
+    ),
+    exits: mapTable(tables.exits, (exit) => exit && { ...exit, rows: exit.rows?.map(packItem) }),
+  };
   const plain = PLAIN_TABLES.filter((name) => tables[name].size > 0).flatMap((name) =>
     plainStatements(name, stored[name]),
   );

@@ -1,7 +1,6 @@
-import type { StoreChange } from '../model/changes';
 import { LIMITS } from '../model/limits';
 import { Problem } from '../model/problem';
-import { reduceStore, timeToBeat } from '../model/reducer';
+import { reduceStore, timeToBeat, type StoreChange } from '../model/reducer';
 import { newStoreRow, type StoreFields, type StoreRow } from '../model/rows';
 import { storeKey } from '../model/store-key';
 import { requiredText } from '../model/text';
@@ -42,7 +41,7 @@ export function addStore(tx: Transaction, notebookId: string, typedName: string)
   return ensureStore(tx, notebookId, name);
 }
 
-/** The store that an id stands for, if it is still there and may be changed. */
+/** The store that an id or its alias stands for, if it is still there and may be changed. */
 export function writableStore(tx: Transaction, id: string): StoreRecord {
   const notebookId = tx.stores.get(id)?.notebookId;
   const storeId = notebookId && resolvePlace(tx, notebookId, id).storeId;

@@ -1,8 +1,6 @@
-import type { Change } from '../model/changes';
-import { isFarFuture } from '../model/future';
-import { randomId } from '../model/ids';
-import type { Clock, RandomBytes, Sql } from '../model/ports';
-import { isOpen, type ItemRow, type Stamp } from '../model/rows';
+import { randomId, type Clock, type RandomBytes, type Sql } from '../model/ports';
+import type { Change } from '../model/reducer';
+import { isFarFuture, isOpen, type ItemRow, type Stamp } from '../model/rows';
 import type { DeviceRecord, ItemRecord, PendingChange, Records, Tables, Writes } from './records';
 import { readItemsById, readOrphans, readSharedItems } from './storage';
 import type { Notice } from './types';
@@ -59,8 +57,8 @@ const DEVICE = 'device';
 /** A clock that is off by less than this is left alone, so that most replies need not write the offset. */
 const CLOCK_SLACK_MS = 1000;
 
-/** What all transactions share. A failed transaction does not take the two counters back. */
-export interface Session {
+/** What all transactions share. The two counters only rise, even when a transaction fails. */
+export interface DatabaseState {
   sql: Sql;
   clock: Clock;
   randomBytes: RandomBytes;
@@ -85,8 +83,8 @@ export class Transaction {
 
   private readonly devices: Table<DeviceRecord>;
 
-  constructor(private readonly session: Session) {
-    const { tables } = session;
+  constructor(private readonly state: DatabaseState) {
+    const { tables } = state;
     this.devices = new Table(tables.device);
     this.notebooks = new Table(tables.notebooks);
     this.stores = new Table(tables.stores);
@@ -113,38 +111,40 @@ export class Transaction {
 
   /** The server's time, as far as the phone knows it. */
   now(): number {
-    return Math.max(1, Math.round(this.session.clock.now() + this.device.clockOffset));
+    return Math.max(1, Math.round(this.state.clock.now() + this.device.clockOffset));
   }
 
   /** The stamp for a new row or tick. No two are alike, so they keep the order in which they were made. */
   newStamp(): Stamp {
-    this.session.lastStampAt = Math.max(this.now(), this.session.lastStampAt + 1);
-    return [this.session.lastStampAt, this.device.memberId];
+    this.state.lastStampAt = Math.max(this.now(), this.state.lastStampAt + 1);
+    return [this.state.lastStampAt, this.device.memberId];
   }
 
   /** Makes later stamps beat a time that the phone has seen, unless that came from a clock that is far ahead. */
   stampAfter(at: number): void {
-    if (!isFarFuture(at, this.now())) this.session.lastStampAt = Math.max(at, this.session.lastStampAt);
+    if (!isFarFuture(at, this.now())) this.state.lastStampAt = Math.max(at, this.state.lastStampAt);
   }
 
   /** The phone's own time, uncorrected. */
   clockTime(): number {
-    return this.session.clock.now();
+    return this.state.clock.now();
   }
 
-  /** Corrects the clock, unless the server's time falls within its request. A slow reply is then no wrong clock. */
+  /**
+   * Corrects the clock offset, unless the server's time lies between the request and now, as it does for a slow reply.
+   */
   noteServerTime(now: number, sentAt: number): void {
     if (now >= sentAt + this.device.clockOffset - CLOCK_SLACK_MS && now <= this.now() + CLOCK_SLACK_MS) return;
     this.device = { ...this.device, clockOffset: Math.round(now - this.clockTime()) };
-    this.session.lastStampAt = 0;
+    this.state.lastStampAt = 0;
   }
 
   newId(): string {
-    return randomId(this.session.randomBytes);
+    return randomId(this.state.randomBytes);
   }
 
   enqueue(notebookId: string, change: Change, move?: Pick<PendingChange, 'from'>): void {
-    const seq = ++this.session.lastSeq;
+    const seq = ++this.state.lastSeq;
     this.queue.set(String(seq), { seq, notebookId, change, ...move });
   }
 
@@ -152,7 +152,9 @@ export class Transaction {
     this.queue.delete(String(seq));
   }
 
-  /** First in, first out, except that rows which the server may lack go ahead of changes to them. */
+  /**
+   * First in, first out, except that `restore` changes go first: the server may lack the rows that the rest are about.
+   */
   queued(notebookId: string): PendingChange[] {
     const rank = ({ change }: PendingChange): number => (change.op.startsWith('restore') ? 0 : 1);
     const entries = this.queue.values().filter((entry) => entry.notebookId === notebookId);
@@ -161,18 +163,18 @@ export class Transaction {
 
   async loadItems(ids: readonly string[]): Promise<void> {
     const absent = ids.filter((id) => !this.items.get(id));
-    if (absent.length > 0) this.remember(await readItemsById(this.session.sql, absent));
+    if (absent.length > 0) this.remember(await readItemsById(this.state.sql, absent));
   }
 
   /** All of a notebook's shared items, finished ones too. */
   async loadSharedItems(notebookId: string): Promise<ItemRow[]> {
-    const records = await readSharedItems(this.session.sql, notebookId);
+    const records = await readSharedItems(this.state.sql, notebookId);
     this.remember(records);
     return records.flatMap(({ row }) => this.items.get(row.id)?.row ?? []);
   }
 
   readOrphans(after: number, count: number): ReturnType<typeof readOrphans> {
-    return readOrphans(this.session.sql, after, count);
+    return readOrphans(this.state.sql, after, count);
   }
 
   /** Removes a notebook with its stores, its queue and its open items. */

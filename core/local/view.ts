@@ -1,7 +1,7 @@
 import { AISLES, CATEGORIES, type Aisle, type Category } from '../lexicon/aisles';
 import { isOpen, standingTick, type StoreRow } from '../model/rows';
 import type { Item, Share, Store } from '../model/types';
-import { hiddenIds, isMe, isWritable, liveStores, memberName, ownsShare, placeOf, resolvePlace } from './places';
+import { hiddenIds, isMe, isStoreGone, isWritable, liveStores, memberName, ownsShare, placeOf } from './places';
 import type { HeldShare, ItemRecord } from './records';
 import type { Transaction } from './transaction';
 import type { ClosedItem, Outline, Update } from './types';
@@ -27,7 +27,8 @@ export function viewItem(tx: Transaction, record: ItemRecord): Item {
 function viewClosed(tx: Transaction, ids: readonly string[]): ClosedItem[] {
   const records = ids.map((id) => tx.items.get(id));
   const ticks = records.map((record) => (record && !record.row.deleted ? standingTick(record.row) : undefined));
-  // This phone ticks its own repeat with the time of the tick that covers it, and the screen names whoever made that.
+  // When a partner's tick covers this phone's repeat, this phone ticks it with the same time. The partner gets the
+  // credit.
   const others = new Map(ticks.flatMap((made) => (made && !isMe(tx, made[0]) ? [[made[1], made[0]]] : [])));
   return ids.map((id, index) => {
     const [record, made] = [records[index], ticks[index]];
@@ -56,7 +57,7 @@ export function viewShare(tx: Transaction, notebookId: string, share: HeldShare)
   };
 }
 
-export function viewOutline(tx: Transaction): Outline {
+function viewOutline(tx: Transaction): Outline {
   const { ownId, intakeId, mayHaveLostShares = false, isClearing } = tx.device;
   const notebooks = tx.notebooks.values().sort((a, b) => a.position - b.position);
   return {
@@ -68,11 +69,9 @@ export function viewOutline(tx: Transaction): Outline {
       unsent,
     })),
     stores: notebooks.flatMap(({ id }) => liveStores(tx, id).map((store) => viewStore(tx, id, store))),
-    // A deleted store's share is kept until the server has handed back its last adds.
+    // A deleted store's share is held until the server has sent its members' last adds, but is no longer shown.
     shares: notebooks.flatMap(({ id, shares }) =>
-      shares
-        .filter(({ storeId }) => resolvePlace(tx, id, storeId).storeId === storeId)
-        .map((share) => viewShare(tx, id, share)),
+      shares.filter((share) => !isStoreGone(tx, id, share)).map((share) => viewShare(tx, id, share)),
     ),
     intakeId: isWritable(tx, { notebookId: intakeId, storeId: null }) ? intakeId : ownId,
     canRecover: mayHaveLostShares && !isClearing,

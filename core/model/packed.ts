@@ -1,4 +1,4 @@
-import type { Change } from './changes';
+import type { Change } from './reducer';
 import { isStub, itemStamps, stubOf, type AmountKind, type ItemRow, type Stamp, type Tick } from './rows';
 
 type FieldStamps = readonly [storeId: Stamp, name: Stamp, amount: Stamp, category: Stamp, iconKey: Stamp];

@@ -1,4 +1,4 @@
-/** What the replica is handed, so that it runs the same on a phone, in a browser and in the simulation. */
+// What the core needs from its platform, so that it runs the same on a phone, in a browser and in the simulation.
 
 export type SqlValue = string | number | null;
 
@@ -43,4 +43,11 @@ export interface Identity {
   wasUsed: boolean;
   /** Makes and stores a new token, and resolves to its fingerprint. */
   replace(): Promise<string>;
+}
+
+const ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
+
+/** Six random bits a character, so the default has a UUID's randomness in 22 characters instead of 36. */
+export function randomId(randomBytes: RandomBytes, length = 22): string {
+  return Array.from(randomBytes(length), (byte) => ID_ALPHABET.charAt(byte % ID_ALPHABET.length)).join('');
 }

@@ -1,23 +1,61 @@
-import { nameKey } from '../lexicon/keys';
-import type { ItemChange, StoreChange } from './changes';
-import { isFarFuture } from './future';
-import { groupBy } from './group-by';
 import { LIMITS } from './limits';
-import { amountPart, lineAmount } from './line';
 import {
-  isOpen,
   isStub,
-  standingTick,
   type ItemFields,
   type ItemRow,
   type Stamp,
   type Stamped,
+  type StoreFields,
   type StoreRow,
   type Tick,
 } from './rows';
 
-// The one reducer, for the phone and the server. Repeating a change does nothing, and only a whole row creates one.
-// A merge that changes nothing returns the very row that it was given, so callers can compare by identity.
+// The changes, and the one reducer that applies them on the phone and on the server. Repeating a change does nothing.
+// A change with no effect returns the very row that it was given, so callers can compare by identity.
+
+/**
+ * `add` leaves an existing row alone. `restore` merges a whole row into it, for a server that may have lost changes.
+ */
+export type ItemChange =
+  | { op: 'add-item' | 'restore-item'; item: ItemRow }
+  | { op: 'edit-item'; id: string; fields: Partial<ItemFields>; at: number }
+  | { op: 'tick' | 'untick'; id: string; at: number }
+  | { op: 'delete-item'; id: string };
+
+export type StoreChange =
+  | { op: 'add-store' | 'restore-store'; store: StoreRow }
+  | { op: 'edit-store'; id: string; fields: Partial<StoreFields>; at: number }
+  | { op: 'delete-store'; id: string };
+
+export interface NameChange {
+  op: 'rename-member';
+  name: string | null;
+  at: number;
+}
+
+/** A change does not name its author: that is whoever sends it. */
+export type Change = ItemChange | StoreChange | NameChange;
+
+export function isStoreChange(change: Change): change is StoreChange {
+  return change.op.endsWith('-store');
+}
+
+export function isItemChange(change: Change): change is ItemChange {
+  return change.op !== 'rename-member' && !isStoreChange(change);
+}
+
+export function targetOf(change: ItemChange | StoreChange): string {
+  if ('item' in change) return change.item.id;
+  return 'store' in change ? change.store.id : change.id;
+}
+
+/** The ids of the items that the changes of one kind are about. */
+export function targetsOf(changes: readonly Change[], op: ItemChange['op']): string[] {
+  return changes
+    .filter(isItemChange)
+    .filter((change) => change.op === op)
+    .map(targetOf);
+}
 
 function isLater(stamp: Stamp, than: Stamp): boolean {
   return stamp[0] > than[0] || (stamp[0] === than[0] && stamp[1] > than[1]);
@@ -53,13 +91,13 @@ export function markDeleted<Row extends { deleted: boolean }>(row: Row): Row {
   return row.deleted ? row : { ...row, deleted: true };
 }
 
-/** Ticks, withdrawals and deletion only ever accumulate. */
+/** Adds the other row's marks: its ticks, withdrawn ticks and deletion. A mark is never taken away. */
 export function mergeMarks(row: ItemRow, other: ItemRow): ItemRow {
   const ticked = other.ticks.reduce(mergeTick, row);
   return other.deleted ? markDeleted(ticked) : ticked;
 }
 
-/** After a restore anyone may pass on the ticks that they saw, but only a tick's maker withdraws it. */
+/** The row as this member may send it: with anyone's ticks, but only their own withdrawals. */
 export function passedOnBy(memberId: string, row: ItemRow): ItemRow {
   return { ...row, ticks: row.ticks.filter(([by, , withdrawn]) => !withdrawn || by === memberId) };
 }
@@ -70,7 +108,7 @@ export function withFormerStores(row: ItemRow, storeIds: readonly (string | null
   return { ...row, formerStoreIds: [...new Set([...row.formerStoreIds, ...news])].slice(-LIMITS.stores) };
 }
 
-/** Notes the stores in which other versions of the row have it. */
+/** Adds the stores in which these other versions of the row were to its former stores. */
 function movedFrom(row: ItemRow, ...versions: ItemRow[]): ItemRow {
   const elsewhere = versions.filter((other) => !isStub(other) && other.fields.storeId !== row.fields.storeId);
   return withFormerStores(
@@ -133,44 +171,4 @@ export function reduceStore(row: StoreRow | undefined, change: StoreChange, by: 
     case 'delete-store':
       return markDeleted(row);
   }
-}
-
-function lineOf({ fields }: ItemRow): string {
-  return `${fields.storeId}/${nameKey(fields.name)}`;
-}
-
-/** Whether others had finished writing the row before this tick. What the ticker wrote, they saw or added afterwards. */
-function wasMissedBy([ticker, tickedAt]: Tick, row: ItemRow): boolean {
-  return row.ticks.length === 0 && Object.values(row.stamps).every(([at, by]) => at < tickedAt && by !== ticker);
-}
-
-/** A tick from a clock that is far ahead covers nothing, since nobody knows when it was made. */
-function coveringTicks(ticked: readonly ItemRow[], added: readonly ItemRow[], now: number): ItemChange[] {
-  const done = ticked.filter((row) => !isStub(row) && !row.deleted && standingTick(row));
-  if (done.length === 0 || added.length === 0) return [];
-  const lines = groupBy(done, lineOf);
-  return added.filter(isOpen).flatMap((row) => {
-    const line = lines.get(lineOf(row)) ?? [];
-    const { amount, amountKind } = row.fields;
-    const amountTicked = ([, at]: Tick): string | null =>
-      lineAmount(line.filter((other) => standingTick(other)?.[1] === at).map(amountPart));
-    const covering = line
-      .flatMap((other) => other.ticks)
-      .filter((tick) => !tick[2] && !isFarFuture(tick[1], now) && wasMissedBy(tick, row))
-      .find((tick) => amount === null || (amountKind === 'total' && amount === amountTicked(tick)));
-    return covering ? [{ op: 'tick', id: row.id, at: covering[1] }] : [];
-  });
-}
-
-/**
- * A tick also covers the rows of its line that were added before it and ask for nothing new. Whichever of the two
- * reaches the server second is compared with the rows that its sender had not seen, by the server and by that phone.
- * The ticks that this returns are applied in the sender's name.
- */
-export function ticksForRepeats(
-  mine: { ticked: readonly ItemRow[]; added: readonly ItemRow[] },
-  unseen: readonly ItemRow[],
-  now: number,
-): ItemChange[] {
-  return [...coveringTicks(mine.ticked, unseen, now), ...coveringTicks(unseen, mine.added, now)];
 }

@@ -29,7 +29,9 @@ export interface ItemRow extends Stamped<ItemFields> {
   createdAt: number;
   ticks: readonly Tick[];
   deleted: boolean;
-  /** Shared stores that the item has left. Their members may hold it, so their ticks count and they hear of others'. */
+  /**
+   * Shared stores that the item has left. Their members may still hold it, so they may tick it and are told of ticks.
+   */
   formerStoreIds: readonly string[];
 }
 
@@ -51,7 +53,7 @@ export interface StoreRow extends Stamped<StoreFields> {
 /** The stamp of a field that was never set. It loses to every real stamp. */
 const NEVER: Stamp = [0, ''];
 
-/** In place of a move's stamp, it says that the server erased the item with its share, and that nobody deleted it. */
+/** As an item's `storeId` stamp, marks it as erased by the server when its share ended, not deleted by a person. */
 export const ERASED: Stamp = [0, 'erased'];
 
 /** The store of a row that is somewhere its holder may not see. No real id looks like this. */
@@ -79,7 +81,9 @@ export function newStoreRow(id: string, fields: StoreFields, stamp: Stamp): Stor
   return { id, createdAt: stamp[0], fields, stamps, deleted: false, mergedInto: null };
 }
 
-/** A row with no text and no place: all that may be known of an item outside one's shares. */
+/**
+ * A stub is an item's id, ticks and deletion without its text or place: all that someone outside its share may know.
+ */
 export function stubOf(row: Pick<ItemRow, 'id'> & Partial<ItemRow>, moved: Stamp = NEVER): ItemRow {
   return {
     id: row.id,
@@ -110,4 +114,19 @@ export function isOpen(row: ItemRow): boolean {
 
 export function isLive(store: StoreRow): boolean {
   return !store.deleted && store.mergedInto === null;
+}
+
+/** How far a stamp may be ahead of the server's clock. */
+const TOLERANCE_MS = 60_000;
+
+export function isFarFuture(at: number, now: number): boolean {
+  return at > now + TOLERANCE_MS;
+}
+
+/** Replaces far-future stamps with `now`, or a phone whose clock is ahead would win every later conflict. */
+export function pullBackRow<Row extends { stamps: Record<string, Stamp> }>(row: Row, now: number): Row {
+  const stamps = Object.entries(row.stamps);
+  if (!stamps.some(([, [at]]) => isFarFuture(at, now))) return row;
+  const pulled = stamps.map(([field, [at, by]]) => [field, [isFarFuture(at, now) ? now : at, by]]);
+  return { ...row, stamps: Object.fromEntries(pulled) as Row['stamps'] };
 }

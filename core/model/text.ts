@@ -12,7 +12,7 @@ export function exceeds(text: string, limit: number): boolean {
   return text.length > limit && (text.length > 2 * limit || [...text].length > limit);
 }
 
-/** Tidied, or null if nothing is left. The server takes whatever this lets through. */
+/** Tidied, or null if nothing is left. It applies the server's own limit, so that no saved text is refused later. */
 export function optionalText(text: string | null, limit: number): string | null {
   const clean = tidy(text ?? '');
   if (exceeds(clean, limit)) throw new Problem('invalid');

@@ -66,13 +66,16 @@ export interface Member {
   isMe: boolean;
 }
 
+/** An owner's removal of a member. Its time is its id, so that a repeated request does nothing. */
+export type Removal = readonly [memberId: string, at: number];
+
 /** A grant on one store, or with no store, on the whole notebook. */
 export interface Share extends Place {
   id: string;
   role: Member['role'];
   /**
-   * `refused`: the server turns this phone away for now. `unknown`: it has never heard of the share, so it runs on wrong
-   * or lost data. Either way the phone keeps the list and its queue, and goes on asking.
+   * `refused`: the server turns this phone away for now. `unknown`: it has never heard of the share, so it runs on
+   * wrong or lost data. Either way the phone keeps the list and its queue, and goes on asking.
    */
   condition: 'in-force' | 'refused' | 'unknown';
   /** Empty for a member whose database was lost, until the link is replaced. */

@@ -54,7 +54,7 @@ export async function openReplica({ sql, http, clock, randomBytes, identity }: R
   db.onCommit = (tx, isNewOutline) => {
     if (tx.exits.writes.size > 0) exits.sendSoon();
     if (tx.queue.writes.size + tx.notebooks.writes.size > 0) syncer.sendSoon();
-    if (tx.device.sweptTo !== null) cleaner.resume();
+    if (tx.device.cleanedTo !== null) cleaner.resume();
     if (tx.device.isClearing) clearing.resume();
     names.follow(tx, isNewOutline);
   };

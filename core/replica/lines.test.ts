@@ -135,3 +135,28 @@ test("another person's rename of a store is marked until this person renames it,
   await ann.replica.editStore(storeId, { name: 'Pharmacy' });
   expect(ann.outline.stores[0].renamedFrom).toBeNull();
 });
+
+test('"two more" still adds up when its store is deleted before it arrives', async () => {
+  const { home, ann, bob } = await sharedGrocer();
+  await bob.join(await ann.share(null));
+  await say(ann, 'apples', '3');
+  await home.sync();
+  bob.offline = true;
+  await say(bob, 'apples', '2', { more: true });
+  await ann.replica.deleteStore(ann.place('grocer').storeId);
+  bob.offline = false;
+  await home.sync();
+  expect([ann.lines, bob.lines]).toEqual([['All: apples, 5'], ['All: apples, 5']]);
+});
+
+test('a tick covers a repeat even if the ticked row was also deleted', async () => {
+  const { home, ann, bob } = await sharedGrocer('rice');
+  bob.offline = true;
+  await ann.replica.deleteItems(ann.ids('rice'));
+  await say(ann, 'Rice');
+  await home.time.advance(10_000);
+  await bob.tick('rice');
+  bob.offline = false;
+  await home.sync();
+  expect([ann.list, bob.list]).toEqual([[], []]);
+});

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import * as visibility from '../hub/visibility';
+import * as access from '../hub/access';
 import * as reducer from '../model/reducer';
 import * as itemRows from '../local/item-rows';
 import { World } from '../testing/simulation/world';
@@ -8,7 +8,7 @@ import * as uploads from '../sync/uploads';
 
 async function firstFailure(seeds) {
   for (let seed = 0; seed < seeds; seed += 1) {
-    const [failure] = await new World(seed).run();
+    const [failure] = (await new World(seed).run()).failures;
     if (failure) return `seed ${seed}: ${failure}`;
   }
   return null;
@@ -33,7 +33,7 @@ test.each([
   ['rows are not sent again after a restore', /promise [12]/, uploads, 'uploadEverything', async () => {}],
   ['an item that stops being shared is not kept', /promise [12]/, itemRows, 'copyItem', () => {}],
   ['a tick is not recorded', /promise 3/, reducer, 'reduceItem', ignoringTicks],
-  ['the server does not filter rows', /promise 4/, visibility, 'visibleItemJson', (_, record) => record.data],
+  ['the server does not filter rows', /promise 4/, access, 'visibleItemJson', (_, record) => record.data],
 ])(
   'it fails when %s',
   async (_, promise, module, rule, without) => {

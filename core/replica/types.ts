@@ -37,7 +37,10 @@ export interface Replica {
   /** Puts a share that the server does not know back on it, with the same link. Its members rejoin by themselves. */
   shareAfresh(shareId: string): Promise<Share>;
   previewInvite(invite: Invite): Promise<InvitePreview>;
-  /** Resolves, once the list has arrived, to where it is. `bringOwn` moves the phone's unshared lists into a joined notebook. */
+  /**
+   * Resolves, once the list has arrived, to where it is. `bringOwn` moves the phone's unshared lists into a joined
+   * notebook.
+   */
   accept(invite: Invite, options: { memberName: string | null; bringOwn: boolean }): Promise<Place>;
   /** Changes the name that others see in every share held. */
   renameMe(memberName: string | null): Promise<void>;

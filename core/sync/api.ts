@@ -1,12 +1,11 @@
-import type { Removal } from '../local/records';
-import type { Change } from '../model/changes';
 import { LIMITS } from '../model/limits';
 import { packChange, type PackedChange } from '../model/packed';
 import type { Http, HttpReply, HttpRequest } from '../model/ports';
 import { Problem, type ProblemCode } from '../model/problem';
-import type { Invite } from '../model/types';
-import type { ErrorCode, ShareRefusal } from '../wire/errors';
-import { errorCodeOf, isReply, type ReplyKind } from '../wire/replies';
+import type { Change } from '../model/reducer';
+import type { Invite, Removal } from '../model/types';
+import { errorCodeOf, type ErrorCode, type ShareDenial } from '../wire/errors';
+import { isReply, type ReplyKind } from '../wire/schemas';
 import type {
   AcceptReply,
   AcceptRequest,
@@ -22,7 +21,7 @@ import type {
 } from '../wire/types';
 
 /** Why the server does not let this phone into a share. */
-export type Denial = ShareRefusal | 'unauthorized';
+export type Denial = ShareDenial | 'unauthorized';
 
 const DENIALS: readonly unknown[] = [
   'unauthorized',

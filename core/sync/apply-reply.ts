@@ -2,9 +2,9 @@ import { keepPrivately } from '../local/copies';
 import { findShare } from '../local/places';
 import type { HeldShare, NotebookRecord, PendingChange } from '../local/records';
 import type { Transaction } from '../local/transaction';
-import { targetOf } from '../model/changes';
-import { groupBy } from '../model/group-by';
+import { groupBy } from '../model/collections';
 import { Problem } from '../model/problem';
+import { targetOf } from '../model/reducer';
 import { isOpen } from '../model/rows';
 import { scopeOf } from '../model/scope';
 import { cursorWithout, parseCursor } from '../wire/cursor';
@@ -17,7 +17,7 @@ import { expireExits, repeatExits } from './exits';
 import { uploadEverything, uploadNewlyShared } from './uploads';
 
 /** What the phone knew when it made a request about a notebook. */
-export interface SentRequest {
+interface SentRequest {
   notebookId: string;
   /** The cursor that the request carried. */
   since: string | undefined;
@@ -116,7 +116,7 @@ function finishPush(tx: Transaction, entries: readonly PendingChange[], results:
     const ids = refused.flatMap(({ change }) => ('item' in change || change.op === 'untick' ? targetOf(change) : []));
     const items = [...new Set(ids)].flatMap((id) => tx.items.get(id) ?? []).filter(({ row }) => isOpen(row));
     keepPrivately(tx, items);
-    // The reply says what the row is now, and a refused untick must not be laid over that.
+    // Dropping the phone's ticks lets the reply's row stand. A refused untick would otherwise be merged into it.
     for (const item of items) tx.items.set(item.row.id, { ...item, row: { ...item.row, ticks: [] } });
     tx.notices.push({ kind: 'refused', code, kept: items.map(({ row }) => row.fields.name) });
   }
@@ -134,7 +134,7 @@ export async function applyReply(tx: Transaction, exchange: Exchange): Promise<b
   const coveredAnew = shareIdsOf(reply.cursor).filter((id) => !coveredBefore.includes(id));
   if (!granted && coveredAnew.some((id) => !heldIds.includes(id))) return false;
 
-  // The server has just refused whatever was pushed to these shares, so nothing else in the reply is taken.
+  // The server has refused any pushed change to the missing shares. The reply is dropped, so that those stay queued.
   const missing = Object.entries(reply.missing ?? {}).filter(([id]) => heldIds.includes(id));
   if (missing.length > 0) {
     const cursor = cursorWithout(
@@ -146,7 +146,7 @@ export async function applyReply(tx: Transaction, exchange: Exchange): Promise<b
     return false;
   }
 
-  // While a share was left out of the cursor, neither side heard of the other's changes to it.
+  // A share that is back after being denied is treated like a restore: either side may lack the other's changes.
   const mayHaveLostRows = reply.reset || (coveredAnew.length > 0 && heldIds.some((id) => !coveredBefore.includes(id)));
   if (mayHaveLostRows) await uploadEverything(tx, notebookId);
   noteServer(tx, exchange);
@@ -163,7 +163,7 @@ export async function applyReply(tx: Transaction, exchange: Exchange): Promise<b
     pushed.map(({ change }) => change),
   );
 
-  // Only an owner is sent these. The reply had their final state, so they can now become private.
+  // Only an owner is sent stopped shares. This reply had their final state, so their lists can now become private.
   const stopped = reply.shares?.filter((share) => share.stopped).map(({ id }) => id) ?? [];
   if (stopped.length > 0) await endShares(tx, notebookId, stopped, 'stopped');
   if (reply.stores.length > 0) await endStorelessShares(tx, notebookId);

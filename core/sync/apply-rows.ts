@@ -3,18 +3,23 @@ import { keepBothAmounts } from '../local/line-amounts';
 import { isMe, memberName, resolvePlace } from '../local/places';
 import type { ItemRecord, StoreRecord } from '../local/records';
 import type { Transaction } from '../local/transaction';
+import { groupBy } from '../model/collections';
+import { unpackItem } from '../model/packed';
 import {
   isItemChange,
   isStoreChange,
+  mergeMarks,
+  mergeTick,
+  passedOnBy,
+  reduceItem,
+  reduceStore,
   targetOf,
   targetsOf,
   type Change,
   type ItemChange,
   type StoreChange,
-} from '../model/changes';
-import { groupBy } from '../model/group-by';
-import { unpackItem } from '../model/packed';
-import { mergeMarks, mergeTick, passedOnBy, reduceItem, reduceStore, ticksForRepeats } from '../model/reducer';
+} from '../model/reducer';
+import { ticksForRepeats } from '../model/repeats';
 import { ERASED, isLive, isOpen, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
 import { storeKey } from '../model/store-key';
 import type { Changes } from '../wire/types';
@@ -73,14 +78,14 @@ function applyStores(
   }
 }
 
-/** The owner now has the only text of this ticked item, which an untick that was under way may yet bring back. */
+/** The server erased this item with its share, but the owner keeps the text, in case a late untick reopens it. */
 function keepErased(tx: Transaction, held: ItemRecord, stub: ItemRow): void {
   const row = stub.ticks.reduce(mergeTick, held.row);
   tx.items.set(row.id, { ...held, row: { ...row, stamps: { ...row.stamps, storeId: ERASED } } });
   matchItemToPlace(tx, row.id);
 }
 
-/** The server does this for a push. A pull moves the cursor past these rows, so the queue is compared with them here. */
+/** Once a pull has moved the cursor past these rows, the server counts them as seen, so the phone must find repeats. */
 async function tickRepeats(tx: Transaction, unseen: readonly ItemRow[], queued: readonly Change[]): Promise<void> {
   if (unseen.length === 0 || queued.length === 0) return;
   await tx.loadItems(targetsOf(queued, 'tick'));
@@ -115,7 +120,7 @@ async function applyItems(
     const replayed =
       queued.get(incoming.id)?.reduce((item, change) => reduceItem(item, change, memberId) ?? item, incoming) ??
       incoming;
-    // Ticks and deletes never go back, whatever the server says. If it has lost some, it is told again.
+    // The phone keeps every tick and delete that it has seen, and sends those that a restored server lacks again.
     const row = held ? mergeMarks(replayed, passedOnBy(memberId, held.row)) : replayed;
     tx.items.set(row.id, { notebookId, isShared: true, row });
     if (!held || isOpen(held.row)) news.push(row);
@@ -136,7 +141,7 @@ export async function applyRows(
   const closing = reply.stores.filter(
     (store) => !isLive(store) && resolvePlace(tx, notebookId, store.id).storeId === store.id,
   );
-  // Whoever deleted or first made the store never saw this phone's latest adds to it, so their amounts are kept here.
+  // This phone's latest adds to a deleted or merged store land on other lines. Only it can keep both amounts.
   const lateAdds = closing.map(({ id }) =>
     [...pushed, ...tx.queued(notebookId).map(({ change }) => change)].flatMap((change) =>
       change.op === 'add-item' && tx.items.get(change.item.id)?.row.fields.storeId === id ? change.item.id : [],

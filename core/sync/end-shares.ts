@@ -1,10 +1,9 @@
 import { copyLists, copyPrivately, keepPrivately } from '../local/copies';
 import { copyItem, unshareItem } from '../local/item-rows';
-import { addNotebook, hiddenIds, openItems, ownsShare, resolvePlace, unalias } from '../local/places';
+import { addNotebook, hiddenIds, isStoreGone, openItems, ownsShare, unalias } from '../local/places';
 import type { HeldShare, ItemRecord, NotebookRecord, PendingChange } from '../local/records';
 import type { Transaction } from '../local/transaction';
-import { isItemChange, isStoreChange, targetOf } from '../model/changes';
-import { packItem } from '../model/packed';
+import { isItemChange, isStoreChange, targetOf } from '../model/reducer';
 import { isLive, isOpen, isStub, stubOf, type ItemRow } from '../model/rows';
 import { covers, scopeOf } from '../model/scope';
 import type { UnsentChange } from '../model/types';
@@ -18,20 +17,23 @@ type How = 'stopped' | 'abandoned' | 'removed' | 'left' | 'left-with-copy';
 /** Whether a store, or with null All, is among what the phone no longer shares. */
 type IsLost = (storeId: string | null) => boolean;
 
-/** The open rows of a share that this person wrote, and that the server has acknowledged. */
+/** The open rows of a share that this person wrote or unticked, and that the server has acknowledged. */
 function ownRows(tx: Transaction, notebookId: string, share: HeldShare): ItemRow[] {
   const unsent = queuedIds(tx.queued(notebookId), ({ change }) => change.op === 'add-item');
   const scope = scopeOf([share]);
   const { memberId } = tx.device;
   return openItems(tx, notebookId)
     .map(({ row }) => row)
-    .filter(({ stamps }) => Object.values(stamps).some(([, by]) => by === memberId))
+    .filter(
+      ({ stamps, ticks }) =>
+        Object.values(stamps).some(([, by]) => by === memberId) || ticks.some(([by]) => by === memberId),
+    )
     .filter(({ id, fields }) => !unsent.has(id) && covers(scope, unalias(tx, fields.storeId)));
 }
 
 function recordExits(tx: Transaction, notebook: NotebookRecord, ended: readonly HeldShare[], how: How): void {
   const { id: notebookId, cursor } = notebook;
-  // This may be the last that the phone has to do with the server.
+  // A phone with no share left never learns of a restore, so this may be the last chance to repeat earlier exits.
   repeatExits(tx);
   for (const share of ended) {
     const exit = { shareId: share.id, notebookId, since: null, isDue: true };
@@ -40,9 +42,9 @@ function recordExits(tx: Transaction, notebook: NotebookRecord, ended: readonly 
       recordExit(tx, { ...exit, kind: 'stop', mayBeLive: how === 'abandoned' });
     } else if (how === 'left' || how === 'left-with-copy') {
       const since = !share.denial && tx.queued(notebookId).length === 0 ? cursor : null;
-      recordExit(tx, { ...exit, kind: 'leave', since, secret, rows: ownRows(tx, notebookId, share).map(packItem) });
+      recordExit(tx, { ...exit, kind: 'leave', since, secret, rows: ownRows(tx, notebookId, share) });
     } else {
-      // A member whose share has ended says nothing until the phone next hears from the server anyway.
+      // Nothing is sent now. Forgetting the epoch makes it due at the next reply, in case a restore revived the share.
       recordExit(tx, { ...exit, kind: 'leave', secret, isDue: false });
       tx.device = { ...tx.device, serverEpoch: null };
     }
@@ -59,7 +61,9 @@ function queuedIds(queue: readonly PendingChange[], picks: (entry: PendingChange
   );
 }
 
-/** Nothing of a lost place may still be sent. Its items' ticks may matter, since they could be elsewhere by now. */
+/**
+ * Drops the changes to places that are no longer shared. Items go as stubs, since they may have moved to one that is.
+ */
 function pruneQueue(tx: Transaction, notebook: NotebookRecord, lostItemIds: ReadonlySet<string>, isLost: IsLost): void {
   const pruned = new Set<string>();
   for (const entry of tx.queued(notebook.id)) {
@@ -79,7 +83,7 @@ async function lostItems(tx: Transaction, notebook: NotebookRecord, isLost: IsLo
   const queue = tx.queued(notebook.id);
   const queued = [...queuedIds(queue, () => true)];
   await tx.loadItems(queued);
-  // The server still has these in the lost place, and is about to erase them there.
+  // Items whose move out of a lost place is still queued count as lost, because the server erases them before the move.
   const movedOut = queuedIds(queue, ({ from }) => notebook.kind === 'own' && from !== undefined && isLost(from));
   const ids = new Set([...openItems(tx, notebook.id).map(({ row }) => row.id), ...queued]);
   return [...ids]
@@ -93,7 +97,8 @@ function unsentChanges(queue: readonly PendingChange[], lost: readonly ItemRecor
   return lost.flatMap(({ row }): UnsentChange[] => {
     const { name } = row.fields;
     if (!changed.has(row.id) || isStub(row)) return [];
-    if (added.has(row.id)) return isOpen(row) ? [{ name, kind: 'added' }] : [];
+    // A queued add may have arrived with its reply lost, so a tick or a delete of that item is named as well.
+    if (added.has(row.id) && isOpen(row)) return [{ name, kind: 'added' }];
     return [{ name, kind: row.deleted ? 'deleted' : isOpen(row) ? 'changed' : 'ticked' }];
   });
 }
@@ -107,7 +112,7 @@ function keepCopy(
 ): string {
   const copyId = addNotebook(tx, tx.newId(), 'copy', ownerName, unsentChanges(tx.queued(id), lost));
   copyLists(tx, id, copyId, isLost);
-  // The server erases these before it hears of their move, and after a restore the owner may never have had them.
+  // An item whose move out of a lost place is still queued will be erased on the server, so the copy keeps it too.
   const movedOut = queuedIds(tx.queued(id), ({ from }) => from !== undefined && isLost(from));
   const hidden = hiddenIds(tx);
   for (const { row } of openItems(tx, id)) {
@@ -153,7 +158,7 @@ export async function endShares(
     else if (how === 'left-with-copy') copyPrivately(tx, notebook, isLost);
     else tx.notices.push({ kind: 'share-ended', why, copyId: keepCopy(tx, notebook, lost, isLost) });
     if (!cursor) {
-      tx.device = { ...tx.device, sweptTo: 0 };
+      tx.device = { ...tx.device, cleanedTo: 0 };
       return tx.eraseNotebook(notebookId);
     }
     for (const item of open) tx.items.set(item.row.id, { ...item, row: stubOf(item.row) });
@@ -167,9 +172,7 @@ export async function endShares(
 /** Deleting a store stops its share. A server that does not know the share will never say so, so it ends here. */
 export async function endStorelessShares(tx: Transaction, notebookId: string): Promise<void> {
   const ids = (tx.notebooks.get(notebookId)?.shares ?? [])
-    .filter(
-      ({ denial, storeId }) => denial === 'unknown-share' && resolvePlace(tx, notebookId, storeId).storeId !== storeId,
-    )
+    .filter((share) => share.denial === 'unknown-share' && isStoreGone(tx, notebookId, share))
     .map(({ id }) => id);
   if (ids.length > 0) await endShares(tx, notebookId, ids, 'abandoned');
 }

@@ -1,16 +1,16 @@
 import type { Database } from '../local/database';
 import type { Exit } from '../local/records';
 import type { Transaction } from '../local/transaction';
-import type { Change } from '../model/changes';
-import { unpackItem } from '../model/packed';
 import type { Clock } from '../model/ports';
 import { Problem } from '../model/problem';
+import type { Change } from '../model/reducer';
 import { stubOf } from '../model/rows';
 import type { Changes, PushReply } from '../wire/types';
 import { isDenial, type Api, type Denial } from './api';
 import { RetriedTask } from './retried-task';
 
-// A phone's Leaves and Stops. Each is kept after it is sent, and sent again to a server that may have been restored.
+// An exit is a Leave or a Stop sharing. The phone keeps each after sending it, and sends it again to a server that may
+// have been restored from an older backup.
 
 const DAY_MS = 24 * 3600 * 1000;
 const REPEATED_FOR_MS = 365 * DAY_MS;
@@ -22,7 +22,7 @@ export function recordExit(tx: Transaction, exit: Omit<Exit, 'at'>): void {
   tx.exits.set(exit.shareId, { ...exit, at: tx.now() });
 }
 
-/** For a server that may have been restored from a backup in which these shares still stand. */
+/** Makes every exit due again, for a server that may have been restored to before them. */
 export function repeatExits(tx: Transaction): void {
   for (const exit of tx.exits.values()) tx.exits.set(exit.shareId, { ...exit, isDue: true, mayBeLive: true });
 }
@@ -39,7 +39,7 @@ export function expireExits(tx: Transaction): void {
 export class ExitSender {
   private readonly tasks = new Map<string, RetriedTask>();
   /** Exits that are still due because the server does not know their share. They wait for the next `flush`. */
-  private unheard = new WeakSet<Exit>();
+  private postponed = new WeakSet<Exit>();
 
   constructor(
     private readonly db: Database,
@@ -61,7 +61,7 @@ export class ExitSender {
   }
 
   async flush(): Promise<void> {
-    this.unheard = new WeakSet();
+    this.postponed = new WeakSet();
     await Promise.allSettled(this.due().map(({ shareId }) => this.taskFor(shareId).runNow()));
   }
 
@@ -73,7 +73,7 @@ export class ExitSender {
     return this.db
       .read()
       .exits.values()
-      .filter((exit) => exit.isDue && !this.unheard.has(exit));
+      .filter((exit) => exit.isDue && !this.postponed.has(exit));
   }
 
   private taskFor(shareId: string): RetriedTask {
@@ -88,10 +88,10 @@ export class ExitSender {
     const answer = await (exit.kind === 'stop' ? this.api.erase(shareId) : this.leave(exit));
     if (answer === 'unauthorized') throw new Problem(answer);
     await this.db.transact((tx) => {
-      // If it was set again meanwhile, the server has been restarted, and must hear it again.
+      // `repeatExits` may have replaced the record during the request, and then it has to be sent once more.
       if (tx.exits.get(shareId) !== exit) return;
       const since = !isDenial(answer) && 'since' in answer ? answer.since : exit.since;
-      if (answer === 'unknown-share' && tx.now() - exit.at < KEPT_WHOLE_FOR_MS) this.unheard.add(exit);
+      if (answer === 'unknown-share' && tx.now() - exit.at < KEPT_WHOLE_FOR_MS) this.postponed.add(exit);
       else tx.exits.set(shareId, { ...exit, since, isDue: false });
     });
   }
@@ -110,13 +110,13 @@ export class ExitSender {
     return answer;
   }
 
-  /** A restored server may hear of this phone's adds and ticks from nobody else. */
+  /** Before leaving a restored server, sends it this phone's ticks and adds, which nobody else may have. */
   private async handOverRows(exit: Exit): Promise<Changes | Denial> {
     let reply = await this.enter(exit);
     if (isDenial(reply)) return reply;
     const held = await this.db.transact((tx) => tx.loadSharedItems(exit.notebookId));
     const marks = held.filter(({ ticks, deleted }) => deleted || ticks.length > 0).map((row) => stubOf(row));
-    const rows = [...marks, ...(exit.rows ?? []).map(unpackItem)];
+    const rows = [...marks, ...(exit.rows ?? [])];
     const changes = rows.map((item): Change => ({ op: 'restore-item', item }));
     while (changes.length > 0) {
       const pushed: PushReply | Denial = await this.api.push(exit.shareId, reply.cursor, changes);
@@ -128,6 +128,7 @@ export class ExitSender {
     return reply;
   }
 
+  /** Gets a cursor, joining again with the kept invite if the server was restored to before this person joined. */
   private async enter({ shareId, secret }: Exit): Promise<Changes | Denial> {
     const reply = await this.api.pull(shareId, undefined);
     if (reply !== 'forbidden' || !secret) return reply;

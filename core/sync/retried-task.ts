@@ -1,5 +1,5 @@
+import { SerialQueue } from '../model/collections';
 import type { Clock } from '../model/ports';
-import { SerialQueue } from '../model/serial-queue';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 300_000;

@@ -1,5 +1,5 @@
 import type { Database } from '../local/database';
-import { findShare, givenName } from '../local/places';
+import { findShare, givenName, isStoreGone } from '../local/places';
 import type { HeldShare, NotebookRecord, PendingChange } from '../local/records';
 import type { Clock } from '../model/ports';
 import { Problem } from '../model/problem';
@@ -15,13 +15,13 @@ import { sendableQueue } from './uploads';
 /** A single failed poll is common on a mobile network, so it does not show the cloud-off icon. */
 const FAILED_PULLS_TO_SHOW = 2;
 
-/** The server limits wrong invites, so a link that it turned down is tried no more often than this. */
+/** The server rate-limits wrong invites, so a phone tries to rejoin with its link no more often than this. */
 const REJOIN_PAUSE_MS = 60_000;
 
 /** The share through which to reach a notebook, if any is in force. */
 function routeShare(notebook: NotebookRecord | undefined): HeldShare | undefined {
   const inForce = notebook?.shares.filter(({ denial }) => !denial);
-  // Should every share turn out to have ended, ending the stores' first leaves one copy instead of several.
+  // A store's share is asked first. If all turn out to be stopped, the notebook's ends last and leaves a single copy.
   return inForce?.find(({ storeId }) => storeId !== null) ?? inForce?.[0];
 }
 
@@ -119,7 +119,7 @@ export class Syncer {
 
   /** Resolves to false when nothing is left that can be sent. */
   private async pushNext(notebookId: string): Promise<boolean> {
-    // Stops and removals that a restore undid go first, or the people whom it let back in would see what is new.
+    // A restore from a backup may have undone Stops and removals. They go first, or those people would see this push.
     await this.exits.sendNow((exit) => exit.notebookId === notebookId && exit.kind === 'stop' && exit.mayBeLive);
     const shares = this.db.read().notebooks.get(notebookId)?.shares ?? [];
     for (const { id, denial, lostRemovals: [removal] = [] } of shares) {
@@ -131,7 +131,13 @@ export class Syncer {
     const queue = shares.some(({ denial }) => denial)
       ? await this.db.transact((tx) => endStorelessShares(tx, notebookId).then(() => sendableQueue(tx, notebookId)))
       : this.db.read().queued(notebookId);
-    const share = routeShare(this.db.read().notebooks.get(notebookId));
+    const notebook = this.db.read().notebooks.get(notebookId);
+    const share = routeShare(notebook);
+    // The app does not poll for the share of a deleted store, so if that one is denied, only this asks about it again.
+    if (!share && notebook?.cursor && notebook.shares.every((held) => isStoreGone(this.db.read(), notebookId, held))) {
+      await this.pull(notebookId);
+      return true;
+    }
     if (!share || queue.length === 0) return false;
     const changes = queue.map(({ change }) => change);
     const answer = await this.exchange(notebookId, share.id, (since) => this.api.push(share.id, since, changes), queue);

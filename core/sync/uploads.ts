@@ -2,12 +2,11 @@ import { shareItem } from '../local/item-rows';
 import { hiddenIds, liveStores, openItems, sharedScope, unalias } from '../local/places';
 import type { PendingChange } from '../local/records';
 import type { Transaction } from '../local/transaction';
-import { isItemChange, isStoreChange, targetOf } from '../model/changes';
-import { pullBackRow } from '../model/future';
-import { isOpen, isStub, stubOf, wasErased, type ItemFields, type ItemRow } from '../model/rows';
+import { isItemChange, isStoreChange, targetOf } from '../model/reducer';
+import { isOpen, isStub, pullBackRow, stubOf, wasErased, type ItemFields, type ItemRow } from '../model/rows';
 import { covers, scopeOf, type Scope } from '../model/scope';
 
-/** Far longer than a line is struck through. */
+/** For this long a ticked item is uploaded with its text, in case it is unticked. The screen allows 1.5 s. */
 const UNTICKABLE_MS = 60_000;
 
 /** Queues what a new share covers. Finished and just deleted items stay behind, and follow if they come back. */
@@ -28,7 +27,7 @@ function mayReopen(tx: Transaction, row: ItemRow): boolean {
   return !row.deleted && !wasErased(row) && row.ticks.some(([by, at]) => by === tx.device.memberId && at > recently);
 }
 
-/** Queues every shared row for a server that was restored from a backup. Of a finished item, the marks are enough. */
+/** Queues every shared row for a server that was restored from a backup. A finished item goes as a stub. */
 export async function uploadEverything(tx: Transaction, notebookId: string): Promise<void> {
   const scope = sharedScope(tx, notebookId);
   for (const entry of tx.queued(notebookId)) if (entry.change.op.startsWith('restore')) tx.dequeue(entry);
@@ -73,7 +72,8 @@ export async function sendableQueue(tx: Transaction, notebookId: string): Promis
   }
   return queue.filter(({ change }) => {
     if (isStoreChange(change)) return !waits(targetOf(change));
-    // A restored server may have the item in a share that is in force, so bare ticks always go.
+    // A stub has no text to leak, and a restored server may have its item in a share that is in force, so it never
+    // waits.
     return !isItemChange(change) || !waitingIds.has(targetOf(change)) || ('item' in change && isStub(change.item));
   });
 }

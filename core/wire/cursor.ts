@@ -1,4 +1,4 @@
-/** The items that a reply had no room for: those with a version above `after`, but up to `openUntil` only open ones. */
+/** The items that a reply had no room for: those above version `after`, leaving out finished ones up to `openUntil`. */
 export interface Backlog {
   after: number;
   openUntil: number;
@@ -27,7 +27,7 @@ export function parseCursor(text: string): Cursor | null {
   return { epoch, version: Number(version), backlog, shareIds: shares.slice(1).split('.') };
 }
 
-/** The same point, seen through fewer shares. A cursor must name one, so the last gives way to an id that none has. */
+/** The same cursor without some shares. The format needs at least one id, so `none` stands in if no share is left. */
 export function cursorWithout(text: string | null, dropped: readonly string[]): string | null {
   const cursor = parseCursor(text ?? '');
   const kept = cursor?.shareIds.filter((id) => !dropped.includes(id)) ?? [];

@@ -1,5 +1,5 @@
 /** Every error that the API answers with, and its HTTP status. */
-export const ERROR_STATUS = {
+const ERROR_STATUS = {
   invalid: 400,
   unauthorized: 401,
   forbidden: 403,
@@ -21,7 +21,7 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export interface ErrorBody {
+interface ErrorBody {
   error: { code: ErrorCode; message: string };
 }
 
@@ -43,7 +43,7 @@ export class ApiError extends Error {
   }
 }
 
-const SHARE_REFUSALS = {
+const SHARE_DENIALS = {
   'share-stopped': 'The owner stopped sharing.',
   removed: 'The owner removed you from this share.',
   forbidden: 'You are not a member of this share.',
@@ -54,8 +54,14 @@ const SHARE_REFUSALS = {
  * Why a caller does not hold a share. Only `share-stopped` and `removed` are final: a server on old or wrong data gives
  * the other two.
  */
-export type ShareRefusal = keyof typeof SHARE_REFUSALS;
+export type ShareDenial = keyof typeof SHARE_DENIALS;
 
-export function shareRefusal(code: ShareRefusal): ApiError {
-  return new ApiError(code, SHARE_REFUSALS[code]);
+export function shareDenial(code: ShareDenial): ApiError {
+  return new ApiError(code, SHARE_DENIALS[code]);
+}
+
+/** The code of an error that the API itself sent. */
+export function errorCodeOf(status: number, body: unknown): ErrorCode | null {
+  const code = (body as Partial<ErrorBody> | null | undefined)?.error?.code;
+  return code && ERROR_STATUS[code] === status ? code : null;
 }

@@ -1,11 +1,10 @@
 import * as yup from 'yup';
-import type { Change } from '../model/changes';
 import { LIMITS } from '../model/limits';
 import { unpackChange } from '../model/packed';
-import { isChange, storeRow } from './change-schema';
+import type { Change } from '../model/reducer';
 import { ApiError } from './errors';
 import type { AcceptRequest, CreateRequest, LeaveRequest, PullQuery, RemoveQuery, StopQuery } from './types';
-import * as v from './values';
+import * as v from './schemas';
 
 const MAX_WAIT_SECONDS = 30;
 /** How many of its latest removals a share remembers. */
@@ -23,7 +22,7 @@ const name = v.memberName.optional();
 const removals = v.list.max(MAX_REMOVALS).of(v.tuple(v.id, v.time)).optional();
 
 const create = v
-  .record({ notebookId: v.id, store: storeRow.nullable(), shareId: v.id.optional(), removals, name, since })
+  .record({ notebookId: v.id, store: v.storeRow.nullable(), shareId: v.id.optional(), removals, name, since })
   .label('The body');
 const accept = v.record({ secret: v.string.max(64), preview: v.flag.optional(), name, since }).label('The body');
 const leave = v.record({ since }).label('The body');
@@ -88,7 +87,7 @@ export function readPush(body: string | undefined): { since?: string; changes: (
   }
   return {
     since: request.since,
-    changes: request.changes.map((change) => (isChange(change) ? unpackChange(change) : null)),
+    changes: request.changes.map((change) => (v.isChange(change) ? unpackChange(change) : null)),
   };
 }
 

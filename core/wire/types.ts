@@ -1,6 +1,7 @@
 import type { PackedChange, PackedItem } from '../model/packed';
 import type { StoreRow } from '../model/rows';
-import type { ShareRefusal } from './errors';
+import type { Removal } from '../model/types';
+import type { ShareDenial } from './errors';
 
 /** The caller's cursor for this notebook, if it has one. */
 interface Since {
@@ -9,13 +10,16 @@ interface Since {
 
 /** POST /shares */
 export interface CreateRequest extends Since {
-  /** The owner's own id for the notebook, or the one in `ListedShare`. It names a notebook only together with the owner's token. */
+  /**
+   * The owner's own id for the notebook, or the one in `ListedShare`. It names a notebook only together with the
+   * owner's token.
+   */
   notebookId: string;
   /** The store to share, or null for the whole notebook. */
   store: StoreRow | null;
   /** With `removals`, makes a share that the server has lost again, with the same link. Ignored if the id is known. */
   shareId?: string;
-  removals?: readonly (readonly [memberId: string, at: number])[];
+  removals?: readonly Removal[];
   name?: string | null;
 }
 
@@ -48,7 +52,7 @@ export interface StopQuery extends Since {
 
 /** DELETE /shares/:id/members/:memberId. It answers with `Changes`. */
 export interface RemoveQuery extends Since {
-  /** The removal's time, which is its id: a repeat does nothing, even if the person has been invited back. */
+  /** The removal's time and id. Repeating it does nothing, even if the person has been invited back. */
   at?: number;
 }
 
@@ -67,7 +71,7 @@ export interface ShareInfo {
   /** The invite's current secret. Null for a member while the first link stands: the server keeps only its hash. */
   secret: string | null;
   /** Only for the owner, whose phone repeats those that a restore loses. */
-  removals?: CreateRequest['removals'];
+  removals?: readonly Removal[];
   members: readonly MemberInfo[];
 }
 
@@ -83,7 +87,7 @@ export interface Changes {
   /** Not every item fitted, so the caller should pull again with this cursor. */
   more?: true;
   /** Why each share that the cursor named, and that the reply does not cover, is not held. */
-  missing?: Readonly<Record<string, ShareRefusal>>;
+  missing?: Readonly<Record<string, ShareDenial>>;
   /** Every share that the reply covers, or null when they and their members are as the cursor left them. */
   shares: readonly ShareInfo[] | null;
   stores: readonly StoreRow[];
@@ -133,6 +137,8 @@ export interface PushReply extends Changes {
 
 /** The reply to a leave and to an erase. */
 export interface DoneReply {
-  /** False if a leave did nothing because its cursor was unknown: the caller should first send the ticks that it holds. */
+  /**
+   * False if a leave did nothing because its cursor was unknown: the caller should first send the ticks that it holds.
+   */
   ok: boolean;
 }

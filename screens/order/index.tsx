@@ -8,7 +8,7 @@ import { Text } from '../../components/controls/text';
 import { SubScreen } from '../../components/layout/sub-screen';
 import type { ScreenProps } from '../../consts/routes';
 import { AISLES, type Aisle } from '../../core/lexicon/aisles';
-import { moved } from '../../core/model/moved';
+import { moved } from '../../core/model/collections';
 import { useAppState } from '../../state/context';
 import { space } from '../../styles/theme';
 import { AisleRow } from './components/aisle-row';

@@ -1,4 +1,4 @@
-import type { Wakeups } from '../../core/hub/wakeups';
+import type { Wakeups } from '../../core/hub/long-poll';
 import type { Db } from './tables';
 
 /** All that differs between SQLite and PostgreSQL. */

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
-import { localWakeups, type Wakeups } from '../../core/hub/wakeups';
+import { localWakeups, type Wakeups } from '../../core/hub/long-poll';
 
 const CHANNEL = 'notebook_changed';
 const RETRY_MS = 500;

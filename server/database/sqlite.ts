@@ -5,7 +5,7 @@ import Sqlite from 'better-sqlite3';
 import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 
-import { localWakeups } from '../../core/hub/wakeups';
+import { localWakeups } from '../../core/hub/long-poll';
 import { explained, StartupError } from '../startup-error';
 import type { Engine } from './engine';
 import { groupCommit } from './group-commit';

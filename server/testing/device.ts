@@ -3,8 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { LIMITS } from '../../core/model/limits';
 import { packItem, type PackedChange } from '../../core/model/packed';
 import { newItemRow, newStoreRow, type StoreRow } from '../../core/model/rows';
-import type { Http, HttpReply, HttpRequest } from '../../core/model/ports';
-import { randomId } from '../../core/model/ids';
+import { randomId, type Http, type HttpReply, type HttpRequest } from '../../core/model/ports';
 import type { AcceptReply, Changes, CreateReply, PushReply } from '../../core/wire/types';
 
 export const newToken = (): string => randomBytes(32).toString('hex');

@@ -1,4 +1,4 @@
-import { SerialQueue } from '../../model/serial-queue';
+import { SerialQueue } from '../../model/collections';
 import type {
   Head,
   ItemRecord,

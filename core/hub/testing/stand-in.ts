@@ -4,8 +4,8 @@ import type { Clock, Http, HttpRequest, RandomBytes } from '../../model/ports';
 import { systemClock } from '../../model/system-clock';
 import { ApiError } from '../../wire/errors';
 import { Hub } from '../hub';
+import { localWakeups } from '../long-poll';
 import { replyText } from '../reply';
-import { localWakeups } from '../wakeups';
 import { MemoryRepository, type Backup } from './memory-repository';
 
 export const STAND_IN_ORIGIN = 'https://lists.example';

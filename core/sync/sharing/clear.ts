@@ -4,10 +4,8 @@ import type { RecentNames } from '../../local/recent-names';
 import type { Exit } from '../../local/records';
 import { wipeDeletedText } from '../../local/storage';
 import type { Transaction } from '../../local/transaction';
-import { isItemChange, targetOf } from '../../model/changes';
-import { packItem, unpackItem } from '../../model/packed';
 import type { Clock, Identity } from '../../model/ports';
-import { markDeleted } from '../../model/reducer';
+import { isItemChange, markDeleted, targetOf } from '../../model/reducer';
 import { isStub, stubOf } from '../../model/rows';
 import { recordExit } from '../exits';
 import { RetriedTask } from '../retried-task';
@@ -26,13 +24,12 @@ async function clearDevice(tx: Transaction): Promise<void> {
   const exits: Omit<Exit, 'at'>[] = tx.exits
     .values()
     .filter(({ isDue }) => isDue)
-    .map((exit) => ({ ...exit, secret: undefined, rows: exit.rows?.filter((row) => isStub(unpackItem(row))) }));
+    .map((exit) => ({ ...exit, secret: undefined, rows: exit.rows?.filter(isStub) }));
   for (const { id: notebookId, cursor, shares } of tx.notebooks.values()) {
     const rows = unsent
       .filter((item) => item.notebookId === notebookId)
       .map(({ row }) => stubOf(hidden.has(row.id) ? markDeleted(row) : row))
-      .filter(({ ticks, deleted }) => deleted || ticks.length > 0)
-      .map(packItem);
+      .filter(({ ticks, deleted }) => deleted || ticks.length > 0);
     const exit = { notebookId, rows, since: rows.length > 0 ? null : cursor, isDue: true };
     for (const share of shares)
       exits.push({ ...exit, shareId: share.id, kind: ownsShare(tx, share) ? 'stop' : 'leave' });
@@ -43,7 +40,9 @@ async function clearDevice(tx: Transaction): Promise<void> {
   for (const exit of exits) recordExit(tx, exit);
 }
 
-/** Clear local data: the lists go at once, the shares end when the server is in reach, and then the token is replaced. */
+/**
+ * Clear local data: the lists go at once, the shares end when the server is in reach, and then the token is replaced.
+ */
 export class Clearing {
   private readonly task: RetriedTask;
 
@@ -70,12 +69,13 @@ export class Clearing {
     this.task.start();
   }
 
+  /** Finishes an earlier Clear now, so that no new share is made with the token that it is about to replace. */
   async tokenIsReady(): Promise<void> {
     const { db, exits } = this.parts;
     if (!db.read().device.isClearing) return;
     await this.task.runNow();
     await exits.sendNow(() => true);
-    // Any exit that is left names a share that the server does not know, and the person cannot wait for that.
+    // Any exit that is left is for a share that the server does not know. It is dropped, so the person can share again.
     await db.transact((tx) => tx.device.isClearing && tx.exits.clear());
     await this.task.runNow();
   }
@@ -100,7 +100,7 @@ export class Clearing {
     if (!isClearing) return;
     if (mayHaveLostShares) await this.endLostShares();
     if (this.needsServer()) return;
-    // The mark that is about to go is also what makes a restart wipe the file.
+    // A restart repeats the wipe only while `isClearing` is set, so the wipe must succeed before that is cleared.
     await this.wipeFile();
     const fingerprint = await identity.replace();
     await db.transact((tx) => adoptToken(tx, fingerprint));

@@ -27,7 +27,7 @@ export async function repeatUntilApplied<Result>(attempt: () => Promise<Result |
   throw new Problem('offline');
 }
 
-/** A refusal does not say whether the server has been restored, and may be all that this phone hears from it. */
+/** An error carries no epoch that would reveal a restore, so after one the phone repeats its exits to be safe. */
 export function repeatingExitsIfRefused<Reply>({ db }: Sharing, call: Promise<Reply>): Promise<Reply> {
   return call.catch(async (error: unknown) => {
     if (error instanceof Problem && error.code !== 'offline') await db.transact(repeatExits);

@@ -27,7 +27,7 @@ async function tryCreate(
 ): Promise<Share | undefined> {
   const { db, api, syncer, exits } = sharing;
   await sharing.tokenIsReady();
-  // The server may still have rows of a share that was stopped, or may yet merge this store into another.
+  // Unsent Stops go first, so that their rows are erased. So does the queue, as it may merge this store into another.
   await exits.sendNow((exit) => exit.notebookId === notebookId);
   if (isShared(db.read(), { notebookId, storeId })) await syncer.sendNow(notebookId);
   const saved = db.read();

@@ -15,7 +15,7 @@ import { repeatingExitsIfRefused, repeatUntilApplied, type Sharing } from './con
 import { renameMe } from './members';
 import { addNotebookFor } from './recover';
 
-/** Where a share in force is on this phone. One that the server denies is joined afresh, since the link may be newer. */
+/** Where a share in force is on this phone. A denied one does not count, so that a newer link can mend it. */
 function placeOfShare(tx: Transaction, shareId: string): Place | undefined {
   const held = findShare(tx, shareId);
   return held && !held.share.denial ? { notebookId: held.notebook.id, storeId: held.share.storeId } : undefined;
@@ -51,7 +51,7 @@ export async function acceptInvite(
   const { shareId, secret } = invite;
   // Joining again forgets an earlier Leave, so a server that has been restored must first get the rows kept with it.
   if (db.read().exits.get(shareId)?.rows?.length) await db.transact(repeatExits);
-  // Only the first reply says which notebook this is, so one that the phone already has is asked for again.
+  // The notebook is unknown until the first reply. If the phone holds it already, a second try carries its cursor.
   let notebookId = findShare(db.read(), shareId)?.notebook.id ?? '';
 
   return repeatUntilApplied(async () => {

@@ -6,7 +6,9 @@ import { optionalText } from '../../model/text';
 import { isDenial } from '../api';
 import { repeatUntilApplied, type Sharing } from './context';
 
-/** Queues the name for each notebook that shows another. Without a name, only the server knows what to show. */
+/**
+ * Queues the name for each notebook that shows another. A null name changes on screen once the server sends "Member 2".
+ */
 export function renameMe(tx: Transaction, typedName: string | null): void {
   const name = optionalText(typedName, LIMITS.memberName);
   const { memberId, namedAt } = tx.device;
@@ -29,7 +31,7 @@ export async function removeMember({ db, api, syncer }: Sharing, shareId: string
   const held = findShare(saved, shareId);
   if (!held || !ownsShare(saved, held.share) || isMe(saved, memberId)) throw new Problem('not-allowed');
   if (!held.share.members.some(({ id }) => id === memberId)) return;
-  // Its time is its id, so it must differ from those of earlier removals.
+  // A removal's time is its id, so it must differ from those of earlier removals.
   const at = Math.max(saved.now(), ...(held.share.removals ?? []).map((removal) => removal[1] + 1));
   await repeatUntilApplied(async () => {
     const answer = await syncer.exchange(held.notebook.id, shareId, (since) =>

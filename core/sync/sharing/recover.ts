@@ -16,7 +16,7 @@ export function addNotebookFor(tx: Transaction, notebookId: string, reply: Chang
   const isOwner = shares.some(({ members }) => members.some(({ id, role }) => id === memberId && role === 'owner'));
   // A phone has one notebook of its own, so if that is shared by now, the old one stays beside it.
   if (!isOwner || sharedScope(tx, ownId).size > 0) return void addNotebook(tx, notebookId, 'joined', null);
-  // What the person has written since is private, and Share All would take it along.
+  // What was written since the loss is private. It goes into a copy, or the recovered Share All would upload it.
   const hasLists = liveStores(tx, ownId).length + openItems(tx, ownId).length > 0;
   if (hasLists && scopeOf(shares).has(null)) replaceNotebook(tx, ownId, tx.newId(), 'copy');
   replaceNotebook(tx, ownId, notebookId, 'own');

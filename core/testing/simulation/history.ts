@@ -78,7 +78,7 @@ export class Person {
   readonly openedLinks = new Set<string>();
   readonly leftShareIds = new Set<string>();
   /** By id, with the ticker if the screen named them. */
-  readonly seenTicked = new Map<string, { key: string; by: string | null }>();
+  readonly seenTicked = new Map<string, { key: string; by: Phone | undefined }>();
   /** The names that a copy listed as not sent. */
   readonly toldUnsent = new Set<string>();
 }

@@ -1,7 +1,6 @@
-import { groupBy } from '../../model/group-by';
+import { groupBy } from '../../model/collections';
 import { faceOf, lineKey } from '../../model/line';
 import { unpackItem } from '../../model/packed';
-import { standingTick } from '../../model/rows';
 import type { Item } from '../../model/types';
 import type { Update } from '../../replica';
 import type { Changes } from '../../wire/types';
@@ -13,12 +12,14 @@ import type { World } from './world';
 /** Stamps run a little ahead of a true clock, because no two on a phone are alike. */
 const STAMP_SLACK_MS = 20;
 
-/** Promises 2 and 3: an add is never lost, and a ticked item never comes back. Also the rules for repeats and amounts. */
+/**
+ * Promises 2 and 3: an add is never lost, and a ticked item never comes back. Also the rules for repeats and amounts.
+ */
 export class ItemsCheck {
   readonly ticks: Tick[] = [];
 
   private readonly adds = new Map<string, Add>();
-  /** For each row that the server has shown as ticked, how often it had lost data by the first time. */
+  /** For each tick that the server has shown, by row and member, how often it had lost data by the first time. */
   private readonly arrived = new Map<string, number>();
 
   constructor(private readonly world: World) {}
@@ -30,11 +31,13 @@ export class ItemsCheck {
 
   sawUpdate(phone: Phone, update: Update, gone: Gone, appeared: readonly Item[]): void {
     const { person } = phone;
-    for (const { unsent } of update.outline?.notebooks ?? []) for (const { name } of unsent) person.toldUnsent.add(name);
+    for (const { unsent } of update.outline?.notebooks ?? [])
+      for (const { name } of unsent) person.toldUnsent.add(name);
     const hasLeft = gone.shares.some(({ id }) => person.leftShareIds.has(id));
     for (const { id, tickedBy } of update.closed) {
       const item = gone.items.get(id)!;
-      if (tickedBy) person.seenTicked.set(id, { key: keyOf(item), by: tickedBy.isMe ? phone.name : tickedBy.name });
+      const by = tickedBy?.isMe ? phone : this.world.phones.find(({ name }) => name === tickedBy?.name);
+      if (tickedBy) person.seenTicked.set(id, { key: keyOf(item), by });
       this.addOf(item).wasLeft ||= hasLeft;
     }
     const wasRefused = update.notices.some(({ kind }) => kind === 'refused');
@@ -55,7 +58,8 @@ export class ItemsCheck {
 
   sawReply({ items = [] }: Partial<Changes>): void {
     for (const row of items.map(unpackItem)) {
-      if (standingTick(row) && !this.arrived.has(row.id)) this.arrived.set(row.id, this.world.losses);
+      const keys = row.ticks.filter(([, , withdrawn]) => !withdrawn).map(([by]) => `${row.id}/${by}`);
+      for (const key of keys) if (!this.arrived.has(key)) this.arrived.set(key, this.world.losses);
     }
   }
 
@@ -88,10 +92,16 @@ export class ItemsCheck {
     return ticked !== add && isSameName && [null, amount, ...ticked.totals].some((total) => add.totals.has(total));
   }
 
-  private whyLost({ by: { person }, item, shareIds }: Tick): Exception | false {
+  private lossesAtArrival({ item, by }: Tick): number | undefined {
+    return this.arrived.get(`${item.id}/${by.memberId}`);
+  }
+
+  private whyLost(tick: Tick): Exception | false {
+    const { item, shareIds } = tick;
+    const { person } = tick.by;
     const { losses, shares } = this.world;
     if (!shareIds.some((id) => shares.hasShutOut(id))) return false;
-    const arrivedAt = this.arrived.get(item.id);
+    const arrivedAt = this.lossesAtArrival(tick);
     if (arrivedAt !== undefined) return arrivedAt < losses && 'lostTick';
     const wasTold = [...this.addOf(item).names].some((name) => person.toldUnsent.has(name));
     return (wasTold || shareIds.some((id) => person.leftShareIds.has(id))) && 'unsentTick';
@@ -102,7 +112,7 @@ export class ItemsCheck {
       if (key !== keyOf(item)) continue;
       const add = this.addOf(item);
       const own = this.ticks.filter((tick) => tick.item.id === id);
-      const made = own.filter((tick) => by === null || tick.by.name === by);
+      const made = own.filter((tick) => !by || tick.by === by);
       if (made.some(({ isWithdrawn }) => isWithdrawn)) {
         person.seenTicked.delete(id);
         continue;
@@ -122,7 +132,8 @@ export class ItemsCheck {
     const add = this.addOf(item);
     if (this.world.wasClockChanged || this.world.losses > 0 || add.first.amount !== null || !isPlain(add)) return;
     const tick = this.ticks
-      .filter((made) => !made.isWithdrawn && made.at > add.at + STAMP_SLACK_MS && this.arrived.has(made.item.id))
+      .filter((made) => !made.isWithdrawn && made.at > add.at + STAMP_SLACK_MS)
+      .filter((made) => this.lossesAtArrival(made) !== undefined)
       .filter((made) => made.item.name === item.name && made.item.storeId === add.first.storeId)
       .filter((made) => isPlain(this.addOf(made.item)) && !made.shareIds.some((id) => this.world.shares.hasShutOut(id)))
       .find((made) => made.shareIds.some((id) => add.shareIds.has(id)));

@@ -36,7 +36,7 @@ export class SharesCheck {
   }
 
   sawUpdate(phone: Phone, update: Update, gone: Gone): void {
-    for (const share of gone.shares) this.checkEnd(phone, share);
+    for (const share of gone.shares) this.checkEnd(phone, share, update);
     const { person, outline } = phone;
     const stores = outline.stores.map(({ id, notebookId, name }) => ({ notebookId, storeId: id, name }));
     for (const shown of update.outline ? [...phone.items.values(), ...stores] : update.items) {
@@ -81,7 +81,11 @@ export class SharesCheck {
       verdict.fail('promise 4', `${phone.name} got a row outside its shares`);
     }
     for (const removal of this.standingRemovals(phone).filter(({ shareId }) => cursor.includes(shareId))) {
-      verdict.failUnless(removal.losses < losses && 'letBackIn', 'promise 4', `${phone.name} was removed, and got rows`);
+      verdict.failUnless(
+        removal.losses < losses && 'letBackIn',
+        'promise 4',
+        `${phone.name} was removed, and got rows`,
+      );
     }
   }
 
@@ -91,7 +95,8 @@ export class SharesCheck {
       const { name, items, outline } = phone;
       const snapshot = phone.replica!.snapshot();
       if (snapshot.status.pending > 0) verdict.fail('promise 1', `${name}'s queue never empties`);
-      const isScreenTrue = snapshot.items.length === items.size && snapshot.items.every((one) => items.get(one.id) === one);
+      const isScreenTrue =
+        snapshot.items.length === items.size && snapshot.items.every((one) => items.get(one.id) === one);
       if (!isScreenTrue) verdict.fail('screen', `${name}'s updates do not add up to its snapshot`);
 
       for (const share of outline.shares) {
@@ -110,7 +115,9 @@ export class SharesCheck {
 
   private openOnServer({ id, storeId }: Share): string {
     const tables = [...this.world.server.repository.backup().values()].find(({ shares }) => shares.has(id));
-    const open = [...(tables?.items.values() ?? [])].filter((item) => item.isOpen && (!storeId || item.storeId === storeId));
+    const open = [...(tables?.items.values() ?? [])].filter(
+      (item) => item.isOpen && (!storeId || item.storeId === storeId),
+    );
     return open
       .map((item) => item.id)
       .sort()
@@ -126,7 +133,17 @@ export class SharesCheck {
       );
   }
 
-  private checkEnd(phone: Phone, { id, storeId }: Share): void {
+  private checkEnd(phone: Phone, { id, storeId, condition }: Share, { notices }: Update): void {
+    const isMerged = notices.some((notice) => notice.kind === 'store-merged' && notice.fromId === storeId);
+    if (
+      isMerged &&
+      condition === 'unknown' &&
+      !phone.person.leftShareIds.has(id) &&
+      !notices.some(({ kind }) => kind === 'share-ended')
+    ) {
+      this.world.verdict.allow('storeMerged', `${phone.name} lost ${id}`);
+      this.stoppedIds.add(id);
+    }
     if (this.deletedStoreIds.has(storeId)) this.stoppedIds.add(id);
     if (this.stoppedIds.has(id) || phone.person.leftShareIds.has(id)) return;
     const removals = this.removals.filter(({ shareId, member }) => shareId === id && member === phone);

@@ -9,6 +9,7 @@ export const EXCEPTIONS = {
   letBackIn: 'lost data let a removed member in until the removal was repeated',
   removedAgain: 'a member who had been invited back was told again that they were removed',
   needsNewLink: 'the server lost a member whose link had been replaced, so they needed the new one',
+  storeMerged: 'the server lost a shared store and then merged it into another of its name, which ended its share',
   neverTold: 'the server lost a share that its owner stopped, so a member had to leave it',
 } as const;
 

@@ -109,7 +109,9 @@ export class World {
       ),
       ...closed.map(({ id, tickedBy }) => `- ${keyOf(gone.items.get(id)!)} ${id} ${JSON.stringify(tickedBy)}`),
       ...notices.map((notice) => JSON.stringify(notice)),
-      ...(outline ? [`shares ${outline.shares.map(({ id, storeId, condition }) => `${id}:${storeId}:${condition}`)}`] : []),
+      ...(outline
+        ? [`shares ${outline.shares.map(({ id, storeId, condition }) => `${id}:${storeId}:${condition}`)}`]
+        : []),
     ];
     for (const line of lines) this.log(`  ${phone.name} shows ${line}`);
   }
@@ -184,7 +186,9 @@ export class World {
   }
 
   private helpOut(phone: Phone, { id, condition, inviteLink }: Share): void {
-    const owned = this.phones.flatMap(({ outline }) => outline.shares).find((one) => one.id === id && one.role === 'owner');
+    const owned = this.phones
+      .flatMap(({ outline }) => outline.shares)
+      .find((one) => one.id === id && one.role === 'owner');
     if (!owned && condition === 'unknown') {
       this.verdict.allow('neverTold', `${phone.name} in ${id}`);
       this.act(phone, 'leave', () => leave(phone, id, true));

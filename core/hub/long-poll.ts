@@ -1,10 +1,37 @@
 import type { Clock } from '../model/ports';
 import { parseCursor } from '../wire/cursor';
 import { accessTo, requireShare, type ShareRequest } from './access';
-import { knownPage, readPage } from './pages';
-import { buildReply, type Outgoing } from './reply';
+import { buildReply, knownPage, readPage, type Outgoing } from './reply';
 import type { Commit, Head, Repository } from './repository';
-import type { Wakeups } from './wakeups';
+
+// A pull waits for news, and a write to its notebook wakes it.
+
+type Wake = (commit?: Commit) => void;
+
+/** Wakes long polls. A lost wake-up only delays a change until the next poll. */
+export interface Wakeups {
+  /** Called after a write, and never throws. It reaches every process, but only this one's listeners get `commit`. */
+  notify(notebookId: string, commit?: Commit): void;
+  /** Returns a function that stops listening. */
+  listen(notebookId: string, wake: Wake): () => void;
+}
+
+/** Wake-ups within one process. */
+export function localWakeups(): Wakeups {
+  const listeners = new Map<string, Set<Wake>>();
+  return {
+    notify(notebookId, commit) {
+      for (const wake of [...(listeners.get(notebookId) ?? [])]) wake(commit);
+    },
+    listen(notebookId, wake) {
+      const waiting = listeners.get(notebookId) ?? new Set();
+      listeners.set(notebookId, waiting.add(wake));
+      return () => {
+        if (waiting.delete(wake) && waiting.size === 0) listeners.delete(notebookId);
+      };
+    },
+  };
+}
 
 interface Parts {
   repository: Repository;
@@ -23,13 +50,13 @@ function hasNews({ shares, stores, itemsJson, more }: Outgoing): boolean {
   return shares !== null || stores.length > 0 || itemsJson.length > 0 || more === true;
 }
 
-/** Nearly every poll lacks nothing, or only the push that woke it. Neither opens a transaction or reads a row. */
+/** Nearly every poll is up to date, or lacks only the push that woke it. Those are answered without reading a row. */
 async function readOnce({ repository, clock }: Parts, pull: Pull, latest?: Commit): Promise<Outgoing> {
   const admit = (stored: Head) => {
     const { head } = requireShare(stored, pull);
     return { head, access: accessTo(head, head.notebook, pull) };
   };
-  // Wake-ups can arrive late, and against an older head the cursor would pass for one from before a restore.
+  // A late wake-up carries an older version than the cursor, which would look like a restore, so it is not used.
   const isNext = latest && latest.head.notebook.version - 1 === parseCursor(pull.since ?? '')?.version;
   const commit = isNext ? latest : undefined;
   const known = admit(commit?.head ?? (await repository.head(pull.notebookId)));
@@ -57,7 +84,7 @@ export async function answerPull(parts: Parts, pull: Pull): Promise<Outgoing> {
   };
   // Listening starts before the first read, so that no commit can fall between the two.
   const stopListening = parts.wakeups.listen(notebookId, (commit) => {
-    // After two wake-ups, one commit is not all the news.
+    // After a second wake-up the caller lacks more than one commit, so the rows have to be read.
     latest = isStale ? undefined : commit;
     isStale = true;
     resume();

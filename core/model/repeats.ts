@@ -1,0 +1,48 @@
+import { nameKey } from '../lexicon/keys';
+import { groupBy } from './collections';
+import { amountPart, lineAmount } from './line';
+import type { ItemChange } from './reducer';
+import { isFarFuture, isOpen, isStub, standingTick, type ItemRow, type Tick } from './rows';
+
+// A tick also covers the rows of its line that were added before it and ask for nothing new. Otherwise "rice", said
+// again while the shopper had no signal, would stay open after they bought it.
+
+function lineOf({ fields }: ItemRow): string {
+  return `${fields.storeId}/${nameKey(fields.name)}`;
+}
+
+/** Whether other people wrote all of the row before the tick. The ticker cannot have missed a row of their own. */
+function wasMissedBy([ticker, tickedAt]: Tick, row: ItemRow): boolean {
+  return row.ticks.length === 0 && Object.values(row.stamps).every(([at, by]) => at < tickedAt && by !== ticker);
+}
+
+/** A tick from a clock that is far ahead covers nothing, since nobody knows when it was made. */
+function coveringTicks(ticked: readonly ItemRow[], added: readonly ItemRow[], now: number): ItemChange[] {
+  const done = ticked.filter((row) => !isStub(row) && standingTick(row));
+  if (done.length === 0 || added.length === 0) return [];
+  const lines = groupBy(done, lineOf);
+  return added.filter(isOpen).flatMap((row) => {
+    const line = lines.get(lineOf(row)) ?? [];
+    const { amount, amountKind } = row.fields;
+    const amountTicked = ([, at]: Tick): string | null =>
+      lineAmount(line.filter((other) => standingTick(other)?.[1] === at).map(amountPart));
+    const covering = line
+      .flatMap((other) => other.ticks)
+      .filter(([, at, withdrawn]) => !withdrawn && !isFarFuture(at, now))
+      .filter((tick) => wasMissedBy(tick, row))
+      .find((tick) => amount === null || (amountKind === 'total' && amount === amountTicked(tick)));
+    return covering ? [{ op: 'tick', id: row.id, at: covering[1] }] : [];
+  });
+}
+
+/**
+ * Compares one phone's new ticks and adds with the rows that it had not seen, and returns ticks for the repeats among
+ * them, to be applied in that phone's name. The server calls it on a push, and the phone on a pull.
+ */
+export function ticksForRepeats(
+  mine: { ticked: readonly ItemRow[]; added: readonly ItemRow[] },
+  unseen: readonly ItemRow[],
+  now: number,
+): ItemChange[] {
+  return [...coveringTicks(mine.ticked, unseen, now), ...coveringTicks(unseen, mine.added, now)];
+}
