@@ -1,11 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { openStandIn, type StandIn } from '../hub/testing/stand-in';
-import { groupBy } from '../model/group-by';
+import { groupBy } from '../model/collections';
 import { faceOf, lineKey, spokenLabel } from '../model/line';
-import type { Item, Place, Share } from '../model/types';
-import { openNodeSql } from './node-sql';
-import { parseInvite } from '../wire/invite';
 import type { Http, HttpReply, HttpRequest } from '../model/ports';
+import type { Item, Place, Share } from '../model/types';
 import {
   openReplica,
   Problem,
@@ -15,6 +13,8 @@ import {
   type Replica,
   type Update,
 } from '../replica';
+import { parseInvite } from '../wire/invite';
+import { openNodeSql } from './node-sql';
 import { VirtualTime } from './virtual-time';
 
 export function newItem(name: string, destination: Destination, amount: string | null = null): NewItem {
@@ -23,6 +23,11 @@ export function newItem(name: string, destination: Destination, amount: string |
 
 const newToken = (): string => randomBytes(32).toString('hex');
 const fingerprintOf = (token: string): string => token.slice(0, 8);
+
+/** The stand-in, or a way to reach a real server. */
+interface Server {
+  http(token: string): Http;
+}
 
 /** A real replica on real SQLite, with short ways to do what a person does. */
 export class TestPhone {
@@ -38,7 +43,7 @@ export class TestPhone {
   readonly updates: Update[] = [];
 
   constructor(
-    private readonly home: Household,
+    private readonly home: Household<Server>,
     readonly sql = openNodeSql(),
   ) {}
 
@@ -151,27 +156,30 @@ export class TestPhone {
   }
 }
 
-/** A pull rejects when the server denies all of a notebook's shares, which a test may be about. */
+/** A pull rejects when the server denies all of a notebook's shares, which some tests are about. */
 function ignoreOffline(error: unknown): void {
   if (!(error instanceof Problem && error.code === 'offline')) throw error;
 }
 
-/** Phones around one stand-in server, on a clock that moves only when told to. */
-export class Household {
+/** Phones around one server, on a clock that moves only when told to. */
+export class Household<Kind extends Server = StandIn> {
   private readonly phones: TestPhone[] = [];
 
-  private constructor(
-    readonly time: VirtualTime,
-    readonly server: StandIn,
+  constructor(
+    readonly server: Kind,
+    readonly time = new VirtualTime(),
   ) {}
 
   static async open(): Promise<Household> {
     const time = new VirtualTime();
-    return new Household(time, await openStandIn({ clock: time }));
+    return new Household(await openStandIn({ clock: time }), time);
   }
 
-  async phone(sql?: TestPhone['sql']): Promise<TestPhone> {
-    const phone = await new TestPhone(this, sql).start();
+  /** With the token of another phone, it is that phone after its database was lost. */
+  async phone(sql?: TestPhone['sql'], usedToken?: string): Promise<TestPhone> {
+    const phone = new TestPhone(this, sql);
+    if (usedToken) [phone.token, phone.wasTokenUsed] = [usedToken, true];
+    await phone.start();
     this.phones.push(phone);
     return phone;
   }
@@ -188,8 +196,7 @@ export class Household {
 }
 
 /** Ann shares "grocer", which has these items, and Bob has joined. */
-export async function sharedGrocer(...names: string[]) {
-  const home = await Household.open();
+export async function shareGrocerIn<Kind extends Server>(home: Household<Kind>, ...names: string[]) {
   const [ann, bob] = [await home.phone(), await home.phone()];
   await ann.replica.addStore(ann.ownId, 'grocer');
   await ann.add('grocer', ...names);
@@ -197,4 +204,8 @@ export async function sharedGrocer(...names: string[]) {
   await bob.join(share, { memberName: 'Bob' });
   await home.sync();
   return { home, ann, bob, share };
+}
+
+export async function sharedGrocer(...names: string[]) {
+  return shareGrocerIn(await Household.open(), ...names);
 }
