@@ -15,7 +15,7 @@ const between = (min: number, max: number) => fc.noBias(fc.integer({ min, max })
 const chance = fc.record({
   /** How long before a change that comes by itself the person looks. */
   lead: between(1, LAG / 2),
-  row: between(0, 7),
+  row: between(0, 5),
   // Down the column of checkboxes, where a stray tap does harm.
   taps: fc.array(fc.record({ gap: between(20, LAG / 3), x: between(56, 90), y: between(110, 730) }), {
     minLength: 3,
@@ -40,6 +40,13 @@ function look(phone: Phone, points: Point[]) {
     });
   }, points);
 }
+
+/** The page scrolls as editors open, and a finger can reach only what shows. */
+const linesInView = (phone: Phone) =>
+  phone.page
+    .getByRole('checkbox')
+    .evaluateAll((boxes) => boxes.filter((box) => box.getBoundingClientRect().y > 130).map((box) => box.ariaLabel))
+    .then((lines) => lines.filter((line) => NAMES.includes(line)));
 
 interface Stage {
   phone: Phone;
@@ -126,7 +133,7 @@ for (let seed = 1; seed <= SEEDS; seed++) {
 
     for (const [change, setUp] of Object.entries(CHANGES)) {
       const { lead, row, taps } = chances.pop()!;
-      const name = (await phone.lines()).filter((line) => NAMES.includes(line))[row];
+      const name = (await linesInView(phone))[row];
       const cause = await setUp({ phone, partner, finger, name });
       if (typeof cause === 'number') await finger.wait(cause - lead);
       else {

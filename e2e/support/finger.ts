@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import type { Phone } from './phone';
 
 export interface Point {
@@ -9,6 +9,21 @@ export interface Point {
 /** Longer than any shield lasts. */
 const SETTLED = 700;
 
+/** Runs in the page: notes the questions that the database's worker has yet to answer. */
+function watchQueries() {
+  window.pendingQueries = new Set();
+  window.Worker = new Proxy(Worker, {
+    construct(Real, [url, options]) {
+      const worker = new Real(url, options);
+      if (String(url).includes('/speech/')) return worker;
+      const post = worker.postMessage.bind(worker);
+      worker.postMessage = (message) => (message.id !== undefined && window.pendingQueries.add(message.id), post(message));
+      worker.addEventListener('message', ({ data }) => window.pendingQueries.delete(data.id));
+      return worker;
+    },
+  });
+}
+
 /**
  * Taps places on the glass, whatever is there by then, as Playwright's own clicks would not. The page's clock moves
  * only when told, so the gaps between taps are exact however busy the machine is.
@@ -18,6 +33,7 @@ export class Finger {
 
   /** Reopens the app on a clock that runs until `stopClock`. */
   static async on(phone: Phone) {
+    await phone.page.addInitScript(watchQueries);
     await phone.page.clock.install();
     await phone.restart();
     return new Finger(phone);
@@ -33,12 +49,18 @@ export class Finger {
   }
 
   startClock = () => this.phone.page.clock.resume();
-  wait = (ms: number) => this.phone.page.clock.runFor(ms);
   settle = () => this.wait(SETTLED);
+
+  /** Saving and drawing take real time, so they are let finish before the page's clock moves on. */
+  async wait(ms: number) {
+    const { page } = this.phone;
+    await page.waitForFunction(() => window.pendingQueries.size === 0);
+    await page.clock.runFor(ms);
+  }
 
   /** Lets time pass in small steps, for work that needs both the page's timers and real time. */
   async waitUntil(isDone: () => Promise<boolean>) {
-    while (!(await isDone())) await Promise.all([this.wait(10), this.phone.page.waitForTimeout(20)]);
+    await expect.poll(async () => (await isDone()) || this.wait(10), { intervals: [20], timeout: 30_000 }).toBe(true);
   }
 
   async aim(target: Locator): Promise<Point> {

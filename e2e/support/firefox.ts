@@ -51,8 +51,8 @@ export async function openFirefox({ isPrivate = false, env = process.env } = {})
     pressOn,
     tap,
     async write(field: string, text: string) {
-      await page.waitForSelector(`[aria-label="${field}"]:focus`);
-      await page.$eval(':focus', (input) => input.select());
+      await page.waitForFunction((name) => document.activeElement.ariaLabel === name, {}, field);
+      await page.evaluate(() => document.activeElement.select());
       await page.keyboard.type(`${text}\n`);
     },
     expectLines: (names: string[]) => expect.poll(lines).toEqual(names),

@@ -70,11 +70,12 @@ const Rows = observer(function Rows({ height, onShare }: { height: number; onSha
   const isEditedHere = !!edited && rows.includes(edited);
   useEffect(() => (isEditedHere ? () => void editor.leave() : undefined), [editor, isEditedHere]);
 
-  // An editor that opens low on the page, or that the keyboard covers, is brought into view.
+  // An editor that opens low on the page, or that the keyboard covers, is brought into view. A glide would
+  // still be moving rows when their shields lift.
   useEffect(() => {
     const frame = requestAnimationFrame(() => {
       const index = edited ? pages.rows.indexOf(edited) : -1;
-      if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+      if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
     });
     return () => cancelAnimationFrame(frame);
   }, [edited, height, pages]);
