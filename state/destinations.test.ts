@@ -69,6 +69,13 @@ describe('with a private and a joined Costco', () => {
     expect(member.notices()).toContain('Added to Costco · only me');
   });
 
+  test('the offer to merge them goes when the share ends', async () => {
+    expect(member.notices()).toContain('You have two tabs named Costco.');
+    await owner.replica.stopSharing(owner.state.outline.shares[0].id);
+    await owner.syncAll();
+    expect(member.notices()).not.toContain('You have two tabs named Costco.');
+  });
+
   test('it offers to merge them, saying who will see the items', async () => {
     await member.takeOffer('Merge…');
     expect(member.state.dialogs.current.message).toContain('They will be shared with Member 1.');

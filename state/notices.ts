@@ -1,4 +1,4 @@
-import { makeAutoObservable, observable } from 'mobx';
+import { makeAutoObservable, observable, when } from 'mobx';
 import { TIMING } from '../consts/timing';
 import { LIMITS } from '../core/model/limits';
 import { Problem } from '../core/replica';
@@ -10,6 +10,8 @@ export interface NoticeContent {
   quote?: string;
   tone?: 'plain' | 'warning';
   action?: { label: string; run(): void };
+  /** For an offer that events can overtake: the notice goes once this is true. */
+  isOutdated?(): boolean;
   /** For an offer that runs out: how long it lasts, in milliseconds, whether or not it is seen. */
   duration?: number;
 }
@@ -49,6 +51,12 @@ export class NoticesState {
     const kept = this.shown.filter((old) => !onlyInforms(old) && !isRepeated(old));
     this.shown = [...kept, { ...content, id }];
     if (content.tone !== 'warning') setTimeout(() => this.dismiss(id), content.duration ?? readingTime(content));
+    const { isOutdated } = content;
+    if (isOutdated)
+      when(
+        () => isOutdated() || !this.shown.some((notice) => notice.id === id),
+        () => this.dismiss(id),
+      );
   }
 
   /** A warning's time starts here, so that one raised in a pocket is still read. Returns whether this was the first sight. */

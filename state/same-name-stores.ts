@@ -62,6 +62,7 @@ export class SameNameStores {
     const merge = merges.find(({ from }) => !before.some((earlier) => includes(earlier, from.id)));
     if (!merge) return;
     const action = { label: t('merge.ask'), run: () => this.askToMerge(merge) };
-    this.notices.show({ text: t('merge.found', { name: merge.into.name }), action });
+    const isOutdated = (): boolean => !this.mergeFor(merge.from.id);
+    this.notices.show({ text: t('merge.found', { name: merge.into.name }), action, isOutdated });
   }
 }
