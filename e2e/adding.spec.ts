@@ -43,7 +43,10 @@ test('typing can add more, take a line off and undo that, and keep both amounts'
 test('a pasted note gives its open items, and a skipped line is one tap away', async ({ phone }) => {
   await phone.button('Type items').click();
   await phone.field('Items').fill('# This week\n\n## Costco\n- [ ] 3 mangoes @ $1.25\n- [x] kefir\n\nTotal: $3.75');
-  await phone.page.getByRole('group', { name: 'These lines were skipped' }).getByRole('button', { name: 'kefir' }).click();
+  await phone.page
+    .getByRole('group', { name: 'These lines were skipped' })
+    .getByRole('button', { name: 'kefir' })
+    .click();
   await phone.button('Add').click();
   await phone.expectTabs(['All', 'Costco']);
   await phone.expectLines(['kefir', 'mangoes, 3']);

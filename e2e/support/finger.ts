@@ -17,7 +17,10 @@ function watchQueries() {
       const worker = new Real(url, options);
       if (String(url).includes('/speech/')) return worker;
       const post = worker.postMessage.bind(worker);
-      worker.postMessage = (message) => (message.id !== undefined && window.pendingQueries.add(message.id), post(message));
+      worker.postMessage = (message) => (
+        message.id !== undefined && window.pendingQueries.add(message.id),
+        post(message)
+      );
       worker.addEventListener('message', ({ data }) => window.pendingQueries.delete(data.id));
       return worker;
     },

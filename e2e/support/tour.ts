@@ -34,7 +34,19 @@ export async function tour(phone: Phone, partner: Phone, look: (name: string, sh
 
   await phone.button('Start shopping').click();
   await look('market', phone);
+  await phone.button('Got it').click();
+  await phone.button('Put apples back').waitFor();
+  await look('put-back', phone);
   await phone.button('End').click();
+  await phone.button('Type items').click();
+  await phone.button('Add apples again').waitFor();
+  await look('suggestions', phone);
+  await phone.field('Items').fill('3 lemons. We don’t need eggs. I got the rice.');
+  await look('changes', phone);
+  await phone.field('Items').fill('# Sunday\n- [x] kefir\n- 3 mangoes @ $1.25');
+  await look('pasted', phone);
+  await phone.field('Items').fill('');
+  await phone.button('Close').click();
   await phone.button('Settings').click();
   await look('settings', phone);
 
