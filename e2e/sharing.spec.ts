@@ -23,6 +23,22 @@ test('ticks made offline survive a restart and reach the other phone', async ({ 
   await partner.expectLines(['apples']);
 });
 
+test('a tick made with no signal covers the repeat that a partner made before it', async ({ phone, newPhone }) => {
+  const partner = await newPhone();
+  await shareGrocer(phone, partner, 'apples, rice');
+  await partner.expectLines(['apples', 'rice']);
+  await phone.page.context().setOffline(true);
+  await partner.button('Type items').click();
+  await partner.field('Items').fill('rice');
+  await expect(partner.text('already listed')).toBeVisible();
+  await partner.button('Add').click();
+  await partner.type('bread');
+
+  await phone.line('rice').click();
+  await phone.page.context().setOffline(false);
+  for (const one of [phone, partner]) await one.expectLines(['apples', 'bread']);
+});
+
 test('a server that never answers leaves the list working', async ({ phone, newPhone }) => {
   await shareGrocer(phone, await newPhone(), 'apples, bread');
   await phone.page.route('**/shares/**', () => {});

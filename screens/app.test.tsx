@@ -90,3 +90,43 @@ test('a tick among 3,000 items re-renders only its own line', async () => {
   expect(app.saved()).toHaveLength(2999);
   expect(new Set(ItemIcon.mock.calls.map(([{ iconKey }]) => iconKey))).toEqual(new Set([apples.iconKey]));
 });
+
+// A phone gives a view a new parent when one above it is flattened or unflattened, and a field that moves loses the keyboard.
+test('scrolling and a dialog change nothing that would give an open editor a new parent', async () => {
+  await app.type('apples, milk');
+  await show();
+  await fireEvent.press(screen.getByRole('button', { name: 'Edit milk' }));
+  const field = screen.getByLabelText('Item name');
+  const above = (view) => (view.parent ? [view.parent, ...above(view.parent)] : []);
+  const list = above(field).find(({ type }) => type === 'RCTScrollView');
+  const keepsPlace = list.props.maintainVisibleContentPosition;
+  expect(keepsPlace).toBeDefined();
+
+  const size = { width: 390, height: 844 };
+  await fireEvent.scroll(list, {
+    nativeEvent: { contentOffset: { y: 300 }, contentSize: size, layoutMeasurement: size },
+  });
+  expect(list.props.maintainVisibleContentPosition).toEqual(keepsPlace);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'New store' }));
+  const covered = above(field).filter(({ props }) => props.inert);
+  expect(covered.map(({ props }) => props.collapsable)).toEqual([false]);
+});
+
+test('a drag ticks nothing, and swallows no later tap, even if the phone never reports its end', async () => {
+  await app.type('apples, milk');
+  await show();
+  const box = (name) => screen.getByRole('checkbox', { name });
+  const at = (pageY) => ({ nativeEvent: { pageX: 70, pageY } });
+  await fireEvent(box('milk'), 'touchStart', at(200));
+  await fireEvent(box('milk'), 'press', at(300));
+  expect(box('milk')).not.toBeChecked();
+
+  for (const name of ['milk', 'apples']) await fireEvent(box(name), 'touchStart', at(500));
+  await fireEvent(box('milk'), 'touchStart', at(200));
+  await fireEvent(box('milk'), 'press', at(202));
+  // A screen reader's activation comes with no touch.
+  await fireEvent(box('apples'), 'press', { nativeEvent: {} });
+  await pass();
+  expect(app.saved()).toEqual([]);
+});
