@@ -24,7 +24,8 @@ export function uploadNewlyShared(tx: Transaction, notebookId: string, before: S
 
 function mayReopen(tx: Transaction, row: ItemRow): boolean {
   const recently = tx.now() - UNTICKABLE_MS;
-  return !row.deleted && !wasErased(row) && row.ticks.some(([by, at]) => by === tx.device.memberId && at > recently);
+  const isGone = row.deleted || isStub(row) || wasErased(row);
+  return !isGone && row.ticks.some(([by, at]) => by === tx.device.memberId && at > recently);
 }
 
 /** Queues every shared row for a server that was restored from a backup. A finished item goes as a stub. */

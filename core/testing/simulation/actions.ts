@@ -164,7 +164,7 @@ export function leave({ person, replica }: Phone, shareId: string, keepCopy: boo
 const endShare: Action = ({ dice, shares }, phone, replica) => {
   const held = dice.pick(phone.outline.shares);
   if (held?.role !== 'owner') return held && leave(phone, held.id, dice.chance(40));
-  shares.stoppedIds.add(held.id);
+  shares.noteStop(held.id);
   return replica.stopSharing(held.id);
 };
 

@@ -19,8 +19,8 @@ export class ItemsCheck {
   readonly ticks: Tick[] = [];
 
   private readonly adds = new Map<string, Add>();
-  /** For each tick that the server has shown, by row and member, how often it had lost data by the first time. */
-  private readonly arrived = new Map<string, number>();
+  /** When the server first showed each member's latest tick of a row, and how often it had lost data by then. */
+  private readonly arrivals = new Map<string, { stamp: number; at: number; losses: number }>();
 
   constructor(private readonly world: World) {}
 
@@ -57,9 +57,13 @@ export class ItemsCheck {
   }
 
   sawReply({ items = [] }: Partial<Changes>): void {
+    const { time, losses } = this.world;
     for (const row of items.map(unpackItem)) {
-      const keys = row.ticks.filter(([, , withdrawn]) => !withdrawn).map(([by]) => `${row.id}/${by}`);
-      for (const key of keys) if (!this.arrived.has(key)) this.arrived.set(key, this.world.losses);
+      for (const [by, stamp, withdrawn] of row.ticks) {
+        const key = `${row.id}/${by}`;
+        const isNew = stamp > (this.arrivals.get(key)?.stamp ?? 0);
+        if (isNew && !withdrawn) this.arrivals.set(key, { stamp, at: time.now(), losses });
+      }
     }
   }
 
@@ -92,8 +96,9 @@ export class ItemsCheck {
     return ticked !== add && isSameName && [null, amount, ...ticked.totals].some((total) => add.totals.has(total));
   }
 
-  private lossesAtArrival({ item, by }: Tick): number | undefined {
-    return this.arrived.get(`${item.id}/${by.memberId}`);
+  private lossesAtArrival({ item, by, at }: Tick): number | undefined {
+    const arrival = this.arrivals.get(`${item.id}/${by.memberId}`);
+    return arrival && arrival.at >= at ? arrival.losses : undefined;
   }
 
   private whyLost(tick: Tick): Exception | false {
@@ -102,7 +107,10 @@ export class ItemsCheck {
     const { losses, shares } = this.world;
     if (!shareIds.some((id) => shares.hasShutOut(id))) return false;
     const arrivedAt = this.lossesAtArrival(tick);
-    if (arrivedAt !== undefined) return arrivedAt < losses && 'lostTick';
+    if (arrivedAt !== undefined) {
+      const wasRevived = shareIds.some((id) => (shares.stops.get(id) ?? Infinity) < arrivedAt);
+      return arrivedAt < losses ? 'lostTick' : wasRevived && 'revivedShare';
+    }
     const wasTold = [...this.addOf(item).names].some((name) => person.toldUnsent.has(name));
     return (wasTold || shareIds.some((id) => person.leftShareIds.has(id))) && 'unsentTick';
   }
@@ -131,6 +139,8 @@ export class ItemsCheck {
     const isPlain = ({ wasEdited, ids }: Add): boolean => !wasEdited && ids.size === 1;
     const add = this.addOf(item);
     if (this.world.wasClockChanged || this.world.losses > 0 || add.first.amount !== null || !isPlain(add)) return;
+    // Someone who ticks a repeat and unticks it has asked for it again.
+    if (this.ticks.some((made) => made.item.id === item.id)) return;
     const tick = this.ticks
       .filter((made) => !made.isWithdrawn && made.at > add.at + STAMP_SLACK_MS)
       .filter((made) => this.lossesAtArrival(made) !== undefined)

@@ -24,15 +24,19 @@ function listOn(phone: Phone, share: Place): { text: string; ids: string } {
 /** Promises 1, 4 and 5: members see the same list, nobody else sees any of it, and only a person ends a share. */
 export class SharesCheck {
   readonly removals: Removal[] = [];
-  /** Shares that their owner asked to stop, also by deleting the store. */
-  readonly stoppedIds = new Set<string>();
+  /** Shares that their owner asked to stop, also by deleting the store, with the server's losses of data so far. */
+  readonly stops = new Map<string, number>();
   readonly deletedStoreIds = new Set<string | null>();
 
   constructor(private readonly world: World) {}
 
   /** Whether someone who once held the share may have no way back into it. */
   hasShutOut(shareId: string): boolean {
-    return this.stoppedIds.has(shareId) || this.removals.some((removal) => removal.shareId === shareId);
+    return this.stops.has(shareId) || this.removals.some((removal) => removal.shareId === shareId);
+  }
+
+  noteStop(shareId: string): void {
+    if (!this.stops.has(shareId)) this.stops.set(shareId, this.world.losses);
   }
 
   sawUpdate(phone: Phone, update: Update, gone: Gone): void {
@@ -142,10 +146,10 @@ export class SharesCheck {
       !notices.some(({ kind }) => kind === 'share-ended')
     ) {
       this.world.verdict.allow('storeMerged', `${phone.name} lost ${id}`);
-      this.stoppedIds.add(id);
+      this.noteStop(id);
     }
-    if (this.deletedStoreIds.has(storeId)) this.stoppedIds.add(id);
-    if (this.stoppedIds.has(id) || phone.person.leftShareIds.has(id)) return;
+    if (this.deletedStoreIds.has(storeId)) this.noteStop(id);
+    if (this.stops.has(id) || phone.person.leftShareIds.has(id)) return;
     const removals = this.removals.filter(({ shareId, member }) => shareId === id && member === phone);
     const untold = removals.find(({ wasTold }) => !wasTold);
     if (untold) untold.wasTold = true;
