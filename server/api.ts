@@ -9,6 +9,7 @@ import { systemClock } from '../core/model/system-clock';
 import type { Engine } from './database/engine';
 import { createRepository } from './database/repository';
 import { recordInstalls } from './installs';
+import { refusingOverload } from './overload';
 import { limitRates } from './rate-limits';
 import type { Settings } from './settings';
 import { routeShares } from './share-routes';
@@ -21,7 +22,7 @@ export async function serveApi(
   settings: Settings,
   publicUrl: () => string | null,
 ): Promise<void> {
-  const repository = createRepository(engine);
+  const repository = refusingOverload(createRepository(engine));
   const hub = await explained('Cannot write to the database', () =>
     Hub.open({
       repository,

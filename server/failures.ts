@@ -3,7 +3,10 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { LIMITS } from '../core/model/limits';
 import { ApiError } from '../core/wire/errors';
 
+const RETRY_SECONDS = 2;
+
 export function refuse(reply: FastifyReply, error: ApiError): FastifyReply {
+  if (error.code === 'unavailable') reply.header('retry-after', RETRY_SECONDS);
   return reply.code(error.status).header('cache-control', 'no-store').send(error.body);
 }
 

@@ -1,17 +1,46 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 
+import { overloaded } from '../overload';
 import { explained } from '../startup-error';
 import type { Engine } from './engine';
 import { migrate } from './migrations';
 import { postgresWakeups } from './postgres-wakeups';
+import { MAX_CACHED_VALUES } from './session';
 import type { Tables } from './tables';
 
 const POOL_SIZE = 10;
 
 const TABLES_SIZE = sql<{ bytes: number }>`select sum(pg_total_relation_size(name))::bigint as bytes
   from unnest('{notebooks,shares,memberships,stopped_shares,stores,items,installs}'::regclass[]) as name`;
+
+function takeConnection(pool: pg.Pool): Promise<pg.PoolClient> {
+  return pool.connect().catch((error: Error) => {
+    // The pool has no error code for a wait in which every connection stayed busy.
+    throw error.message.startsWith('timeout exceeded') ? overloaded() : error;
+  });
+}
+
+/** Without a name, PostgreSQL plans a statement anew each time, which nearly doubles its work for a tick. */
+function withPreparedStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function nameOf(text: string): string | undefined {
+    if (!names.has(text)) names.set(text, `statement ${names.size}`);
+    return names.get(text);
+  }
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await takeConnection(pool);
+      const query = (text: string, values: unknown[]) =>
+        values.length > 0 && values.length <= MAX_CACHED_VALUES
+          ? client.query({ name: nameOf(text), text, values })
+          : client.query(text, values);
+      return { query, release: client.release } as unknown as PostgresPoolClient;
+    },
+  };
+}
 
 async function open(connectionString: string, maxBytes: number, log: FastifyBaseLogger): Promise<Engine> {
   const types = new pg.TypeOverrides();
@@ -33,7 +62,7 @@ async function open(connectionString: string, maxBytes: number, log: FastifyBase
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'lost a database connection')));
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
   const exclusively: Engine['exclusively'] = (key, work) =>
     db
       .transaction()

@@ -3,7 +3,7 @@ import type { Compilable, CompiledQuery } from 'kysely';
 import type { Db } from './tables';
 
 /** Enough for a tick or a single row. Longer lists come in too many lengths to keep. */
-const MAX_CACHED_VALUES = 16;
+export const MAX_CACHED_VALUES = 16;
 
 /** Stands for one of a query's values while it is compiled. */
 class Slot {
