@@ -1,4 +1,6 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Socket } from 'node:net';
+
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Hub, HubRequest } from '../core/hub/hub';
 import { replyText } from '../core/hub/reply';
@@ -25,13 +27,16 @@ function originOf({ headers, protocol, host }: FastifyRequest): string {
   return origin;
 }
 
-/** Gives each poll a signal that ends its wait when the caller leaves or the server shuts down. */
-function pollSignals(api: FastifyInstance): (reply: FastifyReply) => AbortSignal {
-  const waiting = new Set<AbortController>();
+/**
+ * Gives a poll the signal that ends its wait when its connection closes or the server shuts down. Making a signal is
+ * slow, so the polls of one connection share it.
+ */
+function pollSignals(api: FastifyInstance): (request: FastifyRequest) => AbortSignal {
+  const connections = new Map<Socket, AbortController>();
   let isClosing = false;
   api.addHook('preClose', async () => {
     isClosing = true;
-    for (const poll of waiting) poll.abort();
+    for (const connection of connections.values()) connection.abort();
   });
   api.addHook('onSend', (_request, reply, payload, done) => {
     // A connection kept alive after its last reply would hold up the shutdown.
@@ -39,15 +44,17 @@ function pollSignals(api: FastifyInstance): (reply: FastifyReply) => AbortSignal
     done(null, payload);
   });
 
-  return ({ raw }) => {
-    if (isClosing) return AbortSignal.abort();
-    const poll = new AbortController();
-    waiting.add(poll);
-    raw.once('close', () => {
-      waiting.delete(poll);
-      if (!raw.writableEnded) poll.abort();
+  return ({ socket }) => {
+    if (isClosing || socket.destroyed) return AbortSignal.abort();
+    const known = connections.get(socket);
+    if (known) return known.signal;
+    const connection = new AbortController();
+    connections.set(socket, connection);
+    socket.once('close', () => {
+      connections.delete(socket);
+      connection.abort();
     });
-    return poll.signal;
+    return connection.signal;
   };
 }
 
@@ -66,7 +73,7 @@ export function routeShares(api: FastifyInstance, hub: Hub, publicUrl: () => str
   api.get('/shares', (request) => hub.list(forHub(request), publicUrl() ?? originOf(request)));
   api.post('/shares', (request) => hub.create(forHub(request), publicUrl() ?? originOf(request)));
   api.post('/shares/:id/accept', (request) => hub.accept(forHub(request)));
-  api.get('/shares/:id/changes', (request, reply) => hub.pull(forHub(request), signalFor(reply)));
+  api.get('/shares/:id/changes', (request) => hub.pull(forHub(request), signalFor(request)));
   api.post('/shares/:id/changes', (request) => hub.push(forHub(request)));
   api.post('/shares/:id/leave', (request) => hub.leave(forHub(request)));
   api.delete<{ Params: { memberId: string } }>('/shares/:id/members/:memberId', (request) =>

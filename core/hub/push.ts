@@ -171,5 +171,5 @@ export async function applyPush(
     .flatMap((id) => write.stores.get(id) ?? []);
   const page = knownPage(head, access, commit) ?? (await readPage(writer, head, access));
   const reply = buildReply(head, { ...access, shares }, page, now, { items: write.items, stores });
-  return { reply: { ...reply, results }, commit };
+  return { reply: { results, ...reply }, commit };
 }

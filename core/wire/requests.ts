@@ -17,7 +17,10 @@ const MAX_OPEN_BODY = 20_000;
 /** 256 bits, in hex or in base64url. */
 const TOKEN = /^(?:[\da-f]{64}|[\w-]{43}=?)$/i;
 
-const since = v.string.max(8192).optional();
+const MAX_CURSOR = 8192;
+const SECONDS = /^\d{1,4}(\.\d{1,3})?$/;
+
+const since = v.string.max(MAX_CURSOR).optional();
 const name = v.memberName.optional();
 const removals = v.list.max(MAX_REMOVALS).of(v.tuple(v.id, v.time)).optional();
 
@@ -27,7 +30,6 @@ const create = v
 const accept = v.record({ secret: v.string.max(64), preview: v.flag.optional(), name, since }).label('The body');
 const leave = v.record({ since }).label('The body');
 const push = v.record({ changes: v.list, since }).label('The body');
-const pull = v.record({ wait: v.string.matches(/^\d{1,4}(\.\d{1,3})?$/, 'wait is not in seconds').optional(), since });
 const stop = v.record({ erase: v.string.oneOf(['true', 'false']).optional(), since });
 const remove = v.record({ memberId: v.id, at: v.string.matches(/^\d{1,16}$/, 'at is not a time').optional(), since });
 
@@ -64,7 +66,7 @@ export function readToken(token: string | undefined): string {
 }
 
 export function isId(value: string): boolean {
-  return v.id.isValidSync(value, { strict: true });
+  return v.ID.test(value);
 }
 
 export function readCreate(body: string | undefined): CreateRequest {
@@ -91,9 +93,12 @@ export function readPush(body: string | undefined): { since?: string; changes: (
   };
 }
 
+/** Most requests are polls, so these two values are checked without the cost of a schema. */
 export function readPull(query: unknown): PullQuery {
-  const valid = check<{ since?: string; wait?: string }>(pull, query);
-  return { since: valid.since, wait: Math.min(Number(valid.wait ?? 0), MAX_WAIT_SECONDS) };
+  const { since = '', wait = '0' } = query as Record<string, unknown>;
+  if (typeof since !== 'string' || since.length > MAX_CURSOR) throw new ApiError('invalid', 'since is not a cursor');
+  if (typeof wait !== 'string' || !SECONDS.test(wait)) throw new ApiError('invalid', 'wait is not in seconds');
+  return { since, wait: Math.min(Number(wait), MAX_WAIT_SECONDS) };
 }
 
 export function readStop(query: unknown): StopQuery {

@@ -18,7 +18,8 @@ const number = yup.number().typeError(WRONG_TYPE).defined();
 export const flag = yup.boolean().typeError(WRONG_TYPE).defined();
 export const list = yup.array().typeError(WRONG_TYPE).defined();
 
-export const id = string.matches(/^[\w-]{8,64}$/, '${path} is not an id');
+export const ID = /^[\w-]{8,64}$/;
+export const id = string.matches(ID, '${path} is not an id');
 export const time = number.integer().min(1).max(MAX_TIME);
 
 /** An aisle or a picture. */

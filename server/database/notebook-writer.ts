@@ -45,7 +45,6 @@ export function notebookWriter(
   isServerFull: () => Promise<boolean>,
 ): NotebookWriter {
   const { db, cached } = session;
-  const owned = { notebook_id: notebookId };
   const deleteFrom = (table: 'shares' | 'stores' | 'items') =>
     db.deleteFrom(table).where('notebook_id', '=', notebookId);
   const deleteRows = async (table: 'stores' | 'items', ids: readonly string[]): Promise<void> => {
@@ -53,7 +52,6 @@ export function notebookWriter(
   };
 
   return {
-    ...notebookReader(session, notebookId),
     isServerFull,
     async itemsById(ids) {
       if (ids.length === 0) return [];
@@ -93,7 +91,7 @@ export function notebookWriter(
       } as const;
       await db
         .insertInto('shares')
-        .values({ ...owned, id, store_id: storeId, ...state })
+        .values({ notebook_id: notebookId, id, store_id: storeId, ...state })
         .onConflict((conflict) => conflict.column('id').doUpdateSet(state).where('shares.notebook_id', '=', notebookId))
         .returning('id')
         .executeTakeFirstOrThrow();
@@ -105,14 +103,22 @@ export function notebookWriter(
       put(
         session,
         'stores',
-        stores.map(({ id, version, data, notes }) => ({ ...owned, id, version, data, notes })),
+        stores.map(({ id, version, data, notes }) => ({ notebook_id: notebookId, id, version, data, notes })),
       ),
     putItems: (items) =>
       put(
         session,
         'items',
         items.map(({ id, version, data, notes, storeId, isOpen }) => {
-          return { ...owned, id, version, data, notes, store_id: storeId, is_open: isOpen ? 1 : 0 } as const;
+          return {
+            notebook_id: notebookId,
+            id,
+            version,
+            data,
+            notes,
+            store_id: storeId,
+            is_open: isOpen ? 1 : 0,
+          } as const;
         }),
       ),
     async deleteShare(shareId) {
@@ -128,5 +134,6 @@ export function notebookWriter(
     async deleteNotebook() {
       await db.deleteFrom('notebooks').where('id', '=', notebookId).execute();
     },
+    ...notebookReader(session, notebookId),
   };
 }
