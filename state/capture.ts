@@ -44,7 +44,7 @@ export class CaptureState {
     private readonly review: ReviewState,
     private readonly notices: NoticesState,
   ) {
-    makeAutoObservable(this, { transcript: observable.ref }, { autoBind: true });
+    makeAutoObservable(this, { transcript: observable.struct }, { autoBind: true });
     presence.onFrontChange((inFront) => inFront || this.leaveApp());
   }
 

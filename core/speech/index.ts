@@ -35,11 +35,8 @@ function itemsInstead(
 ): ParsedItem[] {
   if (instead === null) return [];
   const growth = instead.length - (end - start);
-  const { items } = parseList(text.slice(0, start) + instead + text.slice(end), {
-    ...options,
-    pauses: pauses.flatMap((offset) => (offset <= start ? offset : offset >= end ? offset + growth : [])),
-  });
-  return items;
+  const moved = pauses.flatMap((offset) => (offset <= start ? offset : offset >= end ? offset + growth : []));
+  return parseList(text.slice(0, start) + instead + text.slice(end), { ...options, pauses: moved }).items;
 }
 
 /** Turns what a recognizer heard into items. A doubt counts only against the items that it would change. */

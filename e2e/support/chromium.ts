@@ -1,4 +1,4 @@
-import { join } from 'node:path';
+import { resolve } from 'node:path';
 import { findProgram } from './find-program';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -16,7 +16,7 @@ export function chromiumLaunch(extraArgs: string[] = []) {
 
 /** Plays a recording into the microphone, once. */
 export function microphoneArgs(recording: string) {
-  const file = join(__dirname, '../audio', recording);
+  const file = resolve(__dirname, '../audio', recording);
   return [
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',

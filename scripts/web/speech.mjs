@@ -4,13 +4,20 @@ import path from 'node:path';
 import { bundle, contentHash } from './files.mjs';
 import { fetchModel } from './model.mjs';
 
+const EXTENSIONS = { runtime: 'wasm', sentence: 'wav', list: 'wav' };
+
 const readInstalled = (name) => readFile(createRequire(import.meta.url).resolve(name));
 
-async function licenceNotice(modelLicence) {
+async function licenceNotice(licence) {
   const tokenizer = String(await readInstalled('llama-tokenizer-js/LICENSE.md'));
-  // onnxruntime-web ships no licence file. Its terms are the same MIT text under another name.
-  const runtime = tokenizer.replace(/^Copyright.*$/m, 'Copyright (c) Microsoft Corporation');
-  return Object.entries({ Moonshine: modelLicence, 'ONNX Runtime': runtime, 'llama-tokenizer-js': tokenizer })
+  // These two come with no licence file. Their terms are the same MIT text under another name.
+  const mit = (owner) => tokenizer.replace(/^Copyright.*$/m, `Copyright (c) ${owner}`);
+  return Object.entries({
+    Moonshine: licence,
+    'ONNX Runtime': mit('Microsoft Corporation'),
+    'Silero VAD': mit('2020-present Silero Team'),
+    'llama-tokenizer-js': tokenizer,
+  })
     .map(([name, text]) => `===== ${name} =====\n\n${text}`)
     .join('\n\n');
 }
@@ -31,12 +38,10 @@ export async function buildSpeech(site) {
 
   const model = await fetchModel();
   await writeFile(path.join(folder, 'LICENSES.txt'), await licenceNotice(model.licence));
-  const emitLarge = async (file, bytes) => ({ url: await emit(file, bytes), size: bytes.length });
-  const files = {
-    encoder: await emitLarge('encoder.onnx', model.encoder),
-    decoder: await emitLarge('decoder.onnx', model.decoder),
-    runtime: await emitLarge('runtime.wasm', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.wasm')),
-  };
+  const files = {};
+  for (const [name, bytes] of Object.entries(model.files)) {
+    files[name] = { url: await emit(`${name}.${EXTENSIONS[name] ?? 'onnx'}`, bytes), size: bytes.length };
+  }
   const threads = await emit('runtime.mjs', await readInstalled('onnxruntime-web/ort-wasm-simd-threaded.mjs'));
   const worker = await bundle('services/recognizer/web/worker.ts', {
     format: 'esm',

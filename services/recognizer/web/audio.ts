@@ -1,7 +1,7 @@
 /** What the model was trained on. */
 export const SAMPLE_RATE = 16_000;
-/** Sound travels from the microphone to the model in frames of 20 ms. */
-export const FRAME_LENGTH = 320;
+/** Sound travels from the microphone to the model in frames of 16 ms: half of what the voice detector takes. */
+export const FRAME_LENGTH = 256;
 export const PROCESSOR_NAME = 'frames';
 
 export const framesIn = (seconds: number): number => Math.round((seconds * SAMPLE_RATE) / FRAME_LENGTH);

@@ -1,15 +1,15 @@
 import { withoutLoop } from './repetition';
+import type { Bias } from './vocabulary';
 
 const START = 1;
-export const END = 2;
+const END = 2;
 
-/** Guesses at the transcript that are followed together. One run of the model takes four nearly as fast as one. */
-const WIDTH = 4;
 /** A guess this far behind the best, in log probability, is dropped. */
-const MARGIN = 4;
+const MARGIN = 8;
 /** A token this far behind the likeliest is not considered. */
-const TOKEN_MARGIN = 8;
-const MOST_TOKENS_TRIED = 10;
+const TOKEN_MARGIN = 13;
+/** At each step, for each guess that may be kept. */
+const TOKENS_TRIED = 25;
 
 export interface Guess {
   tokens: number[];
@@ -17,60 +17,93 @@ export interface Guess {
   parent: number;
 }
 
-interface ScoredGuess extends Guess {
+export interface Reading extends Guess {
+  text: string;
+  /** By the sound alone. */
   logProbability: number;
+  /** With the bias. */
   score: number;
 }
 
 interface Search {
   /** The model's scores for the next token of each guess, or null to give up. */
   predict(guesses: readonly Guess[]): Promise<Float32Array[] | null>;
-  bias(tokens: number[], isComplete: boolean): number;
+  textOf(token: number): string;
+  bias: Bias;
+  /** How many guesses are followed together. */
+  width: number;
   mostTokens: number;
 }
 
 const isComplete = ({ tokens }: Guess): boolean => tokens.at(-1) === END;
+const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score;
 
 function likelyTokens(scores: Float32Array): { token: number; logProbability: number }[] {
   let best = -Infinity;
-  for (let token = 0; token < scores.length; token++) best = Math.max(best, scores[token]!);
+  for (let token = 0; token < scores.length; token++) if (scores[token]! > best) best = scores[token]!;
   const likely: number[] = [];
   for (let token = 0; token < scores.length; token++) if (scores[token]! > best - TOKEN_MARGIN) likely.push(token);
   const total = Math.log(likely.reduce((sum, token) => sum + Math.exp(scores[token]! - best), 0));
   return (
     likely
-      .sort((a, b) => scores[b]! - scores[a]!)
       // Ending early saves the cost of every later word, so only the model's first choice may end a guess.
-      .filter((token, rank) => rank < MOST_TOKENS_TRIED && (token !== END || rank === 0))
+      .filter((token) => token !== END || scores[token] === best)
       .map((token) => ({ token, logProbability: scores[token]! - best - total }))
   );
 }
 
-/** The tokens that the model and the bias like best together. `looped` means that the model never reached the end. */
-export async function beamSearch({
-  predict,
-  bias,
-  mostTokens,
-}: Search): Promise<{ tokens: number[]; looped: boolean } | null> {
-  let beam: ScoredGuess[] = [{ tokens: [START], parent: 0, logProbability: 0, score: 0 }];
-  for (;;) {
-    const best = beam[0]!;
-    if (isComplete(best)) return { tokens: best.tokens.slice(0, -1), looped: false };
-    const beforeLoop = withoutLoop(best.tokens);
-    if (beforeLoop || best.tokens.length >= mostTokens) return { tokens: beforeLoop ?? best.tokens, looped: true };
+/** Guesses that differ only in capitals and punctuation pool their chances, and leave room for other words. */
+function merge(guesses: Reading[]): Reading[] {
+  const byWords = new Map<string, Reading>();
+  for (const guess of guesses.sort(byScore)) {
+    const words = guess.text.toLowerCase().replace(/[^\p{L}\d]+/gu, ' ');
+    const key = isComplete(guess) ? `${words.trim()}.` : words.trimStart();
+    const first = byWords.get(key);
+    const gain = first ? Math.log1p(Math.exp(guess.score - first.score)) : 0;
+    const kept = first ?? guess;
+    byWords.set(key, { ...kept, logProbability: kept.logProbability + gain, score: kept.score + gain });
+  }
+  return [...byWords.values()].sort(byScore);
+}
 
-    const growing = beam.filter((guess) => !isComplete(guess));
+/** The readings that the model and the bias like best together, best first. There is always one, and it has words. */
+export async function beamSearch({ predict, textOf, bias, width, mostTokens }: Search): Promise<Reading[] | null> {
+  let growing: Reading[] = [{ tokens: [START], parent: 0, text: '', logProbability: 0, score: 0 }];
+  let complete: Reading[] = [];
+
+  function grow(parent: number, token: number, step: number): Reading {
+    const guess = growing[parent]!;
+    const text = token === END ? guess.text : guess.text + textOf(token);
+    const logProbability = guess.logProbability + step;
+    const score = logProbability + bias(text, token === END);
+    return { tokens: [...guess.tokens, token], parent, text, logProbability, score };
+  }
+
+  while (growing.length > 0) {
+    const best = growing[0]!;
+    const beforeLoop = withoutLoop(best.tokens.slice(1));
+    if (beforeLoop || best.tokens.length > mostTokens) {
+      const text = (beforeLoop ?? best.tokens.slice(1)).map(textOf).join('');
+      return complete.length > 0 ? complete : [{ ...best, text }];
+    }
+
     const scores = await predict(growing);
     if (!scores) return null;
-    const grown = growing.flatMap((guess, parent) =>
-      likelyTokens(scores[parent]!).map((next): ScoredGuess => {
-        const tokens = [...guess.tokens, next.token];
-        const logProbability = guess.logProbability + next.logProbability;
-        const score = logProbability + (next.token === END ? bias(guess.tokens, true) : bias(tokens, false));
-        return { tokens, parent, logProbability, score };
-      }),
-    );
-    const ranked = [...beam.filter(isComplete), ...grown].sort((a, b) => b.score - a.score);
-    beam = ranked.slice(0, WIDTH).filter(({ score }) => score >= ranked[0]!.score - MARGIN);
+    const tried = growing.flatMap(({ text, score }, parent) => {
+      // On people's voices the model often ends at once. The voice detector has already said that there are words.
+      if (!/[\p{L}\d]/u.test(text)) scores[parent]![END] = -Infinity;
+      return likelyTokens(scores[parent]!).map((next) => ({ ...next, parent, score: score + next.logProbability }));
+    });
+    const grown = tried
+      .sort(byScore)
+      .slice(0, TOKENS_TRIED * width)
+      .map(({ parent, token, logProbability }) => grow(parent, token, logProbability));
+    const ranked = merge([...complete, ...grown]);
+    complete = ranked.filter(isComplete);
+    growing = ranked.filter((guess) => !isComplete(guess) && guess.score >= ranked[0]!.score - MARGIN).slice(0, width);
+    // An unusual word pays its whole cost at its first odd letter, before the sound has had its say.
+    const asHeard = ranked.reduce((a, b) => (b.logProbability > a.logProbability ? b : a));
+    if (!isComplete(asHeard) && !growing.includes(asHeard)) growing.push(asHeard);
   }
+  return complete;
 }

@@ -1,13 +1,32 @@
 import { env } from 'onnxruntime-web/wasm';
 import { SAMPLE_RATE } from './audio';
 import { loadMoonshine } from './moonshine';
-import { Transcription, type TranscriptionListener } from './transcription';
+import { heardFrom } from './readings';
+import { takesOf, type LeadInFiles } from './takes';
+import { Transcription, type Transcribe, type TranscriptionListener } from './transcription';
 import { biasTowards } from './vocabulary';
+import { loadVoiceDetector, type VoiceDetector } from './voice-detector';
 
-export type EngineFiles = Record<'runtime' | 'encoder' | 'decoder', Uint8Array>;
+export type EngineFiles = Record<'runtime' | 'encoder' | 'decoder' | 'detector', Uint8Array> & LeadInFiles;
 
 /** Starts to transcribe one capture. */
 export type Engine = (hints: readonly string[], listener: TranscriptionListener) => Transcription;
+
+/** How many guesses the search follows. A draft is only on show for a moment. */
+const WIDTH = { draft: 2, settled: 8 };
+
+async function load(files: EngineFiles, threadScript: string) {
+  env.wasm.wasmBinary = files.runtime;
+  // Left to itself, the runtime would start its threads from the whole worker.
+  env.wasm.wasmPaths = { mjs: threadScript };
+  const newDetector = await loadVoiceDetector(files.detector);
+  const moonshine = await loadMoonshine(files.encoder, files.decoder);
+  const leadIns = { sentence: files.sentence, list: files.list };
+  // The first run is twice as slow as the rest, so it is spent on silence.
+  const silence = takesOf(new Float32Array(SAMPLE_RATE / 2), leadIns, null).slice(0, 1);
+  await moonshine(silence, { bias: biasTowards([]), width: 1, goOn: async () => true });
+  return { newDetector, moonshine, leadIns };
+}
 
 /**
  * Everything between the microphone's frames and a transcript, for the speech worker and for `npm run hear`. Captures
@@ -18,24 +37,28 @@ export function startEngine(
   threadScript: string,
   readMessages: () => Promise<unknown>,
 ): { transcribe: Engine; loaded: Promise<unknown> } {
-  const loaded = files.then(async ({ runtime, encoder, decoder }) => {
-    env.wasm.wasmBinary = runtime;
-    // Left to itself, the runtime would start its threads from the whole worker.
-    env.wasm.wasmPaths = { mjs: threadScript };
-    const moonshine = await loadMoonshine(encoder, decoder);
-    // The first run is twice as slow as the rest, so it is spent on silence.
-    await moonshine(new Float32Array(SAMPLE_RATE), biasTowards([]), async () => true);
-    return moonshine;
-  });
-  let lastClip: Promise<unknown> = loaded;
+  const loaded = files.then((arrived) => load(arrived, threadScript));
+  // The runtime takes one call at a time, and a cancelled capture can still be waiting for it to load.
+  let lastWindow: Promise<unknown> = loaded;
 
   const transcribe: Engine = (hints, listener) => {
     const bias = biasTowards(hints);
-    return new Transcription((clip, isWanted) => {
-      const heard = lastClip.then(async () => (await loaded)(clip, bias, () => readMessages().then(isWanted)));
-      lastClip = heard.catch(() => {});
-      return heard;
-    }, listener);
+    let detector: VoiceDetector | undefined;
+    const detectVoice: VoiceDetector = (window) => {
+      const chance = lastWindow.then(async () => (detector ??= (await loaded).newDetector())(window));
+      lastWindow = chance.catch(() => {});
+      return chance;
+    };
+    const hear: Transcribe = async ({ clip, before, isDraft }, isWanted) => {
+      const { moonshine, leadIns } = await loaded;
+      const takes = takesOf(clip, leadIns, before);
+      const goOn = (): Promise<boolean> => readMessages().then(isWanted);
+      const readings = await (isDraft
+        ? moonshine(takes.slice(0, 1), { bias, width: WIDTH.draft, goOn })
+        : moonshine(takes, { bias, width: WIDTH.settled, goOn }));
+      return readings && heardFrom(readings);
+    };
+    return new Transcription(detectVoice, hear, listener);
   };
   return { transcribe, loaded };
 }

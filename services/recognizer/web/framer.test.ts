@@ -6,7 +6,7 @@ function resample(input, rate) {
   const frames = [];
   const push = createFramer(rate, (frame) => frames.push(frame));
   for (let start = 0; start < input.length; start += 128) push(input.subarray(start, start + 128));
-  expect(frames.map((frame) => frame.length)).toEqual(Array(49).fill(FRAME_LENGTH));
+  expect(frames.map((frame) => frame.length)).toEqual(Array(62).fill(FRAME_LENGTH));
   return frames.flatMap((frame) => [...frame]);
 }
 

@@ -6,15 +6,18 @@ interface Threshold {
   softest: number;
 }
 
-/** Eager, since a word that is missed is lost, while the model makes nothing of a noise. */
-const VOICE: Threshold = { margin: 4, softest: -70 };
+/** Eager, since a word that is missed is lost, and the voice detector refuses noise. */
+const VOICE: Threshold = { margin: 2, softest: -70 };
 /** Wary, since hands-free capture ends only when the meter falls. */
 const METER: Threshold = { margin: 7, softest: -62 };
 /** Decibels above its threshold that fill the level meter. */
 const METER_RANGE = 28;
 /** The room is the quietest moment this near: even fast speech has a dip that often. */
 const ROOM_WINDOW = framesIn(1.5);
-const SMOOTHING = 3;
+/** A sound this many decibels below the loudest one just before it is only that one's echo. */
+const FADED = 30;
+const ECHO_WINDOW = framesIn(1);
+const SMOOTHING = 2;
 /** Zeros that last longer than this come from a noise gate, and are the room. */
 const START_UP = framesIn(0.3);
 /** Cuts rumble below about 250 Hz, where most of a shop's or a car's noise is. */
@@ -57,7 +60,8 @@ export class Loudness {
 
   /** Decibels above the least that counts as a voice: negative in a pause. */
   at(index: number): number {
-    return this.above(VOICE, index);
+    const loudest = Math.max(...this.decibels.slice(Math.max(0, index - ECHO_WINDOW), index + 1));
+    return Math.min(this.above(VOICE, index), this.decibels[index]! - loudest + FADED);
   }
 
   /** The latest frame, from 0 to 1. */

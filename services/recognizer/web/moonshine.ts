@@ -1,8 +1,7 @@
 import tokenizer from 'llama-tokenizer-js';
 import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import { SAMPLE_RATE } from './audio';
-import { beamSearch, type Guess } from './beam-search';
-import type { Heard } from './transcription';
+import { beamSearch, type Guess, type Reading } from './beam-search';
 import type { Bias } from './vocabulary';
 
 /** Moonshine tiny has 8 attention heads, 36 wide. */
@@ -10,10 +9,23 @@ const EMPTY_MEMORY = [0, 8, 1, 36];
 /** Twice the rate of ordinary speech. */
 const TOKENS_PER_SECOND = 10;
 /** The model's last tokens are markers that have no text. */
-const textOf = (tokens: number[]): string => tokenizer.decode(tokens.filter((id) => id < tokenizer.vocabById.length));
+const textOf = (token: number): string =>
+  token < tokenizer.vocabById.length ? tokenizer.decode([token], false, false) : '';
 
-/** Asks `goOn` before each step, and gives null at the first no. Only one clip may be under way at a time. */
-export type Moonshine = (clip: Float32Array, bias: Bias, goOn: () => Promise<boolean>) => Promise<Heard | null>;
+export interface Take {
+  sound: Float32Array;
+  /** The words that the sound is known to start with. They are not part of any reading. */
+  leadIn: string;
+}
+
+/**
+ * Reads one or more takes of the same words together. Asks `goOn` before each step, and gives null at the first no.
+ * Only one call may be under way at a time.
+ */
+export type Moonshine = (
+  takes: readonly Take[],
+  search: { bias: Bias; width: number; goOn(): Promise<boolean> },
+) => Promise<Reading[] | null>;
 
 function rowOf({ data, dims, size }: Tensor, row: number): Float32Array {
   const length = size / dims[0]!;
@@ -31,6 +43,7 @@ function pickRows(tensor: Tensor, rows: number[]): Tensor {
 function startDecoding(
   decoder: InferenceSession,
   sound: Tensor,
+  leadIn: number[],
 ): (guesses: readonly Guess[]) => Promise<Float32Array[]> {
   const memories = decoder.inputNames.filter((name) => name.startsWith('past_key_values'));
   let first: InferenceSession.ReturnType | undefined;
@@ -38,10 +51,10 @@ function startDecoding(
 
   return async (guesses) => {
     const parents = guesses.map(({ parent }) => parent);
-    const lastTokens = guesses.map(({ tokens }) => tokens.at(-1)!);
+    const newTokens = guesses.flatMap(({ tokens }) => (first ? tokens.at(-1)! : [...tokens, ...leadIn]));
     const inputs: Record<string, Tensor> = {
       encoder_hidden_states: sound,
-      input_ids: new Tensor('int64', lastTokens, [guesses.length, 1]),
+      input_ids: new Tensor('int64', newTokens, [guesses.length, newTokens.length / guesses.length]),
       use_cache_branch: new Tensor('bool', [first !== undefined]),
     };
     for (const name of memories) {
@@ -53,8 +66,19 @@ function startDecoding(
     latest = await decoder.run(inputs);
     first ??= latest;
     const logits = latest.logits!;
-    return guesses.map((_, row) => rowOf(logits, row));
+    return guesses.map((_, row) => rowOf(logits, row).subarray(-logits.dims[2]!));
   };
+}
+
+/** The mean of several takes' scores, in place of the first. */
+function average([sums, ...others]: Float32Array[][]): Float32Array[] {
+  others.forEach((rows, taken) =>
+    sums!.forEach((sum, row) => {
+      const scores = rows[row]!;
+      for (let token = 0; token < sum.length; token++) sum[token]! += (scores[token]! - sum[token]!) / (taken + 2);
+    }),
+  );
+  return sums!;
 }
 
 export async function loadMoonshine(encoderFile: Uint8Array, decoderFile: Uint8Array): Promise<Moonshine> {
@@ -63,15 +87,20 @@ export async function loadMoonshine(encoderFile: Uint8Array, decoderFile: Uint8A
   const encoder = await InferenceSession.create(encoderFile, options);
   const decoder = await InferenceSession.create(decoderFile, options);
 
-  return async (clip, bias, goOn) => {
-    if (!(await goOn())) return null;
-    const sound = await encoder.run({ input_values: new Tensor('float32', clip, [1, clip.length]) });
-    const decode = startDecoding(decoder, sound.last_hidden_state!);
-    const found = await beamSearch({
-      predict: async (guesses) => ((await goOn()) ? decode(guesses) : null),
-      bias: (tokens, isComplete) => bias(textOf(tokens), isComplete),
-      mostTokens: (1 + clip.length / SAMPLE_RATE) * TOKENS_PER_SECOND,
-    });
-    return found && { text: textOf(found.tokens).trim(), looped: found.looped };
+  return async (takes, { bias, width, goOn }) => {
+    const decoders: ReturnType<typeof startDecoding>[] = [];
+    for (const { sound, leadIn } of takes) {
+      if (!(await goOn())) return null;
+      const encoded = await encoder.run({ input_values: new Tensor('float32', sound, [1, sound.length]) });
+      decoders.push(startDecoding(decoder, encoded.last_hidden_state!, tokenizer.encode(leadIn, false, true)));
+    }
+    async function predict(guesses: readonly Guess[]): Promise<Float32Array[] | null> {
+      if (!(await goOn())) return null;
+      const scores = [];
+      for (const decode of decoders) scores.push(await decode(guesses));
+      return average(scores);
+    }
+    const mostTokens = (1 + takes[0]!.sound.length / SAMPLE_RATE) * TOKENS_PER_SECOND;
+    return beamSearch({ predict, textOf, bias, width, mostTokens });
   };
 }

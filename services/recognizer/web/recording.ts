@@ -1,5 +1,6 @@
-import { FRAME_LENGTH, framesIn } from './audio';
+import { framesIn, join } from './audio';
 import { Loudness } from './loudness';
+import type { VoiceDetector } from './voice-detector';
 
 /** Frames from `start` up to, but not including, `end`. */
 export interface Span {
@@ -7,74 +8,73 @@ export interface Span {
   end: number;
 }
 
-/** Anything shorter is a click. */
-const SHORTEST_SOUND = framesIn(0.1);
 /** Anything shorter is inside a word. */
-const SHORTEST_PAUSE = framesIn(0.1);
-/** The model loses the edges of words with less quiet than this around them, and returns nothing after much more. */
-const EDGE = framesIn(0.3);
-/** Quiet kept on each side of a pause: enough for a comma. */
-const PAUSE_EDGE = framesIn(0.2);
+export const PAUSE = framesIn(0.13);
+/** The detector gives a word over 0.9, and kitchen noise up to 0.6. */
+const VOICE = 0.8;
+/** Anything shorter is a click. */
+const SHORTEST = framesIn(0.06);
 /** Soft speech is misheard twice as often unless it is brought up to this. */
 const PEAK = 0.5;
 
-/** The spans with their edges of quiet, which is what the model hears. */
-function withEdges(spans: readonly Span[]): Span[] {
-  let previousEnd = -Infinity;
-  return spans.map(({ start, end }, index) => {
-    const from = Math.max(previousEnd, start - (index === 0 ? EDGE : PAUSE_EDGE));
-    previousEnd = Math.min(end + (index === spans.length - 1 ? EDGE : PAUSE_EDGE), spans[index + 1]?.start ?? Infinity);
-    return { start: from, end: previousEnd };
-  });
-}
-
-/** How many frames the model would hear for these spans. */
-export const clipLength = (spans: readonly Span[]): number =>
-  withEdges(spans).reduce((sum, { start, end }) => sum + end - start, 0);
-
-/** One capture's sound, and where in it someone may be speaking. */
+/** One capture's sound, and where in it someone is speaking. */
 export class Recording {
   private readonly frames: Float32Array[] = [];
   private readonly loudness = new Loudness();
+  /** For each frame, the chance that someone is speaking. */
+  private readonly voice: number[] = [];
 
+  constructor(private readonly detectVoice: VoiceDetector) {}
+
+  /** The frames that have been examined. */
   get length(): number {
-    return this.frames.length;
+    return this.voice.length;
+  }
+
+  get isExamined(): boolean {
+    return this.frames.length - this.length < 2;
   }
 
   push(frame: Float32Array): void {
     this.frames.push(frame);
-    this.loudness.push(frame);
   }
 
-  /** The sounds between pauses, from frame `from` on. */
-  spansFrom(from: number): Span[] {
-    const spans: Span[] = [];
+  async examine(): Promise<void> {
+    while (!this.isExamined) {
+      const pair = this.frames.slice(this.length, this.length + 2);
+      const chance = await this.detectVoice(join(pair));
+      for (const frame of pair) this.loudness.push(frame);
+      this.voice.push(chance, chance);
+    }
+  }
+
+  /** The first speech between pauses from frame `from` on. It may be still growing. */
+  speechFrom(from: number): Span | null {
+    let [start, end, voiced] = [-1, -1, 0];
     for (let index = from; index < this.length; index++) {
-      if (this.loudness.at(index) <= 0) continue;
-      const last = spans.at(-1);
-      if (last && index - last.end < SHORTEST_PAUSE) last.end = index + 1;
-      else spans.push({ start: index, end: index + 1 });
+      // The detector lingers after a word, so in a quiet room it is loudness that finds the short pauses.
+      if (this.voice[index]! >= VOICE && this.loudness.at(index) > 0) {
+        if (start < 0) start = index;
+        end = index + 1;
+        voiced++;
+      } else if (start >= 0 && index + 1 - end >= PAUSE) {
+        if (voiced >= SHORTEST) break;
+        [start, voiced] = [-1, 0];
+      }
     }
-    return spans.filter(({ start, end }) => end - start >= SHORTEST_SOUND);
+    return voiced >= SHORTEST ? { start, end } : null;
   }
 
+  /** Where speech that is too long is best cut: the middle of its quietest few frames. */
   quietestIn({ start, end }: Span): number {
+    const around = (index: number): number => [-2, 0, 2].reduce((sum, by) => sum + this.loudness.at(index + by), 0);
     let quietest = start;
-    for (let index = start; index < end; index++) {
-      if (this.loudness.at(index) < this.loudness.at(quietest)) quietest = index;
-    }
+    for (let index = start; index < end; index++) if (around(index) < around(quietest)) quietest = index;
     return quietest;
   }
 
-  /** The spans as one clip, with long pauses shortened. Edges outside `bounds` are silent, so no word is heard twice. */
-  clip(spans: readonly Span[], bounds: Span): Float32Array {
-    const samples = new Float32Array(clipLength(spans) * FRAME_LENGTH);
-    let offset = 0;
-    for (const { start, end } of withEdges(spans)) {
-      for (let index = start; index < end; index++, offset += FRAME_LENGTH) {
-        if (index >= bounds.start && index < bounds.end) samples.set(this.frames[index]!, offset);
-      }
-    }
+  clip({ start, end }: Span): Float32Array {
+    const samples = join(this.frames.slice(start, end));
     const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
     return samples.map((sample) => (sample * PEAK) / peak);
   }

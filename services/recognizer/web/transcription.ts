@@ -1,53 +1,65 @@
+import { joinTranscripts, plainTranscript, wordsIn, type Transcript } from '../../../core/speech/transcript';
 import { framesIn } from './audio';
-import { Recording } from './recording';
-import { finishedPart, splitAtLongestPause, type Stretch } from './stretch';
+import type { Take } from './moonshine';
+import { PAUSE, Recording, type Span } from './recording';
+import type { VoiceDetector } from './voice-detector';
 
 export interface Heard {
-  text: string;
-  /** The model repeated itself, so whatever followed is missing. */
-  looped: boolean;
+  transcript: Transcript;
+  /** How likely the words are, by the sound and as part of a shopping list, as a log probability. */
+  score: number;
 }
 
 /** Runs the model on a clip. Gives null, early, once the result is no longer wanted. */
-export type Transcribe = (clip: Float32Array, isWanted: () => boolean) => Promise<Heard | null>;
+export type Transcribe = (
+  speech: { clip: Float32Array; before: Take | null; isDraft: boolean },
+  isWanted: () => Promise<boolean>,
+) => Promise<Heard | null>;
 
 export interface TranscriptionListener {
-  onPartial(transcript: string): void;
-  onFinal(transcript: string, failed: boolean): void;
+  onPartial(transcript: Transcript): void;
+  onFinal(transcript: Transcript, failed: boolean): void;
 }
 
-/** After this much quiet the last word is whole, and a transcript made now can serve as the final one. */
-const WORD_END = framesIn(0.16);
+/** What was said between two pauses, or up to a cut. */
+type Piece = Span & Heard;
+
 /** New sound that is worth another partial in mid-sentence. */
-const PARTIAL_EVERY = framesIn(0.6);
-/** A cut in a shorter pause than this is probably inside an item. */
-const ITEM_PAUSE = framesIn(0.2);
+const PARTIAL_EVERY = framesIn(0.8);
+/** The voice detector is late for a soft first sound. */
+const LEAD = framesIn(0.25);
+/** Longer clips are slow, and the model starts to skip words. */
+const LONGEST = framesIn(7);
+/** A cut in long speech leaves this much on each side. */
+const SHORTEST = framesIn(2);
+/** In noise, a soft sound inside a word can pass for a pause of up to this. */
+const FALSE_PAUSE = framesIn(0.25);
+const LONGEST_JOINED = framesIn(3);
+/** About one item's worth. */
+const SHORT = framesIn(2);
+/** A piece with a lower score may be misheard. */
+const SURE = -3;
+/** What it costs a score to give up a pause. */
+const LOST_PAUSE = 2;
 
-const speechEnd = ({ spans }: Stretch): number => spans.at(-1)!.end;
+const lengthOf = ({ start, end }: Span): number => end - start;
 
-/** The model punctuates each clip as a sentence, which must not split an item that a cut went through. */
-function join(before: string, after: string, pause: number): string {
-  if (!before || !after) return before || after;
-  if (pause >= ITEM_PAUSE) return `${before} ${after}`;
-  return `${before.replace(/[.,?!]+$/, '')} ${after.replace(/^\p{Lu}(?!\p{Lu})/u, (letter) => letter.toLowerCase())}`;
-}
-
-/**
- * Transcribes one capture while it is spoken. Older speech is settled a stretch at a time, and the rest is drafted
- * again as it grows, so that at `stop` the work is usually done or under way.
- */
+/** Transcribes one capture while it is spoken, a piece between pauses at a time, so that little is left at `stop`. */
 export class Transcription {
-  private readonly recording = new Recording();
-  private settled = { text: '', end: 0, speechEnd: 0 };
-  private drafted: Stretch | null = null;
-  private transcript = '';
+  private readonly recording: Recording;
+  private pieces: Piece[] = [];
+  private drafted = 0;
+  private transcript = plainTranscript('');
   private state: 'recording' | 'stopped' | 'over' = 'recording';
   private isWorking = false;
 
   constructor(
+    detectVoice: VoiceDetector,
     private readonly transcribe: Transcribe,
     private readonly listener: TranscriptionListener,
-  ) {}
+  ) {
+    this.recording = new Recording(detectVoice);
+  }
 
   push(frame: Float32Array): void {
     if (this.state !== 'recording') return;
@@ -78,71 +90,82 @@ export class Transcription {
   }
 
   private nextJob(): Promise<void> | null {
-    const rest = this.rest();
-    if (this.state === 'over' || rest.spans.length === 0) return null;
-    const finished = finishedPart(rest, this.recording);
-    if (finished) return this.settle(finished);
-    if (this.drafted && this.isComplete(this.drafted)) return null;
-    const newSound = speechEnd(rest) - (this.drafted?.end ?? rest.spans[0]!.start);
-    return this.isComplete(rest) || newSound >= PARTIAL_EVERY ? this.redraft(rest) : null;
+    if (this.state === 'over') return null;
+    if (!this.recording.isExamined) return this.recording.examine();
+    const speech = this.nextSpeech();
+    if (!speech) return null;
+    const { start, end } = speech;
+    if (lengthOf(speech) > LONGEST) {
+      const cut = this.recording.quietestIn({ start: start + SHORTEST, end: start + LONGEST - SHORTEST });
+      return this.settle({ start, end: cut }, cut);
+    }
+    if (this.hasEnded(speech)) return this.settle(speech, Math.min(end + PAUSE, this.recording.length));
+    return end - Math.max(start, this.drafted) >= PARTIAL_EVERY ? this.draft(speech) : null;
   }
 
-  /** Everything that is not settled yet. */
-  private rest(): Stretch {
-    return { start: this.settled.end, end: this.recording.length, spans: this.recording.spansFrom(this.settled.end) };
+  private nextSpeech(): Span | null {
+    return this.recording.speechFrom(this.pieces.at(-1)?.end ?? 0);
   }
 
-  /** Whether the stretch holds all of every word that is not settled yet. */
-  private isComplete(stretch: Stretch): boolean {
-    if (this.state === 'stopped' && stretch.end === this.recording.length) return true;
-    const rest = this.rest();
-    return rest.spans.length === 0 || stretch.end >= speechEnd(rest) + WORD_END;
+  private hasEnded({ end }: Span): boolean {
+    return this.state !== 'recording' || this.recording.length - end >= PAUSE;
   }
 
-  private async settle(stretch: Stretch): Promise<void> {
-    const text = await this.hear(stretch, () => this.state !== 'over');
-    if (text === null) return;
-    this.settled = { text: this.afterSettled(text, stretch), end: stretch.end, speechEnd: speechEnd(stretch) };
-    this.drafted = null;
-    // The words after the cut stay on show until they are drafted again.
-    if (this.settled.text.length > this.transcript.length) this.show(this.settled.text);
+  /** `clipEnd` takes in the quiet after the speech, if there is any. */
+  private async settle(speech: Span, clipEnd: number): Promise<void> {
+    const isWanted = async (): Promise<boolean> => this.state !== 'over';
+    const piece = await this.hear(this.pieces, speech, { clipEnd, isDraft: false }, isWanted);
+    if (!piece) return;
+    const [earlier, last] = [this.pieces.slice(0, -1), this.pieces.at(-1)];
+    this.pieces.push(piece);
+    if (last && mayBeOne(last, piece)) {
+      const both = await this.hear(
+        earlier,
+        { start: last.start, end: piece.end },
+        { clipEnd, isDraft: false },
+        isWanted,
+      );
+      if (both && isBetter(both, last, piece)) this.pieces = [...earlier, both];
+    }
+    this.show(this.pieces);
   }
 
-  private async redraft(stretch: Stretch): Promise<void> {
-    const endsAtPause = this.isComplete(stretch);
-    const isWanted = (): boolean => {
-      if (this.state !== 'recording') return this.state === 'stopped' && this.isComplete(stretch);
-      // A draft that ends in mid-word gives way at a pause. One that ends at a pause never does, or a slow device
-      // would show nothing.
-      return endsAtPause || this.isComplete(stretch) || !this.isComplete(this.rest());
-    };
-    const text = await this.hear(stretch, isWanted);
-    if (text === null) return;
-    this.drafted = stretch;
-    this.show(this.afterSettled(text, stretch));
+  /** Shows the words of speech that is still going on. It gives way as soon as the speech ends. */
+  private async draft(speech: Span): Promise<void> {
+    this.drafted = speech.end;
+    const piece = await this.hear(this.pieces, speech, { clipEnd: speech.end, isDraft: true }, async () => {
+      await this.recording.examine();
+      return !this.hasEnded(this.nextSpeech() ?? speech);
+    });
+    if (piece) this.show([...this.pieces, piece]);
   }
 
-  /** A noise before the words can make the model return nothing, or loop. The words are still found in the halves. */
-  private async hear(stretch: Stretch, isWanted: () => boolean): Promise<string | null> {
-    const heard = await this.transcribe(this.recording.clip(stretch.spans, stretch), isWanted);
-    if (!heard) return null;
-    const halves = heard.looped || !heard.text ? splitAtLongestPause(stretch) : null;
-    if (!halves) return heard.text;
-    const [first, second] = halves;
-    const before = await this.hear(first, isWanted);
-    if (before === null) return null;
-    const after = await this.hear(second, isWanted);
-    return after === null ? null : join(before, after, second.spans[0]!.start - speechEnd(first));
+  private async hear(
+    earlier: readonly Piece[],
+    speech: Span,
+    { clipEnd, isDraft }: { clipEnd: number; isDraft: boolean },
+    isWanted: () => Promise<boolean>,
+  ): Promise<Piece | null> {
+    const last = earlier.at(-1);
+    const clip = this.recording.clip({ start: Math.max(last?.end ?? 0, speech.start - LEAD), end: clipEnd });
+    const heard = await this.transcribe({ clip, before: last ? this.asLeadIn(last) : null, isDraft }, isWanted);
+    return heard && { ...heard, start: speech.start, end: speech.end };
   }
 
-  private afterSettled(text: string, { spans }: Stretch): string {
-    return join(this.settled.text, text, spans[0]!.start - this.settled.speechEnd);
+  private asLeadIn(piece: Piece): Take | null {
+    if (piece.score < SURE || lengthOf(piece) > SHORT) return null;
+    const sound = this.recording.clip({ start: Math.max(0, piece.start - PAUSE), end: piece.end + PAUSE / 2 });
+    return { sound, leadIn: `${piece.transcript.text.replace(/^./, (letter) => letter.toUpperCase())},` };
   }
 
-  private show(transcript: string): void {
-    if (!transcript || transcript === this.transcript) return;
-    this.transcript = transcript;
-    if (this.state === 'recording') this.listener.onPartial(transcript);
+  private show(pieces: readonly Piece[]): void {
+    const before = this.transcript.text;
+    this.transcript = pieces.reduce(
+      (joined, { transcript, start }, at) =>
+        joinTranscripts(joined, transcript, start - (pieces[at - 1]?.end ?? 0) < PAUSE),
+      plainTranscript(''),
+    );
+    if (this.state === 'recording' && this.transcript.text !== before) this.listener.onPartial(this.transcript);
   }
 
   private finish(failed: boolean): void {
@@ -150,4 +173,16 @@ export class Transcription {
     this.state = 'over';
     this.listener.onFinal(this.transcript, failed);
   }
+}
+
+function mayBeOne(first: Piece, second: Piece): boolean {
+  const isNear = second.start - first.end < FALSE_PAUSE && second.end - first.start < LONGEST_JOINED;
+  return isNear && Math.min(first.score, second.score) < SURE;
+}
+
+/** Joining loses a pause, so it must either mend a word or be clearly likelier. */
+function isBetter(both: Piece, first: Piece, second: Piece): boolean {
+  const count = ({ transcript }: Piece): number => wordsIn(transcript.text).length;
+  const isMended = count(both) < count(first) + count(second);
+  return both.score - (isMended ? 0 : LOST_PAUSE) > first.score + second.score;
 }

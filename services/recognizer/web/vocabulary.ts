@@ -1,64 +1,140 @@
 import { ENTRIES } from '../../../core/lexicon/entries';
-import { CHAINS, SHOP_WORDS } from '../../../core/parser/words/stores';
+import { wordKey } from '../../../core/lexicon/keys';
+import { readGroups } from '../../../core/lexicon/phrase-tree';
+import { entries, singleWords } from '../../../core/parser/words/format';
+import { EVERYDAY } from '../../../core/parser/words/heard';
+import { QUALITIES, SORTS } from '../../../core/parser/words/modifiers';
+import { CHAINS, KINDS_OF_SHOP, SHOP_WORDS } from '../../../core/parser/words/stores';
 
 /** What people say around the products. */
-const LIST_TALK = `a an the and then also plus or but some more another of from at to for on in with without my our
-  we we're we've we'll i i'm i'll i'd it it's is are have has can could you that this those these all about like just
-  need want get got buy add put pick up grab out ran running low don't forget remember list shopping grocery please
-  um uh oh okay hey yeah no not wait actually sorry mean make maybe something new kind least each
-  today tomorrow tonight
-  one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen
-  nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred dozen half third quarter couple few percent
-  pound lb ounce oz gallon quart pint liter litre milliliter ml kilo kilogram kg gram cup teaspoon tablespoon inch
-  tin jar bag box boxes bottle pack packet package carton bunch bunches head loaf loaves roll tub tube case slice piece
-  big small little large medium extra organic fresh ripe hardware`;
-
-/** An unknown word is chosen only if the model finds it about twenty (e³) times as likely as a known one. */
-const UNKNOWN_WORD = 3;
-/** A hint that is heard whole beats words that merely sound like it. */
-const WHOLE_HINT = 2;
+const TALK = entries(`
+and, and then, then, also, plus, or, a, an, the, some, more, another, from, at, from the, at the, for, please, um, uh
+(i|we) (also|) (need|want) (to get|to buy|), (we're|we are|i'm|we ran) out of, (we're|) (running|) low on
+(can you|could you|) (get|buy|add|put|pick up|grab), don't forget, remember, (i|we) (got|bought), take, remove
+(to|on|off|from) (the|my|our) (shopping|grocery|) list, (to|on) (the|my|our), list, no, wait, actually, i mean, make that
+0, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, fifteen, sixteen, eighteen, twenty, thirty
+forty, fifty, hundred, (a|) dozen, half, half a, a couple of, a few, percent
+(a|) (pound|ounce|gallon|quart|pint|liter|litre|kilo|kilogram|gram|cup|can|tin|jar|bag|box|bottle|pack|packet) of
+(a|) (package|carton|bunch|head|loaf|loaves|roll|tub|tube|case|slice|piece|bar|stick|block|container) of`);
+const SMALL_WORDS = singleWords(`
+but of to on in with without my our we we've we'll i i'm i'll i'd it it's is are have has can could you that this those
+these all both about like just need want got up out ran running low don't forget shopping grocery oh okay hey yeah not
+sorry mean make maybe something kind least each today tomorrow tonight what what's thirteen fourteen seventeen nineteen
+sixty seventy eighty ninety third quarter pound lb ounce oz gallon quart pint liter litre milliliter ml kilo kilogram kg
+gram teaspoon tablespoon inch pack bag box bottle`);
+const PRODUCTS = readGroups(ENTRIES).flatMap(({ phrases }) => phrases);
 
 const wordsOf = (text: string): string[] =>
   text
     .normalize('NFKD')
     .replace(/['’\p{M}]/gu, '')
+    .replace(/\d+/g, ' 0 ')
     .toLowerCase()
-    .match(/[a-z]+/g) ?? [];
+    .match(/[a-z0]+/g) ?? [];
 
-interface Known {
-  words: Set<string>;
-  beginnings: Set<string>;
+/** Phrases that are about as likely as each other to be said to a shopping list. */
+class Tier {
+  private readonly keys: Set<string>;
+  private readonly sorted: string[];
+
+  constructor(
+    phrases: readonly string[],
+    /** In log probability. */
+    readonly cost: number,
+    readonly namesItems: boolean,
+  ) {
+    const split = phrases.map(wordsOf);
+    this.keys = new Set(split.map((words) => words.map(wordKey).join(' ')));
+    this.sorted = split.map((words) => words.join(' ')).sort();
+  }
+
+  has(key: string): boolean {
+    return this.keys.has(key);
+  }
+
+  hasBeginning(text: string): boolean {
+    let [low, high] = [0, this.sorted.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.sorted[middle]! < text) low = middle + 1;
+      else high = middle;
+    }
+    return this.sorted[low]?.startsWith(text) ?? false;
+  }
 }
 
-function learn(text: string): Known {
-  // The letters of "vitamin D" and "Q-tips" would let any sound be spelled out at no cost.
-  const words = wordsOf(text).filter((word) => /^(a|i|..+)$/.test(word));
-  const forms = words.flatMap((word) => (word.length > 2 ? [word, word.replace(/s$/, ''), `${word}s`] : [word]));
-  const beginnings = forms.flatMap((form) => Array.from(form, (_, index) => form.slice(0, index + 1)));
-  return { words: new Set(forms), beginnings: new Set(beginnings) };
+const PRODUCT_TIER = new Tier(PRODUCTS, 1, true);
+const TIERS = [
+  new Tier(entries(EVERYDAY), 0.7, true),
+  new Tier(TALK, 1, false),
+  PRODUCT_TIER,
+  new Tier(
+    [...entries(`${CHAINS}, ${KINDS_OF_SHOP}, ${SHOP_WORDS}`), ...SMALL_WORDS, ...singleWords(QUALITIES + SORTS)],
+    2.5,
+    false,
+  ),
+  new Tier(
+    [...new Set(PRODUCTS.flatMap(wordsOf))].filter((word) => word.length > 2),
+    4.5,
+    false,
+  ),
+];
+/** The household's own words cost less than none. */
+const HINT = -0.5;
+/** A word that is in no tier must sound 150 times as likely as a product. So must a reading with no item in it. */
+const UNKNOWN = 6;
+const ODDITY = 2;
+const LONGEST_PHRASE = 4;
+const MOST_REMEMBERED = 10_000;
+
+interface Cost {
+  cost: number;
+  hasItem: boolean;
 }
 
-const products = Object.values(ENTRIES).map((lines) => lines.replace(/^[\w-]+:/gm, ''));
-const everyday = learn([...products, CHAINS, SHOP_WORDS, LIST_TALK].join(' '));
-
-/** What to add to the log probability of a transcript. Until it is complete, its last word may still grow. */
+/** What to add to the log probability of a transcript. Until it is complete, its last phrase may still grow. */
 export type Bias = (text: string, isComplete: boolean) => number;
+
+/** Marks with which the model spells its way round a word that it is not allowed. */
+const ODD_MARKS = /(?<=\p{L})[-\d](?=\p{L})|[^\p{sc=Latin}\p{M}\d\s.,?!'’%&/-]/gu;
+
+/** "A bananas" was "eight bananas". */
+const isAmiss = ([article, noun = '']: string[]): boolean =>
+  article === 'a' && noun.endsWith('s') && wordKey(noun) !== noun;
 
 /** Leans towards the words of a shopping list. The model knows general speech, where "Brett" is likelier than "bread". */
 export function biasTowards(hints: readonly string[]): Bias {
-  const known = [everyday, learn(hints.join(' '))];
-  const spaced = (words: string[]): string => ` ${words.join(' ')} `;
-  const phrases = hints
-    .map(wordsOf)
-    .filter((words) => words.length > 0)
-    .map(spaced);
+  const tiers = [new Tier(hints, HINT, true), ...TIERS];
+  const known = new Map<string, Cost>();
+
+  /** The cheapest way to read the words as phrases. `ending` is what follows the last, if its phrase may still grow. */
+  function costOf(words: string[], ending?: string): Cost {
+    if (words.length === 0) return { cost: 0, hasItem: false };
+    const text = `${words.join(' ')}${ending ?? '.'}`;
+    let least = known.get(text);
+    if (least) return least;
+    const before = costOf(words.slice(0, -1));
+    least = { cost: before.cost + UNKNOWN, hasItem: before.hasItem };
+    for (let length = 1; length <= Math.min(LONGEST_PHRASE, words.length); length++) {
+      const phrase = words.slice(-length);
+      const key = phrase.map(wordKey).join(' ');
+      const beginning = ending !== undefined && phrase.join(' ') + ending;
+      const tier = tiers.find((each) => each.has(key) || (beginning && each.hasBeginning(beginning)));
+      if (!tier) continue;
+      least.cost = Math.min(least.cost, costOf(words.slice(0, -length)).cost + tier.cost);
+      least.hasItem ||= tier.namesItems;
+    }
+    if (isAmiss(words.slice(-2))) least.cost += ODDITY;
+    known.set(text, least);
+    return least;
+  }
+
   return (text, isComplete) => {
-    const words = wordsOf(text);
-    const growing = !isComplete && /[\p{L}'’]$/u.test(text) ? words.length - 1 : -1;
-    const unknown = words.filter(
-      (word, index) => !known.some((each) => each[index === growing ? 'beginnings' : 'words'].has(word)),
-    );
-    const said = spaced(words);
-    return WHOLE_HINT * phrases.filter((phrase) => said.includes(phrase)).length - UNKNOWN_WORD * unknown.length;
+    if (known.size > MOST_REMEMBERED) known.clear();
+    const { cost, hasItem } = costOf(wordsOf(text), isComplete ? undefined : /[\p{L}'’]$/u.test(text) ? '' : ' ');
+    const oddMarks = text.match(ODD_MARKS)?.length ?? 0;
+    return -Math.max(cost, isComplete && !hasItem ? UNKNOWN : -Infinity) - oddMarks * ODDITY;
   };
 }
+
+export const isProduct = (text: string): boolean => PRODUCT_TIER.has(wordsOf(text).map(wordKey).join(' '));

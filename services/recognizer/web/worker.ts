@@ -1,5 +1,4 @@
 // The speech worker. Bundled by scripts/web/speech.mjs.
-import { plainTranscript } from '../../../core/speech/transcript';
 import { startEngine, type EngineFiles } from './engine';
 import type { FromWorker, ToWorker } from './messages';
 import { loadModelFiles, type ModelFile } from './model-files';
@@ -24,9 +23,8 @@ self.onmessage = ({ data: hints, ports }: MessageEvent<readonly string[]>) => {
   const port = ports[0]!;
   const reply = (message: FromWorker): void => port.postMessage(message);
   const transcription = transcribe(hints, {
-    onPartial: (transcript) => reply({ kind: 'partial', transcript: plainTranscript(transcript) }),
-    onFinal: (transcript, failed) =>
-      reply({ kind: failed ? 'failed' : 'final', transcript: plainTranscript(transcript) }),
+    onPartial: (transcript) => reply({ kind: 'partial', transcript }),
+    onFinal: (transcript, failed) => reply({ kind: failed ? 'failed' : 'final', transcript }),
   });
   port.onmessage = ({ data }: MessageEvent<ToWorker>) => {
     if (data === 'stop') transcription.stop();

@@ -1,7 +1,7 @@
-import { FRAME_LENGTH, SAMPLE_RATE } from '../audio';
+import { FRAME_LENGTH, join, SAMPLE_RATE } from '../audio';
 
 /** Each "word" is a tone of its own pitch, so that a stand-in for the model can say which ones a clip holds. */
-const pitchOf = (word: number): number => 500 + 100 * word;
+const pitchOf = (word: number): number => 500 + 125 * word;
 
 export const quiet = (seconds: number): Float32Array => new Float32Array(Math.round(seconds * SAMPLE_RATE));
 
@@ -15,8 +15,7 @@ export const word = (index: number, seconds = 0.4, volume = 0.2): Float32Array =
 
 /** The parts one after another, over a room's hiss, cut into frames. */
 export function inRoom(parts: Float32Array[], hiss = 0.001): Float32Array[] {
-  const samples = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
-  parts.reduce((offset, part) => (samples.set(part, offset), offset + part.length), 0);
+  const samples = join(parts);
   let seed = 1;
   for (let i = 0; i < samples.length; i++) {
     seed = (seed * 48271) % 2147483647;
@@ -32,9 +31,11 @@ export function wordsIn(clip: Float32Array): number[] {
   const words: number[] = [];
   for (let start = 0; start < clip.length; start += FRAME_LENGTH) {
     const frame = clip.subarray(start, start + FRAME_LENGTH);
-    if (!frame.some((sample) => sample > 0.2)) continue;
+    // A frame that holds only the edge of a word has too few waves.
+    const edges = [frame.subarray(0, 32), frame.subarray(-32)];
+    if (!edges.every((edge) => edge.some((sample) => sample > 0.2))) continue;
     const waves = frame.filter((sample, i) => i > 0 && sample > 0.1 !== frame[i - 1]! > 0.1).length / 2;
-    const heard = Math.round(((waves * SAMPLE_RATE) / FRAME_LENGTH - pitchOf(0)) / 100);
+    const heard = Math.round(((waves * SAMPLE_RATE) / FRAME_LENGTH - pitchOf(0)) / 125);
     if (heard !== words.at(-1)) words.push(heard);
   }
   return words;

@@ -1,0 +1,30 @@
+import { join, SAMPLE_RATE } from './audio';
+import type { Take } from './moonshine';
+
+/** The WAV files in lead-ins/, which a synthesizer spoke. */
+export type LeadInFiles = Record<'sentence' | 'list', Uint8Array>;
+
+/** Longer speech is its own context. */
+const LONGEST_LED = 1.6 * SAMPLE_RATE;
+const WAV_HEADER = 44;
+const FULL_SCALE = 2 ** 15;
+/** The model loses the edges of words with no quiet around them. */
+const EDGE = new Float32Array(0.1 * SAMPLE_RATE);
+
+function samplesOf(file: Uint8Array): Float32Array {
+  const { buffer } = new Uint8Array(file.subarray(WAV_HEADER));
+  return Float32Array.from(new Int16Array(buffer), (sample) => sample / FULL_SCALE);
+}
+
+/**
+ * The model was trained on sentences, and takes a word alone for a bit of conversation: "comb" for "Come!". Played
+ * after words that make it a thing to buy, a word in noise is misheard less than half as often. Each lead-in leads to other
+ * mistakes, so a word is heard after two. The best second one is what the same voice has just said.
+ */
+export function takesOf(clip: Float32Array, files: LeadInFiles, before: Take | null): Take[] {
+  if (clip.length >= LONGEST_LED) return [{ sound: join([EDGE, clip, EDGE]), leadIn: '' }];
+  const sentence = { sound: samplesOf(files.sentence), leadIn: 'We need to buy some' };
+  const list = { sound: samplesOf(files.list), leadIn: 'Bread, soap,' };
+  const leadIns = [sentence, before ?? list];
+  return leadIns.map(({ sound, leadIn }) => ({ sound: join([EDGE, sound, clip, EDGE]), leadIn }));
+}
