@@ -1,5 +1,5 @@
 import { isItemChange, isStoreChange, targetOf, timeToBeat, type Change } from '../model/reducer';
-import { isFarFuture, type ItemRow, type Stamped, type StoreRow } from '../model/rows';
+import { isFarFuture, pullBackRow, type ItemRow, type Stamped, type StoreRow } from '../model/rows';
 import type { Access } from './access';
 import { nextVersion, readItem, readStore, withShare, writeItem, writeStore, type Stored } from './records';
 import type { Commit, ExistingHead, NotebookWriter, ShareRecord } from './repository';
@@ -24,6 +24,7 @@ export class PendingWrite {
   /** Checked only if the push needs room. */
   isServerFull = false;
 
+  private itemsPulledBack = 0;
   private readonly changedItems = new Map<string, Stored<ItemRow>>();
   private readonly changedStores = new Map<string, Stored<StoreRow>>();
   private readonly changedShares = new Map<string, ShareRecord>();
@@ -72,6 +73,13 @@ export class PendingWrite {
       at: timeToBeat(held.row, edit.fields, this.now),
       held: { ...held, pulledBack: [...pulledBack, key].slice(-REMEMBERED_EDITS) },
     };
+  }
+
+  /** Each far-future row gets a later time than the last, so that "two more" still follows the amount it adds to. */
+  pullBackItem(row: ItemRow): ItemRow {
+    const pulled = pullBackRow(row, this.now + this.itemsPulledBack);
+    if (pulled !== row) this.itemsPulledBack += 1;
+    return pulled;
   }
 
   putItem(item: Stored<ItemRow>): void {

@@ -11,7 +11,7 @@ import {
   type NameChange,
 } from '../model/reducer';
 import { ticksForRepeats } from '../model/repeats';
-import { isOpen, isStub, pullBackRow, stubOf, type ItemRow } from '../model/rows';
+import { isOpen, isStub, stubOf, type ItemRow } from '../model/rows';
 import { covers, storesOf } from '../model/scope';
 import type { ChangeResult, PushReply, Refusal } from '../wire/types';
 import { canRead, memberOf, wasWithin, type Access } from './access';
@@ -65,7 +65,7 @@ function writeItemChange(write: PendingWrite, held: HeldItem, change: ItemChange
 /** The part of a whole row, added or restored, that its sender has the right to write. */
 function allowedPart(write: PendingWrite, held: HeldItem, sent: ItemRow): ItemRow {
   const { scope, caller } = write.access;
-  const row = passedOnBy(caller.memberId, pullBackRow(sent, write.now));
+  const row = passedOnBy(caller.memberId, write.pullBackItem(sent));
   const isHeldWhole = held !== undefined && !isStub(held.row);
 
   // Otherwise anyone who knew an item's id could move it into their own share, and read it.

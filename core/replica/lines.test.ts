@@ -160,3 +160,15 @@ test('a tick covers a repeat even if the ticked row was also deleted', async () 
   await home.sync();
   expect([ann.list, bob.list]).toEqual([[], []]);
 });
+
+test('"two more" adds to an amount from a clock that was a year ahead, when both arrive together', async () => {
+  const { home, ann, bob } = await sharedGrocer();
+  [bob.offline, bob.clockError] = [true, 8760 * HOUR];
+  await say(bob, 'apples', '3');
+  bob.clockError = 0;
+  await bob.start();
+  await say(bob, 'apples', '2', { more: true });
+  bob.offline = false;
+  await home.sync();
+  expect([ann.lines, bob.lines]).toEqual([['grocer: apples, 5'], ['grocer: apples, 5']]);
+});

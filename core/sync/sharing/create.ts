@@ -7,7 +7,7 @@ import { Problem } from '../../model/problem';
 import { optionalText } from '../../model/text';
 import type { Share } from '../../model/types';
 import { applyReply, startRequest } from '../apply-reply';
-import { recordExit } from '../exits';
+import { recordExit, repeatExits } from '../exits';
 import { repeatingExitsIfRefused, repeatUntilApplied, type Sharing } from './context';
 import { renameMe } from './members';
 
@@ -74,5 +74,7 @@ export async function shareAfresh(sharing: Sharing, shareId: string): Promise<Sh
   const { ownId } = saved.device;
   const held = findShare(saved, shareId);
   if (held?.notebook.id !== ownId) throw new Problem('not-allowed');
+  // Whatever lost this share may also have revived stopped ones, whose old rows would be in the way.
+  await sharing.db.transact(repeatExits);
   return repeatUntilApplied(() => tryCreate(sharing, ownId, held.share.storeId, givenName(saved, ownId)));
 }

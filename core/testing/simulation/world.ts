@@ -15,6 +15,9 @@ import { Verdict } from './verdict';
 
 const STEPS = 120;
 
+/** Longer than a few requests on a healed network. */
+const REPLY_MS = 1000;
+
 /** Longer than a poll, and than the pause after a failed one. */
 const CATCH_UP_MS = 6000;
 
@@ -178,7 +181,7 @@ export class World {
 
     const lost = this.deniedShares().filter(({ share }) => share.role === 'owner');
     for (const { phone, share } of lost) this.act(phone, 'shareAfresh', () => phone.replica!.shareAfresh(share.id));
-    if (lost.length > 0) await this.catchUp();
+    if (lost.length > 0) await this.time.advance(REPLY_MS).then(() => this.catchUp());
 
     const shutOut = this.deniedShares();
     for (const { phone, share } of shutOut) this.helpOut(phone, share);
