@@ -2,7 +2,7 @@ import { shareItem } from '../local/item-rows';
 import { hiddenIds, liveStores, openItems, sharedScope, unalias } from '../local/places';
 import type { PendingChange } from '../local/records';
 import type { Transaction } from '../local/transaction';
-import { isItemChange, isStoreChange, targetOf } from '../model/reducer';
+import { isItemChange, isStoreChange, targetOf, targetsOf } from '../model/reducer';
 import { isOpen, isStub, pullBackRow, stubOf, wasErased, type ItemFields, type ItemRow } from '../model/rows';
 import { covers, scopeOf, type Scope } from '../model/scope';
 
@@ -22,10 +22,12 @@ export function uploadNewlyShared(tx: Transaction, notebookId: string, before: S
   for (const item of openItems(tx, notebookId)) if (!hidden.has(item.row.id)) shareItem(tx, item);
 }
 
-function mayReopen(tx: Transaction, row: ItemRow): boolean {
+/** A row sent as a stub may come back as one, without the text that an untick or a list of unsent ticks needs. */
+function needsText(tx: Transaction, row: ItemRow, unsentTicks: ReadonlySet<string>): boolean {
+  if (isOpen(row)) return true;
+  if (row.deleted || isStub(row) || wasErased(row)) return false;
   const recently = tx.now() - UNTICKABLE_MS;
-  const isGone = row.deleted || isStub(row) || wasErased(row);
-  return !isGone && row.ticks.some(([by, at]) => by === tx.device.memberId && at > recently);
+  return unsentTicks.has(row.id) || row.ticks.some(([by, at]) => by === tx.device.memberId && at > recently);
 }
 
 /** Queues every shared row for a server that was restored from a backup. A finished item goes as a stub. */
@@ -41,8 +43,10 @@ export async function uploadEverything(tx: Transaction, notebookId: string): Pro
     .sort((a, b) => Number(a.mergedInto !== null) - Number(b.mergedInto !== null) || a.createdAt - b.createdAt);
   for (const store of stores) tx.enqueue(notebookId, { op: 'restore-store', store });
 
+  const queued = tx.queued(notebookId).map(({ change }) => change);
+  const unsentTicks = new Set(targetsOf(queued, 'tick'));
   for (const row of await tx.loadSharedItems(notebookId)) {
-    const isWhole = (isOpen(row) || mayReopen(tx, row)) && covers(scope, unalias(tx, row.fields.storeId));
+    const isWhole = needsText(tx, row, unsentTicks) && covers(scope, unalias(tx, row.fields.storeId));
     tx.enqueue(notebookId, { op: 'restore-item', item: isWhole ? row : stubOf(row) });
   }
 }
