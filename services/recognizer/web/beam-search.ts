@@ -8,8 +8,8 @@ const END = 2;
 const MARGIN = 8;
 /** A token this far behind the likeliest is not considered. */
 const TOKEN_MARGIN = 13;
-/** At each step, for each guess that may be kept. */
-const TOKENS_TRIED = 25;
+/** Tokens at each step, over all guesses. */
+const MOST_TRIED = 120;
 
 export interface Guess {
   tokens: number[];
@@ -38,18 +38,25 @@ interface Search {
 const isComplete = ({ tokens }: Guess): boolean => tokens.at(-1) === END;
 const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score;
 
-function likelyTokens(scores: Float32Array): { token: number; logProbability: number }[] {
+/** At most `most` of them. */
+function likelyTokens(scores: Float32Array, most: number): { token: number; logProbability: number }[] {
   let best = -Infinity;
   for (let token = 0; token < scores.length; token++) if (scores[token]! > best) best = scores[token]!;
   const likely: number[] = [];
-  for (let token = 0; token < scores.length; token++) if (scores[token]! > best - TOKEN_MARGIN) likely.push(token);
-  const total = Math.log(likely.reduce((sum, token) => sum + Math.exp(scores[token]! - best), 0));
-  return (
-    likely
-      // Ending early saves the cost of every later word, so only the model's first choice may end a guess.
-      .filter((token) => token !== END || scores[token] === best)
-      .map((token) => ({ token, logProbability: scores[token]! - best - total }))
-  );
+  let total = 0;
+  for (let token = 0; token < scores.length; token++) {
+    if (!(scores[token]! > best - TOKEN_MARGIN)) continue;
+    total += Math.exp(scores[token]! - best);
+    // Ending early saves the cost of every later word, so only the model's first choice may end a guess.
+    if (token !== END || scores[token] === best) likely.push(token);
+  }
+  const least =
+    Float32Array.from(likely, (token) => scores[token]!)
+      .sort()
+      .at(-most) ?? -Infinity;
+  return likely
+    .filter((token) => scores[token]! >= least)
+    .map((token) => ({ token, logProbability: scores[token]! - best - Math.log(total) }));
 }
 
 /** Guesses that differ only in capitals and punctuation pool their chances, and leave room for other words. */
@@ -92,12 +99,20 @@ export async function beamSearch({ predict, textOf, bias, width, mostTokens }: S
     const tried = growing.flatMap(({ text, score }, parent) => {
       // On people's voices the model often ends at once. The voice detector has already said that there are words.
       if (!/[\p{L}\d]/u.test(text)) scores[parent]![END] = -Infinity;
-      return likelyTokens(scores[parent]!).map((next) => ({ ...next, parent, score: score + next.logProbability }));
+      return likelyTokens(scores[parent]!, MOST_TRIED).map((next) => ({
+        ...next,
+        parent,
+        score: score + next.logProbability,
+      }));
     });
-    const grown = tried
-      .sort(byScore)
-      .slice(0, TOKENS_TRIED * width)
-      .map(({ parent, token, logProbability }) => grow(parent, token, logProbability));
+    const grown: Reading[] = [];
+    let leading = complete[0]?.score ?? -Infinity;
+    for (const { parent, token, logProbability, score } of tried.sort(byScore).slice(0, MOST_TRIED)) {
+      // The bias is the dear part, and it hardly ever rises with another token.
+      if (score < leading - MARGIN) break;
+      grown.push(grow(parent, token, logProbability));
+      leading = Math.max(leading, grown.at(-1)!.score);
+    }
     const ranked = merge([...complete, ...grown]);
     complete = ranked.filter(isComplete);
     growing = ranked.filter((guess) => !isComplete(guess) && guess.score >= ranked[0]!.score - MARGIN).slice(0, width);

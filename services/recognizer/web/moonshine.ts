@@ -8,9 +8,14 @@ import type { Bias } from './vocabulary';
 const EMPTY_MEMORY = [0, 8, 1, 36];
 /** Twice the rate of ordinary speech. */
 const TOKENS_PER_SECOND = 10;
+const texts = new Map<number, string>();
+
 /** The model's last tokens are markers that have no text. */
-const textOf = (token: number): string =>
-  token < tokenizer.vocabById.length ? tokenizer.decode([token], false, false) : '';
+function textOf(token: number): string {
+  if (!texts.has(token))
+    texts.set(token, token < tokenizer.vocabById.length ? tokenizer.decode([token], false, false) : '');
+  return texts.get(token)!;
+}
 
 export interface Take {
   sound: Float32Array;
@@ -71,14 +76,15 @@ function startDecoding(
 }
 
 /** The mean of several takes' scores, in place of the first. */
-function average([sums, ...others]: Float32Array[][]): Float32Array[] {
-  others.forEach((rows, taken) =>
-    sums!.forEach((sum, row) => {
-      const scores = rows[row]!;
-      for (let token = 0; token < sum.length; token++) sum[token]! += (scores[token]! - sum[token]!) / (taken + 2);
-    }),
-  );
-  return sums!;
+function average([means, ...others]: Float32Array[][]): Float32Array[] {
+  for (const [taken, rows] of others.entries()) {
+    const share = 1 / (taken + 2);
+    for (const [row, scores] of rows.entries()) {
+      const mean = means![row]!;
+      for (let token = 0; token < mean.length; token++) mean[token]! += (scores[token]! - mean[token]!) * share;
+    }
+  }
+  return means!;
 }
 
 export async function loadMoonshine(encoderFile: Uint8Array, decoderFile: Uint8Array): Promise<Moonshine> {

@@ -14,8 +14,12 @@ const readMessages = (): Promise<unknown> =>
     tick.port2.postMessage(null);
   });
 
-const files = loadModelFiles(SPEECH_FILES, (progress) => postMessage(progress));
-const { transcribe, loaded } = startEngine(files, THREAD_SCRIPT, readMessages);
+// No variable holds the files, so that they are freed once the runtime has its own copy.
+const { transcribe, loaded } = startEngine(
+  loadModelFiles(SPEECH_FILES, (progress) => postMessage(progress)),
+  THREAD_SCRIPT,
+  readMessages,
+);
 // The page hears of it as an error event, and starts a new worker for the next capture.
 loaded.catch(reportError);
 
