@@ -7,11 +7,12 @@ import { readGroups } from '../lexicon/phrase-tree';
 import { LIMITS } from '../model/limits';
 import { summary } from './testing/summary';
 
-const check = (property) => fc.assert(property, { seed: 3, numRuns: 500 });
+const check = (property) => fc.assert(property, { seed: 3, numRuns: 500, endOnFailure: true });
 const pick = (list) => fc.constantFrom(...list.split('|'));
 const phrases = readGroups(ENTRIES).flatMap(({ phrases }) => phrases);
 const product = fc.nat(phrases.length - 1).map((at) => phrases[at]);
-const unknown = fc.stringMatching(/^zq[a-z]{3,6}k$/);
+// Unlike any product in sound, or speech would rightly be repaired.
+const unknown = fc.stringMatching(/^zq[a-z]{3,6}vk$/);
 const item = fc.tuple(
   pick('|||2 |a bag of |500 g |organic '),
   fc.oneof(product, product, unknown),

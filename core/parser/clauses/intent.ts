@@ -1,7 +1,7 @@
 import { lazy, remembered } from '../../lexicon/memo';
 import { isAmount, isName, isVerb, kindIn, type Phrase } from '../phrases/phrase';
-import type { Words } from '../tokens';
-import { INTENTS } from '../words/intents';
+import { INTENTS } from '../vocabulary/intents';
+import type { Words } from '../words';
 
 /**
  * `plain` is a list with no verb, and `have` a remark on what the house has. `cancel` takes back the item before it, and
@@ -10,31 +10,19 @@ import { INTENTS } from '../words/intents';
 export type Intent = (typeof INTENTS)[number][0] | 'plain' | 'withdrawn';
 
 const patterns = lazy(() =>
-  INTENTS.map(([intent, pattern]) => ({
-    intent,
-    pattern: new RegExp(`(?:^| )(?:${pattern.replaceAll(' … ', ' (?:.* )?')})(?: |$)`),
-  })),
+  INTENTS.map(([, each]) => new RegExp(`(?:^| )(?:${each.replaceAll(' … ', ' (?:.* )?')})(?: |$)`)),
 );
-const match = remembered(
-  (outline): Intent => patterns().find(({ pattern }) => pattern.test(outline))?.intent ?? 'plain',
-);
+const match = remembered((outline) => INTENTS[patterns().findIndex((each) => each.test(outline))]?.[0] ?? 'plain');
 const standsForItself = kindIn('small', 'subject', 'auxiliary', 'verb');
 
-function outlineOf(words: Words, { kind, from, to }: Phrase): string {
+function outlineOf(words: Words, { kind, from, to }: Phrase): string | [] {
   if (standsForItself(kind)) return words.text(from, to, ({ lower }) => lower);
   if (isVerb(kind) || kind === 'question' || kind === 'store') return kind.toUpperCase();
-  if (kind !== 'list') return isName(kind) ? 'X' : isAmount(kind) ? 'N' : '';
-  const noun = /^(?:cart|basket|trolley)$/.test(words.lower(to - 1)) ? 'CART' : 'LIST';
-  if (/^(?:off|out|from)$/.test(words.lower(from))) return words.lower(from) === 'from' ? 'from LIST' : 'off LIST';
-  return words.is(from).listPreposition ? `${words.lower(from)} ${noun}` : 'LIST';
+  if (kind !== 'list') return isName(kind) ? 'X' : isAmount(kind) ? 'N' : [];
+  const preposition = words.is(from).listPreposition || words.lower(from) === 'out' ? `${words.lower(from)} ` : '';
+  return preposition + (/^in .*(?:cart|basket|trolley)$/i.test(words.text(from, to)) ? 'CART' : 'LIST');
 }
 
 /** What the phrases of one clause ask for. */
-export function intentOf(words: Words, phrases: readonly Phrase[]): Intent {
-  return match(
-    phrases
-      .map((each) => outlineOf(words, each))
-      .filter(Boolean)
-      .join(' '),
-  );
-}
+export const intentOf = (words: Words, phrases: readonly Phrase[]): Intent =>
+  match(phrases.flatMap((each) => outlineOf(words, each)).join(' '));

@@ -1,20 +1,30 @@
-import { isName, isPadding, isSeparator, isVerb, kindIn, lastBut, opensClause, type Phrase } from '../phrases/phrase';
-import type { Words } from '../tokens';
+import {
+  hasName,
+  isPadding,
+  isPlace,
+  isSeparator,
+  isVerb,
+  kindIn,
+  lastBut,
+  lastOf,
+  opensClause,
+  type Phrase,
+} from '../phrases/phrase';
+import type { Words } from '../words';
+import type { Intent } from './intent';
 
-/** The phrases of one clause, and the store that was named before them. */
-export interface Stretch {
+export interface Clause {
   phrases: Phrase[];
+  intent: Intent;
+  /** The store that was named before it. */
   store: string;
 }
 
 const isFiller = kindIn('filler');
 const isGap = kindIn('filler', 'small', 'break');
-export const isPlace = kindIn('store', 'list');
-export const hasName = (phrases: readonly Phrase[]): boolean => phrases.some(({ kind }) => isName(kind));
-const hasVerb = (phrases: readonly Phrase[]): boolean => phrases.some(({ kind }) => isVerb(kind));
 
 /** Whether a store or list is named for the items after it: "at Costco we need eggs", unlike "eggs, from Costco". */
-function leads(words: Words, { phrases, store }: Stretch, place: Phrase, rest: readonly Phrase[]): boolean {
+function leads(words: Words, { phrases, store }: Clause, place: Phrase, rest: readonly Phrase[]): boolean {
   if (!hasName(rest)) return false;
   if (words.lower(place.to) === ':') return true;
   // "Get it from Costco" and "all from Costco" point back.
@@ -44,19 +54,19 @@ function startsClause(words: Words, phrases: readonly Phrase[], next: Phrase): b
     words.is((lastBut(phrases, isSeparator)?.to ?? 0) - 1).pronoun ||
     last.kind === 'list' ||
     (next.kind !== 'and' && isSeparator(lastBut(phrases, isPadding)?.kind));
-  return isComplete && (hasVerb(phrases) || last.kind === 'break' || next.kind === 'and');
+  return isComplete && (!!lastOf(phrases, isVerb) || last.kind === 'break' || next.kind === 'and');
 }
 
 /** Cuts a line where a new sentence, verb or leading store starts. Such a store holds until the next one. */
-export function splitClauses(words: Words, all: readonly Phrase[]): Stretch[] {
-  let current: Stretch = { phrases: [], store: '' };
-  const stretches = [current];
+export function splitClauses(words: Words, all: readonly Phrase[]): Clause[] {
+  let current: Clause = { phrases: [], intent: 'plain', store: '' };
+  const clauses = [current];
   all.forEach((next, at) => {
     const isLeading = isPlace(next.kind) && next.text !== '' && leads(words, current, next, all.slice(at + 1));
     if (isLeading ? hasName(current.phrases) : startsClause(words, current.phrases, next))
-      stretches.push((current = { phrases: [], store: current.store }));
+      clauses.push((current = { ...current, phrases: [] }));
     if (isLeading) current.store = next.text;
     current.phrases.push(isLeading ? { ...next, text: '' } : next);
   });
-  return stretches;
+  return clauses;
 }

@@ -1,7 +1,7 @@
 import { isBrand, type Entry } from '../../lexicon/phrase-tree';
 import { isFood } from '../../lexicon/weights';
-import type { Words } from '../tokens';
-import { bondOf, isAnimal, isCut, isEveryday, isHead } from '../tokens/kinship';
+import type { Words } from '../words';
+import { bondOf, heads, isEveryday } from '../words/kinds';
 
 /** One reading of a few words: as a product of the lexicon, or as words of another kind. */
 interface Term {
@@ -48,8 +48,7 @@ function termsAt(words: Words, from: number, limit: number): Term[] {
     terms.push(newTerm('glue', from, from + 1));
     return terms;
   }
-  const cue = words.cue(from);
-  const end = words.modifierEnd(from) ?? (cue?.value === 'name' ? cue.end : limit);
+  const end = words.modifierEnd(from) ?? limit;
   if (end < limit && !words.is(end - 1).plural) terms.push(newTerm('modifier', from, end));
   const describes = token.is.modifier || /^\d/.test(token.key);
   if (describes) terms.push(newTerm('modifier', from, from + 1));
@@ -72,10 +71,12 @@ function afterProduct(words: Words, left: Term, right: Term): number {
   const bond = bondOf(first, words.at(right.to - 1).key);
   if (bond === 'likely' && isOneWord(right)) return JOIN.likely;
   // An animal is followed by a cut.
-  if (!second) return isAnimal(first) ? JOIN.leaning : JOIN.open;
+  const isAnimal = isOneWord(left) && words.is(left.from).animal;
+  if (!second) return isAnimal ? JOIN.leaning : JOIN.open;
   const alike = first.iconKey === second.iconKey;
   if (isBrand(first)) return isBrand(second) ? JOIN.unlikely : alike ? JOIN.leaning : JOIN.doubtful;
-  if (alike && isAnimal(first) && isCut(second)) return JOIN.leaning;
+  const isCut = !isEveryday(second) && !isOneWord(right) && !words.some(right.from, right.to, ({ is }) => is.animal);
+  if (alike && isAnimal && isCut) return JOIN.leaning;
   if (bond && isOneWord(left) && words.is(left.from).neverOne) return JOIN.leaning;
   if (bond || (alike && isOneWord(right) && !isEveryday(first))) return JOIN.doubtful;
   // "Lime" for "limes" may be a flavour, but "milk" before "eggs" is an item.
@@ -88,7 +89,7 @@ function afterUnknown(words: Words, left: Term, right: Term): number {
   if (DESCRIBING_END.test(words.lower(left.from)) || right.kind === 'unknown') return JOIN.likely;
   // Qualities come first in a name, so one of them starts the next.
   if (next.is.quality) return JOIN.doubtful;
-  return isOneWord(right) && isHead(next.key) ? JOIN.likely : JOIN.open;
+  return isOneWord(right) && heads().has(next.key) ? JOIN.likely : JOIN.open;
 }
 
 /** The cost of `right` carrying on the same item as `left`. */
@@ -118,22 +119,20 @@ function boundaryCost(words: Words, left: Term, right: Term): number {
   return right.kind === 'form' && is.form ? cost + FORM_OPENS : cost;
 }
 
+/** Most names are a few modifiers and one product. */
+export function isOneProduct(words: Words, from: number, to: number): boolean {
+  if (from >= to) return false;
+  if (words.product(from, to)?.end === to) return true;
+  const { is } = words.at(from);
+  return isOneProduct(words, words.modifierEnd(from) ?? (is.modifier && !is.product ? from + 1 : to), to);
+}
+
 /**
  * Where each item starts in a run of words, by the cheapest reading of the whole run.
  * `doubt` is how much cheaper a reading with boundaries must be than the best without any.
  */
 export function itemStarts(words: Words, from: number, to: number, doubt: number): number[] {
-  if (to - from === 1) return [from];
-  // Most names are a few qualities and one product.
-  let head = from;
-  while (
-    head < to - 1 &&
-    words.is(head).describing &&
-    !words.at(head).products?.value &&
-    words.product(head, to)?.end !== to
-  )
-    head++;
-  if (words.product(head, to)?.end === to && !words.some(head + 1, to, ({ afterPause }) => afterPause)) return [from];
+  if (isOneProduct(words, from, to) && !words.some(from + 1, to, ({ afterPause }) => afterPause)) return [from];
 
   const endingAt: Term[][] = [];
   for (let at = from; at < to; at++) {

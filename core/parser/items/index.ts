@@ -1,157 +1,95 @@
-import type { Clause, Intent } from '../clauses';
-import { isAmount, isName, kindIn, type Phrase } from '../phrases/phrase';
-import type { Words } from '../tokens';
-import { onlyDescribes } from '../tokens/descriptions';
-import { narrows } from '../tokens/kinship';
-import { splitNames, writeName } from './names';
+import type { Clause } from '../clauses/split';
+import { readAmount } from '../phrases/amounts';
+import { isAmount, isName, type Phrase } from '../phrases/phrase';
+import type { Span, Word, Words } from '../words';
+import { isOneProduct } from './boundaries';
+import { isRemark, splitNames, writeName } from './names';
 
-/** An item as it was said, before repeats are merged and limits applied. */
-export interface Mention {
+/** An item as it was said, before repeats are merged and limits applied. Its span is that of its name's words. */
+export interface Mention extends Span, Pick<Clause, 'store' | 'intent'> {
   name: string;
   amounts: string[];
   more: boolean;
-  store: string;
-  intent: Intent;
+  /** Its store is its own, and not that of its clause. */
+  isPlaced: boolean;
   /** Where all that was said about it starts and ends in the line. */
   start: number;
   end: number;
 }
 
-interface OpenMention extends Mention {
-  /** The words of its name. */
-  from: number;
-  to: number;
-  /** Its store is its own, and not that of its clause. */
-  isPlaced: boolean;
+function newMention(words: Words, from: number, to: number, { store, intent }: Omit<Clause, 'phrases'>): Mention {
+  const [{ start }, { end }] = [words.at(from), words.at(to - 1)];
+  const name = writeName(words, from, to);
+  return { name, amounts: [], more: false, store, intent, start, end, from, to, isPlaced: false };
 }
 
-const isInRun = kindIn('name', 'title', 'amount', 'more');
+/** Whether an amount belongs to the name just before it, as in "flour 2 kg sugar 1 kg". */
+function trails(words: Words, phrases: readonly Phrase[], at: number, { amounts, end }: Mention): boolean {
+  const [{ from, to, text }, next] = [phrases[at]!, phrases[at + 1]?.kind];
+  if (end !== words.at(from - 1).end || words.lower(to) === 'of') return false;
+  if (!isName(next)) return !isAmount(next) || amounts.length === 0;
+  if (words.is(from).times || words.lower(from) === '(') return true;
+  if (text.endsWith('%')) return words.is(from - 1).takesPercent;
+  let last = at;
+  while (isName(phrases[last + 1]?.kind) || isAmount(phrases[last + 1]?.kind)) last++;
+  return amounts.length === 0 && isAmount(phrases[last]!.kind);
+}
 
 /** Reads clauses from left to right, and holds an amount until the item that it is about turns up. */
 class Collector {
-  readonly mentions: OpenMention[] = [];
+  readonly mentions: Mention[] = [];
+  private previous: Mention | undefined;
   private held: Phrase[] = [];
-  private revising: 'correction' | 'doubt' | undefined;
+  private revising: Phrase['kind'] | undefined;
   /** The phrases since the last name. */
   private gap: Phrase[] = [];
-  private clause!: Clause;
 
   constructor(private readonly words: Words) {}
 
   read(clause: Clause): void {
-    this.clause = clause;
-    if (clause.intent === 'cancel') this.mentions.pop();
+    if (clause.intent === 'cancel') this.previous = this.mentions.pop() && this.mentions.at(-1);
     clause.phrases.forEach((phrase, at) => {
-      this.take(phrase, at);
+      this.take(clause, phrase, at);
       if (isName(phrase.kind)) this.gap = [];
       else this.gap.push(phrase);
     });
-    this.settle();
+    this.settle(clause);
   }
 
-  private get previous(): OpenMention | undefined {
-    return this.mentions.length > 0 ? this.mentions[this.mentions.length - 1] : undefined;
-  }
-
-  private take(phrase: Phrase, at: number): void {
-    const { words, previous } = this;
-    switch (phrase.kind) {
-      case 'name':
-        return this.takeNames(phrase);
-      case 'title':
-        return this.add(phrase.from, phrase.to);
-      case 'tail':
-        this.settle();
-        return previous && this.extend(previous, phrase);
-      case 'amount':
-      case 'more':
-        this.held.push(phrase);
-        if (previous?.end === words.at(phrase.from - 1).end && this.trails(at, previous)) this.settle();
-        return;
-      case 'note':
-        this.held.push(phrase);
-        // "And if it's on sale get salmon" is about what follows.
-        if (words.detail(phrase.from)?.value !== 'condition' || this.gap.at(-1)?.kind !== 'and') this.settle();
-        return;
-      case 'store':
-      case 'list':
-        return this.takeStore(phrase);
-      case 'correction':
-      case 'doubt':
-        // In "milk and two no three lemons", it is the amount that is taken back.
-        if (this.held.length > 0 && !(previous && isAmount(this.gap[0]?.kind))) this.held = [];
-        else if (previous) {
-          this.settle();
-          if (this.revising !== 'correction') this.revising = phrase.kind;
-        }
-        return;
-      case 'and':
-      case 'break':
-        this.settle();
-        // After "sorry, also…" or a whole sentence that starts with "sorry", nothing is being taken back.
-        if (
-          phrase.kind === 'and' ||
-          (/^[.?]$/.test(words.lower(phrase.from)) && this.gap.at(-1)?.kind !== this.revising)
-        )
-          this.revising = undefined;
-    }
-  }
-
-  /** Whether an amount belongs to the name just before it, as in "flour 2 kg sugar 1 kg". */
-  private trails(at: number, previous: Mention): boolean | undefined {
-    const { words } = this;
-    const { phrases } = this.clause;
-    const { from, to, text } = phrases[at]!;
-    const next = phrases[at + 1]?.kind;
-    if (words.lower(to) === 'of') return false;
-    if (!isName(next)) return !isAmount(next) || previous.amounts.length === 0;
-    if (words.is(from).times || words.lower(from) === '(') return true;
-    if (text.endsWith('%')) return words.is(from - 1).takesPercent;
-    let last = at;
-    while (isInRun(phrases[last + 1]?.kind)) last++;
-    return previous.amounts.length === 0 && isAmount(phrases[last]!.kind);
-  }
-
-  /** Whether a name only says more about the item before it: "butter, unsalted", "eggs x12 large", "rice - basmati". */
-  private isRemark({ from, to }: Phrase, item: OpenMention): boolean {
-    const { words, gap } = this;
-    const startsAnother = ({ kind, from: first }: Phrase): unknown =>
-      kind === 'and' || kind === 'list' || words.lower(first) === ';' || (kind === 'small' && words.is(first).article);
-    if (gap.some(startsAnother)) return false;
-    const amount = gap.findIndex(({ kind }) => isAmount(kind));
-    if (onlyDescribes(words, from, to)) return amount <= 0 || !words.spoken;
-    if (words.spoken || this.revising) return false;
-    const marks = gap.map(({ kind, from: first }) => (kind === 'break' ? words.lower(first) : '')).join('');
-    // A line with several dashes is a list.
-    const isDashed = /^[-:]$/.test(marks) && words.lower(to) !== marks && words.lower(item.from - 1) !== marks;
-    // In "milk 2 zorblax" the number counts what follows.
-    const isCount = from === item.to + 1 && !words.hasProduct(from, to);
-    const isSized =
-      amount >= 0 &&
-      (words.source.style === 'entry'
-        ? !marks || !words.hasProduct(from, to)
-        : !marks && !isCount && !words.product(from));
-    return (isDashed || isSized) && narrows(words, item, from, to);
-  }
-
-  private takeNames(phrase: Phrase): void {
+  private take(clause: Clause, phrase: Phrase, at: number): void {
     const { words, previous, gap } = this;
-    const { from, to } = phrase;
+    const { kind, from, to } = phrase;
+    if (kind === 'name') return this.takeNames(clause, phrase);
+    if (kind === 'title') return this.add(clause, from, to);
+    if (isAmount(kind) || kind === 'note') this.held.push(phrase);
+    if (isAmount(kind) && !(previous && trails(words, clause.phrases, at, previous))) return;
+    // "And if it's on sale get salmon" is about what follows.
+    if (kind === 'note' && words.detail(from)?.value === 'condition' && gap.at(-1)?.kind === 'and') return;
+    const revises = kind === 'correction' || kind === 'doubt';
+    // In "milk and two no three lemons", it is the amount that is taken back.
+    if (revises && this.held.length > 0 && !(previous && isAmount(gap[0]?.kind))) return void (this.held = []);
+    if (revises || /amount|more|note|tail|store|list|and|break/.test(kind)) this.settle(clause);
+    if (!this.previous) return;
+    if (kind === 'tail') this.extend(this.previous, phrase);
+    if (kind === 'store' || kind === 'list') this.takeStore(clause, phrase, this.previous);
+    if (revises && this.revising !== 'correction') this.revising = kind;
+    // After "sorry, also…" or a whole sentence that starts with "sorry", nothing is being taken back.
+    const endsSentence = /^[.?]$/.test(words.lower(from)) && gap.at(-1)?.kind !== this.revising;
+    if (kind === 'and' || kind === 'store' || endsSentence) this.revising = undefined;
+  }
+
+  private takeNames(clause: Clause, phrase: Phrase): void {
+    const { words, previous, gap } = this;
     // "Red (or green) peppers" and "1 small (14 oz) can" go on after their bracket.
-    if (
-      previous &&
-      gap.length === 1 &&
-      words.lower(previous.to) === '(' &&
-      !words.hasProduct(previous.from, previous.to)
-    )
-      return this.extend(previous, phrase);
-    if (previous && this.isRemark(phrase, previous)) {
-      this.held.push({ ...phrase, text: words.text(from, to) });
-      return this.settle();
+    const goesOn = previous && gap.length === 1 && words.lower(previous.to) === '(';
+    if (goesOn && !words.hasProduct(previous.from, previous.to)) return this.extend(previous, phrase);
+    if (previous && isRemark(words, phrase, previous, gap)) {
+      this.held.push({ ...phrase, text: words.text(phrase.from, phrase.to) });
+      return this.settle(clause);
     }
-    splitNames(words, from, to).forEach((first, index, starts) => {
-      const end = starts[index + 1] ?? to;
-      this.add(index > 0 ? words.find(first, end - 1, ({ is }) => !is.glue) : first, end);
+    splitNames(words, phrase.from, phrase.to).forEach((first, index, starts) => {
+      const end = starts[index + 1] ?? phrase.to;
+      this.add(clause, index > 0 ? words.find(first, end - 1, ({ is }) => !is.glue) : first, end);
     });
   }
 
@@ -160,75 +98,71 @@ class Collector {
     mention.end = this.words.at(to - 1).end;
   }
 
-  private add(from: number, to: number): void {
+  private add(clause: Clause, from: number, to: number): void {
     const { words, previous, held, revising } = this;
-    const mention: OpenMention = {
-      name: writeName(words, from, to),
-      amounts: held.map(({ text }) => text),
-      more: held.some(({ kind }) => kind === 'more'),
-      store: this.clause.store,
-      intent: this.clause.intent,
-      start: words.at(held[0]?.from ?? from).start,
-      end: words.at(Math.max(to, held.at(-1)?.to ?? 0) - 1).end,
-      from,
-      to,
-      isPlaced: false,
-    };
+    const [mention, { intent }] = [newMention(words, from, to, clause), clause];
+    if (held[0]) mention.start = words.at(held[0].from).start;
     const isSame = previous && words.at(previous.to - 1).key === words.at(to - 1).key;
     // "Milk, sorry, we don't need eggs" corrects nothing.
-    const isAlike = mention.intent === 'plain' || mention.intent === 'add' || mention.intent === previous?.intent;
+    const isAlike = intent === 'plain' || intent === 'add' || intent === previous?.intent;
     if (previous && isAlike && (revising === 'correction' || (revising && isSame))) {
       this.mentions.pop();
       mention.store ||= previous.store;
-      if (mention.intent === 'plain') mention.intent = previous.intent;
-      if (isSame && held.length === 0) mention.amounts = previous.amounts;
-      mention.more ||= !!isSame && previous.more;
+      if (intent === 'plain') mention.intent = previous.intent;
+      if (isSame) [mention.amounts, mention.more] = [previous.amounts, previous.more];
     }
-    this.mentions.push(mention);
-    [this.held, this.revising] = [[], undefined];
+    this.mentions.push((this.previous = mention));
+    this.give(mention);
   }
 
   /** A store after an item is that item's. "Both from", "all from" and a list cover more. */
-  private takeStore({ kind, from, to, text }: Phrase): void {
-    this.settle();
-    const { words, previous, mentions } = this;
-    if (!previous) return;
-    const says = (test: (lower: string, isAll: unknown) => unknown): boolean =>
-      words.some(previous.to, from, ({ lower, is }) => test(lower, is.everything));
-    const inClause = mentions.filter((each) => each.from >= this.clause.phrases[0]!.from);
-    const coversAll = kind === 'list' || says((_, isAll) => isAll);
-    const covered = says((lower) => lower === 'both')
-      ? mentions.slice(-2)
-      : !coversAll
-        ? [previous]
-        : inClause.length > 0
-          ? inClause
-          : mentions;
-    for (const mention of text ? covered : inClause) {
+  private takeStore({ phrases }: Clause, { kind, from, to, text }: Phrase, previous: Mention): void {
+    const { words, mentions } = this;
+    const inClause = mentions.filter((each) => each.from >= phrases[0]!.from).length;
+    const coversAll = kind === 'list' || words.some(previous.to, from, ({ is }) => is.everything);
+    const count = words.some(previous.to, from, ({ lower }) => lower === 'both') ? 2 : coversAll ? inClause : 1;
+    // With none in its own clause, it covers those of the whole line.
+    for (const mention of mentions.slice(-count)) {
       if (text && (!mention.isPlaced || mention === previous)) mention.store = text;
       mention.isPlaced = true;
     }
-    if (text && !coversAll) previous.end = words.at(to - 1).end;
-    if (text) this.revising = undefined;
+    if (!coversAll) previous.end = words.at(to - 1).end;
   }
 
   /** Gives the amounts that no name followed to the item before them. */
-  private settle(): void {
-    const { previous, held, revising } = this;
+  private settle(clause: Clause): void {
+    const { previous, held, revising, gap } = this;
     if (!previous || held.length === 0) return;
     // "Two apples from Costco and three from Target" names the apples again.
-    const isAgain =
-      !revising &&
-      previous.amounts.length > 0 &&
-      previous.store &&
-      isAmount(held[0]!.kind) &&
-      this.gap.some(({ kind }) => kind === 'and' || kind === 'store');
-    if (isAgain) return this.add(previous.from, previous.to);
-    previous.amounts = [...(revising ? [] : previous.amounts), ...held.map(({ text }) => text)];
-    previous.more ||= held.some(({ kind }) => kind === 'more');
-    previous.end = this.words.at(held.at(-1)!.to - 1).end;
-    [this.held, this.revising] = [[], undefined];
+    const isAgain = !revising && previous.amounts.length > 0 && previous.store && isAmount(held[0]!.kind);
+    if (isAgain && gap.some(({ kind }) => kind === 'and' || kind === 'store'))
+      this.add(clause, previous.from, previous.to);
+    else this.give(previous);
   }
+
+  private give(mention: Mention): void {
+    if (this.revising && this.held.length > 0) mention.amounts = [];
+    for (const { kind, text, to } of this.held) {
+      mention.amounts.push(text);
+      mention.more ||= kind === 'more';
+      mention.end = Math.max(mention.end, this.words.at(to - 1).end);
+    }
+    this.held = [];
+    this.revising = undefined;
+  }
+}
+
+/** A short cut for the most common written line, an amount and a product, which leaves the stages nothing to decide. */
+export function readPlainLine(words: Words): Mention | undefined {
+  const amount = words.is(0).number ? readAmount(words, 0) : undefined;
+  const [from, to] = [amount ? words.skip(amount.to, 'of') : 0, words.length];
+  const isPlain = (word: Word): boolean => (word.is.content || word.lead === '-') && !word.is.number && !word.details;
+  if (words.spoken || amount?.kind === 'more' || words.find(from, to, (word) => !isPlain(word)) < to) return undefined;
+  if (!isOneProduct(words, from, to) || words.some(0, from, (_, at) => (words.product(at)?.end ?? 0) > from))
+    return undefined;
+  const mention = newMention(words, from, to, { store: '', intent: 'plain' });
+  if (amount) [mention.amounts, mention.start] = [[amount.text], words.at(0).start];
+  return mention;
 }
 
 /** The items of a line's clauses, each with the amounts, details and store that were said about it. */

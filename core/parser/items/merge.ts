@@ -5,7 +5,9 @@ import { remembered } from '../../lexicon/memo';
 import { addAmounts, bothAmounts } from '../../model/amounts';
 import { LIMITS } from '../../model/limits';
 import { storeKey } from '../../model/store-key';
-import type { Mention } from '.';
+import type { Mention as InLine } from '.';
+
+type Mention = Omit<InLine, 'from' | 'to' | 'isPlaced'>;
 
 export interface ParsedItem {
   name: string;

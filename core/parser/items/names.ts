@@ -1,71 +1,80 @@
 import { isBrand } from '../../lexicon/phrase-tree';
-import { isFood } from '../../lexicon/weights';
 import { isPlainList } from '../phrases/names';
-import type { Words } from '../tokens';
-import { onlyDescribes } from '../tokens/descriptions';
-import { bondOf, isEveryday, narrows } from '../tokens/kinship';
+import { isAmount, type Phrase } from '../phrases/phrase';
+import type { Span, Words } from '../words';
+import { bondOf, isEveryday, narrows, onlyDescribes } from '../words/kinds';
 import { itemStarts } from './boundaries';
 
-/** Of the pieces of a typed entry, this share must be plain products for it to be a list without commas. */
-const MOSTLY = 0.7;
-
-/** A name as a label prints it, with a maker first or flavours before its head: "chocolate peanut butter protein bars". */
-function isLabel(words: Words, starts: number[], to: number): boolean {
-  const from = starts[0]!;
-  if (isPlainList(words, from, to)) return false;
+/** A name as a label prints it: with a maker first, or with a capital on every word. */
+function isLabel(words: Words, from: number, to: number): unknown {
   const first = words.product(from, to)?.value;
   const hasMaker = first
-    ? isBrand(first) && first.category === words.lastProduct(starts.at(-1)!, to)?.category && to > from + 2
+    ? isBrand(first) && first.category === words.lastProduct(from, to)?.category
     : words.brandEnd(from, to);
-  const isTitled =
-    to > from + 2 &&
-    !words.some(from, to, ({ is, text }) => is.content && /^[a-z]/.test(text)) &&
-    /[a-z]/.test(words.text(from, to));
-  const isFlavour = (start: number, index: number): unknown => {
-    const end = starts[index + 1]!;
-    const product = words.lastProduct(start, end);
-    return !words.is(end - 1).plural && (!product || bondOf(product, words.at(to - 1).key) === 'likely');
-  };
-  return !!hasMaker || isTitled || starts.slice(0, -1).every(isFlavour);
+  const isTitled = !words.some(from, to, ({ is }) => is.content && !is.titled);
+  return (hasMaker || isTitled) && to > from + 2 && !isPlainList(words, from, to);
 }
 
-/** A typed entry is one item, whatever follows its product, unless it is plainly several. */
-function isOneEntry(words: Words, starts: number[], to: number, separated: boolean): boolean {
-  const products = starts
-    .map((from, index) => words.lastProduct(from, starts[index + 1] ?? to))
-    .map((entry) => (entry && !isBrand(entry) ? entry : undefined));
-  const [first, second] = products;
-  const [from, next] = starts as [number, number];
-  const last = words.at(to - 1);
-  if (starts.length > 2) {
-    const count = products.filter(Boolean).length;
-    // "Razor blades Gillette Fusion" and "coin battery CR2032" show it even alone.
-    const hasMaker = count === 1 && first && words.product(next)?.value.iconKey === first.iconKey;
-    return (separated || hasMaker || /\d/.test(last.key)) && count < MOSTLY * starts.length;
-  }
-  const isKind = narrows(words, { from, to: next }, next, to);
-  if (!separated && second && isEveryday(second))
-    return isKind && (next > from + 1 || !!last.is.neverOne || last.lower === 'vanilla');
-  if (isKind || (next === to - 1 && last.is.describing)) return true;
-  if (!first || !second) return separated;
-  // "Dog treats chicken".
-  return separated && first.category === 'pets' && isFood(second.category) && !last.is.plural;
+/** A typed entry is one item, whatever goes with its product, unless it is plainly several. */
+function isOneEntry(words: Words, pieces: Span[], separated: boolean): unknown {
+  const [first, last, leading] = [pieces[0]!, pieces.at(-1)!, pieces.slice(0, -1)];
+  const products = pieces.map(({ from, to }) => words.lastProduct(from, to));
+  const head = words.at(last.to - 1);
+  // "Chocolate peanut butter protein bars" and, on a line of its own, "honey garlic chicken wings".
+  const areFlavours = leading.every(({ to }, at) => {
+    const [is, product] = [words.is(to - 1), products[at]];
+    return (
+      !is.plural &&
+      (!product || bondOf(product, head.key) === 'likely' || (words.source.style === 'entry' && !is.staple))
+    );
+  });
+  if (areFlavours || isLabel(words, first.from, last.to)) return true;
+  // "Razor blades Gillette Fusion" and "coin battery CR2032" show it even alone.
+  const hasMaker = products.some(
+    (each) => each && isBrand(each) && each !== products[0] && each.iconKey === products[0]?.iconKey,
+  );
+  const strangers = products.filter((each) => !each || isBrand(each)).length;
+  if (strangers > 0.3 * pieces.length && (separated || hasMaker || /\d/.test(head.key))) return true;
+  // "Yogurt strawberry" is one, but alone in a line "soup chicken" is two.
+  const isSure = separated || !products[1] || !isEveryday(products[1]) || first.to > first.from + 1 || head.is.neverOne;
+  return pieces.length === 2 && isSure && (head.is.describing || narrows(words, first, last.from, last.to));
 }
 
 /** Where each item starts in a run of words. */
 export function splitNames(words: Words, from: number, to: number): number[] {
   if (to === from + 1) return [from];
-  const { spoken } = words;
   const separated = words.source.style === 'entry' || words.some(1, words.length - 1, ({ is }) => is.break);
   // Someone who uses commas means them, and someone who types means them more than a recognizer does.
-  const doubt = spoken ? (separated ? 3.5 : 0.5) : separated || words.is(0).number ? 4.5 : 2.5;
-  const found = itemStarts(words, from, to, doubt);
-  if (found.length === 1) return found;
+  const doubt = words.spoken ? (separated ? 3.5 : 0.5) : separated || words.is(0).number ? 4.5 : 2.5;
   // A size or a colour after its product is no item.
-  const starts = found.filter((start, index) => index === 0 || !onlyDescribes(words, start, found[index + 1] ?? to));
-  const isOne =
-    !spoken && starts.length > 1 && (isLabel(words, starts, to) || isOneEntry(words, starts, to, separated));
-  return isOne ? [from] : starts;
+  const starts = itemStarts(words, from, to, doubt).filter(
+    (start, at, all) => !at || !onlyDescribes(words, start, all[at + 1] ?? to),
+  );
+  if (words.spoken || starts.length === 1) return starts;
+  const pieces = starts.map((start, at) => ({ from: start, to: starts[at + 1] ?? to }));
+  return isOneEntry(words, pieces, separated) ? [from] : starts;
+}
+
+/** Whether a name only says more about the item before it: "butter, unsalted", "eggs x12 large", "rice - basmati". */
+export function isRemark(words: Words, { from, to }: Span, item: Span, gap: readonly Phrase[]): boolean {
+  const startsAnother = (each: Phrase): boolean =>
+    /and|list/.test(each.kind) ||
+    words.lower(each.from) === ';' ||
+    (each.kind === 'small' && words.is(each.from).article);
+  if (gap.some(startsAnother)) return false;
+  const amount = gap.findIndex(({ kind }) => isAmount(kind));
+  if (onlyDescribes(words, from, to)) return amount <= 0 || !words.spoken;
+  if (words.spoken || gap.some(({ kind }) => kind === 'correction')) return false;
+  const marks = gap.map((each) => (each.kind === 'break' ? words.lower(each.from) : '')).join('');
+  const [isEntry, hasProduct] = [words.source.style === 'entry', words.hasProduct(from, to)];
+  // A line with several dashes or commas is a list.
+  const isOnly = words.lower(to) !== marks && words.lower(item.from - 1) !== marks;
+  const isSetOff =
+    (/^[-:]$/.test(marks) && isOnly) || (isEntry && marks === ',' && amount < 0 && (isOnly || words.is(0).number));
+  // In "milk 2 zorblax" the number counts what follows.
+  const isSized =
+    amount >= 0 && (isEntry ? !marks || !hasProduct : !marks && !words.product(from) && from > item.to + 1);
+  return (isSetOff || isSized) && narrows(words, item, from, to);
 }
 
 /** A typed name keeps its case. A recognizer's capitals go, but not those of a brand, an abbreviation or an owner. */

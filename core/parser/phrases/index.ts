@@ -1,48 +1,71 @@
-import type { Words } from '../tokens';
-import { onlyDescribes } from '../tokens/descriptions';
-import { readAmount } from './amounts';
-import { readCue, readLink } from './cues';
-import { readDetail } from './details';
-import { readFixedName, readTitle, readWord, trimmedEnd } from './names';
-import { phrase, type Phrase } from './phrase';
-import { readRecipient, readRemark } from './remarks';
-import { readPlace } from './stores';
-import { readBracket, readVague, readVariant } from './variants';
+import { lazy } from '../../lexicon/memo';
+import type { Words } from '../words';
+import { pattern, wordTests } from '../words/pattern';
+import type { Spelling } from '../words/spelling';
+import { AMOUNT_RULE } from './amounts';
+import { DETAIL_RULES } from './details';
+import { JOINING_RULES, ownNameEnd, SMALL_WORD_RULES, TITLE_RULES, trimmedEnd } from './names';
+import { isName, lastOf, phrase, type Phrase } from './phrase';
+import { STEPS, type Rule } from './rule';
+import { LINK_RULES, PLACE_RULES, TALK_RULES } from './talk';
+import { readBracket, REMARK_RULE, VARIANT_RULES } from './variants';
 
-/** "Red and green peppers", "boneless, skinless thighs" and "folders red and blue" are one name each. */
-function joinsModifiers(words: Words, at: number, name: Phrase | undefined): boolean {
-  const { key } = words.at(at);
-  if (
-    (key !== 'and' && key !== ',') ||
-    name?.kind !== 'name' ||
-    !(words.is(at + 1).describing || words.modifierEnd(at + 1))
-  )
-    return false;
-  const closes =
-    key === 'and' && words.is(at - 1).describing && !words.is(at + 2).content && onlyDescribes(words, at + 1, at + 2);
-  return closes || onlyDescribes(words, name.from, at);
+/** At each word, the first rule that fits makes the phrase. */
+const RULES: Rule[] = [
+  ...JOINING_RULES,
+  ['(', readBracket],
+  ['#break', 'break'],
+  ...LINK_RULES,
+  ...PLACE_RULES,
+  ...VARIANT_RULES,
+  ...DETAIL_RULES,
+  REMARK_RULE,
+  ...TITLE_RULES,
+  AMOUNT_RULE,
+  ...TALK_RULES,
+  ...SMALL_WORD_RULES,
+];
+
+const rules = lazy(() =>
+  RULES.map(([source, kind, check], index) => ({
+    index,
+    kind,
+    check,
+    find: pattern(source, STEPS),
+    ...wordTests(source),
+  })),
+);
+type WordRules = { starting: ReturnType<typeof rules>; canFollow: boolean[] };
+const rulesByWord = new WeakMap<Spelling['is'], WordRules>();
+
+/** The few rules that can start at a word, and which can start after it. They are found once for each spelling. */
+function rulesOf(word: Spelling): WordRules {
+  let found = rulesByWord.get(word.is);
+  if (found) return found;
+  found = {
+    starting: rules().filter(({ starts }) => starts(word)),
+    canFollow: rules().map(({ follows }) => follows(word)),
+  };
+  rulesByWord.set(word.is, found);
+  return found;
 }
 
-/** The first reader that finds a phrase at `at` has it. */
 function readPhrase(words: Words, at: number, before: readonly Phrase[]): Phrase {
-  if (joinsModifiers(words, at, before[before.length - 1])) return phrase('name', at, at + 1);
-  if (words.is(at).break)
-    return (words.lower(at) === '(' && readBracket(words, at, before)) || phrase('break', at, at + 1);
-  return (
-    readFixedName(words, at, before) ??
-    readLink(words, at, before) ??
-    readPlace(words, at, before) ??
-    readVariant(words, at, before) ??
-    readDetail(words, at, before) ??
-    readRemark(words, at, before) ??
-    readVague(words, at, before) ??
-    readTitle(words, at, before) ??
-    // "One more thing" counts nothing.
-    ((words.cue(at)?.end ?? 0) > at + 1 ? undefined : readAmount(words, at)) ??
-    readCue(words, at, before) ??
-    readRecipient(words, at, before) ??
-    readWord(words, at, before)
-  );
+  const own = ownNameEnd(words, at);
+  if (own) return phrase('title', at, own);
+  const word = words.at(at);
+  const { canFollow } = rulesOf(words.at(at - 1));
+  for (const { index, find, kind, check } of rulesOf(word).starting) {
+    const found = canFollow[index] && find(words, at, before);
+    if (!found) continue;
+    const { to, part } = found;
+    const context = { from: at, to, part, words, before, item: lastOf(before, isName)! };
+    const result = typeof kind === 'function' ? kind(context) : !check || check(context);
+    if (result && typeof kind === 'function') return result as Phrase;
+    const text = typeof result === 'string' ? result : word.lower + words.text(at, to).slice(word.text.length);
+    if (result) return phrase(kind as Phrase['kind'], at, to, text);
+  }
+  return phrase('name', at, at + 1);
 }
 
 /** Groups the words of a line, from left to right, into names, amounts, stores, details and the talk around them. */
@@ -53,8 +76,8 @@ export function readPhrases(words: Words): Phrase[] {
     const next = at < words.length ? readPhrase(words, at, phrases) : undefined;
     if (name && next?.kind === 'name') name.to = next.to;
     else {
-      if (name) {
-        name.to = trimmedEnd(words, name, next);
+      if (name && next?.kind !== 'tail') {
+        name.to = trimmedEnd(words, name);
         if (name.to === name.from) phrases.pop();
         for (let small = name.to; small < at; small++) phrases.push(phrase('small', small, small + 1));
       }

@@ -1,5 +1,5 @@
-import type { Words } from '../tokens';
-import { NUMBER_WORDS, PARTS, SCALES } from '../words/numbers';
+import type { Words } from '../words';
+import { NUMBER_WORDS, PARTS, SCALES } from '../vocabulary/numbers';
 
 export interface Quantity {
   value: number;
@@ -8,7 +8,7 @@ export interface Quantity {
   end: number;
 }
 
-const DECIMAL = /^(?:0|[1-9]\d*)?(?:[.,]\d+)?$/;
+const DECIMAL = /^(?:0|[1-9]\d*)?(?:[.,]\d+)?\+?$/;
 const FRACTION = /^(\d+)[/⁄](\d+)$/;
 
 const plain = (value: number, end: number): Quantity => ({ value, text: String(value), end });
@@ -28,7 +28,7 @@ function readDigits(words: Words, at: number): Quantity | undefined {
   if (!text || !DECIMAL.test(text)) return readFraction(words, at);
   const part = readFraction(words, words.lower(at + 1) === 'and' ? at + 2 : at + 1);
   if (part) return { value: Number(text) + part.value, text: `${text} ${part.text}`, end: part.end };
-  return { value: Number(text), text: text[0] === '.' ? `0${text}` : text, end: at + 1 };
+  return { value: parseFloat(text), text: text[0] === '.' ? `0${text}` : text, end: at + 1 };
 }
 
 function readSpelled(words: Words, at: number): Quantity | undefined {
@@ -53,22 +53,19 @@ export function withPart(words: Words, whole: Quantity, at: number): Quantity | 
   return part && part !== 3 ? plain(whole.value + 1 / part, at + 3) : undefined;
 }
 
-/** "7 Up" and "half and half" count nothing. */
-const isNumberedProduct = (words: Words, at: number): boolean => (words.product(at)?.end ?? 0) > at + 1;
-
 function readOne(words: Words, at: number): Quantity | undefined {
   const first = words.is(at).article ? at + 1 : at;
-  if (!(words.is(first).number || SCALES.has(words.lower(first))) || isNumberedProduct(words, first)) return undefined;
+  if (!words.is(first).number && !SCALES.has(words.lower(first))) return undefined;
   const whole = readDigits(words, at) ?? readSpelled(words, at);
   const next = whole?.end ?? first;
   const word = words.lower(next);
-  const part = PARTS.get(word);
+  const part = words.is(next).number && PARTS.get(word);
   const top = whole?.value ?? 1;
   // Alone, "quarters" are a cut of chicken.
   if (part && top < part && (whole || !word.endsWith('s')))
     return { value: top / part, text: `${top}/${part}`, end: next + 1 };
   if (whole) return withPart(words, whole, next) ?? whole;
-  return word === 'couple' ? plain(2, next + 1) : undefined;
+  return word === 'couple' ? plain(2, words.skip(next + 1, 'of')) : undefined;
 }
 
 /** A number or a range of two, in digits or in words. */

@@ -1,130 +1,77 @@
-import type { Words } from '../tokens';
-import { onlyDescribes } from '../tokens/descriptions';
-import { narrows } from '../tokens/kinship';
-import { knownStore } from '../tokens/store-names';
+import { narrows, onlyDescribes } from '../words/kinds';
+import { Words } from '../words/sequence';
+import { knownStore } from '../words/store-names';
 import { quantityAt, readAmount } from './amounts';
-import { detailEnd, itemBefore } from './extent';
-import { lastName, phrase, type Phrase, type Reader } from './phrase';
+import { phrase, type Phrase } from './phrase';
+import type { Context, Rule } from './rule';
 import { readPlace } from './stores';
 
-const MOST_WORDS = 6;
-
-/** In "the bread one pound of ham", "one" starts an amount. */
-const endsVariant = (words: Words, at: number): boolean | undefined =>
-  words.is(at).variantEnd &&
-  !words.at(at + 1).unit &&
-  !/^(?:of|%|percent)$/.test(words.lower(at + 1)) &&
-  !words.is(at + 1).variantEnd;
-
-/** Some words with the quantity that opens them in digits. */
-function inDigits(words: Words, from: number, to: number): string {
-  const amount = words.is(from).number ? quantityAt(words.replace(to, words.length, ''), from) : undefined;
-  return `${amount?.text ?? ''} ${words.text(amount?.end ?? from, to)}`.trim();
-}
-
-/** "The 2% one", and what goes on to pick it out: "the one in the red bag". */
-function readTheOne(words: Words, at: number): Phrase | undefined {
-  const close = words.find(
-    at + 1,
-    at + MOST_WORDS,
-    ({ is, lower }, index) => is.break || lower === 'the' || endsVariant(words, index),
-  );
-  // "The salt and vinegar ones" is a variant, but not "the bread and one lemon".
-  const hasAnd = words.some(words.is(at - 1).break ? close - 1 : at, close, ({ key }) => key === 'and');
-  if (!endsVariant(words, close) || hasAnd) return undefined;
-  if (words.is(close).vagueNoun && !onlyDescribes(words, at + 1, Math.max(close, at + 2))) return undefined;
-  const isBare = close === at + 1;
-  const goesOn = isBare || (/^(?:in|with|that|as)$/.test(words.lower(close + 1)) && !words.cue(close + 1));
-  const to = goesOn ? detailEnd(words, close + 1) : close + 1;
-  if (isBare && to <= close + 2) return undefined;
-  const kind = inDigits(words, at + 1, /^(?:brand|size|stuff)$/.test(words.lower(close)) ? close + 1 : close);
-  return phrase('note', at, to, `${kind} ${words.text(close + 1, to)}`.trim());
+/** The part in braces, with the quantity that opens it in digits. */
+function inDigits({ words, part: { from, to } }: Context): string {
+  const amount = words.is(from).number && quantityAt(new Words(words.list.slice(0, to), words.source), from);
+  return amount ? `${amount.text} ${words.text(amount.end, to)}`.trim() : words.text(from, to);
 }
 
 /** "Pasta, the blue box" and "bread, the sourdough", unlike "the milk, the eggs". */
-function readTheKind(words: Words, at: number, before: readonly Phrase[]): Phrase | undefined {
-  const item = itemBefore(before.at(-1)?.kind === 'add' ? before.slice(0, -1) : before);
-  const to = words.find(
-    at + 1,
-    words.length,
-    ({ is }, index) => index > at + 1 && (!is.content || words.at(index - 1).unit?.kind === 'container'),
-  );
-  if (!item || words.is(at + 1).break || /^(?:is|are|was|were|needs?|wants?|has)$/.test(words.lower(to)))
-    return undefined;
-  const product = words.lastProduct(at + 1, to);
-  const isPack =
-    words.at(to - 1).unit &&
-    !product?.phrase.includes(' ') &&
-    (to > at + 2 || !words.is(at + 1).plural) &&
-    words.lower(to) !== 'of';
+function isKind({ words, part: { from, to }, item }: Context): boolean {
+  const product = words.lastProduct(from, to);
+  const isPack = words.is(to - 1).unit && !product?.phrase.includes(' ') && (to > from + 1 || !words.is(from).plural);
+  const isApart = words.is(from - 2).break && words.lower(item.from - 1) !== 'the' && !words.is(to).glue;
   const isAlike = product && product.iconKey === words.lastProduct(item.from, item.to)?.iconKey;
-  const isKind =
-    words.is(at - 1).break &&
-    words.lower(item.from - 1) !== 'the' &&
-    !words.is(to).glue &&
-    !words.is(at + 1).loose &&
-    (isAlike || narrows(words, item, at + 1, to));
-  return isPack || isKind || onlyDescribes(words, at + 1, to)
-    ? phrase('note', at, to, inDigits(words, at + 1, to))
-    : undefined;
+  return isPack || (isApart && (isAlike || narrows(words, item, from, to))) || onlyDescribes(words, from, to);
 }
 
-/** A phrase that says which kind of the item before it is meant. */
-export const readVariant: Reader = (words, at, before) => {
-  const { lower, is } = words.at(at);
-  if (lower === 'the') return lastName(before) && (readTheOne(words, at) ?? readTheKind(words, at, before));
-  // "Ripe ones" and "a big one".
-  const from = is.article ? at + 1 : at;
-  let close = from + 1;
-  while (words.is(close - 1).modifier && words.is(close).modifier && !words.product(close - 1)) close++;
-  const closes =
-    words.lower(close) === (is.article ? 'one' : 'ones') && (words.is(from).content || words.is(from).modifier);
-  const isVariant =
-    closes && endsVariant(words, close) && (!is.article || !words.is(close + 1).content) && lastName(before);
-  return isVariant ? phrase('note', at, close + 1, words.text(from, close)) : undefined;
-};
+/** In "the bread one pound of ham", "one" starts an amount. */
+const NO_AMOUNT = '!#unit|#variantEnd|of|%|percent';
+const KIND = '^break^and^determiner^variantEnd|#number|FLAVOUR';
+const THE_KIND = `AFTER_ANY_ITEM [the {${KIND} ${'^break^and^determiner^variantEnd? '.repeat(3)}`;
 
-/** "That thing for the sink", "something sweet" and "lunch stuff" are items. */
-export const readVague: Reader = (words, at, before) => {
-  const { is } = words.at(at);
-  if (!(is.vague || is.vagueNoun) || words.is(at - 1).announcing || words.cue(at)) return undefined;
-  const kind = is.vagueNoun && before.at(-1)?.kind === 'name' && words.is(at - 1).content ? 'tail' : 'title';
-  const next = words.at(at + 1);
-  // "Things to buy" and "stuff we need" are what the list is called.
-  if (is.vagueNoun && words.cue(at + 2)?.value === 'add' && words.lower(at + 2) !== 'put') return undefined;
-  const goesOn = next.is.describingLink || (is.vague && (next.is.content || next.is.modifier));
-  const opener =
-    /^(?:to|that|which)$/.test(next.lower) && !words.is(at + 2).break
-      ? at + 3
-      : next.is.describingLink
-        ? at + 2
-        : at + 1;
-  const to = goesOn && !readPlace(words, at + 1) ? detailEnd(words, opener) : at + 1;
-  if (words.lower(to) === ':') return undefined;
-  if (words.some(at + 1, to, (word) => word.is.content)) return phrase(kind, at, to);
-  return kind === 'tail' && next.lower !== 'of' ? phrase(kind, at, at + 1) : undefined;
-};
+/** Phrases that say which kind of the item before them is meant. */
+export const VARIANT_RULES: Rule[] = [
+  // "The usual brand", "the 2% one" and "the one in the red bag".
+  [`${THE_KIND} brand|size}] ${NO_AMOUNT}`, 'note', inDigits],
+  ['AFTER_ANY_ITEM [the {#describing+ stuff}]', 'note', inDigits],
+  [
+    `${THE_KIND}} #variantEnd !@cue in|with|that|as REST]`,
+    'note',
+    (f) => `${inDigits(f)} ${f.words.text(f.part.to + 1, f.to)}`,
+  ],
+  [`${THE_KIND}} #variantEnd] ${NO_AMOUNT}`, 'note', inDigits],
+  [`AFTER_ANY_ITEM [the #variantEnd ${NO_AMOUNT} {^break^and REST}]`, 'note', inDigits],
+  [
+    'AFTER_ITEM [get? the {#content|#modifier #content^container* #container?}] !of|#ofSubject',
+    'note',
+    (f) => isKind(f) && inDigits(f),
+  ],
+  // "Ripe ones" and "a big one".
+  ['AFTER_ANY_ITEM [{#modifier^product+ #modifier} ones]', 'note', inDigits],
+  ['AFTER_ANY_ITEM [{#content|#modifier} ones]', 'note', inDigits],
+  ['AFTER_ANY_ITEM [#article {#modifier* #content|#modifier} one] !of ^content', 'note', inDigits],
+];
+
+/** How a recipe goes on about an ingredient: "peeled and diced", "thinly sliced", "seeds removed". */
+function isRemark({ words, from, to, item }: Context): boolean {
+  const isDone = (at: number): boolean =>
+    (words.is(at).prepared || /[^e]ed$|ly$/.test(words.lower(at))) && !words.product(at);
+  const isSentence = words.some(from, to, ({ is }) => is.grammar && !is.and);
+  const isAbout = isDone(from)
+    ? isSentence || !words.lastProduct(from, to)
+    : isSentence && words.lower(from - 1) !== ',';
+  return (isAbout || isDone(to - 1)) && !readAmount(words, from) && !onlyDescribes(words, item.from, item.to);
+}
+
+/** In a pasted list a line is one entry, so talk after its comma or dash is about it. */
+export const REMARK_RULE: Rule = ['-|,|:|. ENTRY AFTER_ANY_ITEM [_+]', 'note', isRemark];
 
 /** A bracket stays in the name before it, with its commas, unless it gives a store or starts with an amount. */
-export const readBracket: Reader = (words, at, before) => {
+export function readBracket({ words, from, item }: Context): Phrase | undefined {
   let depth = 0;
-  const close = words.find(
-    at,
-    words.length,
-    ({ lower }) => (depth += Number(lower === '(') - Number(lower === ')')) === 0,
-  );
-  if (close === words.length || close === at + 1) return undefined;
-  const store = knownStore(words, at + 1);
-  if (store?.end === close) return phrase('store', at, close + 1, store.value);
-  const place = readPlace(words, at + 1);
-  if (place?.kind === 'store' && place.to === close) return phrase('store', at, close + 1, place.text);
-  const amount = readAmount(words, at + 1);
-  if (!amount) return phrase(lastName(before) ? 'tail' : 'note', at, close + 1, words.text(at + 1, close));
-  const rest = words.text(words.is(amount.to).break ? amount.to + 1 : amount.to, close);
-  return phrase(
-    amount.kind,
-    at,
-    close + 1,
-    rest ? `${amount.text}${words.is(amount.to).break ? ',' : ''} ${rest}` : amount.text,
-  );
-};
+  const close = words.find(from, words.length, ({ lower }) => (depth += +(lower === '(') - +(lower === ')')) === 0);
+  if (close === words.length || close === from + 1 || (!item && close === words.length - 1)) return undefined;
+  const [store, place, amount] = [knownStore(words, from + 1), readPlace(words, from + 1), readAmount(words, from + 1)];
+  if (store?.end === close) return phrase('store', from, close + 1, store.value);
+  if (place?.kind === 'store' && place.to === close) return phrase('store', from, close + 1, place.text);
+  if (!amount) return phrase(item ? 'tail' : 'note', from, close + 1, words.text(from + 1, close));
+  const rest = amount.to < close ? words.at(amount.to).lead + words.text(amount.to, close) : '';
+  return phrase(amount.kind, from, close + 1, amount.text + rest);
+}

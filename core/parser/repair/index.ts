@@ -1,57 +1,50 @@
-import { detailEnd } from '../phrases/extent';
+import { detailEnd } from '../phrases/rule';
 import { readPlace } from '../phrases/stores';
-import type { Words } from '../tokens';
-import { repairBrokenName } from './broken-names';
-import type { Rule } from './rule';
-import { repairAmount, repairOpening, repairSoundAlike } from './sound-alikes';
-import { repairStoreName } from './store-names';
-import { repairStrangeWords } from './strange-words';
+import type { Words } from '../words';
+import { pattern } from '../words/pattern';
+import { repairProduct, repairSpelling } from './products';
+import { repairSmallWord } from './small-words';
+import type { Repair } from './sounds';
+import { repairStore } from './stores';
+
+const SENSIBLE = [
+  '[#content] #ofSubject|some',
+  'the [_] #variantEnd',
+  'i|we|you [#content]',
+  '[#unit] of',
+  '#specific^grammar',
+].map((each) => pattern(each));
 
 /** Where words end that make sense as they stand: a store, a person, a reason, a verb after its subject. */
-function senseEnd(words: Words, at: number): number | undefined {
-  const { is, lower } = words.at(at);
-  if (is.content) {
-    const isPerson = lower.endsWith("'s")
-      ? words.product(at + 1)
-      : /^(?:needs|wants|likes|asked|said|says|is|has|got|bought|some)$/.test(words.lower(at + 1));
-    return isPerson ? at + 1 : undefined;
-  }
+function senseEnd(words: Words, at: number): number {
   const [detail, cue] = [words.detail(at), words.cue(at)];
-  const isDetail = detail && (detail.value !== 'aside' || (lower === 'for' && words.is(at - 1).content));
-  return (
-    readPlace(words, at)?.to ??
-    (isDetail
-      ? detailEnd(words, detail.end)
-      : cue?.value === 'subject' && cue.end === at + 1 && words.is(at + 1).content
-        ? at + 2
-        : undefined)
-  );
+  if (detail && (detail.value === 'purpose' ? words.is(at - 1).content : detail.value !== 'link'))
+    return detailEnd(words, detail.end);
+  const isOwner = words.lower(at).endsWith("'s") && !words.is(at).product && words.product(at + 1);
+  if (isOwner || SENSIBLE.some((fits) => fits(words, at))) return at + 1;
+  return readPlace(words, at)?.to ?? (cue && (cue.end > at + 1 || !words.is(at).and) ? cue.end : 0);
 }
 
-/** Tries a rule at each word from left to right, but for those that `skip` passes over. */
-function apply(heard: Words, rule: Rule, skip?: typeof senseEnd): Words {
-  let words = heard;
-  for (let at = 0; at < words.length;) {
-    const kept = words.is(at).break ? at + 1 : (words.knownEnd(at) ?? skip?.(words, at));
-    const repair = kept ? undefined : rule(words, at);
-    if (repair) words = words.replace(repair.from, repair.to, repair.phrase);
-    const next = repair
-      ? repair.from + repair.phrase.split(' ').length
-      : skip && Math.max(words.product(at)?.end ?? 0, words.cue(at)?.end ?? 0);
-    at = kept ?? Math.max(at + 1, next ?? 0);
-  }
-  return words;
+/** Makes the best of the repairs that a rule offers, but none to the words that `keptEnd` covers. */
+function apply(words: Words, rule: (words: Words, at: number) => Repair[], keptEnd?: typeof senseEnd): Words {
+  const isTaken = words.list.map(() => false);
+  const repairs: Repair[] = [];
+  words.list.forEach(({ is }, at) => {
+    const end = words.knownEnd(at) ?? keptEnd?.(words, at);
+    if (end) isTaken.fill(true, at, end);
+    if (!is.break && !isTaken[at]) repairs.push(...rule(words, at));
+  });
+  return repairs
+    .sort((a, b) => b.gain - a.gain)
+    .filter(({ from, to }) => !isTaken.slice(from, to).includes(true) && isTaken.fill(true, from, to))
+    .sort((a, b) => b.from - a.from)
+    .reduce((repaired, { from, to, phrase }) => repaired.replace(from, to, phrase), words);
 }
 
 /** Puts right what a recognizer misheard. The household's own names are left as they are. */
 export function repairSpeech(heard: Words): Words {
-  const placed = apply(
-    heard,
-    (words, at) => repairOpening(words, at) ?? repairStoreName(words, at) ?? repairBrokenName(words, at),
-  );
-  const named = apply(placed, repairSoundAlike, senseEnd);
-  // An amount shows by the product after it, and a strange word by the amount before it.
-  const counted = apply(named, repairAmount);
-  const sensible = apply(counted, repairStrangeWords, senseEnd);
-  return sensible === counted ? counted : apply(sensible, repairAmount);
+  const placed = apply(apply(heard, repairSmallWord), repairStore);
+  const named = apply(apply(placed, repairSpelling), repairProduct, senseEnd);
+  // A number shows by the product after it.
+  return named === placed ? placed : apply(named, repairSmallWord);
 }

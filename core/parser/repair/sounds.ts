@@ -1,146 +1,80 @@
 import { lazy, remembered } from '../../lexicon/memo';
-import { pairsOf } from '../words/format';
-import { RESPELLINGS } from '../words/heard';
+import { pairsOf } from '../vocabulary/format';
+import { RESPELLINGS } from '../vocabulary/heard';
+import { DROPS, FAMILIES, SPELLINGS, SWAPS } from '../vocabulary/sounds';
+import type { Span, Words } from '../words';
 
-/** English spelling to rough sounds, applied in order. Capitals are sounds that have no letter of their own. */
-const SPELLINGS: [RegExp, string][] = [
-  [/[^a-z \n]/g, ''],
-  [/\b[kg](?=n)|\bw(?=r)|\Bgh\b|gh(?=t)/g, ''],
-  [/wh/g, 'w'],
-  [/ph/g, 'f'],
-  [/t?ch/g, 'C'],
-  [/sh/g, 'S'],
-  [/th/g, 'T'],
-  [/dg|g(?=e\b)/g, 'j'],
-  [/c(?=[eiy])|z/g, 's'],
-  [/qu/g, 'kw'],
-  [/ck|c|q/g, 'k'],
-  [/x/g, 'ks'],
-  [/([^aeiouy \n])le(s?)\b/g, '$1el$2'],
-  [/([aeiouy][^aeiouy \n]+)e\b|([aeiouy][^aeiouyCSsj \n]+)e(?=s\b)/g, '$1$2'],
-  [/ee|ea|ie|ey\b|y\b/g, 'i'],
-  [/oo|ou|ow|ew|ue/g, 'u'],
-  [/ai|ay|ei/g, 'a'],
-  [/oa|oe|au|aw/g, 'o'],
-  [/[iu]r/g, 'er'],
-];
+/** Some words were `phrase` when they were said. Of two repairs that overlap, the one with more `gain` is made. */
+export type Repair = Span & { phrase: string; gain: number };
 
+const { abs, min } = Math;
+const MOST_LOST_SOUNDS = 2;
 const respellings = lazy(() => pairsOf(RESPELLINGS));
 
 function pronounce(text: string): string {
-  const spelled = text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[a-z]+/g, (word) => respellings().get(word) ?? word);
-  return SPELLINGS.reduce((sound, [spelling, as]) => sound.replace(spelling, as), spelled);
+  const spelled = text.toLowerCase().replace(/[a-z]+/g, (word) => respellings().get(word) ?? word);
+  return SPELLINGS.reduce((sound, [spelling, as]) => sound.replace(spelling, as), spelled.normalize('NFD'));
 }
 
 const runTogether = (sound: string): string => sound.replace(/ /g, '').replace(/(.)\1+/g, '$1');
-const wordSound = remembered(pronounce);
+export const wordSound = remembered(pronounce);
+export const soundOf = (words: Words, from: number, to: number): string =>
+  runTogether(words.list.slice(from, to).reduce((sound, { lower }) => sound + wordSound(lower), ''));
 
-export const soundOf = (words: readonly string[]): string => runTogether(words.map(wordSound).join(''));
-
-/** Sounds in one group are easily taken for each other. The first are the vowels, which count least. */
-const GROUPS = ['aeiouywh', 'pb', 'td', 'kg', 'fvT', 'sSCj', 'mn', 'lr'];
-const VOWELS = 1;
-const GROUP = new Uint8Array(128);
-GROUPS.forEach((group, at) => group.split('').forEach((sound) => (GROUP[sound.charCodeAt(0)] = at + 1)));
-
-const GROUP_SWAP = 0.4;
-const VOWEL_DROP = 0.6;
-
-const dropCost = (code: number): number => (GROUP[code] === VOWELS ? VOWEL_DROP : 1);
+/** Costs by the codes of two sounds, where 0 is silence. */
+const costs = lazy(() => {
+  const table = new Float64Array(128 * 128).fill(1);
+  const set = (a: string, b: string, cost: number): number => (table[a.charCodeAt(0) * 128 + b.charCodeAt(0)] = cost);
+  for (const [sounds, cost] of DROPS) for (const a of sounds) set('\0', a, cost);
+  for (const [groups, cost] of SWAPS)
+    for (const group of groups.split(' ')) for (const a of group) for (const b of group) set(a, b, a === b ? 0 : cost);
+  return table;
+});
 const row = new Float64Array(64);
 
-/** An edit distance, or Infinity once it is past `budget`. */
-function soundDistance(a: string, b: string, budget: number): number {
+/** An edit distance, or `limit` once it is past that. */
+function editsBetween(a: string, b: string, limit: number, cost: Float64Array): number {
   row[0] = 0;
-  for (let j = 0; j < b.length; j++) row[j + 1] = row[j]! + dropCost(b.charCodeAt(j));
+  for (let j = 0; j < b.length; j++) row[j + 1] = row[j]! + cost[b.charCodeAt(j)]!;
   for (let i = 0; i < a.length; i++) {
     const x = a.charCodeAt(i);
-    const drop = dropCost(x);
     let diagonal: number = row[0]!;
-    let least = (row[0] = diagonal + drop);
+    let least = (row[0] = diagonal + cost[x]!);
     for (let j = 0; j < b.length; j++) {
       const y = b.charCodeAt(j);
-      const swap = x === y ? 0 : GROUP[x] === GROUP[y] ? GROUP_SWAP : 1;
-      const cost = Math.min(diagonal + swap, row[j + 1]! + drop, row[j]! + dropCost(y));
+      const edits = min(diagonal + cost[x * 128 + y]!, row[j + 1]! + cost[x]!, row[j]! + cost[y]!);
       diagonal = row[j + 1]!;
-      least = Math.min(least, (row[j + 1] = cost));
+      least = min(least, (row[j + 1] = edits));
     }
-    if (least > budget) return Infinity;
+    if (least > limit) return limit;
   }
-  return row[b.length]!;
-}
-
-/** Three bits for each group of consonants, set for its first, second and third sound. */
-function consonantsOf(sound: string): number {
-  let bits = 0;
-  for (let at = 0; at < sound.length; at++) {
-    const group = GROUP[sound.charCodeAt(at)]!;
-    if (group <= VOWELS) continue;
-    const shift = 3 * (group - 2);
-    bits |= ((((bits >> shift) << 1) | 1) & 7) << shift;
-  }
-  return bits;
-}
-
-/** The groups of a sound's first and last consonants, as a bit in each of two bytes. */
-function endsOf(sound: string): number {
-  let [first, last] = [0, 0];
-  for (let at = 0; at < sound.length; at++) {
-    const group = GROUP[sound.charCodeAt(at)]!;
-    if (group <= VOWELS) continue;
-    last = 1 << (group - VOWELS);
-    first ||= last;
-  }
-  return (first << 8) | last;
-}
-
-function countBits(bits: number): number {
-  let count = 0;
-  for (let rest = bits; rest; rest &= rest - 1) count++;
-  return count;
+  return row[b.length] ?? limit;
 }
 
 /** A phrase that a mishearing can be repaired to. */
-export interface Voiced {
-  phrase: string;
-  sound: string;
-  consonants: number;
-  ends: number;
-}
+type Voiced = { phrase: string; sound: string; families: number };
+
+/** A bit for each family of consonants that a sound has. */
+const familiesOf = (sound: string): number =>
+  FAMILIES.reduce((bits, family, at) => (family.test(sound) ? bits | (1 << at) : bits), 0);
+const hasTwoBits = (bits: number): boolean => (bits & (bits - 1)) !== 0;
 
 export function voice(phrases: readonly string[]): Voiced[] {
   // One pass over them all is far quicker than one each.
   const sounds = runTogether(pronounce(phrases.map((phrase) => phrase.replace(/\s/g, ' ')).join('\n'))).split('\n');
-  return sounds
-    .map((sound, at) => ({ phrase: phrases[at]!, sound, consonants: consonantsOf(sound), ends: endsOf(sound) }))
-    .filter(({ sound }) => sound.length < row.length);
+  return sounds.map((sound, at) => ({ phrase: phrases[at]!, sound, families: familiesOf(sound) }));
 }
 
-export interface Likeness extends Voiced {
-  /** Edits for each sound of the longer phrase. */
-  distance: number;
-}
-
-export function closestSound(sound: string, candidates: readonly Voiced[], limit: number): Likeness | undefined {
-  let best: Likeness | undefined;
-  if (!sound) return best;
-  const consonants = consonantsOf(sound);
-  const ends = endsOf(sound);
-  for (let at = 0; at < candidates.length; at++) {
-    const other = candidates[at]!;
-    // A recognizer seldom gets both ends wrong.
-    if (!(ends & other.ends)) continue;
-    const length = Math.max(sound.length, other.sound.length);
-    const budget = (best?.distance ?? limit) * length;
-    if (Math.abs(sound.length - other.sound.length) * VOWEL_DROP > budget) continue;
-    // A consonant that only one side has takes a whole edit, which rules out most pairs at once.
-    if (countBits(consonants & ~other.consonants) > budget || countBits(other.consonants & ~consonants) > budget)
-      continue;
-    const distance = soundDistance(sound, other.sound, budget) / length;
-    if (best ? distance < best.distance : distance <= limit) best = { ...other, distance };
+/** The phrase that takes the fewest edits, if that is fewer than `limit`. */
+export function closest(sound: string, phrases: readonly Voiced[], limit: number): { phrase?: string; edits: number } {
+  const best = { phrase: undefined as string | undefined, edits: limit };
+  const [cost, families] = [costs(), familiesOf(sound)];
+  for (const other of phrases) {
+    // These two tests rule out most phrases at once.
+    if (abs(sound.length - other.sound.length) > MOST_LOST_SOUNDS) continue;
+    if (hasTwoBits(families & ~other.families) || hasTwoBits(other.families & ~families)) continue;
+    const edits = editsBetween(sound, other.sound, best.edits, cost);
+    if (edits < best.edits) [best.phrase, best.edits] = [other.phrase, edits];
   }
   return best;
 }

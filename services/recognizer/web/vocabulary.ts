@@ -1,10 +1,10 @@
 import { ENTRIES } from '../../../core/lexicon/entries';
 import { wordKey } from '../../../core/lexicon/keys';
 import { readGroups } from '../../../core/lexicon/phrase-tree';
-import { entries, singleWords } from '../../../core/parser/words/format';
-import { EVERYDAY } from '../../../core/parser/words/heard';
-import { QUALITIES, SORTS } from '../../../core/parser/words/modifiers';
-import { CHAINS, KINDS_OF_SHOP, SHOP_WORDS } from '../../../core/parser/words/stores';
+import { entries, singleWords } from '../../../core/parser/vocabulary/format';
+import { EVERYDAY } from '../../../core/parser/vocabulary/heard';
+import { QUALITIES, SORTS } from '../../../core/parser/vocabulary/modifiers';
+import { CHAINS, KINDS_OF_SHOP, SHOP_WORDS } from '../../../core/parser/vocabulary/stores';
 
 /** What people say around the products. */
 const TALK = entries(`

@@ -2,7 +2,7 @@ import { entries } from './format';
 
 /** A line is `how it is shown: other spellings`. `one/many` is for a unit that has a plural. */
 const MEASURES = `
-lb: lbs pound pounds
+lb: lbs pound pounds #
 oz: ozs ounce ounces
 g: gr gm gms gram grams gramme grammes
 kg: kgs kilo kilos kilogram kilograms

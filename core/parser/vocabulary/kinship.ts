@@ -28,7 +28,7 @@ export const ANIMALS = 'beef pork lamb veal mutton venison goat rabbit chicken t
 /** Nobody buys one of these, so the singular is a flavour: "blueberry bagels". */
 export const NEVER_ONE = `
 strawberry blueberry raspberry blackberry cranberry berry cherry grape raisin date almond hazelnut walnut pecan peanut
-cashew pistachio nut olive bean pea lentil chickpea oat noodle herb chive vegetable veggie`;
+cashew pistachio nut olive bean pea lentil chickpea oat noodle herb chive vegetable veggie vanilla`;
 
 /** What kind of thing a product is, by its picture. */
 export const KINDS = {
@@ -137,4 +137,4 @@ cheese and tomato, cheese and bacon, oats and honey, maple and pecan, rum and ra
 
 export const FLAVOURED_HEADS = `
 sandwich crisps soup pie quiche ravioli tortellini dip sauce stuffing seasoning burrito toastie squash tea
-pizza sausages chips pasty wrap granola formula`;
+pizza sausages chips pasty wrap granola formula mix bar`;

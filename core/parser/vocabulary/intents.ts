@@ -22,7 +22,7 @@ export const INTENTS = [
     'other',
     '(read|show|open|close|share|send|sort|print|email|text|call|play|set|turn|move|change|display|view|reset)',
   ],
-  ['other', '(make|create|start|check|find|hear|see|review) (a |new |me )*LIST$'],
+  ['other', '(make|create|start|check|find|hear|see|review) (a |new |me )*LIST$|check LIST for X'],
   ['other', `${NOT} (REMOVE|BOUGHT|take|tick|cross|check) … (X|LIST)`],
   ['cancel', 'CANCEL$|CANCEL (off|from) LIST|^(no )?RETRACT$'],
   ['add', '(i|we|to) RETRACT'],
@@ -34,7 +34,7 @@ export const INTENTS = [
   ['got', '(tick|check|cross|mark) … (off|out|done|complete)|^tick'],
   [
     'unwanted',
-    'REMOVE|REPLACE|CANCEL|off LIST|(take|knock|leave|scratch|strike|cut|ADD) … (X|it|them|that|those) (off|out)$',
+    'REMOVE|REPLACE|CANCEL|(off|out) LIST|(take|knock|leave|scratch|strike|cut|ADD) … (X|it|them|that|those) (off|out)$',
   ],
   [
     'unwanted',

@@ -64,7 +64,8 @@ bring (home|back|), remember, remind, reminded, reminder, (set|make|create|add) 
 tack on, (throw|toss|chuck|pencil) in, (asked|asking|asks) for, requested, in need of, by (adding|putting),
 feel like (having|), (an|a new|new|) entry for, (a|) new entry, one more item, extra item, something called, note to self,
 craving, (i|we) fancy, (top|load) up on, make room for, (go|goes|belongs|belong) (on|onto), (needs|need) (replacing|refilling|buying|replaced),
-(don't|do not|can't|mustn't|must not|not to|never|let's not|better not) (let me|let us|) forget (about|), forgot, forgotten, forgetting`,
+(don't|do not|can't|mustn't|must not|not to|never|let's not|better not) (let me|let us|) forget (about|), forgot, forgotten, forgetting,
+(i need|i want|i have|we need|i'd like|) to make (sure|a note|an order), (an|the|a new) item (called|named)`,
   /** The house lacks it, which asks for it too. */
   short: `
 (all|fresh|) out of, outta, (low|short|light) on, short of, (run|ran|running|runs) (out|low|short) (of|on|), getting low (on|), all out,
@@ -81,7 +82,7 @@ get rid of, (take|knock|scratch|strike|leave) off, (take|scratch|strike|leave|cu
   /** The same, but said of something in this very list, so "never mind the milk" can mean the oat milk. */
   retract: 'never mind, nevermind, nvm, forget (about|)',
   /** "Swap the milk for oat milk". */
-  replace: 'replace, swap (out|), exchange, switch out',
+  replace: 'replace, swap (out|), exchange, switch out, (change|switch) the',
   bought: `
 bought, purchased, grabbed, picked (it|them|that|those|some|) up, (tick|check|cross|mark|ticked|checked|crossed|marked) off, cross out,
 (is|are|as|it's|they're) (already|all|both|) (done|complete|completed|sorted|taken care of|ticked|checked), as got, done with, took care of`,
@@ -133,10 +134,16 @@ to (go|have|serve|eat) with`,
   /** The same, unless it names another product: "milk, don't buy the 2% one". */
   refusal: `(i|we|) (don't|do not|never) (buy|get|grab|want|pick|pick up|bring|order|like), make sure (it's|they're) not`,
   condition: `if, only if, unless, whichever, as long as, provided, depending on, when (it's|they're) on`,
+  purpose: 'for',
   /** After a comma, they go on about the item before: "tuna, in water". */
-  aside: `for, with, in, or, preferably, ideally, such as, e.g., eg, i.e., especially, specifically, any, whatever, enough for,
+  link: 'with, w, in, or',
+  choice: 'any, whatever',
+  /** They go on about the item before, with or without a comma. */
+  aside: `preferably, ideally, such as, e.g., eg, i.e., especially, specifically, enough for,
 plus (more|extra), at room, to (serve|garnish|finish|decorate), (make sure|check) (it's|they're|it is|they are), (it|they|) (must|has to|have to) be`,
+  /** What it is for. In speech that is a reason, and in writing a part of the name. */
+  use: `to (put|go on|go in|clean|fix|hang|wrap|kill|wash|take|bring|give|use|feed|fill|top|mix|patch|seal|paint|mail|send),
+to (unclog|polish|repair|treat|keep|store|pack|light|marinate|season|fry|roast|grill|dip|spread|snack on|share|try)`,
   /** They go on with the name before them: "the cereal that Max likes". */
-  relative: `that, which, to (put|go on|go in|clean|fix|hang|wrap|kill|wash|fit|match|take|bring|give),
-(i|we|you|he|she|they) (like|likes|love|loves|liked|usually|always|normally), (i|we|you) (got|bought|had|tried) (last|before)`,
+  relative: `to (fit|match), (i|we|you|he|she|they) (like|likes|love|loves|liked|usually|always|normally), (i|we|you) (got|bought|had|tried) (last|before)`,
 };

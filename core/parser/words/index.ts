@@ -1,30 +1,16 @@
 import { remembered } from '../../lexicon/memo';
-import { UNIT_SPELLINGS } from '../words/units';
-import { lookUp, placed, punctuation, type Spelling, type Word } from './word';
-import { Words, type Source } from './words';
+import { UNIT_SPELLINGS } from '../vocabulary/units';
+import { placed, Words, type Source, type Word } from './sequence';
+import { lookUp } from './spelling';
 
-export { phraseTree, type Cue, type Detail, type Word } from './word';
-export type { Match, Source, Words } from './words';
+export type { Match, Source, Span, Word, Words } from './sequence';
 
 const INVISIBLE = String.raw`\s\u0000-\u001f\u0085\u200b\u200e\u200f\u2060`;
 const LETTER = String.raw`[^${INVISIBLE},;:!?.…()[\]{}"“”„«»|•·*&×%/⁄~≈=\-‐‑–—→、，。；：،؛¼-¾⅓-⅞]`;
 const NUMBER = String.raw`[$£€]?(?:\d+(?:,\d{3}(?!\d))+|\d*\.\d+|\d+[,/⁄]\d+|\d+)`;
-const TOKEN = new RegExp(
-  String.raw`https?://\S+|[a-z]\.(?:[a-z\d]\.)+|\+(?=\d)|@|${NUMBER}${LETTER}*|(?:\d\.\d|${LETTER})+(?:\.com\b)?|[^ ]`,
-  'gi',
-);
-/** Each mark, and all that stands for it. */
-const MARKS = Object.entries({
-  ',': ',、，،',
-  ';': ';；؛|•·\n\r',
-  '.': '.!…。',
-  '?': '?',
-  ':': ':：',
-  '-': '-‐‑–—→',
-  '(': '([',
-  ')': ')]',
-});
-const IGNORED = new RegExp(`^[${INVISIBLE}"“”„«»*{}'‘’]$`);
+const WORD = String.raw`${NUMBER}${LETTER}*|(?:\d\.\d|${LETTER})+(?:\.com\b)?`;
+const TOKEN = new RegExp(String.raw`https?://\S+|[a-z]\.(?:[a-z\d]\.)+|\+(?=\d)|@|${WORD}|[^ ]`, 'gi');
+const IGNORED = new RegExp(`^(?![\n\r])[${INVISIBLE}"“”„«»*{}'‘’]$`);
 const DIMENSIONS = /^[\d.]+(?:x[\d.]+)+(?:[cm]?m|in|ft)?$/i;
 
 /** "500g", "x4" and "2x500g" are several words, while "7up", "B12" and "4x40mm" are one. */
@@ -37,21 +23,15 @@ function splitNumber(text: string): string[] {
   return splits ? [number, ...splitNumber(rest)] : [text];
 }
 
-const spellingsOf = remembered((written): Spelling[] => {
-  const mark = MARKS.find(([, forms]) => written.length === 1 && forms.includes(written));
-  if (mark) return [punctuation(written, mark[0])];
-  return IGNORED.test(written)
-    ? []
-    : splitNumber(written.normalize('NFC').replace(/^['‘](.{2,})['’]$/, '$1')).map(lookUp);
-});
+const spellingsOf = remembered((token) =>
+  IGNORED.test(token) ? [] : splitNumber(token.normalize('NFC').replace(/^['‘](.{2,})['’]$/, '$1')).map(lookUp),
+);
 
 /** Splits a line into words and punctuation, and looks each word up. */
 export function readWords(text: string, source: Source, pauses?: readonly number[]): Words {
   const list: Word[] = [];
   let last: Word | undefined;
-  let readTo = 0;
-  let hyphen = false;
-  TOKEN.lastIndex = 0;
+  let [readTo, hyphen] = [0, false];
   for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     let start = match.index;
     for (const spelling of spellingsOf(match[0])) {

@@ -1,8 +1,8 @@
 import { lazy, remembered } from '../../lexicon/memo';
 import { storeKey } from '../../model/store-key';
-import { entries } from '../words/format';
-import { CHAINS } from '../words/stores';
-import type { Match, Words } from './words';
+import { entries } from '../vocabulary/format';
+import { CHAINS } from '../vocabulary/stores';
+import type { Match, Words } from './sequence';
 
 const MOST_WORDS = 6;
 const keyOf = remembered(storeKey);
@@ -15,16 +15,17 @@ export function storeNamed(name: string, stores: readonly string[]): string | un
 }
 
 /** The household's store or the chain that starts at `from`, by the longest name that fits. */
-export function knownStore(words: Words, from: number): Match<string> | undefined {
+export function knownStore(words: Words, from: number): Match<string> {
   for (let end = words.find(from, from + MOST_WORDS, ({ is }) => is.break); end > from; end--) {
     const value = storeNamed(words.text(from, end), words.source.stores);
-    if (value && !words.isAttached(end))
-      return { value, end: /^(?:store|wholesale|run|trip)$/.test(words.lower(end)) ? end + 1 : end };
+    if (value && !words.isAttached(end)) return { value, end: words.is(end).afterStore ? end + 1 : end };
   }
   return undefined;
 }
 
-/** Whether a store's name means the store with no "from" before it. Staples, Boots and Giant need a tab for that. */
-export const isPlainlyStore = (words: Words, from: number, { value, end }: Match<string>): boolean =>
-  words.source.stores.includes(value) ||
-  !(words.product(from)?.end === end || (end === from + 1 && words.is(from).modifier));
+/** The same, if the name means the store with no "from" before it. Staples, Boots and Giant need a tab for that. */
+export function plainStore(words: Words, from: number): Match<string> {
+  const store = knownStore(words, from);
+  const isWord = store && (words.product(from)?.end ?? (words.is(from).modifier ? from + 1 : 0)) >= store.end;
+  return isWord && !words.source.stores.includes(store.value) ? undefined : store;
+}
