@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseList } from '.';
+import { readCorpus } from '../../bench/support/corpus';
 import { scoreLists } from '../../bench/support/score';
 import { summary } from './testing/summary';
 
@@ -15,8 +16,12 @@ test.each(['parser', 'meaning', 'pasted'].flatMap(rowsOf))('$kind: $text', (row)
   expect(scoreLists([row]).misses).toEqual([]);
 });
 
+test.each(['meaning', 'pasted'])('the tuning corpus: %s', (name) => {
+  expect(scoreLists(readCorpus('tuning', name)).misses).toEqual([]);
+});
+
 test('finds most items in what a recognizer heard', () => {
-  expect(scoreLists(rowsOf('heard')).found).toBeGreaterThan(0.8);
+  expect(scoreLists(rowsOf('heard')).found).toBeGreaterThan(0.85);
 });
 
 describe('docs/what-you-can-say.md', () => {
@@ -114,6 +119,17 @@ test.each([
   [`"${'milk, '.repeat(20)}lemons x2"`, 'milk; lemons (2)'],
   ['"Heinz" beans, 12" pizza', 'Heinz beans; 12-inch pizza'],
   ['item;price\neggs;2.50', 'eggs'],
+  ['Details,Values,\nItem,Qty,Price\nflour,2,2.49', 'flour (2)'],
+  ['Item;Qty;Unit\nrice;1 000;g\nflour;#DIV/0!;kg\noats;１．５;kg', 'rice (1000 g); flour; oats (1.5 kg)'],
+  ['2 lb beef Noe\u0308-Fa\u0308bo\u0308', 'beef Noë-Fäbö (2 lb)'],
+  ['Johnson & Johnson baby oil', 'Johnson & Johnson baby oil'],
+  ['5 apples @ 3 for $1\nlemons 2/$1', 'apples (5); lemons'],
+  ['<h2>Dairy aisle</h2>\n<li>kefir</li>\n<li>eggs</li>', 'kefir; eggs'],
+  ['$3.50 apples\npears (ripe, $2)\nrice -> basmati\nfigs ($4)', 'apples; pears (ripe); rice (basmati); figs'],
+  ['Sam, [6/1/27 10:15]\nmilk\n\nJo, [6/1/27 10:16]\nsee you soon', 'milk'],
+  ['2 pão de queijo\n4 rolls @ 50p', 'pão de queijo (2); rolls (4)'],
+  ['2 june plums\nnot milk', 'june plums (2); not milk'],
+  ['1 can (15 oz) chickpeas, drained and rinsed\nrice', 'chickpeas (drained and rinsed) (1 can, 15 oz); rice'],
   ['milk, eggs\nbread, jam', 'milk; eggs; bread; jam'],
 ])('typed: %s', (text, result) => {
   expect(summary(text)).toBe(result);
@@ -169,6 +185,17 @@ test.each([
   ['milk, instead of eggs get tofu', 'milk; tofu'],
   ['limes rather than lemons eggs', 'limes (rather than lemons); eggs'],
   ['lemons, no, limes instead', 'limes'],
+  ["Add blueberry's, a water melon and flower.", 'blueberries; watermelon; flour'],
+  ['At eggs, five hundred rams of flour and butter, the insulted one.', 'eggs; flour (500 g); butter (unsalted)'],
+  ['Eggs, rice to light bulbs, dish soap grapes.', 'eggs; rice; light bulbs (2); dish soap; grapes'],
+  ['cream, cheese and white bread', 'cream; cheese; white bread'],
+  ['is it possible to remove the eggs', 'unwanted: eggs'],
+  ["we're not out of rice, get pasta", 'pasta'],
+  ['Remove the eggs. Milk.', 'milk; unwanted: eggs'],
+  ['add milk to the list wouldja', 'milk'],
+  ['eggs, Costco: milk, tea', 'eggs; milk @Costco; tea @Costco'],
+  ['milk, the two per cent, one', 'milk (2%)'],
+  ['butter milk, 12 fl oz juice', 'butter; milk; juice (12 fl oz)'],
 ])('spoken: %s', (text, result) => {
   expect(summary(text, { spoken: true })).toBe(result);
 });

@@ -23,6 +23,7 @@ spray-bottle: cleaner, cleaning supplies, cleaning products, cleaning spray, all
   abrasive cleaner, Lizol
 detergent: detergent, laundry detergent, laundry soap, laundry pods, laundry liquid, laundry powder, laundry sheets,
   washing powder, washing liquid, washing capsules, washing pods, fabric softener, fabric conditioner, dryer sheets,
+  Bounce,
   dryer balls, scent booster, scent beads, stain remover, bleach, borax, washing soda, soda crystals, color catchers,
   colour catchers, fabric dye, Tide, Tide Pods, Persil, Ariel, Downy, Lenor, Woolite, OxiClean, Calgon,
   liquid detergent, powder detergent, detergent pods, laundry capsules, laundry tablets, laundry bleach,

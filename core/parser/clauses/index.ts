@@ -37,10 +37,13 @@ export function readClauses(words: Words, phrases: Phrase[]): Clause[] {
   if (!isMessage && !phrases.some(({ kind }) => opensClause(kind) || isPlace(kind)))
     return [{ phrases, store: '', intent: 'plain' }];
   const clauses = splitClauses(words, phrases).map((clause, at, all): Clause => {
-    const intent = intentOf(words, clause.phrases);
-    // No question starts among entries, or straight after a name.
-    const isInList =
-      at > 0 && (isOnlyEntries(words) || (clause.phrases[0]!.kind === 'auxiliary' && runsInto(all[at - 1]!, clause)));
+    const [intent, previous] = [intentOf(words, clause.phrases), all[at - 1]];
+    // "Which store has tofu" is one question.
+    if (intent === 'plain' && previous?.phrases[0]!.kind === 'question' && runsInto(previous, clause) && words.spoken)
+      return { ...clause, intent: 'other' };
+    // No question starts among entries, or straight after a name or the list.
+    const goesOn = previous && (runsInto(previous, clause) || previous.phrases.at(-1)!.kind === 'list');
+    const isInList = previous && (isOnlyEntries(words) || (goesOn && clause.phrases[0]!.kind === 'auxiliary'));
     return intent === 'other' && isInList ? clause : { ...clause, intent };
   });
   const resolved = withoutTalk(words, clauses).reduce<Clause[]>(

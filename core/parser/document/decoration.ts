@@ -51,3 +51,12 @@ export function undecorated(row: Row, isAlone: boolean): Row {
     isMessage: sender !== '',
   };
 }
+
+/** Numbers that run 1, 2, 3, 4 down a list count its lines, even with no full stop after them. */
+export function withoutNumbering(rows: Row[]): Row[] {
+  const numbered = rows.filter(({ text, marker }) => !marker && /^\d+ /.test(text));
+  if (numbered.length < 4 || numbered.some(({ text }, at) => parseInt(text) !== at + 1)) return rows;
+  return rows.map((row) =>
+    numbered.includes(row) ? { ...row, text: row.text.replace(/^\d+[ :–-]+/, ''), marker: '1.' } : row,
+  );
+}

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../model/limits';
 import { HIDDEN, PLAIN_LINE, TYPOGRAPHY } from '../vocabulary/notations';
-import { hasWords, rewrite, undecorated, type Row } from './decoration';
+import { hasWords, rewrite, undecorated, withoutNumbering, type Row } from './decoration';
 import { readMarkdown, type Table } from './markdown';
 import { readOutline } from './outline';
 import { readSections, withoutLabel, type Line } from './sections';
@@ -57,6 +57,6 @@ export function readDocument(text: string, spoken: boolean, stores: readonly str
   const only = isAlone ? rows[0] : undefined;
   if (only && !only.isExcluded && !only.level)
     return { lines: [{ text: withoutLabel(only.text, stores), style: 'typed', line: only.line }], textAfter };
-  const worded = rows.filter((row) => hasWords(row.text));
+  const worded = withoutNumbering(rows.filter((row) => hasWords(row.text)));
   return { lines: readSections(readOutline(worded, stores), stores), textAfter };
 }

@@ -1,13 +1,15 @@
 import Papa from 'papaparse';
 import { COLUMNS, DONE_CELLS, OPEN_CELLS } from '../vocabulary/documents';
 import { entries, listsByWord } from '../vocabulary/format';
+import { SPREADSHEET_NUMBERS } from '../vocabulary/notations';
 import { storeNamed } from '../words/store-names';
-import { hasWords, withoutNoise, type Row } from './decoration';
+import { hasWords, rewrite, withoutNoise, type Row } from './decoration';
 import { readInline, type Table } from './markdown';
 import { asAmount, headingKind, isFact, namesProduct, wordsOf } from './wording';
 
 type Column = keyof typeof COLUMNS;
 
+const ERROR_CELL = /^#[A-Z]/;
 const TITLES = listsByWord(COLUMNS);
 const [DONE, OPEN] = [entries(DONE_CELLS), entries(OPEN_CELLS)];
 const isIn = (list: string[], cell: string): boolean => list.includes(cell.toLowerCase().replace('\ufe0f', ''));
@@ -58,7 +60,14 @@ export function findDelimited(lines: readonly string[], first: number): (Table &
       asAmount(cell) || headingKind(cell) || isBox(cell) || /^\W[\d.,]+$/.test(cell);
     const isEven = rows.every((row) => row.length === rows[0]!.length);
     const isGrid = isEven && delimiter !== '  ' && rows[0]?.some((_, at) => rows.every((row) => isNoName(row[at])));
-    const titles = cells.slice(0, 5).findIndex(isTitleRow);
+    // A row that groups the columns has gaps, and the titles are under it.
+    const groupsColumns = (at: number): boolean => cells[at]!.includes('') && isTitleRow(cells[at + 1] ?? []);
+    const titles = cells
+      .slice(0, 5)
+      .findIndex(
+        (row, at) =>
+          isTitleRow(row) && !groupsColumns(at) && (delimiter !== '  ' || row.filter(Boolean).every(columnTitled)),
+      );
     // A rule under the titles makes it a Markdown table.
     const isMarkdown = delimiter === '|' && block.some((line) => /^\s*\|(?=.*-)[\s|:-]*$/.test(line));
     if (!isMarkdown && rows.length > 1 && (titles >= 0 || isGrid))
@@ -90,18 +99,20 @@ export function tableRows({ cells, line }: Table, stores: readonly string[]): Ro
   const titles = hasTitles ? top : top.map(() => '');
   const body = grid.slice(hasTitles ? 1 : 0).filter((row) => row.some(({ text }) => hasWords(text)));
   const columns = readColumns(titles, body, stores);
+  // "Weight (g)".
+  const titleUnit = /\(([km]?[gl]|lbs?|oz)\)/i.exec(titles[columns.indexOf('amount')] ?? '')?.[1] ?? '';
 
   function itemIn(row: Row[], nameAt: number): Row {
     // With several lists side by side, each name has the columns up to the next.
     const isOwn = (at: number): boolean =>
       Math.max(columns.lastIndexOf('name', at), columns.indexOf('name')) === nameAt;
     const under = (wanted: Column): string[] =>
-      row.flatMap(({ text }, at) => (columns[at] === wanted && isOwn(at) && text) || []);
+      row.flatMap(({ text }, at) => (columns[at] === wanted && isOwn(at) && !ERROR_CELL.test(text) && text) || []);
     const [notes, store, count, unit] = (['note', 'store', 'amount', 'unit'] as const).map((column) =>
       withoutNoise(` ${under(column).filter(hasWords).join(', ')};`),
     );
     const name = row[nameAt] ?? row[0]!;
-    const written = count && `${count.replace(/^(\d+)[.,]0{1,2}\b/, '$1')} ${unit}`.trim();
+    const written = hasWords(count!) ? `${rewrite(count!, SPREADSHEET_NUMBERS)} ${unit || titleUnit}`.trim() : '';
     const isLabel = row.every((cell) => cell === name || !cell.text) && headingKind(name.text) && name.isEmphasized;
     const isDone = written === '0' || under('done').some((cell) => isIn(DONE, cell) || cell === '1');
     return {

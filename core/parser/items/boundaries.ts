@@ -1,7 +1,7 @@
 import { isBrand, type Entry } from '../../lexicon/phrase-tree';
 import { isFood } from '../../lexicon/weights';
 import type { Words } from '../words';
-import { bondOf, heads, isEveryday } from '../words/kinds';
+import { bondOf, heads, isCommon, isEveryday } from '../words/kinds';
 
 /** One reading of a few words: as a product of the lexicon, or as words of another kind. */
 interface Term {
@@ -78,9 +78,11 @@ function afterProduct(words: Words, left: Term, right: Term): number {
   const isCut = !isEveryday(second) && !isOneWord(right) && !words.some(right.from, right.to, ({ is }) => is.animal);
   if (alike && isAnimal && isCut) return JOIN.leaning;
   if (bond && isOneWord(left) && words.is(left.from).neverOne) return JOIN.leaning;
-  if (bond || (alike && isOneWord(right) && !isEveryday(first))) return JOIN.doubtful;
   // "Lime" for "limes" may be a flavour, but "milk" before "eggs" is an item.
-  return isEveryday(first) && isEveryday(second) && !first.phrase.endsWith('s') ? JOIN.absurd : JOIN.unlikely;
+  const areItems = isCommon(first) && isCommon(second) && !first.phrase.endsWith('s');
+  if (bond || (alike && isOneWord(right) && !isEveryday(first)))
+    return areItems && !isOneWord(left) ? JOIN.absurd : JOIN.doubtful;
+  return areItems ? JOIN.absurd : JOIN.unlikely;
 }
 
 /** An unknown word is a variety of the product after it, or else a product too rare for the lexicon. */

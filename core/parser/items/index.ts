@@ -1,7 +1,7 @@
 import type { Clause } from '../clauses/split';
 import { readAmount } from '../phrases/amounts';
 import { isAmount, isName, type Phrase } from '../phrases/phrase';
-import type { Span, Word, Words } from '../words';
+import type { Span, Words } from '../words';
 import { isOneProduct } from './boundaries';
 import { isRemark, splitNames, writeName } from './names';
 
@@ -152,16 +152,22 @@ class Collector {
   }
 }
 
-/** A short cut for the most common written line, an amount and a product, which leaves the stages nothing to decide. */
+/** A short cut for the most common written line, a product with an amount, where the stages have nothing to decide. */
 export function readPlainLine(words: Words): Mention | undefined {
-  const amount = words.is(0).number ? readAmount(words, 0) : undefined;
-  const [from, to] = [amount ? words.skip(amount.to, 'of') : 0, words.length];
-  const isPlain = (word: Word): boolean => (word.is.content || word.lead === '-') && !word.is.number && !word.details;
-  if (words.spoken || amount?.kind === 'more' || words.find(from, to, (word) => !isPlain(word)) < to) return undefined;
-  if (!isOneProduct(words, from, to) || words.some(0, from, (_, at) => (words.product(at)?.end ?? 0) > from))
+  if (words.spoken) return undefined;
+  const leading = words.is(0).number || words.is(0).article ? readAmount(words, 0) : undefined;
+  const from = leading ? words.skip(leading.to, 'of') : 0;
+  const to = words.find(from, words.length, ({ is, details }, at) =>
+    is.content ? is.number || is.times || details : !(is.and || words.isAttached(at) || words.isAttached(at + 1)),
+  );
+  const amount = leading ?? (to < words.length ? readAmount(words, words.skip(to, ',')) : undefined);
+  if (Math.max(to, amount?.to ?? 0) < words.length || amount?.kind === 'more' || !isOneProduct(words, from, to))
     return undefined;
+  // The number may be part of a product: "7 Up", "omega 3".
+  if (words.some(0, to, (_, at) => (words.product(at)?.end ?? 0) > (at < from ? from : to))) return undefined;
   const mention = newMention(words, from, to, { store: '', intent: 'plain' });
-  if (amount) [mention.amounts, mention.start] = [[amount.text], words.at(0).start];
+  [mention.start, mention.end] = [words.at(0).start, words.at(words.length - 1).end];
+  if (amount) mention.amounts.push(amount.text);
   return mention;
 }
 

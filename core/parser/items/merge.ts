@@ -50,6 +50,14 @@ function clip(text: string, limit: number, clipped: string[]): string {
   return characters.slice(0, end).join('').trim();
 }
 
+/** The name and the amount. A detail that makes the amount too long goes after the name, which has more room. */
+function withRoomForDetails({ name, amounts }: Mention): [name: string, amount: string | null] {
+  const amount = amounts.length === 1 ? amounts[0]! : amounts.join(', ');
+  const named = amount.length > LIMITS.amount && `${name} (${amounts.at(-1)})`;
+  if (!named || named.length > LIMITS.itemName) return [name, amount || null];
+  return [named, amounts.slice(0, -1).join(', ') || null];
+}
+
 /** Leaves out what was asked for and then taken back: "milk, eggs, never mind the milk". */
 function withoutWithdrawn(mentions: readonly Mention[]): Mention[] {
   const kept: Mention[] = [];
@@ -73,7 +81,8 @@ export function mergeMentions(all: readonly Mention[]): Merged {
   const byKey = mentions.length > 1 ? new Map<string, ParsedItem>() : undefined;
   for (const mention of mentions) {
     const { intent, more, start, end } = mention;
-    const name = clip(mention.name, LIMITS.itemName, clipped);
+    const [fullName, amount] = withRoomForDetails(mention);
+    const name = clip(isWanted(mention) ? fullName : mention.name, LIMITS.itemName, clipped);
     const store = clip(mention.store, LIMITS.storeName, clipped) || null;
     if (!isWanted(mention)) {
       // Beside a request, what the house has is only a remark: "we have bread but we need butter".
@@ -82,7 +91,6 @@ export function mergeMentions(all: readonly Mention[]): Merged {
         off.push({ name, as: intent === 'got' ? 'got' : 'unwanted', store });
       continue;
     }
-    const amount = mention.amounts.join(', ') || null;
     const key = byKey ? `${keyOf(name)}\n${store ? storeKey(store) : ''}` : '';
     const same = byKey?.get(key);
     if (same) {

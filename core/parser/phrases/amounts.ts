@@ -66,7 +66,7 @@ function readPacks(words: Words, count: Quantity): Amount | undefined {
 function readUncounted(words: Words, at: number): Amount | undefined {
   const isAnother = words.lower(at) === 'another';
   const from = isAnother || words.is(at).article ? at + 1 : at;
-  const { lower, unit } = words.at(from);
+  const { lower, unit } = words.at(from > at && isFurther(words, from) ? from + 1 : from);
   if (lower === 'few' || lower === 'several') {
     const few = { value: 2, text: words.text(at, from + 1, inLowerCase), end: from + 1 };
     return readMeasured(words, few) ?? few;
@@ -126,7 +126,7 @@ export function readAmount(words: Words, from: number): Phrase | undefined {
   if (lead === '-' || words.is(from - 1).numberLabel || words.lower(from - 1) === '/') return undefined;
   const isPlus = (lower === '+' && words.isAttached(from + 1)) || (lower === 'another' && words.is(from + 1).number);
   const start = isPlus || is.times || (lower === '/' && words.is(from - 1).unit) ? from + 1 : from;
-  const at = words.skip(words.phrase(approximations(), start)?.end ?? start, ':');
+  const at = is.number ? from : words.skip(words.phrase(approximations(), start)?.end ?? start, ':');
   const amount = quantityAt(words, at);
   if (!amount || (amount.end === from + 1 && isModel(words, at))) return undefined;
   const { text, end } = (isOwnItem(words, from, amount.end) && readNumber(words, at)) || amount;
@@ -135,8 +135,8 @@ export function readAmount(words: Words, from: number): Phrase | undefined {
   return phrase(isMore && words.source.style !== 'entry' ? 'more' : 'amount', from, to, text);
 }
 
-export const AMOUNT_RULE: Rule = [
+export const AMOUNT_RULE = [
   '#number|#article|#size|#unit|#times|#opensAmount',
   // "One more thing" counts nothing.
   ({ words, from }) => ((words.cue(from)?.end ?? 0) > from + 1 ? undefined : readAmount(words, from)),
-];
+] satisfies Rule;

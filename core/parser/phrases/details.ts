@@ -18,7 +18,11 @@ function isUnwantedKind(found: Context): boolean {
 /** "Milk, don't buy the 2% one", unlike "milk, don't buy eggs". */
 function refusedKind({ words, part, to, item }: Context): string | false {
   const [first, last] = [words.find(part.from, to, ({ is }) => !is.glue), words.at(to - 1)];
-  const isKind = last.is.variantEnd || last.is.unit || (last.key === words.at(item.to - 1).key && to > first + 1);
+  const isKind =
+    words.is(first).variantEnd ||
+    last.is.variantEnd ||
+    last.is.unit ||
+    (last.key === words.at(item.to - 1).key && to > first + 1);
   const isRefused = first < to && (isKind || onlyDescribes(words, first, to) || narrows(words, item, first, to));
   return isRefused && `not ${words.text(part.from, to)}`;
 }
@@ -29,7 +33,7 @@ const isAboutList = ({ words, part, to }: Context): boolean =>
   /\b(?:already|yet|there$|on it$|not$)|n['’]t$|^(?:i|we)\b/i.test(words.text(part.from, to));
 
 /** What is said about an item, by the phrase of vocabulary/cues.ts that opens it. */
-export const DETAIL_RULES: Rule[] = [
+export const DETAIL_RULES = [
   // "Since we're out of eggs, get some" names its item in the reason.
   ['AFTER_ANY_ITEM [@reason !PLACE REST?]', 'filler'],
   [
@@ -37,7 +41,9 @@ export const DETAIL_RULES: Rule[] = [
     'filler',
     ({ words, part, to }) => !words.some(part.from, to, (_, at) => isRequest(words.cue(at)?.value)),
   ],
+  ["AFTER_ITEM [so #determiner? _ can|could|have|has|don't|doesn't|won't !to|@add REST]", 'filler'],
   ['SPOKEN AFTER_PRODUCT [@use TOPIC]', 'filler'],
+  ['SPOKEN AFTER_PRODUCT [to !REQUEST #stranger #determiner TOPIC]', 'filler'],
   // "Cream to put on scones" and "the cereal that Max likes".
   ['AFTER_PRODUCT [@use TOPIC]', 'tail'],
   ['AFTER_PRODUCT [@relative REST?]', 'tail'],
@@ -48,7 +54,7 @@ export const DETAIL_RULES: Rule[] = [
   ],
 
   // "Not milk but oat milk" and "instead of butter get margarine" need no note.
-  ['#edge [not REST] but|,', 'filler'],
+  ['#edge [not REST] ,? but|REQUEST', 'filler'],
   ['#break [instead|rather of|than REST] ,? REQUEST', 'filler'],
   ['AFTER_ITEM but [no]', 'short', followsHave],
   ['AFTER_ITEM [@denial {!#number|^content REST}]', 'note', (f) => f.words.lower(f.from) === 'no' && isUnwantedKind(f)],
@@ -64,6 +70,7 @@ export const DETAIL_RULES: Rule[] = [
   ['AFTER_NAME [@purpose #stranger #and #stranger] ^content', 'tail'],
   ['AFTER_NAME [@purpose TOPIC]', 'tail'],
   ['!- #break|#and [@purpose TOPIC] ,? REQUEST|:', 'filler'],
+  ['AFTER_ANY_ITEM it|them [@purpose TOPIC]', 'filler'],
   ['AFTER_ITEM [@purpose TOPIC]', 'note', ({ words, from }) => !(words.spoken && words.product(from + 1))],
   ['#break [@purpose !PRODUCT TOPIC]', 'filler', ({ words, to }) => words.hasProduct(to)],
   // "Get Tom some socks".
@@ -72,6 +79,7 @@ export const DETAIL_RULES: Rule[] = [
   // "Tuna, in water", "pasta, any kind" and "apples, preferably Gala".
   ['AFTER_ITEM #break [@link TOPIC]', 'note'],
   ['AFTER_ITEM [@link TOPIC]', 'note', ({ words, to }) => words.is(to - 1).variantEnd],
+  ['AFTER_ITEM [@choice #variantEnd but !REQUEST REST]', 'note'],
   ['AFTER_ITEM [@choice !#titled {TOPIC}]', 'note', namesNoProduct],
   ['AFTER_ITEM [@aside REST?]', 'note'],
-];
+] satisfies Rule[];

@@ -41,7 +41,7 @@ export function withFixedNames(words: Words): Words {
       else if (end > at + 1 && end >= (cue?.end ?? 0)) fixedTo = end;
       else cueTo = cue?.end ?? 0;
     }
-    const isJoined = is.grammar && (words.isAttached(at) || words.isAttached(at + 1));
+    const isJoined = is.grammar && words.lower(at) !== '+' && (words.isAttached(at) || words.isAttached(at + 1));
     const isPerson = is.grammar && is.titled && !is.determiner && words.lower(at - 1) === 'for';
     const isInName =
       at < fixedTo && (is.number || is.grammar || words.cue(at) || (at > fixedFrom && words.lower(at + 1) === 'of'));

@@ -54,6 +54,7 @@ function readPhrase(words: Words, at: number, before: readonly Phrase[]): Phrase
   const own = ownNameEnd(words, at);
   if (own) return phrase('title', at, own);
   const word = words.at(at);
+  if (word.lead === '-' && word.is.content && before.at(-1)?.kind === 'name') return phrase('name', at, at + 1);
   const { canFollow } = rulesOf(words.at(at - 1));
   for (const { index, find, kind, check } of rulesOf(word).starting) {
     const found = canFollow[index] && find(words, at, before);

@@ -22,14 +22,15 @@ const hasMaker = ({ words, item }: Context): unknown =>
   /^[A-Z]/.test(words.product(item.from)?.value.phrase ?? (words.brandEnd(item.from) ? 'A' : ''));
 
 /** An "and" or a comma inside one name. */
-export const JOINING_RULES: Rule[] = [
+export const JOINING_RULES = [
   // "Red and green peppers", "boneless, skinless thighs" and "folders red and blue".
   ['AFTER_NAME [#and|,] #describing|MODIFIER', 'name', ({ words, item }) => onlyDescribes(words, item.from, item.to)],
   ['AFTER_NAME #describing [#and] #describing ^content', 'name', (f) => onlyDescribes(f.words, f.to, f.to + 1)],
   // "Lunchables Turkey & Cheddar Stackers" and "crisps cheese and onion".
   ['WRITTEN AFTER_NAME [&] _ #content', 'name', hasMaker],
+  ['WRITTEN #titled#stranger AFTER_NAME [&] #titled#stranger #content', 'name'],
   ['#flavoured AFTER_NAME [FLAVOUR] #break', 'tail'],
-];
+] satisfies Rule[];
 
 /** A typed entry that reads like talk but asks for nothing is a title: "we are the champions cd". */
 function isTitle({ words, from, to }: Context): boolean {
@@ -44,7 +45,7 @@ function isTitle({ words, from, to }: Context): boolean {
 const LINK = '!PLACE #describingLink !buy|get|need|add|pick|order';
 
 /** Items that have no plain name. */
-export const TITLE_RULES: Rule[] = [
+export const TITLE_RULES = [
   // "Lunch stuff", "that thing for the sink" and "something sweet". "Things to buy" is what the list is called.
   [`AFTER_NAME #content^announcing [#vagueNoun ${LINK} TOPIC]`, 'tail'],
   ['AFTER_NAME #content^announcing [#vagueNoun] !of|:', 'tail'],
@@ -52,14 +53,14 @@ export const TITLE_RULES: Rule[] = [
   [`^announcing [!@cue #vagueNoun|#vague ${LINK} TOPIC] !:`, 'title'],
   ['!@cue #vague !#glue TOPIC', 'title'],
   ['WRITTEN #break [^break^number ^break^and*] !? #break|#and', 'title', isTitle],
-];
+] satisfies Rule[];
 
 /** Small words before a name. Any word that no rule takes is a word of a name. */
-export const SMALL_WORD_RULES: Rule[] = [
+export const SMALL_WORD_RULES = [
   ['!AFTER_NAME #glue', 'small'],
   ['!AFTER_NAME [#opener]', 'small', ({ words, from }) => words.spoken || !words.is(from - 1).break],
   ['!AFTER_NAME [#loose] ^content|#number', 'small', ({ words }) => !isOnlyEntries(words)],
-];
+] satisfies Rule[];
 
 /** Where a name ends without the small words after it. In an entry, one can end a name: "plan A". */
 export function trimmedEnd(words: Words, { from, to }: Phrase): number {

@@ -39,7 +39,7 @@ const listEndAt = firstOf('for|of|at {STORE}', 'for|of {} #generalList|to|get+')
 const storeAt = firstOf('from|at|@ #determiner? {STORE|NEW_STORE}', 'on|in|off {PLAIN_STORE}');
 const destinationAt = firstOf(
   '#listPreposition|by the? {PLAIN_STORE}',
-  '[#listPreposition|by the {#content^shop? #content^shop? #shop^room+}] !meat|counter',
+  '[#listPreposition|by the {#content^shop? #content^shop? !LONG_PRODUCT #shop^room+}] !meat|counter',
 );
 
 const storeIn = (words: Words, { part }: Found): string =>
@@ -51,8 +51,10 @@ export function readPlace(words: Words, at: number): Phrase | undefined {
   const list = listAt(words, at);
   const end = list && (listEndAt(words, list.to) ?? list);
   if (list && end) return phrase('list', at, end.to, storeIn(words, end) || storeIn(words, list));
-  if (words.cue(at)) return undefined;
   const store = storeAt(words, at);
   const found = store ?? destinationAt(words, at);
-  return found && phrase(store ? 'store' : 'list', at, found.to, storeIn(words, found));
+  // "At home" is filler, and "at Home Depot" a store.
+  if (!found || (words.cue(at) && (words.cue(at)!.end >= found.to || !knownStore(words, found.part.from))))
+    return undefined;
+  return phrase(store ? 'store' : 'list', at, found.to, storeIn(words, found));
 }

@@ -15,8 +15,11 @@ function inDigits({ words, part: { from, to } }: Context): string {
 /** "Pasta, the blue box" and "bread, the sourdough", unlike "the milk, the eggs". */
 function isKind({ words, part: { from, to }, item }: Context): boolean {
   const product = words.lastProduct(from, to);
-  const isPack = words.is(to - 1).unit && !product?.phrase.includes(' ') && (to > from + 1 || !words.is(from).plural);
   const isApart = words.is(from - 2).break && words.lower(item.from - 1) !== 'the' && !words.is(to).glue;
+  const isOwnItem =
+    product &&
+    (product.phrase.includes(' ') || (to === from + 1 && words.is(from).plural && words.lower(to) !== 'not'));
+  const isPack = words.is(to - 1).unit && !isOwnItem;
   const isAlike = product && product.iconKey === words.lastProduct(item.from, item.to)?.iconKey;
   return isPack || (isApart && (isAlike || narrows(words, item, from, to))) || onlyDescribes(words, from, to);
 }
@@ -27,9 +30,10 @@ const KIND = '^break^and^determiner^variantEnd|#number|FLAVOUR';
 const THE_KIND = `AFTER_ANY_ITEM [the {${KIND} ${'^break^and^determiner^variantEnd? '.repeat(3)}`;
 
 /** Phrases that say which kind of the item before them is meant. */
-export const VARIANT_RULES: Rule[] = [
+export const VARIANT_RULES = [
   // "The usual brand", "the 2% one" and "the one in the red bag".
   [`${THE_KIND} brand|size}] ${NO_AMOUNT}`, 'note', inDigits],
+  ['AFTER_ANY_ITEM [the {size #number} #variantEnd]', 'note', inDigits],
   ['AFTER_ANY_ITEM [the {#describing+ stuff}]', 'note', inDigits],
   [
     `${THE_KIND}} #variantEnd !@cue in|with|that|as REST]`,
@@ -37,6 +41,7 @@ export const VARIANT_RULES: Rule[] = [
     (f) => `${inDigits(f)} ${f.words.text(f.part.to + 1, f.to)}`,
   ],
   [`${THE_KIND}} #variantEnd] ${NO_AMOUNT}`, 'note', inDigits],
+  [`${THE_KIND}} , one] ^content`, 'note', inDigits],
   [`AFTER_ANY_ITEM [the #variantEnd ${NO_AMOUNT} {^break^and REST}]`, 'note', inDigits],
   [
     'AFTER_ITEM [get? the {#content|#modifier #content^container* #container?}] !of|#ofSubject',
@@ -47,7 +52,7 @@ export const VARIANT_RULES: Rule[] = [
   ['AFTER_ANY_ITEM [{#modifier^product+ #modifier} ones]', 'note', inDigits],
   ['AFTER_ANY_ITEM [{#content|#modifier} ones]', 'note', inDigits],
   ['AFTER_ANY_ITEM [#article {#modifier* #content|#modifier} one] !of ^content', 'note', inDigits],
-];
+] satisfies Rule[];
 
 /** How a recipe goes on about an ingredient: "peeled and diced", "thinly sliced", "seeds removed". */
 function isRemark({ words, from, to, item }: Context): boolean {
@@ -61,7 +66,7 @@ function isRemark({ words, from, to, item }: Context): boolean {
 }
 
 /** In a pasted list a line is one entry, so talk after its comma or dash is about it. */
-export const REMARK_RULE: Rule = ['-|,|:|. ENTRY AFTER_ANY_ITEM [_+]', 'note', isRemark];
+export const REMARK_RULE = ['-|,|:|. ENTRY AFTER_ANY_ITEM [_+]', 'note', isRemark] satisfies Rule;
 
 /** A bracket stays in the name before it, with its commas, unless it gives a store or starts with an amount. */
 export function readBracket({ words, from, item }: Context): Phrase | undefined {

@@ -5,14 +5,12 @@ import { respell } from '../../lexicon/spelling';
 import { entries } from '../vocabulary/format';
 import { COMMON, EVERYDAY } from '../vocabulary/heard';
 import { ALLOWANCE } from '../vocabulary/sounds';
-import type { Words } from '../words';
-import { isEveryday } from '../words/kinds';
+import type { Word, Words } from '../words';
+import { commonNames, everydayNames, isEveryday } from '../words/kinds';
 import { closest, soundOf, voice, wordSound, type Repair } from './sounds';
 
 const MOST_WORDS = 4;
 const [everyday, common] = [lazy(() => voice(entries(EVERYDAY))), lazy(() => voice(entries(COMMON)))];
-
-const oneWordNames = lazy(() => new Set(entries(`${EVERYDAY}, ${COMMON}`)));
 
 const closestProduct = remembered((sound) => {
   const first = closest(sound, everyday(), ALLOWANCE.most * sound.length);
@@ -20,12 +18,16 @@ const closestProduct = remembered((sound) => {
   return second.phrase ? { ...second, edits: second.edits - ALLOWANCE.lessCommon } : first;
 });
 
+const isStrange = ({ is }: Word): boolean => is.stranger && !(is.form || is.tool || is.maybeVerb || is.endearment);
+
 /** How many edits a word can stand, by how little sense it makes. */
 function doubtOf(words: Words, at: number): number {
   const { is, lower, products } = words.at(at);
+  // "Tortilla, chips" has a stray comma, but "cream, cheese" has not.
+  if (is.break && (words.is(at - 1).plural || everydayNames().has(words.lower(at - 1)))) return -Infinity;
   if (is.break || is.and || is.number) return is.break ? ALLOWANCE.comma : ALLOWANCE.and;
   if (products?.value) return isEveryday(products.value) ? ALLOWANCE.everyday : ALLOWANCE.product;
-  const isKnown = !is.stranger || is.form || is.tool || products || words.brandEnd(at);
+  const isKnown = !isStrange(words.at(at)) || products || words.brandEnd(at);
   return wordSound(lower).length * (is.grammar ? ALLOWANCE.grammar : isKnown ? ALLOWANCE.known : ALLOWANCE.stranger);
 }
 
@@ -43,14 +45,17 @@ function allowanceFor(words: Words, from: number, to: number, phrase: string): n
   const keys = wordKeys(phrase);
   const heard = words.list.slice(from, to);
   const kept = heard.filter(({ key }) => keys.includes(key));
+  const changed = heard.filter((word) => !kept.includes(word));
   // A stranger beside a product that was heard right is a kind of it, and "cherrios" is another product misspelled.
-  const isKind = kept.length === keys.length && heard.some((word) => !kept.includes(word) && !word.is.break);
+  const isKind = kept.length === keys.length && changed.some(({ is }) => !is.break);
   const isOther = to === from + 1 && ![heard[0]!.key, keys[0]].includes(respell(heard[0]!.key).join(''));
-  if (isKind || isOther) return -Infinity;
-  return heard.reduce((sum, word, at) => {
-    const isWhole = word.products?.value && isEveryday(word.products.value);
-    return sum + (kept.includes(word) ? (isWhole ? ALLOWANCE.keptProduct : ALLOWANCE.kept) : doubtOf(words, from + at));
-  }, 0);
+  // "Add item milk" is no oat milk.
+  const isTalk = kept.length > 0 && changed.some(({ is }) => is.grammar) && !changed.some(isStrange);
+  if (isKind || isOther || isTalk) return -Infinity;
+  const isSound = ({ is, lower }: Word): boolean => is.break || everydayNames().has(lower);
+  const isInPieces = heard.length > 1 && changed.some(isStrange) && !changed.some(isSound);
+  const allowed = heard.map((word, at) => (kept.includes(word) ? ALLOWANCE.kept : doubtOf(words, from + at)));
+  return allowed.reduce((sum, each) => sum + each, isInPieces ? ALLOWANCE.pieces : 0);
 }
 
 export function repairProduct(words: Words, from: number): Repair[] {
@@ -61,12 +66,12 @@ export function repairProduct(words: Words, from: number): Repair[] {
   for (let to = from + 1; to <= end; to++) {
     if (words.is(to - 1).break || words.product(from, to)?.end === to) continue;
     const edges = opening + edgeOf(words, to, to);
-    const isStrange = words.some(from, to, ({ is }) => is.stranger);
-    if (edges === -Infinity || !(isStrange || edges === 2 * ALLOWANCE.edge)) continue;
-    const { phrase, edits } = closestProduct(soundOf(words, from, to));
-    if (!phrase) continue;
-    const bonus = (isStrange ? ALLOWANCE.strange : 0) + (to > from + 1 ? ALLOWANCE.pieces : 0);
-    const gain = allowanceFor(words, from, to, phrase) + edges + bonus - edits;
+    const hasStranger = words.some(from, to, isStrange);
+    if (edges === -Infinity || !(hasStranger || edges === 2 * ALLOWANCE.edge)) continue;
+    const sound = soundOf(words, from, to);
+    const { phrase, edits } = closestProduct(sound);
+    if (!phrase || (!hasStranger && edits > ALLOWANCE.mostIfKnown * sound.length)) continue;
+    const gain = allowanceFor(words, from, to, phrase) + edges - edits;
     if (gain > 0) repairs.push({ from, to, phrase, gain });
   }
   return repairs;
@@ -75,12 +80,13 @@ export function repairProduct(words: Words, from: number): Repair[] {
 /** A product that was written another way: "straw berries", "tortilla, chips", "blueberry's". */
 export function repairSpelling(words: Words, from: number): Repair[] {
   const [first, product] = [words.at(from), words.product(from)];
-  if (product && product.end > from + 1) return [];
   if (product && first.lower.endsWith("'s") && /^[a-z]+s$/.test(product.value.phrase) && !words.is(from + 1).stranger)
     return [{ from, to: from + 1, phrase: product.value.phrase, gain: 1 }];
   const hasComma = words.lower(from + 1) === ',';
   const [second, to] = hasComma ? [words.at(from + 2), from + 3] : [words.at(from + 1), from + 2];
   const phrase = first.lower + second.lower;
   const isSplit = first.is.content && second.is.content && !first.is.plural && (words.product(to - 1)?.end ?? 0) <= to;
-  return isSplit && oneWordNames().has(phrase) ? [{ from, to, phrase, gain: 1 }] : [];
+  // "Butter milk" is more often two items.
+  const names = first.is.product && second.is.product ? everydayNames() : commonNames();
+  return isSplit && names.has(phrase) ? [{ from, to, phrase, gain: 1 }] : [];
 }

@@ -30,7 +30,7 @@ const PLACES: [keyof typeof ALIKES, string][] = [
   ['amount', '[OPENING ALIKE]'],
   ['amount', '#product [ALIKE]'],
   ['and', '#content [JOINING ALIKE]'],
-  ['unit', '#number|a [ALIKE] of PRODUCT'],
+  ['unit', '#number|hundred|a [ALIKE] of PRODUCT'],
   ['product', '[OPENING ALIKE] #break|#afterItem|EVERYDAY'],
   ['product', '#number [!t ALIKE] #break|#afterItem'],
   ['kind', 'the [ALIKE] one'],
@@ -40,6 +40,7 @@ const PLACES: [keyof typeof ALIKES, string][] = [
   // "For tacos we need…" gives a reason, and "free range eggs" has no number.
   ['number', '[OPENING !free ALIKE] #describing|#further? PLURAL PRODUCT ,? !,|@subject|@add'],
   ['number', '[OPENING ALIKE] PRODUCE'],
+  ['number', '#content^number|one [to|too] #describing? PLURAL PRODUCT'],
   ['number', '#content^number [COUNTING !free ALIKE] #describing? PRODUCE'],
 ];
 
@@ -55,7 +56,6 @@ const commonUnits = lazy(() => voice(entries(COMMON_UNITS)));
 
 /** "By milk", "for tomatoes" and "a bank of rice". */
 export function repairSmallWord(words: Words, at: number): Repair[] {
-  if ((words.product(at)?.end ?? 0) > at + 1) return [];
   const sound = mayBeUnit(words, at) && soundOf(words, at, at + 1);
   const unit = sound && closest(sound, commonUnits(), EDITS_PER_UNIT_SOUND * sound.length).phrase;
   if (unit) return [{ from: at, to: at + 1, phrase: unit, gain: 1 }];

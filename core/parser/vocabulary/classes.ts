@@ -16,9 +16,10 @@ bit very much many morning afternoon evening night everything else better cool f
 under after home way too stop look each other asked heading headed stopping swing gets sent
 delivered shipped called named drank ate grocery`,
   /** In speech they open a sentence more often than a name. */
-  opener: 'well like right first next still better sure look see say go',
+  opener: 'additional item well like right first next still better sure look see say go',
   /** Filler that opens a maker's name when both are typed with capitals: "Just Bare". */
-  brandOpener: 'just so now yes hello hey oh ok really almost totally plus today wow finally honestly seriously',
+  brandOpener:
+    'for my um not just so now yes hello hey oh ok really almost totally plus today wow finally honestly seriously',
   /** After "not" or "no", these go on with the sentence: "not sure". */
   notDenied: "sure much many enough more only to yet now really that that's left on already",
   /** An item starts after one of these, and ends before one of those. */
@@ -64,7 +65,7 @@ edit amend modify pick snag score keep give`,
   /** Of those, the ones that a bare name can follow in speech: "call Sam". */
   commandVerb: 'tick skip scratch call text play move change show read share open drop snag',
   /** They complete such a verb later in the sentence. */
-  particle: 'off out list lists up down as done',
+  particle: 'off out tab list lists up down as done',
 
   list: 'list lists checklist',
   listNoun: 'list lists checklist tab page cart basket trolley order groceries reminders notes shopping',
@@ -110,16 +111,16 @@ size sized jumbo mini fat good huge tiny fl fluid lg sm med`,
   byLength: 'of ginger turmeric galangal',
   times: 'x × times',
   /** They follow a count and add nothing to it. */
-  apiece: 'ea each unit units nos qty total',
+  apiece: 'ea each unit units items nos qty total',
   /** After a count, they add it to what is listed. */
   further: 'more extra additional further second',
   /** The number after one of these is part of a name: "size 4 diapers". */
   numberLabel: 'size age ages series model number spf factor stage step type omega grade formula iphone #',
   /** So is the number before one of these: "9 volt battery". */
   rating: `volt v watt w amp ply hour day minute year month way grit gauge proof in prong tier pm am o'clock degree
-person speed thread stroke cycle`,
+person speed thread stroke cycle grain`,
   /** And before one of these, when the name is singular: "3 ring binder", "4 cheese pizza". */
-  countedPart: `grain spice seed layer ring hole blade bean cheese berry meat subject pocket wick drawer outlet port
+  countedPart: `spice seed layer ring hole blade bean cheese berry meat subject pocket wick drawer outlet port
 burner shelf door pin wheel season`,
 };
 

@@ -60,7 +60,7 @@ fat free, sugar free, gluten free, dairy free, grain free, nut free, egg free, s
 alcohol free, cage free, free range, grass fed, corn fed, pasture raised, farm raised, wild caught, line caught,
 low fat, full fat, reduced fat, part skim, low sodium, reduced sodium, less sodium, lower sodium, low salt,
 no salt added, no sugar added, no added sugar, low carb, low calorie, low moisture, high protein, whole grain,
-whole wheat, stone ground, steel cut, thick cut, center cut, thin cut, bone in, skin on, shell on, head on, tail on,
+whole wheat, whole bean, stone ground, steel cut, thick cut, center cut, thin cut, bone in, skin on, shell on, head on, tail on,
 oil packed, salt packed, water packed, vacuum packed, oil cured, salt cured, dry cured, brine cured, dry aged,
 sun dried, air dried, freeze dried, oven dried, vine ripened, fire roasted, honey roasted, honey glazed, oven roasted,
 dry roasted, slow roasted, hickory smoked, applewood smoked, oak smoked, cold pressed, cold smoked, hot smoked,

@@ -27,15 +27,15 @@ export const FAMILIES = [/[pb]/, /[td]/, /[kg]/, /[fvT]/, /[sSCj]/, /[mn]/, /l/,
 /** The cost of taking a sound for another of its group, where any other swap costs 1. A later line wins. */
 export const SWAPS: [groups: string, cost: number][] = [
   ['pbtdkg fvTsSh lrw bvm ndl tCj', 0.7],
-  ['aeiouywh', 0.4],
+  ['aeiouywh', 0.3],
   ['pb td kg fvT sSCj mn lr', 0.4],
 ];
 
 /** The cost of missing a sound or of hearing one too many, where it is not 1. */
 export const DROPS: [sounds: string, cost: number][] = [
-  ['aeiouywh', 0.5],
+  ['aeiouywh', 0.4],
   ['pbkgfvmn', 0.9],
-  ['rltd', 0.7],
+  ['rltd', 0.65],
   ['s', 0.8],
 ];
 
@@ -45,24 +45,23 @@ export const ALLOWANCE = {
   stranger: 0.2,
   known: 0.1,
   grammar: 0.1,
-  /** For having a word that no list has. */
-  strange: 0,
   /** For a whole word that is a product, an everyday product, "and" or a number, or a comma. */
   product: 0,
-  everyday: -0.3,
+  everyday: -0.5,
   and: -1,
-  comma: -0.7,
-  /** For a word that was heard right: an everyday product, and any other. */
-  keptProduct: 0.3,
-  kept: 0.5,
-  /** For a repair of more than one word. */
-  pieces: 0,
+  comma: -0.8,
+  /** For a word that was heard right. */
+  kept: 0.35,
+  /** For several words of which one is in no list: they seldom make a rare product. */
+  pieces: 0.7,
   /** For an end that is the item's end too, one beside a product, and one beside any other word. */
   edge: 0.1,
   besideProduct: -0.1,
   besideWord: -0.4,
   /** For a repair to a product that is common, but not everyday. */
-  lessCommon: -0.25,
+  lessCommon: -0.45,
   /** The most for each sound, whatever the sum. */
-  most: 0.35,
+  most: 0.3,
+  /** The same, for words that are all in some list. */
+  mostIfKnown: 0.16,
 };

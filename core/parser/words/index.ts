@@ -34,9 +34,10 @@ export function readWords(text: string, source: Source, pauses?: readonly number
   let [readTo, hyphen] = [0, false];
   for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     let start = match.index;
-    for (const spelling of spellingsOf(match[0])) {
+    const spellings = spellingsOf(match[0]);
+    for (const spelling of spellings) {
       const touches = start === readTo && last !== undefined;
-      readTo = start + spelling.text.length;
+      readTo = start + (spellings.length > 1 ? spelling.text : match[0]).length;
       if (last && touches && spelling.is.break && !last.is.break) {
         hyphen = /[-‐‑–]/.test(spelling.text) && /\w|[^\0-\x7f\s]/.test(text[readTo] ?? '');
         const closesWord = spelling.text === '.' && (last.is.abbreviation || last.unit?.abbreviated);

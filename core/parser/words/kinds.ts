@@ -3,12 +3,14 @@ import { wordKey } from '../../lexicon/keys';
 import { lazy } from '../../lexicon/memo';
 import { isBrand, type Entry } from '../../lexicon/phrase-tree';
 import { entries, listsByWord, pairsOf, singleWords } from '../vocabulary/format';
-import { EVERYDAY } from '../vocabulary/heard';
+import { COMMON, EVERYDAY } from '../vocabulary/heard';
 import { HEADS, KINDS } from '../vocabulary/kinship';
 import { Words, type Span } from './sequence';
 
-const everydayNames = lazy(() => new Set(entries(EVERYDAY)));
+export const everydayNames = lazy(() => new Set(entries(EVERYDAY)));
 export const isEveryday = (entry: Entry): boolean => everydayNames().has(entry.phrase);
+export const commonNames = lazy(() => new Set([...everydayNames(), ...entries(COMMON)]));
+export const isCommon = (entry: Entry): boolean => commonNames().has(entry.phrase);
 
 const kindsByPicture = lazy(() => listsByWord<string>(KINDS));
 /** For each head word, the kinds of product that can come before it. */
@@ -41,7 +43,6 @@ export function narrows(words: Words, name: Span, from: number, to: number): boo
 function isFigure(words: Words, at: number, from: number, to: number): boolean {
   const [{ lower, is }, last] = [words.at(at), words.is(at - 1)];
   if (is.number) return to > from + 1 || /^\d/.test(lower);
-  if (at === from) return false;
   return is.container ? !is.plural && last.modifier : is.article || (last.number && (is.rating || is.unit));
 }
 

@@ -27,6 +27,7 @@ const STEPS: Steps<unknown> = {
   ENTRY: (words) => words.source.style === 'entry',
   ATTACHED: (words, at) => words.isAttached(at),
   PRODUCT: (words, at) => words.product(at)?.end,
+  LONG_PRODUCT: (words, at) => (words.product(at)?.end ?? 0) > at + 1,
   MODIFIER: (words, at) => words.modifierEnd(at),
   STORE: (words, at) => knownStore(words, at)?.end,
   PLAIN_STORE: (words, at) => plainStore(words, at)?.end,
