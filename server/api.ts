@@ -13,7 +13,7 @@ import { refusingOverload } from './overload';
 import { limitRates } from './rate-limits';
 import type { Settings } from './settings';
 import { routeShares } from './share-routes';
-import { explained } from './startup-error';
+import { orStartupError } from './startup-error';
 
 /** The routes under /shares, in a scope of their own so that the web app's files are not limited or recompressed. */
 export async function serveApi(
@@ -23,7 +23,7 @@ export async function serveApi(
   publicUrl: () => string | null,
 ): Promise<void> {
   const repository = refusingOverload(createRepository(engine));
-  const hub = await explained('Cannot write to the database', () =>
+  const hub = await orStartupError('Cannot write to the database', () =>
     Hub.open({
       repository,
       wakeups: engine.wakeups,
@@ -33,7 +33,7 @@ export async function serveApi(
       onBackgroundError: (err) => app.log.warn({ err }, 'could not finish erasing a share'),
     }),
   );
-  // These hooks run last first, so the database is still open.
+  // Close hooks run in reverse order, so the database is still open for this one.
   app.addHook('onClose', () => hub.close());
 
   await app.register(async (api) => {
@@ -41,10 +41,10 @@ export async function serveApi(
     await api.register(fastifyCompress, {
       globalDecompression: false,
       encodings: ['br', 'gzip'],
-      // Ids are random, so trying harder saves few bytes and keeps a joiner waiting.
+      // Ids are random, so the default level saves no bytes, and makes a long list a tenth slower.
       brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
       zlibOptions: { level: 1 },
-      // At these levels a list takes less time to compress in place than to stream through the thread pool.
+      // At these levels, streaming a long list through the thread pool would make it a tenth slower.
       syncThreshold: 1_000_000,
     });
     await limitRates(api, settings);

@@ -10,7 +10,7 @@ export function refuse(reply: FastifyReply, error: ApiError): FastifyReply {
   return reply.code(error.status).header('cache-control', 'no-store').send(error.body);
 }
 
-/** A library's 401 or 403 is never passed on, since a phone would show its list as no longer shared. */
+/** A 401 or 403 from a library becomes a 400, because a phone takes those two to mean that it is not a member. */
 export function answerError(
   error: FastifyError | ApiError,
   request: FastifyRequest,

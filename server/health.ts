@@ -6,7 +6,7 @@ import { LIMITS } from '../core/model/limits';
 import { ApiError } from '../core/wire/errors';
 import type { Engine } from './database/engine';
 
-/** As large as a push can be, since a nearly full disk may still take something small. */
+/** Writes as much as the largest push, since a nearly full disk may still take something small. */
 async function tryWriting({ exclusively }: Engine): Promise<void> {
   const filler = randomBytes(LIMITS.pushBytes / 2).toString('hex');
   await exclusively('health', (db) => db.insertInto('write_probe').values({ filler }).execute());

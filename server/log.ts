@@ -13,7 +13,7 @@ function noteFailedReply(err: Error, request: FastifyRequest): void {
 }
 
 /** Fastify's own lines for these two quote the URL, even with request logging off. */
-class DiscreetLogs extends LogController {
+class LogsWithoutUrls extends LogController {
   override replyAlreadySent = noteFailedReply;
   override headersAlreadySent = noteFailedReply;
 }
@@ -21,7 +21,7 @@ class DiscreetLogs extends LogController {
 export function logOptions({ logLevel }: Settings): Pick<FastifyServerOptions, 'logger' | 'logController'> {
   return {
     logger: { level: logLevel, stream: process.stderr, serializers: { err: describeError } },
-    logController: new DiscreetLogs({ disableRequestLogging: true }),
+    logController: new LogsWithoutUrls({ disableRequestLogging: true }),
   };
 }
 

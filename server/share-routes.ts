@@ -1,6 +1,4 @@
-import type { Socket } from 'node:net';
-
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Hub, HubRequest } from '../core/hub/hub';
 import { replyText } from '../core/hub/reply';
@@ -12,14 +10,14 @@ function tokenOf(request: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-function forHub(request: FastifyRequest): HubRequest {
+function toHubRequest(request: FastifyRequest): HubRequest {
   const { id = '' } = request.params as { id?: string };
   return { token: tokenOf(request), shareId: id, query: request.query, body: request.body as string | undefined };
 }
 
 /**
  * The address that the caller used. A browser names it in `Origin`, which is right even behind a proxy. The link goes
- * only to that caller and is never stored, so a false header misleads nobody else.
+ * only to that caller and is never stored, so a forged header affects nobody else.
  */
 function originOf({ headers, protocol, host }: FastifyRequest): string {
   const origin = bareOrigin(headers.origin ?? '') ?? bareOrigin(`${protocol}://${host}`);
@@ -27,16 +25,13 @@ function originOf({ headers, protocol, host }: FastifyRequest): string {
   return origin;
 }
 
-/**
- * Gives a poll the signal that ends its wait when its connection closes or the server shuts down. Making a signal is
- * slow, so the polls of one connection share it.
- */
-function pollSignals(api: FastifyInstance): (request: FastifyRequest) => AbortSignal {
-  const connections = new Map<Socket, AbortController>();
+/** Gives each poll a signal that ends its wait when the caller leaves or the server shuts down. */
+function pollSignals(api: FastifyInstance): (reply: FastifyReply) => AbortSignal {
+  const waiting = new Set<AbortController>();
   let isClosing = false;
   api.addHook('preClose', async () => {
     isClosing = true;
-    for (const connection of connections.values()) connection.abort();
+    for (const poll of waiting) poll.abort();
   });
   api.addHook('onSend', (_request, reply, payload, done) => {
     // A connection kept alive after its last reply would hold up the shutdown.
@@ -44,17 +39,15 @@ function pollSignals(api: FastifyInstance): (request: FastifyRequest) => AbortSi
     done(null, payload);
   });
 
-  return ({ socket }) => {
-    if (isClosing || socket.destroyed) return AbortSignal.abort();
-    const known = connections.get(socket);
-    if (known) return known.signal;
-    const connection = new AbortController();
-    connections.set(socket, connection);
-    socket.once('close', () => {
-      connections.delete(socket);
-      connection.abort();
+  return ({ raw }) => {
+    if (isClosing) return AbortSignal.abort();
+    const poll = new AbortController();
+    waiting.add(poll);
+    raw.once('close', () => {
+      waiting.delete(poll);
+      if (!raw.writableEnded) poll.abort();
     });
-    return connection.signal;
+    return poll.signal;
   };
 }
 
@@ -70,14 +63,14 @@ export function routeShares(api: FastifyInstance, hub: Hub, publicUrl: () => str
     readToken(tokenOf(request));
   });
 
-  api.get('/shares', (request) => hub.list(forHub(request), publicUrl() ?? originOf(request)));
-  api.post('/shares', (request) => hub.create(forHub(request), publicUrl() ?? originOf(request)));
-  api.post('/shares/:id/accept', (request) => hub.accept(forHub(request)));
-  api.get('/shares/:id/changes', (request) => hub.pull(forHub(request), signalFor(request)));
-  api.post('/shares/:id/changes', (request) => hub.push(forHub(request)));
-  api.post('/shares/:id/leave', (request) => hub.leave(forHub(request)));
+  api.get('/shares', (request) => hub.list(toHubRequest(request), publicUrl() ?? originOf(request)));
+  api.post('/shares', (request) => hub.create(toHubRequest(request), publicUrl() ?? originOf(request)));
+  api.post('/shares/:id/accept', (request) => hub.accept(toHubRequest(request)));
+  api.get('/shares/:id/changes', (request, reply) => hub.pull(toHubRequest(request), signalFor(reply)));
+  api.post('/shares/:id/changes', (request) => hub.push(toHubRequest(request)));
+  api.post('/shares/:id/leave', (request) => hub.leave(toHubRequest(request)));
   api.delete<{ Params: { memberId: string } }>('/shares/:id/members/:memberId', (request) =>
-    hub.removeMember(forHub(request), request.params.memberId),
+    hub.removeMember(toHubRequest(request), request.params.memberId),
   );
-  api.delete('/shares/:id', (request) => hub.stop(forHub(request)));
+  api.delete('/shares/:id', (request) => hub.stop(toHubRequest(request)));
 }

@@ -1,8 +1,8 @@
-/** A reason not to start that the host can mend. Its message is the one line they see. */
+/** A failure to start that the person running the server can fix. Only its message is printed. */
 export class StartupError extends Error {}
 
 /** Turns any failure of `work` into one line that starts with `problem`. */
-export async function explained<Result>(problem: string, work: () => Result | Promise<Result>): Promise<Result> {
+export async function orStartupError<Result>(problem: string, work: () => Result | Promise<Result>): Promise<Result> {
   try {
     return await work();
   } catch (error) {

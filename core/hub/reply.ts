@@ -1,5 +1,5 @@
 import { stubOf, type ItemRow, type StoreRow } from '../model/rows';
-import { covers, scopeOf, type Scope } from '../model/scope';
+import { covers, scopeOf, storesOf, type Scope } from '../model/scope';
 import { formatCursor, type Backlog } from '../wire/cursor';
 import type { Changes, MemberInfo, ShareInfo } from '../wire/types';
 import { isOwner, visibleItem, visibleItemJson, visibleStore, type Access } from './access';
@@ -39,7 +39,8 @@ async function* backlogItems(
   openIn: Scope,
 ): AsyncGenerator<ItemRecord[]> {
   if (after < openUntil) {
-    for await (const open of readBatches(reader, { after, onlyOpen: true }))
+    const storeIds = openIn.has(null) ? [] : storesOf(openIn);
+    for await (const open of readBatches(reader, { after, onlyOpen: true, storeIds }))
       yield open.filter(({ version, storeId }) => version <= openUntil && covers(openIn, storeId));
   }
   if (openUntil < latestVersion) yield* readBatches(reader, { after: Math.max(after, openUntil), onlyOpen: false });
@@ -72,7 +73,7 @@ export async function readPage(reader: NotebookReader, { notebook }: ExistingHea
   return { stores, items };
 }
 
-/** A reply whose items are JSON text already. Parsing a stored list only to send it would take half as long again. */
+/** A reply whose items are JSON text already. Parsing a stored list only to send it would take a fifth longer. */
 export type Outgoing<Reply extends Changes = Changes> = Omit<Reply, 'items'> & { itemsJson: readonly string[] };
 
 /** Rows that a push named, as they are now. An id with no row maps to undefined. */

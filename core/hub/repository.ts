@@ -80,6 +80,8 @@ export interface ItemQuery {
   /** Items with a greater version, so 0 gives all. */
   after: number;
   onlyOpen: boolean;
+  /** Only the items in these stores. Without any, those of the whole notebook. */
+  storeIds?: readonly string[];
   limit: number;
 }
 

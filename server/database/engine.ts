@@ -6,9 +6,9 @@ export interface Engine {
   db: Db;
   /** A transaction that no other with this key overlaps, in any process. Resolves once it is on disk. */
   exclusively<Result>(key: string, work: (db: Db) => Promise<Result>): Promise<Result>;
-  /** Whether the database has reached its limit, or is about to fill its disk. Takes the transaction under way, if any. */
+  /** Whether the database has reached its limit, or is about to fill its disk. Pass the open transaction, if any. */
   isFull(db: Db): Promise<boolean>;
-  /** As in `Repository`. */
+  /** Removes what deleted rows have left behind in the database's files. */
   scrub(): Promise<void>;
   wakeups: Wakeups;
   close(): Promise<void>;

@@ -11,13 +11,13 @@ interface Write {
   reject(error: unknown): void;
 }
 
-/** Writing nothing takes the file's write lock, in case another process has it open too. */
+/** Deletes nothing, but takes the file's write lock at the start, in case another process has the file open too. */
 const LOCK = CompiledQuery.raw('delete from current_epoch where 0');
 const SAVE = CompiledQuery.raw('savepoint write');
 const UNDO = CompiledQuery.raw('rollback to write');
 const KEEP = CompiledQuery.raw('release write');
 
-/** A write that fails is undone alone. Resolves to what tells its caller, which must wait for the commit. */
+/** Undoes only this write if it fails. Resolves to a function that answers its caller, to run after the commit. */
 async function attempt(transaction: Db, { work, resolve, reject }: Write): Promise<() => void> {
   await transaction.executeQuery(SAVE);
   let settle: () => void;

@@ -1,14 +1,14 @@
 import { type NotNull, type Selectable, sql } from 'kysely';
 
 import type { Head, ItemRecord, NotebookReader } from '../../core/hub/repository';
-import type { Session } from './session';
+import type { CachingDb } from './query-cache';
 import type { Tables } from './tables';
 
 export const ITEM_COLUMNS = ['id', 'version', 'data', 'notes', 'store_id', 'is_open'] as const;
 
 // Written out, since a database uses a partial index only when it can see that the condition holds.
 export const IS_OPEN = sql<boolean>`is_open = 1`;
-/** True of every item. It opens the index by notebook and version. */
+/** True of every item, but the partial index `items_by_version` is used only by a query that says it. */
 const BY_VERSION = sql<boolean>`version > 0`;
 
 export function toItem(row: Omit<Selectable<Tables['items']>, 'notebook_id'>): ItemRecord {
@@ -16,8 +16,8 @@ export function toItem(row: Omit<Selectable<Tables['items']>, 'notebook_id'>): I
   return { id, version, data, notes, storeId: row.store_id, isOpen: row.is_open === 1 };
 }
 
-/** One statement, since every request starts with it. */
-async function readHead({ db, cached }: Session, notebookId: string): Promise<Head> {
+/** A single query, because every request needs it. */
+async function readHead({ db, cached }: CachingDb, notebookId: string): Promise<Head> {
   const rows = await cached('head', [notebookId], ([notebook]) =>
     db
       .selectFrom('current_epoch')
@@ -60,10 +60,10 @@ async function readHead({ db, cached }: Session, notebookId: string): Promise<He
   };
 }
 
-export function notebookReader(session: Session, notebookId: string): NotebookReader {
-  const { db, cached } = session;
+export function notebookReader(cachingDb: CachingDb, notebookId: string): NotebookReader {
+  const { db, cached } = cachingDb;
   return {
-    head: () => readHead(session, notebookId),
+    head: () => readHead(cachingDb, notebookId),
     storesSince: (version) =>
       cached('stores since', [notebookId, version], ([notebook, since]) =>
         db
@@ -72,17 +72,18 @@ export function notebookReader(session: Session, notebookId: string): NotebookRe
           .where('notebook_id', '=', notebook)
           .where('version', '>', since),
       ),
-    async items({ after, onlyOpen, limit }) {
+    async items({ after, onlyOpen, storeIds = [], limit }) {
       const rows = await cached(
         onlyOpen ? 'open items' : 'items',
-        [notebookId, after, limit],
-        ([notebook, since, count]) =>
+        [notebookId, after, limit, ...storeIds],
+        ([notebook, since, count, ...stores]) =>
           db
             .selectFrom('items')
             .select(ITEM_COLUMNS)
             .where('notebook_id', '=', notebook)
             .where('version', '>', since)
             .where(onlyOpen ? IS_OPEN : BY_VERSION)
+            .$if(stores.length > 0, (query) => query.where('store_id', 'in', stores))
             .orderBy('version')
             .limit(count),
       );

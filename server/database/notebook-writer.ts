@@ -2,10 +2,10 @@ import { type Insertable, sql } from 'kysely';
 
 import type { NotebookWriter } from '../../core/hub/repository';
 import { IS_OPEN, ITEM_COLUMNS, notebookReader, toItem } from './notebook-reader';
-import type { Session } from './session';
+import type { CachingDb } from './query-cache';
 import type { Tables } from './tables';
 
-const ROWS_A_STATEMENT = 100;
+const ROWS_PER_STATEMENT = 100;
 
 const KEYS = {
   notebooks: ['id'],
@@ -21,7 +21,7 @@ function chunks<Entry>(list: readonly Entry[], size: number): Entry[][] {
 
 /** Inserts or replaces. Each table's rows must always list their columns in the same order. */
 async function put<Table extends keyof typeof KEYS>(
-  { db, cached }: Session,
+  { db, cached }: CachingDb,
   table: Table,
   rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
@@ -36,19 +36,20 @@ async function put<Table extends keyof typeof KEYS>(
       on conflict (${names(key)}) do update set ${sql.join(updates)}`;
     return { compile: () => statement.compile(db) };
   };
-  for (const some of chunks(rows, ROWS_A_STATEMENT)) await cached(`put ${table}`, some.flatMap(Object.values), upsert);
+  for (const some of chunks(rows, ROWS_PER_STATEMENT))
+    await cached(`put ${table}`, some.flatMap(Object.values), upsert);
 }
 
 export function notebookWriter(
-  session: Session,
+  cachingDb: CachingDb,
   notebookId: string,
   isServerFull: () => Promise<boolean>,
 ): NotebookWriter {
-  const { db, cached } = session;
+  const { db, cached } = cachingDb;
   const deleteFrom = (table: 'shares' | 'stores' | 'items') =>
     db.deleteFrom(table).where('notebook_id', '=', notebookId);
   const deleteRows = async (table: 'stores' | 'items', ids: readonly string[]): Promise<void> => {
-    for (const some of chunks(ids, ROWS_A_STATEMENT)) await deleteFrom(table).where('id', 'in', some).execute();
+    for (const some of chunks(ids, ROWS_PER_STATEMENT)) await deleteFrom(table).where('id', 'in', some).execute();
   };
 
   return {
@@ -71,7 +72,7 @@ export function notebookWriter(
       return row?.count ?? 0;
     },
     putNotebook: ({ version, rosterVersion, epoch, pastEpochs, itemRows }) =>
-      put(session, 'notebooks', [
+      put(cachingDb, 'notebooks', [
         {
           id: notebookId,
           version,
@@ -101,13 +102,13 @@ export function notebookWriter(
     },
     putStores: (stores) =>
       put(
-        session,
+        cachingDb,
         'stores',
         stores.map(({ id, version, data, notes }) => ({ notebook_id: notebookId, id, version, data, notes })),
       ),
     putItems: (items) =>
       put(
-        session,
+        cachingDb,
         'items',
         items.map(({ id, version, data, notes, storeId, isOpen }) => {
           return {
@@ -134,6 +135,6 @@ export function notebookWriter(
     async deleteNotebook() {
       await db.deleteFrom('notebooks').where('id', '=', notebookId).execute();
     },
-    ...notebookReader(session, notebookId),
+    ...notebookReader(cachingDb, notebookId),
   };
 }

@@ -51,7 +51,7 @@ export async function postgresWakeups(
       }
       await sleep(RETRY_MS);
       client = await connect().catch(() => null);
-      // Whatever was announced meanwhile is gone, so every poll looks again.
+      // Notifications sent while disconnected are lost, so every poll checks the database again.
       if (client) for (const wake of [...waiting]) wake();
     }
     await client?.end();

@@ -3,11 +3,11 @@ import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sq
 import pg from 'pg';
 
 import { overloaded } from '../overload';
-import { explained } from '../startup-error';
+import { orStartupError } from '../startup-error';
 import type { Engine } from './engine';
 import { migrate } from './migrations';
 import { postgresWakeups } from './postgres-wakeups';
-import { MAX_CACHED_VALUES } from './session';
+import { MAX_CACHED_VALUES } from './query-cache';
 import type { Tables } from './tables';
 
 const POOL_SIZE = 10;
@@ -58,7 +58,7 @@ async function open(connectionString: string, maxBytes: number, log: FastifyBase
   };
 
   const pool = new pg.Pool({ ...config, max: POOL_SIZE });
-  // A lost connection emits an error, idle or not, and one that nobody hears ends the process. Its query fails anyway.
+  // A lost connection emits an error event, which would end the process if nothing listened for it.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'lost a database connection')));
 
@@ -93,5 +93,5 @@ async function open(connectionString: string, maxBytes: number, log: FastifyBase
 }
 
 export function openPostgres(url: string, maxBytes: number, log: FastifyBaseLogger): Promise<Engine> {
-  return explained('Cannot use the database at DATABASE_URL', () => open(url, maxBytes, log));
+  return orStartupError('Cannot use the database at DATABASE_URL', () => open(url, maxBytes, log));
 }

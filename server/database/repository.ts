@@ -2,15 +2,16 @@ import type { Repository } from '../../core/hub/repository';
 import type { Engine } from './engine';
 import { notebookReader } from './notebook-reader';
 import { notebookWriter } from './notebook-writer';
-import { sessionMaker } from './session';
+import { createQueryCache } from './query-cache';
 
 const REMEMBERED_SHARES = 50_000;
 
 export function createRepository({ db, exclusively, isFull, scrub }: Engine): Repository {
-  const sessionOn = sessionMaker();
+  const withCache = createQueryCache();
   // SQLite ignores the level: its transactions always see one state.
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
-  // A share never changes notebook, and one that has been erased is found missing when its notebook is read.
+  // Saves a query on each request, a tenth of the server's work on PostgreSQL. An entry is never wrong: a share
+  // stays in its notebook, and whether it still exists is checked when the notebook is read.
   const notebookIds = new Map<string, string>();
 
   return {
@@ -46,12 +47,12 @@ export function createRepository({ db, exclusively, isFull, scrub }: Engine): Re
         .select(['notebook_id as notebookId', 'id as shareId'])
         .where('members', '=', '[]')
         .execute(),
-    head: (notebookId) => notebookReader(sessionOn(db), notebookId).head(),
+    head: (notebookId) => notebookReader(withCache(db), notebookId).head(),
     read: (notebookId, work) =>
-      snapshot.execute((transaction) => work(notebookReader(sessionOn(transaction), notebookId))),
+      snapshot.execute((transaction) => work(notebookReader(withCache(transaction), notebookId))),
     write: (notebookId, work) =>
       exclusively(notebookId, (transaction) =>
-        work(notebookWriter(sessionOn(transaction), notebookId, () => isFull(transaction))),
+        work(notebookWriter(withCache(transaction), notebookId, () => isFull(transaction))),
       ),
     scrub,
   };

@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import type { Db } from './tables';
 
 /** A rewrite holds up every request, for about 7 ms a megabyte. The next one waits this many times as long. */
-const REST_FACTOR = 50;
+const PAUSE_FACTOR = 50;
 /** The rewrite of a database this small, 2 MB, is never put off. */
-const FEW_PAGES = 500;
+const SMALL_DATABASE_PAGES = 500;
 const RETRY_MS = 60_000;
 
 async function emptyLog(db: Db): Promise<void> {
@@ -20,11 +20,11 @@ async function emptyLog(db: Db): Promise<void> {
  */
 export function scrubber(db: Db, log: FastifyBaseLogger): { scrub(): Promise<void>; finish(): Promise<void> } {
   let isDue = false;
-  let rest: NodeJS.Timeout | undefined;
+  let pause: NodeJS.Timeout | undefined;
 
-  function restFor(ms: number): void {
-    clearTimeout(rest);
-    rest = setTimeout(finish, ms).unref();
+  function pauseFor(ms: number): void {
+    clearTimeout(pause);
+    pause = setTimeout(finish, ms).unref();
   }
 
   async function rewrite(): Promise<void> {
@@ -32,24 +32,25 @@ export function scrubber(db: Db, log: FastifyBaseLogger): { scrub(): Promise<voi
     isDue = false;
     await sql`vacuum`.execute(db);
     const { rows } = await sql<{ page_count: number }>`pragma page_count`.execute(db);
-    if (rows.some(({ page_count: pages }) => pages > FEW_PAGES)) restFor((performance.now() - start) * REST_FACTOR);
+    if (rows.some(({ page_count: pages }) => pages > SMALL_DATABASE_PAGES))
+      pauseFor((performance.now() - start) * PAUSE_FACTOR);
   }
 
   async function scrub(): Promise<void> {
     isDue = true;
     try {
-      await (rest ? emptyLog(db) : rewrite().finally(() => emptyLog(db)));
+      await (pause ? emptyLog(db) : rewrite().finally(() => emptyLog(db)));
     } catch (err) {
       log.warn({ err }, 'could not clear erased text from the files');
       isDue = true;
-      restFor(RETRY_MS);
+      pauseFor(RETRY_MS);
     }
   }
 
-  /** Does what was put off. */
+  /** Ends the pause, and runs the rewrite that was waiting for it, if any. */
   async function finish(): Promise<void> {
-    clearTimeout(rest);
-    rest = undefined;
+    clearTimeout(pause);
+    pause = undefined;
     if (isDue) await scrub();
   }
 

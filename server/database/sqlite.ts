@@ -6,7 +6,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 
 import { localWakeups } from '../../core/hub/long-poll';
-import { explained, StartupError } from '../startup-error';
+import { orStartupError, StartupError } from '../startup-error';
 import type { Engine } from './engine';
 import { groupCommit } from './group-commit';
 import { migrate } from './migrations';
@@ -14,12 +14,12 @@ import { scrubber } from './sqlite-scrub';
 import type { Tables } from './tables';
 
 const FILE_NAME = 'lists.sqlite';
-/** The last of the disk is kept for ticks and for stopping shares. */
+/** With less free disk than this the server counts as full, which leaves room for ticks and for stopping shares. */
 const RESERVED_BYTES = 32e6;
 /** Lists of ids give statements of many lengths, so the cache needs a bound. */
 const CACHED_STATEMENTS = 200;
 
-/** Kysely prepares a statement anew for each query, which takes longer than running it. */
+/** Kysely prepares a statement anew for each query, which makes a push or a pull a fifth slower. */
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
@@ -48,7 +48,7 @@ async function open(file: string, maxBytes: number, log: FastifyBaseLogger): Pro
     connection.close();
     throw error;
   }
-  // Only now, so that a newer version's file is left as it was.
+  // This changes the file, so it comes after the check that the file is not from a newer version.
   connection.pragma('journal_mode = WAL');
 
   const used = connection
@@ -77,12 +77,12 @@ async function open(file: string, maxBytes: number, log: FastifyBaseLogger): Pro
 }
 
 export async function openSqlite(dataDir: string, maxBytes: number, log: FastifyBaseLogger): Promise<Engine> {
-  await explained(`Cannot write to DATA_DIR, ${dataDir}`, () => {
+  await orStartupError(`Cannot write to DATA_DIR, ${dataDir}`, () => {
     mkdirSync(dataDir, { recursive: true });
     accessSync(dataDir, constants.W_OK);
   });
   const file = path.join(dataDir, FILE_NAME);
-  return explained(`Cannot open ${file}`, () => open(file, maxBytes, log));
+  return orStartupError(`Cannot open ${file}`, () => open(file, maxBytes, log));
 }
 
 /** Safe while a server is running, unlike a copy of the file, which would miss its write-ahead log. */
@@ -90,7 +90,7 @@ export async function backUpSqlite(dataDir: string, target: string): Promise<voi
   const file = path.join(dataDir, FILE_NAME);
   if (!existsSync(file)) throw new StartupError(`There is no database in ${dataDir}. Set DATA_DIR as for the server.`);
   if (existsSync(target)) throw new StartupError(`${target} already exists.`);
-  await explained(`Cannot back up to ${target}`, () => {
+  await orStartupError(`Cannot back up to ${target}`, () => {
     const connection = new Sqlite(file, { readonly: true });
     connection.prepare('vacuum into ?').run(path.resolve(target));
     connection.close();

@@ -5,7 +5,7 @@ const VIRTUAL_INTERFACE =
   /^(docker|br-|bridge\d|veth|virbr|lx[cd]br|podman|vmnet|vmware|vbox|virtualbox|u?tun|tap|wg|tailscale|zt)/i;
 /** The private ranges, starting with the one that home routers use most. */
 const HOME_RANGES = [/^192\.168\./, /^10\./, /^172\.(1[6-9]|2\d|3[01])\./];
-/** What a machine calls itself when no router has given it an address. */
+/** The range that a machine picks from when no router has given it an address. */
 const SELF_ASSIGNED = /^169\.254\./;
 
 export function isLoopback(address: string): boolean {

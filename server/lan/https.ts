@@ -4,7 +4,7 @@ import { createSecureContext, type SecureContext, TLSSocket } from 'node:tls';
 import type { FastifyInstance } from 'fastify';
 
 import { bareOrigin, type Settings } from '../settings';
-import { explained, StartupError } from '../startup-error';
+import { orStartupError, StartupError } from '../startup-error';
 import { homeAddress, isEveryInterface, isLoopback, originAt } from './address';
 import { certificateFor } from './certificate';
 
@@ -45,7 +45,7 @@ function redirectToHttps(app: FastifyInstance, origin: () => string): void {
   });
 }
 
-/** What phones call this machine. */
+/** The host name or address by which phones reach this machine. */
 function nameFrom({ publicUrl, host }: Settings): string | undefined {
   if (publicUrl) return new URL(publicUrl).hostname.replace(/[[\]]/g, '');
   return isEveryInterface(host) ? homeAddress() : host;
@@ -62,7 +62,7 @@ export async function serveHttps(app: FastifyInstance, settings: Settings): Prom
   const firstName = nameFrom(settings);
   if (!firstName)
     throw new StartupError('--lan found no network. Connect this machine to the one that the phones use.');
-  let current = await explained(`Cannot write to DATA_DIR, ${dataDir}`, () => identityFor(firstName));
+  let current = await orStartupError(`Cannot write to DATA_DIR, ${dataDir}`, () => identityFor(firstName));
   const origin = (): string => publicUrl ?? originAt('https', current.name, (app.server.address() as AddressInfo).port);
 
   // A server that stays up can outlive both its address and its certificate.

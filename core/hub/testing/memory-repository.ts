@@ -36,9 +36,10 @@ function writerOn(tables: Tables, epoch: string, isFull = false): NotebookWriter
   return {
     head: async () => ({ epoch, notebook: tables.notebook, shares: [...shares.values()] }),
     storesSince: async (version) => [...stores.values()].filter((store) => store.version > version),
-    items: async ({ after, onlyOpen, limit }) =>
+    items: async ({ after, onlyOpen, storeIds = [], limit }) =>
       [...items.values()]
         .filter((item) => item.version > after && (item.isOpen || !onlyOpen))
+        .filter((item) => storeIds.length === 0 || storeIds.some((id) => id === item.storeId))
         .sort((a, b) => a.version - b.version)
         .slice(0, limit),
     itemsById: async (ids) => ids.flatMap((id) => items.get(id) ?? []),

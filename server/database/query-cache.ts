@@ -2,20 +2,20 @@ import type { Compilable, CompiledQuery } from 'kysely';
 
 import type { Db } from './tables';
 
-/** Enough for a tick or a single row. Longer lists come in too many lengths to keep. */
+/** Enough for a tick or a single row. Queries with more values come in too many lengths to cache. */
 export const MAX_CACHED_VALUES = 16;
 
 /** Stands for one of a query's values while it is compiled. */
-class Slot {
+class Placeholder {
   constructor(readonly index: number) {}
 }
 
 /** A database or a transaction, with a fast way to run the queries that every request makes. */
-export interface Session {
+export interface CachingDb {
   db: Db;
   /**
-   * Building and compiling a query costs more than running it, so `build` runs once for each name and number of
-   * values. It gets stand-ins, which it may only pass on, and must take nothing else that varies.
+   * Compiling each query anew makes a pull a fifth slower, so `build` runs once for each name and number of values.
+   * It gets placeholders for the values. It must put them in the query as they are, and use nothing else that varies.
    */
   cached<const Values extends readonly unknown[], Row>(
     name: string,
@@ -24,8 +24,8 @@ export interface Session {
   ): Promise<Row[]>;
 }
 
-/** The sessions that one call makes share their compiled queries, so they must be of one database. */
-export function sessionMaker(): (db: Db) => Session {
+/** One cache serves one database and its transactions. */
+export function createQueryCache(): (db: Db) => CachingDb {
   const compiled = new Map<string, CompiledQuery>();
   return (db) => ({
     db,
@@ -37,9 +37,9 @@ export function sessionMaker(): (db: Db) => Session {
       if (values.length > MAX_CACHED_VALUES) return (await db.executeQuery(build(values).compile())).rows;
       const key = `${name} ${values.length}`;
       const query =
-        compiled.get(key) ?? build(values.map((_, index) => new Slot(index)) as unknown as Values).compile();
+        compiled.get(key) ?? build(values.map((_, index) => new Placeholder(index)) as unknown as Values).compile();
       compiled.set(key, query);
-      const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.index] : value));
+      const parameters = query.parameters.map((value) => (value instanceof Placeholder ? values[value.index] : value));
       return (await db.executeQuery<Row>({ ...query, parameters })).rows;
     },
   });
