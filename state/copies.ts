@@ -15,11 +15,13 @@ export class CopiesState {
     private readonly notices: NoticesState,
   ) {}
 
-  describe(notebookId: string): string {
+  describe(notebookId: string): { title: string; text: string } {
     const notebook = this.outline.notebook(notebookId);
-    if (notebook?.kind !== 'copy') return t('copy.mayReturn');
+    if (notebook?.holdsUnsentItems) return { title: t('copy.notSent'), text: t('copy.notSentDetail') };
+    const title = t('copy.banner');
+    if (notebook?.kind !== 'copy') return { title, text: t('copy.mayReturn') };
     const changes = notebook.unsent.map(({ kind, name }) => t(`copy.change.${kind}`, { name })).join(', ');
-    return `${t('copy.readOnly')} ${changes && t('copy.unsent', { changes })}`.trim();
+    return { title, text: `${t('copy.readOnly')} ${changes && t('copy.unsent', { changes })}`.trim() };
   }
 
   adopt(notebookId: string): void {

@@ -19,7 +19,7 @@ export class ItemForm {
     private readonly aisles: AisleMemory,
   ) {
     this.name = new TextField(original.name, { limit: LIMITS.itemName, required: true });
-    // Lines that have met show both amounts, which together may be over the limit.
+    // Merged lines show both amounts, which together may be over the limit.
     const amount = original.amount ?? '';
     this.amount = new TextField(amount, { limit: LIMITS.amount, required: false, allowed: amount });
     this.destination = original.destination;

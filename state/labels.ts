@@ -116,6 +116,7 @@ export class LabelsState {
 
   /** A read-only copy goes by its store's name if that is all that it holds. */
   private copyTab(notebookId: string): string {
+    if (this.outline.notebook(notebookId)?.holdsUnsentItems) return t('copy.notSent');
     const [store, ...more] = this.outline.storesOf(notebookId);
     const storeless = this.lists.linesAt({ notebookId, storeId: null });
     return store && more.length + storeless.length === 0

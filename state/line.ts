@@ -14,6 +14,7 @@ let lastId = 0;
 export class Line {
   readonly id = `line-${++lastId}`;
   rows: readonly Item[] = [];
+  /** What the line shows: its oldest row, with the amount of them all. */
   face: Item;
   strike: Strike | null = null;
   /** It has left the list, though a page may still be keeping its place. */

@@ -78,7 +78,7 @@ export class ListsState {
     await this.notices.attempt(this.replica.deleteItems(line.itemIds).then(offerUndo));
   }
 
-  /** For a line that was named and not touched, so the notice says what became of it. */
+  /** Takes a line off by a spoken or typed command, and offers Undo. */
   async takeOff(line: Line, reason: 'got' | 'unwanted'): Promise<void> {
     if (reason === 'unwanted') return this.delete(line);
     await this.tick(line);

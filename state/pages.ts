@@ -11,7 +11,7 @@ import type { OutlineState } from './outline';
 export type Tab = { id: string; label: string; isShared: boolean } & (
   | { kind: 'all' }
   | { kind: 'store'; store: Store }
-  /** A share that has ended. Its id is its notebook's. */
+  /** A read-only copy. Its id is its notebook's. */
   | { kind: 'copy' }
 );
 
@@ -110,7 +110,7 @@ export class PagesState {
   }
 
   /** After a tick, the finger is already on its way to the next row. */
-  holdForRun(): void {
+  holdRowsWhileTicking(): void {
     this.isInRun = true;
     this.holdRows();
   }

@@ -61,7 +61,21 @@ test('a copy says which of its changes never arrived', async () => {
   await owner.replica.stopSharing((await owner.shareWith(member, null)).id);
   await member.type('Add jam. I got the rice.');
   await owner.syncAll();
-  expect(member.state.copies.describe(member.state.outline.copies[0].id)).toContain(
+  expect(member.state.copies.describe(member.state.outline.copies[0].id).text).toContain(
     'These changes never reached the others: added jam, ticked rice.',
   );
+});
+
+test('adds that a full server refuses gather under one tab, out of the shared All', async () => {
+  await owner.shareWith(await owner.newPhone(), null);
+  owner.fillServer();
+  for (const name of ['jam', 'tea', 'rice']) {
+    await owner.type(name);
+    await owner.syncAll();
+  }
+  const { pages } = owner.state;
+  expect(pages.tabs.map(({ label }) => label)).toEqual(['All', 'Not sent']);
+  expect(pages.rows).toEqual([]);
+  pages.turn(1);
+  expect(pages.rows.map(({ face }) => face.name).sort()).toEqual(['jam', 'rice', 'tea']);
 });

@@ -54,7 +54,7 @@ export interface HubRequest {
   /** Empty on the two routes that name no share. */
   shareId: string;
   query: unknown;
-  /** Still text, so that a stranger's body is never parsed. */
+  /** Still text, so that a push is parsed only once its sender is known to be a member. */
   body: string | undefined;
 }
 

@@ -29,7 +29,7 @@ type HeldItem = Stored<ItemRow> | undefined;
 /** The most that one tick adds to a row's JSON. */
 const TICK_LENGTH = 64;
 
-function passedLimit(
+function exceededLimit(
   write: PendingWrite,
   before: ItemRow | undefined,
   row: ItemRow,
@@ -54,7 +54,7 @@ function writeItemChange(write: PendingWrite, held: HeldItem, change: ItemChange
 
   const isPlacedAnew = !isStub(row) && row.fields.storeId !== before?.fields.storeId;
   if (isPlacedAnew && !covers(scope, row.fields.storeId)) return 'not-allowed';
-  const refusal = passedLimit(write, before, row, change);
+  const refusal = exceededLimit(write, before, row, change);
   if (refusal) return refusal;
 
   write.openItems += Number(isOpen(row)) - Number(before !== undefined && isOpen(before));
@@ -120,7 +120,7 @@ function apply(write: PendingWrite, change: Change | null): ChangeResult {
   return isStoreChange(change) ? applyStoreChange(write, change) : applyItemChange(write, change);
 }
 
-/** Compares a push's new ticks and adds with the rows that its sender had not seen, so no covered repeat ever shows. */
+/** Extends ticks to adds of the same item that the ticker had not seen (model/repeats.ts), before anyone pulls them. */
 async function tickRepeats(
   write: PendingWrite,
   changes: readonly Change[],

@@ -32,6 +32,7 @@ export function knownPage({ notebook }: ExistingHead, access: Access, commit?: C
   return commit && isAt(notebook.version - 1, access) ? commit : null;
 }
 
+/** Up to version `openUntil` the caller gets only open items, and after it every change. */
 async function* backlogItems(
   reader: NotebookReader,
   { after, openUntil }: Backlog,

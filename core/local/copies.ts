@@ -57,12 +57,21 @@ export function copyPrivately(tx: Transaction, from: NotebookRecord, takes: (sto
   copyLists(tx, from.id, wouldShare ? addNotebook(tx, tx.newId(), 'copy', from.ownerName) : ownId, takes);
 }
 
+/** There is only one, however many adds are refused. */
+function copyForUnsentItems(tx: Transaction): string {
+  const existing = tx.notebooks.values().find(({ holdsUnsentItems }) => holdsUnsentItems);
+  if (existing) return existing.id;
+  const id = addNotebook(tx, tx.newId(), 'copy', null);
+  tx.notebooks.set(id, { ...tx.notebooks.get(id)!, holdsUnsentItems: true });
+  return id;
+}
+
 /** Keeps items that the server will not have: in the phone's own All, or in a copy if others can see that. */
 export function keepPrivately(tx: Transaction, items: readonly ItemRecord[]): void {
   if (items.length === 0) return;
   const { ownId } = tx.device;
   const isPrivate = !isShared(tx, { notebookId: ownId, storeId: null });
-  const notebookId = isPrivate ? ownId : addNotebook(tx, tx.newId(), 'copy', null);
+  const notebookId = isPrivate ? ownId : copyForUnsentItems(tx);
   copyItems(tx, items, () => ({ notebookId, storeId: null }));
 }
 

@@ -9,7 +9,7 @@ import { View } from './view';
 
 const NO_CHANGE = { items: [], closed: [], outline: null };
 
-/** The phone's data. Every change goes to disk first, then to memory, and only then to the screen. */
+/** The phone's data. Every change goes to disk first, then to memory, and only then to subscribers. */
 export class Database {
   /** Called after each transaction. */
   onCommit: (tx: Transaction, isNewOutline: boolean) => void = () => {};

@@ -21,7 +21,7 @@ export interface DeviceRecord {
   serverEpoch: string | null;
   /** The rowid up to which `HistoryCleaner` has got, or null when it has nothing to do. */
   cleanedTo: number | null;
-  /** The latest keys given to `addItems`. */
+  /** The keys of the latest adds, so that an add that is delivered twice is made once. */
   onceKeys: readonly string[];
   /** The token was used before this database was made, so it may hold shares that the phone does not know of. */
   mayHaveLostShares?: boolean;
@@ -52,6 +52,7 @@ export interface NotebookRecord {
   cursor: string | null;
   shares: readonly HeldShare[];
   broughtOwn?: boolean;
+  holdsUnsentItems?: boolean;
   unsent?: readonly UnsentChange[];
 }
 

@@ -61,11 +61,12 @@ function viewOutline(tx: Transaction): Outline {
   const { ownId, intakeId, mayHaveLostShares = false, isClearing } = tx.device;
   const notebooks = tx.notebooks.values().sort((a, b) => a.position - b.position);
   return {
-    notebooks: notebooks.map(({ id, kind, ownerName, broughtOwn = false, unsent = [] }) => ({
+    notebooks: notebooks.map(({ id, kind, ownerName, broughtOwn = false, holdsUnsentItems = false, unsent = [] }) => ({
       id,
       kind,
       ownerName,
       broughtOwn,
+      holdsUnsentItems,
       unsent,
     })),
     stores: notebooks.flatMap(({ id }) => liveStores(tx, id).map((store) => viewStore(tx, id, store))),

@@ -1,6 +1,8 @@
 import type { Aisle, Category } from '../lexicon/aisles';
 import type { AmountKind } from './rows';
 
+// The lists as the app sees them. What is stored and synced for an item is `ItemFields`, in rows.ts.
+
 /** What a person can change on an item, its store aside. */
 export interface ItemDetails {
   name: string;
@@ -48,11 +50,13 @@ export interface UnsentChange {
 
 export interface Notebook {
   id: string;
-  /** A `copy` is what is left, read-only, of one share that has ended. */
+  /** A `copy` is read-only: what is left of a share that has ended, or the items that no server would take. */
   kind: 'own' | 'joined' | 'copy';
   ownerName: string | null;
   /** The person moved their own lists into this joined notebook. */
   broughtOwn: boolean;
+  /** This copy is the one for items that no server would take. */
+  holdsUnsentItems: boolean;
   /** Empty except in a copy. */
   unsent: readonly UnsentChange[];
 }

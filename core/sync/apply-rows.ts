@@ -85,7 +85,10 @@ function keepErased(tx: Transaction, held: ItemRecord, stub: ItemRow): void {
   matchItemToPlace(tx, row.id);
 }
 
-/** Once a pull has moved the cursor past these rows, the server counts them as seen, so the phone must find repeats. */
+/**
+ * Extends queued ticks to adds of the same item that this phone had not seen (model/repeats.ts). The server cannot, as
+ * it counts a row as seen once the cursor has passed it.
+ */
 async function tickRepeats(tx: Transaction, unseen: readonly ItemRow[], queued: readonly Change[]): Promise<void> {
   if (unseen.length === 0 || queued.length === 0) return;
   await tx.loadItems(targetsOf(queued, 'tick'));

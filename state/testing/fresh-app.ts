@@ -124,6 +124,8 @@ export function freshAppForEachTest() {
       jest.clearAllTimers();
       Object.assign(app, await openApp(server, app.sql, app.token));
     },
+    /** Makes the server refuse whatever needs room. */
+    fillServer: () => void (server.repository.isFull = true),
     /** Another fresh install, on the same server. */
     async newPhone() {
       phones.push(await openApp(server));

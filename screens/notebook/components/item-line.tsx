@@ -31,7 +31,7 @@ const WrittenLine = observer(function WrittenLine({ line, isReadOnly }: ItemLine
   const hasRoomForIcon = useTextScale() < LARGE_TEXT;
   const { face, strike } = line;
   const toggle = (): void => {
-    pages.holdForRun();
+    pages.holdRowsWhileTicking();
     void lists.toggle(line);
     haptics.tick();
   };
@@ -76,7 +76,7 @@ const WrittenLine = observer(function WrittenLine({ line, isReadOnly }: ItemLine
               {hasRoomForIcon && <ItemIcon iconKey={face.iconKey} category={face.category} size={size.icon} />}
             </View>
             {!!strike?.by && (
-              <View style={[styles.ticker, { height: rule }]}>
+              <View style={[styles.tickedBy, { height: rule }]}>
                 <Tag text={strike.by} lines={1} />
               </View>
             )}
@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   aside: { justifyContent: 'center', paddingRight: space.lg, paddingLeft: space.xs },
   covered: { opacity: 0 },
   // It lies over the line, since making room for it could rewrap the words.
-  ticker: { position: 'absolute', right: space.md, maxWidth: '40%', justifyContent: 'center', pointerEvents: 'none' },
+  tickedBy: { position: 'absolute', right: space.md, maxWidth: '40%', justifyContent: 'center', pointerEvents: 'none' },
   editor: { padding: space.sm, paddingLeft: space.xl + space.xs },
 });

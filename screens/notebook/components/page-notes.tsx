@@ -24,7 +24,7 @@ export const PageNotes = observer(function PageNotes() {
   const { kind, id } = pages.showing;
   if (kind === 'copy') {
     return (
-      <Note title={t('copy.banner')} text={copies.describe(id)}>
+      <Note {...copies.describe(id)}>
         <Button label={t('copy.adopt')} bulk="small" onPress={() => copies.adopt(id)} />
         <Button label={t('common.delete')} look="danger" bulk="small" onPress={() => copies.askToDiscard(id)} />
       </Note>
