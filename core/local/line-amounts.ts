@@ -25,13 +25,15 @@ function partsOf(items: readonly ItemRecord[]): AmountPart[] {
 
 function putBeside(tx: Transaction, arrived: readonly ItemRecord[], listed: readonly AmountPart[]): void {
   // A copy that lands on the line of its own original must not double the amount.
-  const parts = partsOf(arrived).filter(
-    (part) => !listed.some(({ createdAt, amount }) => createdAt === part.createdAt && amount === part.amount),
-  );
+  const isCopy = (part: AmountPart): boolean =>
+    listed.some(({ createdAt, amount }) => createdAt === part.createdAt && amount === part.amount);
+  const parts = partsOf(arrived).filter((part) => !isCopy(part));
   const times = [...listed.map(({ amountAt }) => amountAt), ...arrived.map(({ row }) => row.stamps.amount[0])];
   const after = Math.max(tx.now(), ...times) + 1;
   for (const item of arrived) {
     const { id, fields } = item.row;
+    // A repeated total doubles nothing, and the copy still needs it if someone has just ticked the original.
+    if (fields.amountKind === 'total' && isCopy(amountPart(item.row))) continue;
     const index = parts.findIndex((part) => part.id === id);
     const amountKind = index === 0 && fields.amountKind === 'total' ? 'beside' : fields.amountKind;
     const edit = index < 0 ? { amount: null } : { amount: fields.amount, amountKind };

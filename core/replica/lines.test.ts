@@ -172,3 +172,18 @@ test('"two more" adds to an amount from a clock that was a year ahead, when both
   await home.sync();
   expect([ann.lines, bob.lines]).toEqual([['grocer: apples, 5'], ['grocer: apples, 5']]);
 });
+
+test('a copy that is brought back onto its own line doubles no amount, and keeps it if the original goes', async () => {
+  const { home, ann, bob } = await sharedGrocer();
+  const all = await ann.share(null);
+  await ann.replica.addItems([newItem('apples', { notebookId: ann.ownId, storeId: null }, '3')]);
+  await home.sync();
+  await bob.join(all);
+  await bob.replica.leave(all.id, { keepCopy: true });
+  const original = ann.ids('apples');
+  await bob.join(all, { bringOwn: true });
+  await home.sync();
+  expect(ann.lines).toEqual(['All: apples, 3']);
+  await ann.replica.tick(original);
+  expect(ann.lines).toEqual(['All: apples, 3']);
+});
