@@ -47,8 +47,11 @@ export function parseSpeech(transcript: Transcript, given: ParseOptions = {}): H
 
   for (const doubt of [...transcript.doubts].sort((a, b) => b.chance - a.chance)) {
     const others = itemsInstead(transcript, doubt, options);
-    const lost = found.filter(({ item }) => overlap(item.span, doubt) && !others.some((other) => isSame(other, item)));
-    const gained = others.filter((other) => !list.items.some((item) => isSame(other, item)));
+    const changed = found.filter(({ item }) => !others.some((other) => isSame(other, item)));
+    const lost = changed.filter(({ item }) => overlap(item.span, doubt));
+    // A reading that takes in a neighbour's words cannot stand in for one chip.
+    const gained =
+      lost.length < changed.length ? [] : others.filter((other) => !list.items.some((item) => isSame(other, item)));
     lost.forEach((each, index) => {
       each.chance += doubt.chance;
       const reading = gained[index];
