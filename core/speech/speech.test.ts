@@ -29,3 +29,15 @@ test('a doubt in a later piece stays with its own word', () => {
   const joined = joinTranscripts(heard('chocolate'), heard('sauce', { salt: 0.5 }));
   expect(chips(joined)).toEqual(['chocolate', 'sauce? / salt']);
 });
+
+test.each([
+  ['spaghetti … water', ['spaghetti', 'water']],
+  ['peanut … butter', ['peanut butter']],
+  ['large … eggs', ['large eggs']],
+  ['paper … whisk', ['paper', 'whisk']],
+  ['paper … towels', ['paper towels']],
+  ['candle … plume … ice', ['candle', expect.stringMatching(/^plum/), 'ice']],
+])('%s', (said, expected) => {
+  const pieces = said.split(' … ').map(plainTranscript);
+  expect(chips(pieces.reduce((joined, piece) => joinTranscripts(joined, piece)))).toEqual(expected);
+});

@@ -97,7 +97,9 @@ function afterUnknown(words: Words, left: Term, right: Term): number {
 /** The cost of `right` carrying on the same item as `left`. */
 function joinCost(words: Words, left: Term, right: Term): number {
   const [last, next] = [words.at(left.to - 1), words.at(right.from)];
-  if (next.lead !== ' ' || left.kind === 'glue' || right.kind === 'glue' || left.kind === 'modifier') return JOIN.sure;
+  if (next.lead !== ' ' || left.kind === 'glue' || right.kind === 'glue') return JOIN.sure;
+  // "Large … eggs" is one item, but "paper" before a pause is an item too.
+  if (left.kind === 'modifier' && !(next.afterPause && last.products?.value)) return JOIN.sure;
   if (next.afterPause) return PAUSE + JOIN.open;
   const mayBeMaker = isOneWord(left) && (left.entry ? isBrand(left.entry) : left.kind === 'unknown');
   if (last.is.plural && !mayBeMaker) return right.kind === 'unknown' ? JOIN.unlikely : JOIN.absurd;

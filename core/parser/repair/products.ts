@@ -51,7 +51,9 @@ function allowanceFor(words: Words, from: number, to: number, phrase: string): n
   const isOther = to === from + 1 && ![heard[0]!.key, keys[0]].includes(respell(heard[0]!.key).join(''));
   // "Add item milk" is no oat milk.
   const isTalk = kept.length > 0 && changed.some(({ is }) => is.grammar) && !changed.some(isStrange);
-  if (isKind || isOther || isTalk) return -Infinity;
+  // A product that was said by itself is no part of the word before it.
+  const isApart = heard.slice(1).some(({ afterPause, products }) => afterPause && products?.value);
+  if (isKind || isOther || isTalk || isApart) return -Infinity;
   const isSound = ({ is, lower }: Word): boolean => is.break || everydayNames().has(lower);
   const isInPieces = heard.length > 1 && changed.some(isStrange) && !changed.some(isSound);
   const allowed = heard.map((word, at) => (kept.includes(word) ? ALLOWANCE.kept : doubtOf(words, from + at)));
