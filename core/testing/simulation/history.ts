@@ -21,6 +21,12 @@ export function kindOf(outline: Outline, notebookId: string) {
   return outline.notebooks.find(({ id }) => id === notebookId)?.kind;
 }
 
+/** The true time, and how often the server had lost data by then. */
+export interface Moment {
+  at: number;
+  losses: number;
+}
+
 /** One add, under all the ids that it has had. */
 export class Add {
   readonly ids = new Set<string>();

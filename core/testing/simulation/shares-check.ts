@@ -4,7 +4,7 @@ import { isStub } from '../../model/rows';
 import type { Place, Share } from '../../model/types';
 import type { Update } from '../../replica';
 import type { PushReply } from '../../wire/types';
-import { isIn, keyOf, kindOf, sharesOver, type Removal } from './history';
+import { isIn, keyOf, kindOf, sharesOver, type Moment, type Removal } from './history';
 import type { Gone, Phone } from './phone';
 import type { Verdict } from './verdict';
 import type { World } from './world';
@@ -24,8 +24,8 @@ function listOn(phone: Phone, share: Place): { text: string; ids: string } {
 /** Promises 1, 4 and 5: members see the same list, nobody else sees any of it, and only a person ends a share. */
 export class SharesCheck {
   readonly removals: Removal[] = [];
-  /** Shares that their owner asked to stop, also by deleting the store, with the server's losses of data so far. */
-  readonly stops = new Map<string, number>();
+  /** When each share's owner first asked to stop it, also by deleting the store. */
+  readonly stops = new Map<string, Moment>();
   readonly deletedStoreIds = new Set<string | null>();
 
   constructor(private readonly world: World) {}
@@ -36,7 +36,8 @@ export class SharesCheck {
   }
 
   noteStop(shareId: string): void {
-    if (!this.stops.has(shareId)) this.stops.set(shareId, this.world.losses);
+    const { time, losses } = this.world;
+    if (!this.stops.has(shareId)) this.stops.set(shareId, { at: time.now(), losses });
   }
 
   sawUpdate(phone: Phone, update: Update, gone: Gone): void {
