@@ -47,6 +47,7 @@ function startsClause(words: Words, phrases: readonly Phrase[], next: Phrase): b
   if (next.kind === 'turn' || next.kind === 'cancel' || last.kind === 'cancel') return next.kind !== 'list';
   if (endsSentence && next.kind !== 'and')
     return hasName(phrases) || words.lower(last.from) === '?' || !isVerb(phrases.at(-2)?.kind);
+  if (last.kind === 'and' && words.detail(next.from)?.value === 'condition') return true;
   if (!opensClause(next.kind) && next.kind !== 'and') return false;
   if (hasName(phrases)) return next.kind !== 'and';
   // A clause with no name of its own is over after "add it", "clear the list" or a comma.

@@ -116,8 +116,7 @@ function joinCost(words: Words, left: Term, right: Term): number {
 const endCost = ({ kind }: Term): number => (kind === 'glue' ? NEVER : kind === 'modifier' ? 4 : 0);
 
 function boundaryCost(words: Words, left: Term, right: Term): number {
-  const { lead, lower, is } = words.at(right.from);
-  if (lead !== ' ') return NEVER;
+  const { lower, is } = words.at(right.from);
   const cost = BOUNDARY + endCost(left);
   if (right.kind === 'glue') return /^(?:a|an|some|the|more)$/.test(lower) ? cost + ARTICLE_OPENS : NEVER;
   return right.kind === 'form' && is.form ? cost + FORM_OPENS : cost;

@@ -1,6 +1,6 @@
 import { pattern } from '../words/pattern';
 import { knownStore } from '../words/store-names';
-import { isAmount, isName, isOnlyEntries, isPadding, isSentenceWord, isVerb, lastBut, lastOf, phrase } from './phrase';
+import { isName, isOnlyEntries, isPadding, isSentenceWord, isVerb, lastBut, lastOf, phrase } from './phrase';
 import type { Context, Rule } from './rule';
 import { readPlace } from './stores';
 
@@ -16,7 +16,6 @@ export const PLACE_RULES = [
   ['#listPreposition|#determiner|#generalList|#list|out|at|by|@', ({ words, from }) => readPlace(words, from)],
   // A store's name with nothing to introduce it: "Costco: eggs", "Target, I need socks", "milk - Aldi".
   ['^content [!#number STORE #generalList* #list|stuff|things|items]', 'list', storeName],
-  ['#break|#and [!#number STORE] :', 'list', storeName],
   [
     '^content^glue [!#number PLAIN_STORE] #break|REQUEST',
     'store',
@@ -36,7 +35,7 @@ const hasParticle = pattern('_ !of _|,+ #particle');
 /** "Stick" is the verb in "stick butter on the list", and "clear" in "clear my list". */
 function actsAsVerb({ words, from, before, item }: Context): unknown {
   const last = lastBut(before, isPadding)?.kind;
-  if ((words.product(from)?.end ?? 0) > from + 1 || isAmount(last)) return false;
+  if ((words.product(from)?.end ?? 0) > from + 1) return false;
   if (takesObject(words, from)) return last !== 'name' || !words.lastProduct(from - 1, from + 1);
   if (isName(last) || (isVerb(last) && words.lower(from - 1) !== 'to')) return false;
   const isCommand = words.spoken && words.is(from).commandVerb && !item && !words.is(from + 1).tool;

@@ -21,6 +21,7 @@ const SENSIBLE = [
   '#edge [#commandVerb]',
   '#specific^grammar|#ofSubject|#relation',
 ].map((each) => pattern(each));
+const opensDescription = pattern('#vague|#vagueNoun [#describingLink]');
 
 function productEnd(words: Words, at: number): number {
   const end = words.product(at)?.end ?? 0;
@@ -32,6 +33,7 @@ function senseEnd(words: Words, at: number): number {
   const [detail, cue] = [words.detail(at), words.cue(at)];
   if (detail && (detail.value === 'purpose' ? words.is(at - 1).content : detail.value !== 'link'))
     return detailEnd(words, detail.end);
+  if (opensDescription(words, at)) return detailEnd(words, at + 1);
   const brand = words.brandEnd(at) ?? 0;
   if (productEnd(words, at)) return productEnd(words, at);
   if (brand > at + 1 || (brand && words.is(brand).content)) return brand;
