@@ -29,7 +29,7 @@ const plainSpelling = remembered((text) => {
 const asPlain = ({ text, lead, start, end, afterPause }: Word): Word =>
   placed(plainSpelling(text), lead, start, end, afterPause);
 
-/** A copy in which the numbers and small words inside a name are plain words: "7 Up", "at-home", "for Will". */
+/** A copy in which the numbers and small words inside a name are plain words: "7 Up", "C batteries", "at-home", "for Will". */
 export function withFixedNames(words: Words): Words {
   let list: Word[] | undefined;
   for (let at = 0, fixedFrom = 0, fixedTo = 0, cueTo = 0; at < words.length; at++) {
@@ -43,8 +43,9 @@ export function withFixedNames(words: Words): Words {
     }
     const isJoined = is.grammar && words.lower(at) !== '+' && (words.isAttached(at) || words.isAttached(at + 1));
     const isPerson = is.grammar && is.titled && !is.determiner && words.lower(at - 1) === 'for';
+    const isLikeAmount = is.number || is.further || words.at(at).unit?.abbreviated;
     const isInName =
-      at < fixedTo && (is.number || is.grammar || words.cue(at) || (at > fixedFrom && words.lower(at + 1) === 'of'));
+      at < fixedTo && (isLikeAmount || is.grammar || words.cue(at) || (at > fixedFrom && words.lower(at + 1) === 'of'));
     if (isJoined || isPerson || isInName) (list ??= [...words.list])[at] = asPlain(words.at(at));
   }
   return list ? new Words(list, words.source) : words;

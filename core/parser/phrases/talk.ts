@@ -79,6 +79,8 @@ export const TALK_RULES = [
   ['WRITTEN _|, [#brandOpener#titled] #content', 'name'],
   ['#number [mm]', 'name'],
   ['hey|hi|hello !PRODUCT #stranger', 'filler', ({ words, from }) => words.cue(from)],
+  // The "new" of "a New York strip" is no filler.
+  ['[a] LONG_PRODUCT', 'small', ({ words, from }) => words.cue(from)],
   ['@cue', ({ words, from, to }) => phrase(words.cue(from)!.value, from, to)],
   // "No" takes something back after an item, but not in "no pulp orange juice".
   ['^edge [no] ^content^edge|#number', 'correction'],

@@ -27,6 +27,8 @@ export const INTENTS = [
   ['cancel', 'CANCEL$|CANCEL (off|from) LIST|^(no )?RETRACT$'],
   ['add', '(i|we|to) RETRACT'],
   ['retract', 'RETRACT|scratch the X$'],
+  ['add', '^ADD … not SHORT'],
+  ['unwanted', "(shouldn't|mustn't|needn't|(should|must|need) not) be (on|in) (LIST|there|it)"],
   ['have', "(we're|i'm|are|am) not SHORT"],
   ['add', 'SHORT'],
   ['unwanted', `(${NOT}|didn't mean|didn't want) (think |i |we |we'll |you |even |have to |going |gonna |be |to )*ADD`],
