@@ -68,7 +68,8 @@ export function applyStoreChange(write: PendingWrite, change: StoreChange): Chan
   }
   const held = write.stores.get(write.unalias(id));
   if (!held) return 'ok';
-  if (change.op === 'delete-store') return writeStoreChange(write, held, change);
+  // Whoever deletes a store under its alias has not seen the store that it was merged into, and did not mean that one.
+  if (change.op === 'delete-store') return held.row.id === id ? writeStoreChange(write, held, change) : 'ok';
   const timed = write.timeEdit(held, change);
   return timed ? writeStoreChange(write, timed.held, { ...change, at: timed.at }) : 'ok';
 }

@@ -104,13 +104,25 @@ export function editItems(
   if (target && records.some(({ notebookId }) => notebookId !== target.notebookId)) requireRoom(tx, target.notebookId);
 }
 
+/** A row of a deleted store shows on All. Saying so lets its tick cover the repeats that others made there. */
+function noteMoveToAll(tx: Transaction, record: ItemRecord): void {
+  const { row } = record;
+  const place = placeOf(tx, record);
+  if (row.fields.storeId === null || place.storeId !== null || !isShared(tx, place)) return;
+  const fields = { storeId: null };
+  changeItem(tx, record, { op: 'edit-item', id: row.id, fields, at: timeToBeat(row, fields, tx.now()) });
+}
+
 export function tick(tx: Transaction, ids: readonly string[]): void {
   const records = stillOpen(tx, ids);
   const [now, me] = tx.newStamp();
   // All rows get the same time, so that the rule for repeats can tell which rows, and so what amount, one tick was for.
   const earlier = records.flatMap(({ row }) => row.ticks).filter(([by]) => by === me);
   const at = Math.max(now, ...earlier.map(([, tickedAt]) => tickedAt + 1));
-  for (const record of records) changeItem(tx, record, { op: 'tick', id: record.row.id, at });
+  for (const record of records) {
+    noteMoveToAll(tx, record);
+    changeItem(tx, tx.items.get(record.row.id)!, { op: 'tick', id: record.row.id, at });
+  }
 }
 
 export async function untick(tx: Transaction, ids: readonly string[]): Promise<void> {

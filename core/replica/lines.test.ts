@@ -187,3 +187,32 @@ test('a copy that is brought back onto its own line doubles no amount, and keeps
   await ann.replica.tick(original);
   expect(ann.lines).toEqual(['All: apples, 3']);
 });
+
+test('a tick covers a repeat on All of an item that got there because its store was deleted', async () => {
+  const home = await Household.open();
+  const [ann, bob] = [await home.phone(), await home.phone()];
+  await ann.add('grocer', 'rice');
+  await bob.join(await ann.share(null));
+  await ann.replica.deleteStore(ann.place('grocer').storeId);
+  await home.sync();
+  bob.offline = true;
+  await ann.add(null, 'rice');
+  await home.time.advance(10_000);
+  await bob.tick('rice');
+  bob.offline = false;
+  await home.sync();
+  expect([ann.list, bob.list]).toEqual([[], []]);
+});
+
+test("making and deleting a store offline leaves a partner's store of that name alone", async () => {
+  const home = await Household.open();
+  const [ann, bob] = [await home.phone(), await home.phone()];
+  await bob.join(await ann.share(null));
+  bob.offline = true;
+  await ann.add('pharmacy', 'floss');
+  await home.sync();
+  await bob.replica.deleteStore(await bob.replica.addStore(bob.outline.intakeId, 'pharmacy'));
+  bob.offline = false;
+  await home.sync();
+  expect([ann.list, bob.list]).toEqual([['pharmacy: floss'], ['pharmacy: floss']]);
+});

@@ -186,3 +186,18 @@ test('a copy names the tick of an item whose add arrived without its reply', asy
   await home.sync();
   expect([ann.list, bob.outline.notebooks[1].unsent]).toEqual([['grocer: milk'], [{ name: 'milk', kind: 'ticked' }]]);
 });
+
+test('a copy names the tick of an item whose move into a store that is still shared never arrived', async () => {
+  const { home, ann, bob } = await sharedGrocer();
+  await ann.add(null, 'milk');
+  const all = await ann.share(null);
+  await bob.join(all);
+  await home.sync();
+  bob.offline = true;
+  await bob.replica.editItems(bob.ids('milk'), { place: bob.place('grocer') });
+  await bob.tick('milk');
+  await ann.replica.stopSharing(all.id);
+  bob.offline = false;
+  await home.sync();
+  expect(bob.outline.notebooks.flatMap(({ unsent }) => unsent)).toEqual([{ name: 'milk', kind: 'ticked' }]);
+});

@@ -110,10 +110,11 @@ function keepCopy(
   lost: readonly ItemRecord[],
   isLost: IsLost,
 ): string {
-  const copyId = addNotebook(tx, tx.newId(), 'copy', ownerName, unsentChanges(tx.queued(id), lost));
-  copyLists(tx, id, copyId, isLost);
-  // An item whose move out of a lost place is still queued will be erased on the server, so the copy keeps it too.
+  // The server still has an item whose move out of a lost place is queued in that place, so it is lost as well.
   const movedOut = queuedIds(tx.queued(id), ({ from }) => from !== undefined && isLost(from));
+  const affected = new Set([...lost, ...[...movedOut].flatMap((itemId) => tx.items.get(itemId) ?? [])]);
+  const copyId = addNotebook(tx, tx.newId(), 'copy', ownerName, unsentChanges(tx.queued(id), [...affected]));
+  copyLists(tx, id, copyId, isLost);
   const hidden = hiddenIds(tx);
   for (const { row } of openItems(tx, id)) {
     if (!movedOut.has(row.id) || hidden.has(row.id) || isLost(row.fields.storeId)) continue;
