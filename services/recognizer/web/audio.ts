@@ -11,3 +11,6 @@ export function join(parts: readonly Float32Array[]): Float32Array {
   parts.reduce((offset, part) => (samples.set(part, offset), offset + part.length), 0);
   return samples;
 }
+
+export const peakOf = (samples: Float32Array): number =>
+  samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);

@@ -1,4 +1,4 @@
-import { framesIn, join } from './audio';
+import { framesIn, join, peakOf } from './audio';
 import { Loudness } from './loudness';
 import type { VoiceDetector } from './voice-detector';
 
@@ -75,7 +75,7 @@ export class Recording {
 
   clip({ start, end }: Span): Float32Array {
     const samples = join(this.frames.slice(start, end));
-    const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+    const peak = peakOf(samples);
     return samples.map((sample) => (sample * PEAK) / peak);
   }
 }
