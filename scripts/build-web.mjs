@@ -7,7 +7,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { inRoot, root } from './support/project.mjs';
 import { compressFolder } from './web/compress.mjs';
-import { CACHE } from './web/files.mjs';
+import { CACHE, listFiles } from './web/files.mjs';
 import { buildFonts } from './web/fonts.mjs';
 import { buildServiceWorker } from './web/service-worker.mjs';
 import { buildSpeech } from './web/speech.mjs';
@@ -26,6 +26,13 @@ async function exportApp(folder) {
   const [code] = await once(expo, 'close');
   if (code !== 0) throw new Error(`expo export failed.\n${Buffer.concat(output)}`);
   await rm(path.join(folder, 'metadata.json'), { force: true });
+}
+
+/** The app asks for SQLite only once its script has run, which would leave a slow link idle meanwhile. */
+async function sqliteTags(folder) {
+  const urls = (await listFiles(folder)).map((file) => `/${path.relative(folder, file).replaceAll(path.sep, '/')}`);
+  const sqlite = urls.filter((url) => /\/(worker-\w+\.js|wa-sqlite\.\w+\.wasm)$/.test(url));
+  return sqlite.map((url) => `<link rel="prefetch" href="${url}" />`).join('');
 }
 
 /** Swaps by renaming, since a server may be sending the old build. */
@@ -50,7 +57,8 @@ async function build(out) {
     const [speech, fontTags] = results.map(({ value }) => value);
 
     const page = path.join(app, 'index.html');
-    await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${speech.headTags}${fontTags}</head>`));
+    const tags = `${speech.headTags}${fontTags}${await sqliteTags(app)}`;
+    await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags}</head>`));
     for (const icon of ICONS) await cp(inRoot('assets', icon), path.join(app, icon));
     await cp(extras, app, { recursive: true });
     await buildServiceWorker(app, speech.onDemand);
