@@ -35,6 +35,8 @@ test.each([
   ['peanut … butter', ['peanut butter']],
   ['large … eggs', ['large eggs']],
   ['paper … whisk', ['paper', 'whisk']],
+  ['dishwasher … kiwi', ['dishwasher', 'kiwi']],
+  ['dishwasher … tablets', ['dishwasher tablets']],
   ['paper … towels', ['paper towels']],
   ['candle … plume … ice', ['candle', expect.stringMatching(/^plum/), 'ice']],
 ])('%s', (said, expected) => {

@@ -55,9 +55,10 @@ function termsAt(words: Words, from: number, limit: number): Term[] {
   if (token.is.form || token.is.tool) terms.push(newTerm('form', from, from + 1));
   else if (!describes && !token.products?.value) {
     terms.push(newTerm('unknown', from, from + 1));
-    // A word that opens other phrases ("travel mug") can open this one too.
+    // A word that opens other phrases ("travel mug") can open this one too, unless a pause follows it.
     const brand = words.brandEnd(from, limit - 1);
-    const opener = brand ?? (token.products && !token.is.plural ? from + 1 : undefined);
+    const opener =
+      brand ?? (token.products && !token.is.plural && !words.at(from + 1).afterPause ? from + 1 : undefined);
     if (opener) terms.push(newTerm('modifier', from, opener));
   }
   return terms;
