@@ -77,6 +77,18 @@ for (const pace of [80, 700, 1600, 2200]) {
   });
 }
 
+test('a ticked line is gone after 1.5 s, and its gap stays until the run of ticks is over', async ({ phone }) => {
+  const finger = await withList(phone, NAMES.slice(0, 2));
+  const second = await finger.aim(phone.line(NAMES[1]));
+  const first = await finger.tap(phone.line(NAMES[0]));
+  await expect(phone.line(NAMES[0])).toBeChecked();
+  await finger.wait(TIMING.strike + 50);
+  await phone.expectLines([NAMES[1]]);
+  expect(await finger.aim(phone.line(NAMES[1]))).toEqual(second);
+  await finger.wait(TIMING.run);
+  await expect.poll(() => finger.aim(phone.line(NAMES[1]))).toEqual(first);
+});
+
 test('when a partner’s tick closes a gap, only the rows that moved refuse a tap', async ({ phone, newPhone }) => {
   const partner = await newPhone();
   await partner.join(await phone.share('All'));

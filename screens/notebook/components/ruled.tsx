@@ -20,8 +20,8 @@ interface RuledProps {
   children?: (rules: number) => ReactNode;
 }
 
-/** A stretch of the page, with as many rules as its content needs. */
-export function Ruled({ rules: least = 1, style, children }: RuledProps): ReactNode {
+/** A stretch of the page, with as many rules as its content needs. It observes, since its content reads the state. */
+export const Ruled = observer(function Ruled({ rules: least = 1, style, children }: RuledProps) {
   const rule = useRule();
   const [measured, setMeasured] = useState(1);
   const rules = Math.max(least, measured);
@@ -36,7 +36,7 @@ export function Ruled({ rules: least = 1, style, children }: RuledProps): ReactN
       {children?.(rules)}
     </View>
   );
-}
+});
 
 interface OnTheLineProps {
   size?: HandSize;
