@@ -28,11 +28,13 @@ async function exportApp(folder) {
   await rm(path.join(folder, 'metadata.json'), { force: true });
 }
 
-/** The app asks for SQLite only once its script has run, which would leave a slow link idle meanwhile. */
-async function sqliteTags(folder) {
-  const urls = (await listFiles(folder)).map((file) => `/${path.relative(folder, file).replaceAll(path.sep, '/')}`);
-  const sqlite = urls.filter((url) => /\/(worker-\w+\.js|wa-sqlite\.\w+\.wasm)$/.test(url));
-  return sqlite.map((url) => `<link rel="prefetch" href="${url}" />`).join('');
+/**
+ * The app asks for SQLite's worker only once its script has run, which would cost a slow link a round trip. SQLite
+ * itself is not fetched ahead, since a browser with no cache would download all of it twice.
+ */
+async function workerTag(folder) {
+  const worker = (await listFiles(folder)).find((file) => /^worker-\w+\.js$/.test(path.basename(file)));
+  return `<link rel="prefetch" href="/${path.relative(folder, worker).replaceAll(path.sep, '/')}" />`;
 }
 
 /** Swaps by renaming, since a server may be sending the old build. */
@@ -57,7 +59,7 @@ async function build(out) {
     const [speech, fontTags] = results.map(({ value }) => value);
 
     const page = path.join(app, 'index.html');
-    const tags = `${speech.headTags}${fontTags}${await sqliteTags(app)}`;
+    const tags = `${speech.headTags}${fontTags}${await workerTag(app)}`;
     await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags}</head>`));
     for (const icon of ICONS) await cp(inRoot('assets', icon), path.join(app, icon));
     await cp(extras, app, { recursive: true });
