@@ -2,17 +2,14 @@ import { findProgram } from './support/find-program';
 import { firefoxPath, openFirefox } from './support/firefox';
 import { openLink } from './support/link';
 import { startSoundServer } from './support/sound-server';
-import { test as base, expect, untilKeptOffline } from './support/test';
+import { test as base, expect, need, untilKeptOffline } from './support/test';
 
 const MISSING = 'These tests need Firefox and PulseAudio: apt-get install firefox-esr pulseaudio';
-const isMissing = !firefoxPath || !findProgram(undefined, ['pulseaudio']);
 
 const test = base.extend({
   isPrivate: [false, { option: true }],
   firefox: async ({ isPrivate }, provide) => {
-    if (isMissing && process.env.CI) throw new Error(MISSING);
-    if (isMissing) console.warn(`Skipped. ${MISSING}`);
-    test.skip(isMissing, MISSING);
+    need(firefoxPath && findProgram(undefined, ['pulseaudio']), MISSING);
     test.slow();
     const sound = await startSoundServer();
     const firefox = await openFirefox({ isPrivate, env: sound.env });

@@ -4,18 +4,13 @@ import { serverCommand, startServer, type TestServer } from '../server/testing/s
 import { CADDY, startRecipe } from './support/caddy';
 import { chromiumLaunch, microphoneArgs } from './support/chromium';
 import { Phone, PHONE } from './support/phone';
+import { need, untilKeptOffline } from './support/test';
 
 interface Fixtures {
   lan: TestServer;
   recipe: Awaited<ReturnType<typeof startRecipe>>;
   /** Two browsers, each with a profile and a microphone of its own, that have opened nothing yet. */
   twoPhones(browserArgs?: string[]): Promise<[Phone, Phone]>;
-}
-
-function need(isThere: unknown, otherwise: string) {
-  if (!isThere && process.env.CI) throw new Error(otherwise);
-  if (!isThere) console.warn(`Skipped. ${otherwise}`);
-  base.skip(!isThere, otherwise);
 }
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its pattern */
@@ -99,7 +94,7 @@ test('behind Caddy, two phones share, speak and tick, and the app opens offline'
   await partner.join(link);
   await shopTogether(owner, partner);
 
-  await expect.poll(() => partner.page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
+  await untilKeptOffline(partner.page);
   await recipe.server.kill();
   await partner.restart();
   await partner.expectLines(['tomatoes, 4', 'bananas, 8']);

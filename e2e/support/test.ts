@@ -69,6 +69,13 @@ function withoutSpeechWorker() {
   });
 }
 
+/** Skips the test, with a message, if what it needs is missing. In CI it fails instead. */
+export function need(isThere: unknown, otherwise: string) {
+  if (!isThere && process.env.CI) throw new Error(otherwise);
+  if (!isThere) console.warn(`Skipped. ${otherwise}`);
+  base.skip(!isThere, otherwise);
+}
+
 /** Waits until the service worker holds the whole app. */
 export const untilKeptOffline = (page: Page) =>
   expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
