@@ -105,7 +105,10 @@ export function accessTo({ shares }: Head, before: NotebookRecord | null, asked:
   const held = shares.filter(
     (share) => holds(share, caller) && (share.id === shareId || (sent ? sent.shareIds.includes(share.id) : allHeld)),
   );
-  const cursor = sent && isInHistory(before, sent) ? sent : null;
+  // A notebook that is erased and shared again counts from 1, so after a restore a version alone may look familiar.
+  const isFromBeforeJoining = (share: ShareRecord): boolean =>
+    !!sent?.shareIds.includes(share.id) && sent.version < (memberOf(share, caller)?.joinedVersion ?? 0);
+  const cursor = sent && isInHistory(before, sent) && !held.some(isFromBeforeJoining) ? sent : null;
   const withId = (among: readonly ShareRecord[], id: string) => among.find((share) => share.id === id);
   return {
     caller,

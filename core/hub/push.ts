@@ -64,12 +64,12 @@ function writeItemChange(write: PendingWrite, held: HeldItem, change: ItemChange
 
 /** The part of a whole row, added or restored, that its sender has the right to write. */
 function allowedPart(write: PendingWrite, held: HeldItem, sent: ItemRow): ItemRow {
-  const { scope, caller } = write.access;
+  const { scope, caller, isOwner } = write.access;
   const row = passedOnBy(caller.memberId, write.pullBackItem(sent));
   const isHeldWhole = held !== undefined && !isStub(held.row);
 
-  // Otherwise anyone who knew an item's id could move it into their own share, and read it.
-  if (isHeldWhole && !canRead(write.access, held)) return stubOf(row);
+  // Otherwise any member who knew an item's id could move it into their own share, and read it.
+  if (isHeldWhole && !isOwner && !canRead(write.access, held)) return stubOf(row);
   // After a restore the ticks may arrive before their item, and then wait for it in a stub.
   if (isStub(row)) return withFormerStores(stubOf(row), isHeldWhole ? [] : storesOf(scope));
   const { storeId } = row.fields;
@@ -96,7 +96,8 @@ function applyItemChange(write: PendingWrite, change: ItemChange): ChangeResult 
   // The caller may still tick or delete an item that has left their share. One that was never in it is ignored.
   const isKnown = held !== undefined && wasWithin(write.access.scope, held.row);
   if ('item' in change) {
-    if (held && !isStub(held.row) && !isKnown) return 'ok';
+    // A restored server may have an owner's item in a place whose share has just been stopped.
+    if (held && !isStub(held.row) && !isKnown && !write.access.isOwner) return 'ok';
     const row = allowedPart(write, held, change.item);
     return writeItemChange(write, held, { op: isStub(row) ? 'restore-item' : change.op, item: row });
   }

@@ -66,10 +66,10 @@ export function applyStoreChange(write: PendingWrite, change: StoreChange): Chan
     if (!existing) return createStore(write, change.store);
     return writeStoreChange(write, existing, { ...change, store: pullBackRow(change.store, write.now) });
   }
-  const held = write.stores.get(write.unalias(id));
-  if (!held) return 'ok';
   // Whoever deletes a store under its alias has not seen the store that it was merged into, and did not mean that one.
-  if (change.op === 'delete-store') return held.row.id === id ? writeStoreChange(write, held, change) : 'ok';
+  const held = write.stores.get(change.op === 'delete-store' ? id : write.unalias(id));
+  if (!held) return 'ok';
+  if (change.op === 'delete-store') return writeStoreChange(write, held, change);
   const timed = write.timeEdit(held, change);
   return timed ? writeStoreChange(write, timed.held, { ...change, at: timed.at }) : 'ok';
 }

@@ -35,10 +35,15 @@ export function countedParts(rows: readonly AmountPart[]): AmountPart[] {
 }
 
 export function lineAmount(rows: readonly AmountPart[]): string | null {
-  return countedParts(rows).reduce<string | null>(
-    (total, { amount, amountKind }) => (amountKind === 'more' ? addAmounts : bothAmounts)(total, amount),
-    null,
-  );
+  const parts = countedParts(rows);
+  // "Two more" may be stamped before the amount that it adds to, if that was moved here later.
+  const base = parts.find(({ amountKind }) => amountKind !== 'more');
+  return parts
+    .filter((part) => part !== base)
+    .reduce<string | null>(
+      (total, { amount, amountKind }) => (amountKind === 'more' ? addAmounts : bothAmounts)(total, amount),
+      base?.amount ?? null,
+    );
 }
 
 /** What a line shows for its rows: the oldest one, with the amount that they come to. */

@@ -24,8 +24,11 @@ function coveringTicks(ticked: readonly ItemRow[], added: readonly ItemRow[], no
   return added.filter(isOpen).flatMap((row) => {
     const line = lines.get(lineOf(row)) ?? [];
     const { amount, amountKind } = row.fields;
-    const amountTicked = ([, at]: Tick): string | null =>
-      lineAmount(line.filter((other) => standingTick(other)?.[1] === at).map(amountPart));
+    const amountTicked = ([, at]: Tick): string | null => {
+      const parts = line.filter((other) => standingTick(other)?.[1] === at).map(amountPart);
+      // "Two more" says nothing of the whole, if the row that it added to is not among these.
+      return parts.some((part) => part.amount !== null && part.amountKind === 'total') ? lineAmount(parts) : null;
+    };
     const covering = line
       .flatMap((other) => other.ticks)
       .filter(([, at, withdrawn]) => !withdrawn && !isFarFuture(at, now))
@@ -45,4 +48,14 @@ export function ticksForRepeats(
   now: number,
 ): ItemChange[] {
   return [...coveringTicks(mine.ticked, unseen, now), ...coveringTicks(unseen, mine.added, now)];
+}
+
+/** Withdraws, in the name of `me`, the ticks that `rows` got as repeats of rows that have since been unticked. */
+export function unticksForRepeats(unticked: readonly ItemRow[], rows: readonly ItemRow[], me: string): ItemChange[] {
+  const withdrawn = new Set(unticked.flatMap((row) => row.ticks.map(([, at]) => `${at}/${lineOf(row)}`)));
+  return rows.flatMap((row) =>
+    row.ticks
+      .filter(([by, at, isWithdrawn]) => by === me && !isWithdrawn && withdrawn.has(`${at}/${lineOf(row)}`))
+      .map(([, at]) => ({ op: 'untick', id: row.id, at })),
+  );
 }

@@ -19,8 +19,8 @@ import {
   type ItemChange,
   type StoreChange,
 } from '../model/reducer';
-import { ticksForRepeats } from '../model/repeats';
-import { ERASED, isLive, isOpen, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
+import { ticksForRepeats, unticksForRepeats } from '../model/repeats';
+import { ERASED, isLive, isOpen, isStub, standingTick, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
 import { storeKey } from '../model/store-key';
 import type { Changes } from '../wire/types';
 
@@ -85,6 +85,11 @@ function keepErased(tx: Transaction, held: ItemRecord, stub: ItemRow): void {
   matchItemToPlace(tx, row.id);
 }
 
+function changeRow(tx: Transaction, change: ItemChange): void {
+  const record = tx.items.get(targetOf(change));
+  if (record) changeItem(tx, record, change);
+}
+
 /**
  * Extends queued ticks to adds of the same item that this phone had not seen (model/repeats.ts). The server cannot, as
  * it counts a row as seen once the cursor has passed it.
@@ -94,10 +99,15 @@ async function tickRepeats(tx: Transaction, unseen: readonly ItemRow[], queued: 
   await tx.loadItems(targetsOf(queued, 'tick'));
   const rowsOf = (op: ItemChange['op']): ItemRow[] =>
     targetsOf(queued, op).flatMap((id) => tx.items.get(id)?.row ?? []);
-  for (const change of ticksForRepeats({ ticked: rowsOf('tick'), added: rowsOf('add-item') }, unseen, tx.now())) {
-    const record = tx.items.get(targetOf(change));
-    if (record) changeItem(tx, record, change);
-  }
+  const mine = { ticked: rowsOf('tick'), added: rowsOf('add-item') };
+  for (const change of ticksForRepeats(mine, unseen, tx.now())) changeRow(tx, change);
+}
+
+/** An untick cannot bring back a row that was deleted meanwhile, so the repeats that its tick covered come back. */
+async function untickRepeats(tx: Transaction, notebookId: string, deleted: readonly ItemRow[]): Promise<void> {
+  if (deleted.length === 0) return;
+  const rows = await tx.loadSharedItems(notebookId);
+  for (const change of unticksForRepeats(deleted, rows, tx.device.memberId)) changeRow(tx, change);
 }
 
 async function applyItems(
@@ -109,9 +119,11 @@ async function applyItems(
   if (items.length === 0) return;
   await tx.loadItems(items.map(({ id }) => id));
   const queued = queuedByRow(tx, notebookId, isItemChange);
-  const justRestored = new Set(pushed.flatMap((change) => (change.op === 'restore-item' ? targetOf(change) : [])));
+  const justRestored = new Set(targetsOf(pushed, 'restore-item'));
+  const unticked = new Set(targetsOf(pushed, 'untick'));
   const { memberId } = tx.device;
   const news: ItemRow[] = [];
+  const untickedTooLate: ItemRow[] = [];
 
   for (const incoming of items) {
     const held = tx.items.get(incoming.id);
@@ -120,19 +132,24 @@ async function applyItems(
       keepErased(tx, held, incoming);
       continue;
     }
-    const replayed =
-      queued.get(incoming.id)?.reduce((item, change) => reduceItem(item, change, memberId) ?? item, incoming) ??
-      incoming;
+    const changes = queued.get(incoming.id) ?? [];
+    // An unsent tick keeps its item's text, so that a read-only copy can name it if the share ends first.
+    const keepsText = held && isStub(incoming) && !isOpen(held.row) && changes.some(({ op }) => op === 'tick');
+    const base = keepsText ? mergeMarks(held.row, incoming) : incoming;
+    const replayed = changes.reduce((item, change) => reduceItem(item, change, memberId) ?? item, base);
     // The phone keeps every tick and delete that it has seen, and sends those that a restored server lacks again.
     const row = held ? mergeMarks(replayed, passedOnBy(memberId, held.row)) : replayed;
     tx.items.set(row.id, { notebookId, isShared: true, row });
     if (!held || isOpen(held.row)) news.push(row);
+    const wasTicked = unticked.has(row.id) || (held?.row.deleted && standingTick(held.row));
+    if (wasTicked && row.deleted && !standingTick(row)) untickedTooLate.push(row);
     for (const [, at] of row.ticks) tx.stampAfter(at);
     if (row !== replayed && !justRestored.has(row.id)) {
       tx.enqueue(notebookId, { op: 'restore-item', item: stubOf(row) });
     }
   }
   await tickRepeats(tx, news, [...queued.values()].flat());
+  await untickRepeats(tx, notebookId, untickedTooLate);
 }
 
 export async function applyRows(

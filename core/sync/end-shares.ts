@@ -83,8 +83,8 @@ async function lostItems(tx: Transaction, notebook: NotebookRecord, isLost: IsLo
   const queue = tx.queued(notebook.id);
   const queued = [...queuedIds(queue, () => true)];
   await tx.loadItems(queued);
-  // Items whose move out of a lost place is still queued count as lost, because the server erases them before the move.
-  const movedOut = queuedIds(queue, ({ from }) => notebook.kind === 'own' && from !== undefined && isLost(from));
+  // The server still has an item whose move out of a lost place is queued in that place, so it is lost as well.
+  const movedOut = queuedIds(queue, ({ from }) => from !== undefined && isLost(from));
   const ids = new Set([...openItems(tx, notebook.id).map(({ row }) => row.id), ...queued]);
   return [...ids]
     .flatMap((id) => tx.items.get(id) ?? [])
@@ -103,23 +103,18 @@ function unsentChanges(queue: readonly PendingChange[], lost: readonly ItemRecor
   });
 }
 
-/** Returns the id of the read-only copy. */
+/** Gives a member who did not choose to go a read-only copy, and returns its id. */
 function keepCopy(
   tx: Transaction,
   { id, ownerName }: NotebookRecord,
   lost: readonly ItemRecord[],
   isLost: IsLost,
 ): string {
-  // The server still has an item whose move out of a lost place is queued in that place, so it is lost as well.
-  const movedOut = queuedIds(tx.queued(id), ({ from }) => from !== undefined && isLost(from));
-  const affected = new Set([...lost, ...[...movedOut].flatMap((itemId) => tx.items.get(itemId) ?? [])]);
-  const copyId = addNotebook(tx, tx.newId(), 'copy', ownerName, unsentChanges(tx.queued(id), [...affected]));
+  const copyId = addNotebook(tx, tx.newId(), 'copy', ownerName, unsentChanges(tx.queued(id), lost));
   copyLists(tx, id, copyId, isLost);
   const hidden = hiddenIds(tx);
-  for (const { row } of openItems(tx, id)) {
-    if (!movedOut.has(row.id) || hidden.has(row.id) || isLost(row.fields.storeId)) continue;
-    copyItem(tx, row, { notebookId: copyId, storeId: null });
-  }
+  const movedOut = lost.filter(({ row }) => isOpen(row) && !hidden.has(row.id) && !isLost(row.fields.storeId));
+  for (const { row } of movedOut) copyItem(tx, row, { notebookId: copyId, storeId: null });
   return copyId;
 }
 
@@ -156,8 +151,10 @@ export async function endShares(
     const unsent = open.filter(({ row }) => unsentIds.has(row.id));
     const why = how === 'removed' ? how : 'stopped';
     if (how === 'left') keepPrivately(tx, unsent);
-    else if (how === 'left-with-copy') copyPrivately(tx, notebook, isLost);
-    else tx.notices.push({ kind: 'share-ended', why, copyId: keepCopy(tx, notebook, lost, isLost) });
+    else if (how === 'left-with-copy') {
+      copyPrivately(tx, notebook, isLost);
+      keepPrivately(tx, unsent.filter(({ row }) => !isLost(row.fields.storeId)));
+    } else tx.notices.push({ kind: 'share-ended', why, copyId: keepCopy(tx, notebook, lost, isLost) });
     if (!cursor) {
       tx.device = { ...tx.device, cleanedTo: 0 };
       return tx.eraseNotebook(notebookId);

@@ -45,9 +45,13 @@ export async function uploadEverything(tx: Transaction, notebookId: string): Pro
 
   const queued = tx.queued(notebookId).map(({ change }) => change);
   const unsentTicks = new Set(targetsOf(queued, 'tick'));
+  const isSomeDenied = tx.notebooks.get(notebookId)?.shares.some(({ denial }) => denial);
   for (const row of await tx.loadSharedItems(notebookId)) {
     const isWhole = needsText(tx, row, unsentTicks) && covers(scope, unalias(tx, row.fields.storeId));
-    tx.enqueue(notebookId, { op: 'restore-item', item: isWhole ? row : stubOf(row) });
+    if (isWhole) tx.enqueue(notebookId, { op: 'restore-item', item: row });
+    // A moved row may have to wait for a denied share. Its stub does not, and brings back the ticks of its old place.
+    const mayWait = isSomeDenied && row.formerStoreIds.length > 0;
+    if (!isWhole || mayWait) tx.enqueue(notebookId, { op: 'restore-item', item: stubOf(row) });
   }
 }
 

@@ -24,6 +24,7 @@ async function tryCreate(
   notebookId: string,
   storeId: string | null,
   name: string | null,
+  isStillWanted: (saved: Transaction) => boolean,
 ): Promise<Share | undefined> {
   const { db, api, syncer, exits } = sharing;
   await sharing.tokenIsReady();
@@ -31,7 +32,7 @@ async function tryCreate(
   await exits.sendNow((exit) => exit.notebookId === notebookId);
   if (isShared(db.read(), { notebookId, storeId })) await syncer.sendNow(notebookId);
   const saved = db.read();
-  if (saved.device.ownId !== notebookId) throw new Problem('not-allowed');
+  if (saved.device.ownId !== notebookId || !isStillWanted(saved)) throw new Problem('not-allowed');
   const existing = ownShare(saved, storeId);
   if (existing && existing.condition !== 'unknown') return existing;
 
@@ -60,7 +61,10 @@ export async function createShare(sharing: Sharing, storeId: string | null, type
   const name = optionalText(typedName, LIMITS.memberName);
   const saved = sharing.db.read();
   const { ownId } = saved.device;
-  const share = ownShare(saved, storeId) ?? (await repeatUntilApplied(() => tryCreate(sharing, ownId, storeId, name)));
+  // If the person deletes the store while the request waits, a store that it was merged into must not take its place.
+  const isKept = (now: Transaction): boolean => storeId === null || !now.stores.get(storeId)?.row.deleted;
+  const share =
+    ownShare(saved, storeId) ?? (await repeatUntilApplied(() => tryCreate(sharing, ownId, storeId, name, isKept)));
   if (name === null) return share;
   return sharing.db.transact((tx) => {
     renameMe(tx, name);
@@ -76,5 +80,6 @@ export async function shareAfresh(sharing: Sharing, shareId: string): Promise<Sh
   if (held?.notebook.id !== ownId) throw new Problem('not-allowed');
   // Whatever lost this share may also have revived stopped ones, whose old rows would be in the way.
   await sharing.db.transact(repeatExits);
-  return repeatUntilApplied(() => tryCreate(sharing, ownId, held.share.storeId, givenName(saved, ownId)));
+  const isHeld = (now: Transaction): boolean => findShare(now, shareId) !== undefined;
+  return repeatUntilApplied(() => tryCreate(sharing, ownId, held.share.storeId, givenName(saved, ownId), isHeld));
 }

@@ -41,8 +41,11 @@ function pause({ time, dice }: World, upToMs: number): Promise<void> {
   return new Promise((resolve) => time.after(dice.below(upToMs), resolve));
 }
 
-function noteFinished({ items }: World, rows: readonly Item[]): void {
-  for (const row of rows) items.addOf(row).finishes += 1;
+function noteFinished({ items, time }: World, rows: readonly Item[]): void {
+  for (const add of rows.map((row) => items.addOf(row))) {
+    add.finishes += 1;
+    add.finishedAt = time.now();
+  }
 }
 
 /** After an untick or an Undo. A row that someone else has finished too stays away. */

@@ -36,6 +36,8 @@ export class Add {
   readonly shareIds = new Set<string>();
   /** The ticks and deletes of it that stand. */
   finishes = 0;
+  /** When someone last ticked or deleted it, by the true time. */
+  finishedAt = 0;
   wasEdited = false;
   /** Someone moved or copied it, and it went on under a second id. */
   wasCopied = false;

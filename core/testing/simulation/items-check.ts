@@ -74,7 +74,10 @@ export class ItemsCheck {
 
     for (const [key, add] of this.adds) {
       if (shownKeys.has(key) || add.finishes > 0) continue;
-      const covering = this.ticks.filter((tick) => this.asksNothingNew(add, tick));
+      const covering = this.ticks
+        .filter((tick) => this.asksNothingNew(add, tick))
+        // After an untick, the ticked item stands for its repeats, but only if it came back.
+        .filter(({ isWithdrawn, item, at }) => !isWithdrawn || shownKeys.has(keyOf(item)) || this.addOf(item).finishedAt > at);
       if (covering.some(({ at }) => add.at <= at + STAMP_SLACK_MS)) continue;
       const isCutOff = add.wasLeft && losses > 0 && [...add.shareIds].some((id) => shares.hasShutOut(id));
       const exception = covering.length > 0 && this.world.wasClockChanged ? 'wrongClock' : isCutOff && 'lostAdd';
@@ -94,6 +97,11 @@ export class ItemsCheck {
     const ticked = this.addOf(item);
     const isSameName = [...add.names].some((name) => ticked.names.has(name));
     return ticked !== add && isSameName && [null, amount, ...ticked.totals].some((total) => add.totals.has(total));
+  }
+
+  /** A tick may also cover a copy of its own item. */
+  private mayCover(add: Add, tick: Tick): boolean {
+    return this.addOf(tick.item) === add || this.asksNothingNew(add, tick);
   }
 
   private arrivalOf({ item, by, at }: Tick): Moment | undefined {
@@ -124,11 +132,11 @@ export class ItemsCheck {
       const add = this.addOf(item);
       const own = this.ticks.filter((tick) => tick.item.id === id);
       const made = own.filter((tick) => !by || tick.by === by);
-      if (made.some(({ isWithdrawn }) => isWithdrawn)) {
+      const ticks = made.length > 0 ? made : this.ticks.filter((tick) => this.mayCover(add, tick));
+      if ((made.length > 0 || id === item.id) && ticks.some(({ isWithdrawn }) => isWithdrawn)) {
         person.seenTicked.delete(id);
         continue;
       }
-      const ticks = made.length > 0 ? made : this.ticks.filter((tick) => this.asksNothingNew(add, tick));
       const exception = add.wasCopied ? 'moved' : ticks.map((tick) => this.whyLost(tick)).find(Boolean);
       this.world.verdict.failUnless(id !== item.id && exception, 'promise 3', `${key} is back on ${name}`);
     }
