@@ -49,12 +49,10 @@ export function targetOf(change: ItemChange | StoreChange): string {
   return 'store' in change ? change.store.id : change.id;
 }
 
-/** The ids of the items that the changes of one kind are about. */
+/** The ids of the items that the changes of one kind are about, each once. */
 export function targetsOf(changes: readonly Change[], op: ItemChange['op']): string[] {
-  return changes
-    .filter(isItemChange)
-    .filter((change) => change.op === op)
-    .map(targetOf);
+  const ofKind = changes.filter(isItemChange).filter((change) => change.op === op);
+  return [...new Set(ofKind.map(targetOf))];
 }
 
 function isLater(stamp: Stamp, than: Stamp): boolean {

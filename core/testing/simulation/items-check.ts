@@ -21,6 +21,8 @@ export class ItemsCheck {
   private readonly adds = new Map<string, Add>();
   /** When the server first showed each member's latest tick of a row. */
   private readonly arrivals = new Map<string, Moment & { stamp: number }>();
+  /** The rows and members of the unticks that the server has shown. */
+  private readonly withdrawals = new Set<string>();
 
   constructor(private readonly world: World) {}
 
@@ -62,7 +64,8 @@ export class ItemsCheck {
       for (const [by, stamp, withdrawn] of row.ticks) {
         const key = `${row.id}/${by}`;
         const isNew = stamp > (this.arrivals.get(key)?.stamp ?? 0);
-        if (isNew && !withdrawn) this.arrivals.set(key, { stamp, at: time.now(), losses });
+        if (withdrawn) this.withdrawals.add(key);
+        else if (isNew) this.arrivals.set(key, { stamp, at: time.now(), losses });
       }
     }
   }
@@ -77,10 +80,15 @@ export class ItemsCheck {
       const covering = this.ticks
         .filter((tick) => this.asksNothingNew(add, tick))
         // After an untick, the ticked item stands for its repeats, but only if it came back.
-        .filter(({ isWithdrawn, item, at }) => !isWithdrawn || shownKeys.has(keyOf(item)) || this.addOf(item).finishedAt > at);
+        .filter(({ item, by, at }) => {
+          const isBack = shownKeys.has(keyOf(item)) || this.addOf(item).finishedAt > at;
+          return isBack || !this.withdrawals.has(`${item.id}/${by.memberId}`);
+        });
       if (covering.some(({ at }) => add.at <= at + STAMP_SLACK_MS)) continue;
-      const isCutOff = add.wasLeft && losses > 0 && [...add.shareIds].some((id) => shares.hasShutOut(id));
-      const exception = covering.length > 0 && this.world.wasClockChanged ? 'wrongClock' : isCutOff && 'lostAdd';
+      const isCutOff = losses > 0 && [...add.shareIds].some((id) => shares.hasShutOut(id));
+      const wasUnticked = this.ticks.some(({ item, isWithdrawn }) => isWithdrawn && keyOf(item) === key);
+      const lost = isCutOff && (add.wasLeft ? 'lostAdd' : wasUnticked && 'lostUntick');
+      const exception = covering.length > 0 && this.world.wasClockChanged ? 'wrongClock' : lost;
       verdict.failUnless(exception, 'promise 2', `${key} is lost`);
     }
     for (const tick of this.ticks.filter(({ isWithdrawn, item }) => !isWithdrawn && shownIds.has(item.id))) {
@@ -110,9 +118,12 @@ export class ItemsCheck {
   }
 
   private whyLost(tick: Tick): Exception | false {
-    const { item, shareIds } = tick;
+    const { item } = tick;
     const { person } = tick.by;
     const { losses, shares } = this.world;
+    const wasTold = [...this.addOf(item).names].some((name) => person.toldUnsent.has(name));
+    // If a move before the tick was unsent too, the share that ended is that of the item's earlier place.
+    const shareIds = wasTold ? [...this.addOf(item).shareIds] : tick.shareIds;
     if (!shareIds.some((id) => shares.hasShutOut(id))) return false;
     const arrival = this.arrivalOf(tick);
     if (arrival) {
@@ -122,7 +133,6 @@ export class ItemsCheck {
       // A tick that reaches the server after the owner's Stop is as good as unsent.
       if (earlierStops.length === 0) return false;
     }
-    const wasTold = [...this.addOf(item).names].some((name) => person.toldUnsent.has(name));
     return (wasTold || shareIds.some((id) => person.leftShareIds.has(id))) && 'unsentTick';
   }
 

@@ -5,6 +5,7 @@ export const EXCEPTIONS = {
   wrongClock: 'a changed clock made a tick cover a repeat that came after it',
   silentPhone: 'lost data came back only once a phone that shares nothing was in touch',
   lostTick: 'the server lost a tick, and its share ended before it was sent again',
+  lostUntick: 'the server lost an untick, and its share ended before it was sent again',
   revivedShare: 'a tick was made in a stopped share that lost data had revived, and went when it was stopped again',
   lostAdd: 'the server lost an add whose author had left, and they could not hand it in again',
   letBackIn: 'lost data let a removed member in until the removal was repeated',
