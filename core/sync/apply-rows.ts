@@ -20,7 +20,17 @@ import {
   type StoreChange,
 } from '../model/reducer';
 import { ticksForRepeats, unticksForRepeats } from '../model/repeats';
-import { ERASED, isLive, isOpen, isStub, standingTick, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
+import {
+  ERASED,
+  isLive,
+  isOpen,
+  isStub,
+  standingTick,
+  stubOf,
+  wasErased,
+  type ItemRow,
+  type StoreRow,
+} from '../model/rows';
 import { storeKey } from '../model/store-key';
 import type { Changes } from '../wire/types';
 

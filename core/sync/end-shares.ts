@@ -153,7 +153,10 @@ export async function endShares(
     if (how === 'left') keepPrivately(tx, unsent);
     else if (how === 'left-with-copy') {
       copyPrivately(tx, notebook, isLost);
-      keepPrivately(tx, unsent.filter(({ row }) => !isLost(row.fields.storeId)));
+      keepPrivately(
+        tx,
+        unsent.filter(({ row }) => !isLost(row.fields.storeId)),
+      );
     } else tx.notices.push({ kind: 'share-ended', why, copyId: keepCopy(tx, notebook, lost, isLost) });
     if (!cursor) {
       tx.device = { ...tx.device, cleanedTo: 0 };

@@ -47,7 +47,7 @@ async function tryCreate(
     // The server answers with any share that it has of this store. After a restore, that may be one that was stopped,
     // or one that is in the way of the lost share whose link the members hold. The store may also be gone by now.
     const isWrongShare = tx.exits.get(shareId) !== undefined || (lost !== undefined && lost.id !== shareId);
-    if (isWrongShare || (store && !tx.stores.get(store.id))) {
+    if (!findShare(tx, shareId) && (isWrongShare || (store && !tx.stores.get(store.id)))) {
       recordExit(tx, { shareId, notebookId, kind: 'stop', since: null, isDue: true, mayBeLive: true });
       return undefined;
     }

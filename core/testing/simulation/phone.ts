@@ -112,7 +112,7 @@ export class Phone {
       const reply = await world.server.http(hasToken ? this.token : undefined)(request);
       world.logTraffic(`${this.name} is answered (${request.method} ${request.path})`, reply);
       world.shares.sawReply(this, reply);
-      world.items.sawReply(reply.body as object);
+      world.items.sawReply(this, reply.body as object);
       return reply;
     };
     const send = unreliable(watched, world.time, world.dice, world.weather, () => this.isOffline);

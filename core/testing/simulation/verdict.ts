@@ -2,7 +2,7 @@
 export const EXCEPTIONS = {
   moved: 'a ticked item stayed open where someone had moved or copied it',
   unsentTick: 'a tick was still unsent when its share ended',
-  wrongClock: 'a changed clock made a tick cover a repeat that came after it',
+  wrongClock: 'a changed clock put a tick and a repeat, or two amounts, in the wrong order',
   silentPhone: 'lost data came back only once a phone that shares nothing was in touch',
   lostTick: 'the server lost a tick, and its share ended before it was sent again',
   lostUntick: 'the server lost an untick, and its share ended before it was sent again',
