@@ -1,6 +1,6 @@
 import { nameKey } from '../lexicon';
 import { parseList, type ParsedItem, type ParsedList, type ParseOptions } from '../parser';
-import type { Doubt, Transcript } from './transcript';
+import { overlap, type Doubt, type Transcript } from './transcript';
 
 export type { Transcript } from './transcript';
 
@@ -17,10 +17,6 @@ export interface HeardList extends ParsedList {
 const MOST_READINGS = 3;
 /** An item is marked when the chance that it was something else is at least this. */
 const DOUBTED = 0.2;
-
-type Span = ParsedItem['span'];
-
-const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
 
 const isSame = (a: ParsedItem, b: ParsedItem): boolean =>
   a.amount === b.amount &&

@@ -16,6 +16,10 @@ export interface Transcript {
   doubts: readonly Doubt[];
 }
 
+type Span = Pick<Doubt, 'start' | 'end'>;
+
+export const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
+
 export const plainTranscript = (text: string): Transcript => ({ text, pauses: [], doubts: [] });
 
 /** One after the other, with a pause between them unless `isRunOn`. */

@@ -2,9 +2,10 @@
 import { wordKeys } from '../../lexicon/keys';
 import { lazy, remembered } from '../../lexicon/memo';
 import { respell } from '../../lexicon/spelling';
-import { entries } from '../vocabulary/format';
+import { entries, singleWords } from '../vocabulary/format';
 import { COMMON, EVERYDAY } from '../vocabulary/heard';
 import { ALLOWANCE } from '../vocabulary/sounds';
+import { RARE_THINGS } from '../vocabulary/things';
 import type { Word, Words } from '../words';
 import { commonNames, everydayNames, isEveryday } from '../words/kinds';
 import { closest, soundOf, voice, wordSound, type Repair } from './sounds';
@@ -18,7 +19,10 @@ const closestProduct = remembered((sound) => {
   return second.phrase ? { ...second, edits: second.edits - ALLOWANCE.lessCommon } : first;
 });
 
-const isStrange = ({ is }: Word): boolean => is.stranger && !(is.form || is.tool || is.maybeVerb || is.endearment);
+const rareThings = lazy(() => new Set(singleWords(RARE_THINGS).flatMap(wordKeys)));
+
+const isStrange = ({ is, key }: Word): boolean =>
+  is.stranger && !(is.form || is.tool || is.maybeVerb || is.endearment || rareThings().has(key));
 
 /** How many edits a word can stand, by how little sense it makes. */
 function doubtOf(words: Words, at: number): number {

@@ -1,6 +1,6 @@
 import { parseSpeech } from '../../../core/speech';
 import { beamSearch } from './beam-search';
-import { heardFrom } from './readings';
+import { transcriptOf } from './readings';
 import { biasTowards } from './vocabulary';
 
 /** Searches a model given as the chances of each next piece after each text. '$' ends. */
@@ -22,7 +22,7 @@ async function listen(model, hints = [], mostTokens = 40) {
     width: 4,
     mostTokens,
   });
-  return heardFrom(found).transcript;
+  return transcriptOf(found);
 }
 
 const hear = async (...search) => (await listen(...search)).text;
@@ -72,8 +72,8 @@ test('a close call is marked and offers the other reading, and its neighbour is 
 });
 
 test('a rare word that loses to a product is one tap away', async () => {
-  expect(await chipsFor({ '': { metronome: 0.98, macaroni: 0.02 } })).toMatchObject([
-    { name: 'macaroni', isDoubted: true, otherReadings: [{ name: 'metronome' }] },
+  expect(await chipsFor({ '': { mandolin: 0.98, macaroni: 0.02 } })).toMatchObject([
+    { name: 'macaroni', isDoubted: true, otherReadings: [{ name: 'mandolin' }] },
   ]);
 });
 

@@ -1,11 +1,14 @@
 import { withoutLoop } from './repetition';
+import { Rivals } from './rivals';
 import type { Bias } from './vocabulary';
 
 const START = 1;
 const END = 2;
 
 /** A guess this far behind the best, in log probability, is dropped. */
-const MARGIN = 8;
+const MARGIN = 7;
+/** Once a guess is complete, only those this close to it are worth more steps. */
+const LAST_MARGIN = 5;
 /** A token this far behind the likeliest is not considered. */
 const TOKEN_MARGIN = 13;
 /** Tokens at each step, over all guesses. */
@@ -23,6 +26,8 @@ export interface Reading extends Guess {
   logProbability: number;
   /** With the bias. */
   score: number;
+  /** What it was one token earlier. */
+  before?: Reading;
 }
 
 interface Search {
@@ -37,6 +42,13 @@ interface Search {
 
 const isComplete = ({ tokens }: Guess): boolean => tokens.at(-1) === END;
 const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score;
+
+/** In lower case. The last is empty if the text ends in punctuation. */
+const wordsOf = (text: string): string[] =>
+  text
+    .toLowerCase()
+    .replace(/^[^\p{L}\d]+/u, '')
+    .split(/[^\p{L}\d]+/u);
 
 /** At most `most` of them. */
 function likelyTokens(scores: Float32Array, most: number): { token: number; logProbability: number }[] {
@@ -63,8 +75,8 @@ function likelyTokens(scores: Float32Array, most: number): { token: number; logP
 function merge(guesses: Reading[]): Reading[] {
   const byWords = new Map<string, Reading>();
   for (const guess of guesses.sort(byScore)) {
-    const words = guess.text.toLowerCase().replace(/[^\p{L}\d]+/gu, ' ');
-    const key = isComplete(guess) ? `${words.trim()}.` : words.trimStart();
+    const words = wordsOf(guess.text).join(' ');
+    const key = isComplete(guess) ? `${words.trim()}.` : words;
     const first = byWords.get(key);
     const gain = first ? Math.log1p(Math.exp(guess.score - first.score)) : 0;
     const kept = first ?? guess;
@@ -77,13 +89,14 @@ function merge(guesses: Reading[]): Reading[] {
 export async function beamSearch({ predict, textOf, bias, width, mostTokens }: Search): Promise<Reading[] | null> {
   let growing: Reading[] = [{ tokens: [START], parent: 0, text: '', logProbability: 0, score: 0 }];
   let complete: Reading[] = [];
+  const rivals = new Rivals();
 
   function grow(parent: number, token: number, step: number): Reading {
     const guess = growing[parent]!;
     const text = token === END ? guess.text : guess.text + textOf(token);
     const logProbability = guess.logProbability + step;
     const score = logProbability + bias(text, token === END);
-    return { tokens: [...guess.tokens, token], parent, text, logProbability, score };
+    return { tokens: [...guess.tokens, token], parent, text, logProbability, score, before: guess };
   }
 
   while (growing.length > 0) {
@@ -115,10 +128,14 @@ export async function beamSearch({ predict, textOf, bias, width, mostTokens }: S
     }
     const ranked = merge([...complete, ...grown]);
     complete = ranked.filter(isComplete);
-    growing = ranked.filter((guess) => !isComplete(guess) && guess.score >= ranked[0]!.score - MARGIN).slice(0, width);
+    const open = ranked.filter((guess) => !isComplete(guess));
+    for (const guess of open) rivals.meet(guess, wordsOf(guess.text));
+    const alive = open.filter((guess) => guess === ranked[0] || !rivals.isBeaten(guess));
+    const least = Math.max((alive[0]?.score ?? -Infinity) - MARGIN, (complete[0]?.score ?? -Infinity) - LAST_MARGIN);
+    growing = alive.filter(({ score }) => score >= least).slice(0, width);
     // An unusual word pays its whole cost at its first odd letter, before the sound has had its say.
-    const asHeard = ranked.reduce((a, b) => (b.logProbability > a.logProbability ? b : a));
+    const asHeard = [...complete, ...alive].reduce((a, b) => (b.logProbability > a.logProbability ? b : a));
     if (!isComplete(asHeard) && !growing.includes(asHeard)) growing.push(asHeard);
   }
-  return complete;
+  return [...complete, ...rivals.of(complete[0]!)];
 }

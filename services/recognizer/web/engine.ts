@@ -1,10 +1,10 @@
 import { env } from 'onnxruntime-web/wasm';
 import { SAMPLE_RATE } from './audio';
 import { loadMoonshine } from './moonshine';
-import { heardFrom } from './readings';
-import { takesOf, type LeadInFiles } from './takes';
+import { transcriptOf } from './readings';
+import { readLeadIns, takesOf, type LeadInFiles } from './takes';
 import { Transcription, type Transcribe, type TranscriptionListener } from './transcription';
-import { biasTowards } from './vocabulary';
+import { biasTowards, leanAt, type Bias } from './vocabulary';
 import { loadVoiceDetector, type VoiceDetector } from './voice-detector';
 
 export type EngineFiles = Record<'runtime' | 'encoder' | 'decoder' | 'detector', Uint8Array> & LeadInFiles;
@@ -12,7 +12,7 @@ export type EngineFiles = Record<'runtime' | 'encoder' | 'decoder' | 'detector',
 /** Starts to transcribe one capture. */
 export type Engine = (hints: readonly string[], listener: TranscriptionListener) => Transcription;
 
-/** How many guesses the search follows. A draft is only on show for a moment. */
+/** How many guesses the search follows in clear speech. A draft is only on show for a moment. */
 const WIDTH = { draft: 2, settled: 8 };
 
 async function load(files: EngineFiles, threadScript: string) {
@@ -21,7 +21,7 @@ async function load(files: EngineFiles, threadScript: string) {
   env.wasm.wasmPaths = { mjs: threadScript };
   const newDetector = await loadVoiceDetector(files.detector);
   const moonshine = await loadMoonshine(files.encoder, files.decoder);
-  const leadIns = { sentence: files.sentence, list: files.list };
+  const leadIns = readLeadIns(files);
   // The first run is twice as slow as the rest, so it is spent on silence.
   const silence = takesOf(new Float32Array(SAMPLE_RATE / 2), leadIns, null).slice(0, 1);
   await moonshine(silence, { bias: biasTowards([]), width: 1, goOn: async () => true });
@@ -49,14 +49,18 @@ export function startEngine(
       lastWindow = chance.catch(() => {});
       return chance;
     };
-    const hear: Transcribe = async ({ clip, before, isDraft }, isWanted) => {
+    const hear: Transcribe = async ({ clip, clarity, before, isDraft }, isWanted) => {
       const { moonshine, leadIns } = await loaded;
       const takes = takesOf(clip, leadIns, before);
       const goOn = (): Promise<boolean> => readMessages().then(isWanted);
+      const lean = leanAt(clarity);
+      const leaning: Bias = (text, isComplete) => lean * bias(text, isComplete);
       const readings = await (isDraft
-        ? moonshine(takes.slice(0, 1), { bias, width: WIDTH.draft, goOn })
-        : moonshine(takes, { bias, width: WIDTH.settled, goOn }));
-      return readings && heardFrom(readings);
+        ? moonshine(takes.slice(0, 1), { bias: leaning, width: WIDTH.draft, goOn })
+        : moonshine(takes, { bias: leaning, width: Math.round(lean * WIDTH.settled), goOn }));
+      if (!readings) return null;
+      const { text, logProbability } = readings[0]!;
+      return { transcript: transcriptOf(readings), score: logProbability + bias(text, true) };
     };
     return new Transcription(detectVoice, hear, listener);
   };

@@ -1,11 +1,10 @@
-import { doubtsFrom } from '../../../core/speech/transcript';
+import { doubtsFrom, overlap, type Transcript } from '../../../core/speech/transcript';
 import type { Reading } from './beam-search';
-import type { Heard } from './transcription';
 import { isProduct } from './vocabulary';
 
-const MOST_OTHERS = 6;
-/** The share of the chances that goes by the sound alone, so that a rare word which lost to a product is offered. */
-const BY_SOUND = 0.2;
+const MOST_DOUBTS = 8;
+/** The chance of a reading that the sound alone is sure of, so that a rare word which lost to a product is offered. */
+const BY_SOUND = 0.25;
 
 /** The model punctuates by habit: each clip as a sentence, and "cream, cheese" where nobody paused. */
 const tidy = (text: string): string =>
@@ -13,21 +12,18 @@ const tidy = (text: string): string =>
     .replace(/^[\s.,:?!-]+|[\s.,?!]+$/g, '')
     .replace(/(?<=(\p{L}+)),(?= (\p{L}+))/gu, (comma, before, after) => (isProduct(`${before} ${after}`) ? '' : comma));
 
-function chancesOf(logs: number[]): number[] {
-  const weights = logs.map((log) => Math.exp(log - Math.max(...logs)));
-  const total = weights.reduce((sum, weight) => sum + weight);
-  return weights.map((weight) => weight / total);
-}
-
-/** The best of a clip's readings, with the others as doubts. */
-export function heardFrom(readings: readonly Reading[]): Heard {
-  const byScore = chancesOf(readings.map(({ score }) => score));
-  const bySound = chancesOf(readings.map(({ logProbability }) => logProbability));
-  const [best, ...others] = readings.map(({ text }, at) => ({
-    text: tidy(text),
-    chance: (1 - BY_SOUND) * byScore[at]! + BY_SOUND * bySound[at]!,
-  }));
-  const likeliest = others.sort((a, b) => b.chance - a.chance).slice(0, MOST_OTHERS);
-  const { text } = best!;
-  return { transcript: { text, pauses: [], doubts: doubtsFrom(text, likeliest) }, score: readings[0]!.score };
+/** The best of a clip's readings, with the others as doubts. Readings compete only where they change the same words. */
+export function transcriptOf([best, ...others]: readonly Reading[]): Transcript {
+  const text = tidy(best!.text);
+  const rivals = others.flatMap((other) => {
+    const [odds, oddsBySound] = [other.score - best!.score, other.logProbability - best!.logProbability].map(Math.exp);
+    const doubts = doubtsFrom(text, [{ text: tidy(other.text), chance: 0 }]);
+    return doubts.map((doubt) => ({ doubt, odds: odds!, oddsBySound: oddsBySound! }));
+  });
+  const doubts = rivals.map((rival) => {
+    const near = rivals.filter(({ doubt }) => overlap(doubt, rival.doubt));
+    const share = (by: 'odds' | 'oddsBySound'): number => rival[by] / near.reduce((sum, each) => sum + each[by], 1);
+    return { ...rival.doubt, chance: Math.max(share('odds'), BY_SOUND * share('oddsBySound') ** 2) };
+  });
+  return { text, pauses: [], doubts: doubts.sort((a, b) => b.chance - a.chance).slice(0, MOST_DOUBTS) };
 }

@@ -73,6 +73,12 @@ export class Recording {
     return quietest;
   }
 
+  /** Decibels by which the louder part of some speech stands above the room. */
+  clarityOf({ start, end }: Span): number {
+    const levels = Array.from({ length: end - start }, (_, index) => this.loudness.at(start + index));
+    return levels.sort((a, b) => b - a)[levels.length >> 2]!;
+  }
+
   clip({ start, end }: Span): Float32Array {
     const samples = join(this.frames.slice(start, end));
     const peak = peakOf(samples);

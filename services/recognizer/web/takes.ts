@@ -16,15 +16,21 @@ function samplesOf(file: Uint8Array): Float32Array {
   return Float32Array.from(new Int16Array(buffer), (sample) => sample / FULL_SCALE);
 }
 
+type LeadIns = Record<keyof LeadInFiles, Take>;
+
+export function readLeadIns(files: LeadInFiles): LeadIns {
+  return {
+    sentence: { sound: samplesOf(files.sentence), leadIn: 'We need to buy some' },
+    list: { sound: samplesOf(files.list), leadIn: 'Bread, soap,' },
+  };
+}
+
 /**
  * The model was trained on sentences, and takes a word alone for a bit of conversation: "comb" for "Come!". Played
  * after words that make it a thing to buy, a word in noise is misheard less than half as often. Each lead-in leads to other
  * mistakes, so a word is heard after two. The best second one is what the same voice has just said.
  */
-export function takesOf(clip: Float32Array, files: LeadInFiles, before: Take | null): Take[] {
+export function takesOf(clip: Float32Array, { sentence, list }: LeadIns, before: Take | null): Take[] {
   if (clip.length >= LONGEST_LED) return [{ sound: join([EDGE, clip, EDGE]), leadIn: '' }];
-  const sentence = { sound: samplesOf(files.sentence), leadIn: 'We need to buy some' };
-  const list = { sound: samplesOf(files.list), leadIn: 'Bread, soap,' };
-  const leadIns = [sentence, before ?? list];
-  return leadIns.map(({ sound, leadIn }) => ({ sound: join([EDGE, sound, clip, EDGE]), leadIn }));
+  return [sentence, before ?? list].map(({ sound, leadIn }) => ({ sound: join([EDGE, sound, clip, EDGE]), leadIn }));
 }

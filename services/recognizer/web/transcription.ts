@@ -4,7 +4,7 @@ import type { Take } from './moonshine';
 import { PAUSE, Recording, type Span } from './recording';
 import type { VoiceDetector } from './voice-detector';
 
-export interface Heard {
+interface Heard {
   transcript: Transcript;
   /** How likely the words are, by the sound and as part of a shopping list, as a log probability. */
   score: number;
@@ -12,7 +12,7 @@ export interface Heard {
 
 /** Runs the model on a clip. Gives null, early, once the result is no longer wanted. */
 export type Transcribe = (
-  speech: { clip: Float32Array; before: Take | null; isDraft: boolean },
+  speech: { clip: Float32Array; clarity: number; before: Take | null; isDraft: boolean },
   isWanted: () => Promise<boolean>,
 ) => Promise<Heard | null>;
 
@@ -148,7 +148,8 @@ export class Transcription {
   ): Promise<Piece | null> {
     const last = earlier.at(-1);
     const clip = this.recording.clip({ start: Math.max(last?.end ?? 0, speech.start - LEAD), end: clipEnd });
-    const heard = await this.transcribe({ clip, before: last ? this.asLeadIn(last) : null, isDraft }, isWanted);
+    const [clarity, before] = [this.recording.clarityOf(speech), last ? this.asLeadIn(last) : null];
+    const heard = await this.transcribe({ clip, clarity, before, isDraft }, isWanted);
     return heard && { ...heard, start: speech.start, end: speech.end };
   }
 

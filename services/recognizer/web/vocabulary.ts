@@ -5,6 +5,7 @@ import { entries, singleWords } from '../../../core/parser/vocabulary/format';
 import { EVERYDAY } from '../../../core/parser/vocabulary/heard';
 import { QUALITIES, SORTS } from '../../../core/parser/vocabulary/modifiers';
 import { CHAINS, KINDS_OF_SHOP, SHOP_WORDS } from '../../../core/parser/vocabulary/stores';
+import { RARE_THINGS } from '../../../core/parser/vocabulary/things';
 
 /** What people say around the products. */
 const TALK = entries(`
@@ -73,6 +74,7 @@ const TIERS = [
     2.5,
     false,
   ),
+  new Tier(singleWords(RARE_THINGS), 3.5, true),
   new Tier(
     [...new Set(PRODUCTS.flatMap(wordsOf))].filter((word) => word.length > 2),
     4.5,
@@ -84,6 +86,8 @@ const HINT = -0.5;
 /** A word that is in no tier must sound 150 times as likely as a product. So must a reading with no item in it. */
 const UNKNOWN = 6;
 const ODDITY = 2;
+/** Without it, one long word is too easily heard as two short ones: "olive water" for "cauliflower". */
+const FURTHER_PHRASE = 0.7;
 const LONGEST_PHRASE = 4;
 const MOST_REMEMBERED = 10_000;
 
@@ -109,7 +113,7 @@ export function biasTowards(hints: readonly string[]): Bias {
 
   /** The cheapest way to read the words as phrases. `ending` is what follows the last, if its phrase may still grow. */
   function costOf(words: string[], ending?: string): Cost {
-    if (words.length === 0) return { cost: 0, hasItem: false };
+    if (words.length === 0) return { cost: -FURTHER_PHRASE, hasItem: false };
     const text = `${words.join(' ')}${ending ?? '.'}`;
     let least = known.get(text);
     if (least) return least;
@@ -124,7 +128,7 @@ export function biasTowards(hints: readonly string[]): Bias {
       least.cost = Math.min(least.cost, costOf(words.slice(0, -length)).cost + tier.cost);
       least.hasItem ||= tier.namesItems;
     }
-    if (isAmiss(words.slice(-2))) least.cost += ODDITY;
+    least.cost += FURTHER_PHRASE + (isAmiss(words.slice(-2)) ? ODDITY : 0);
     known.set(text, least);
     return least;
   }
@@ -136,5 +140,11 @@ export function biasTowards(hints: readonly string[]): Bias {
     return -Math.max(cost, isComplete && !hasItem ? UNKNOWN : -Infinity) - oddMarks * ODDITY;
   };
 }
+
+/** Decibels above the room from which speech is clear, and up to which it is noisy. */
+const [CLEAR, NOISY] = [22, 16];
+
+/** How many times the bias counts. In noise the sound says less, so an unusual word is likelier a mishearing. */
+export const leanAt = (clarity: number): number => 1 + Math.min(1, Math.max(0, (CLEAR - clarity) / (CLEAR - NOISY)));
 
 export const isProduct = (text: string): boolean => PRODUCT_TIER.has(wordsOf(text).map(wordKey).join(' '));
