@@ -99,7 +99,7 @@ function isInHistory(notebook: NotebookRecord | null, { epoch, version }: Cursor
  * Covers the share in the route and those that the cursor names, so a phone never gets rows of a share that it does
  * not know it holds. `before` is the notebook as it was before this request wrote anything.
  */
-export function accessTo({ shares }: Head, before: NotebookRecord | null, asked: ShareRequest): Access {
+export function accessTo({ shares, epoch }: Head, before: NotebookRecord | null, asked: ShareRequest): Access {
   const { caller, shareId, since, allHeld = false } = asked;
   const sent = since ? parseCursor(since) : null;
   const held = shares.filter(
@@ -107,7 +107,9 @@ export function accessTo({ shares }: Head, before: NotebookRecord | null, asked:
   );
   // A notebook that is erased and shared again counts from 1, so after a restore a version alone may look familiar.
   const isFromBeforeJoining = (share: ShareRecord): boolean =>
-    !!sent?.shareIds.includes(share.id) && sent.version < (memberOf(share, caller)?.joinedVersion ?? 0);
+    !!sent?.shareIds.includes(share.id) &&
+    sent.epoch !== epoch &&
+    sent.version < (memberOf(share, caller)?.joinedVersion ?? 0);
   const cursor = sent && isInHistory(before, sent) && !held.some(isFromBeforeJoining) ? sent : null;
   const withId = (among: readonly ShareRecord[], id: string) => among.find((share) => share.id === id);
   return {

@@ -56,8 +56,8 @@ export async function readPage(reader: NotebookReader, { notebook }: ExistingHea
     ({ id, version }) => version > since || covers(fresh, id),
   );
 
-  // An owner keeps what a stopped share ends with, so without a cursor for it they need its finished items too.
-  const needsAll = fresh.size > 0 && access.shares.some(({ stopped }) => stopped);
+  // An owner keeps what a stopped share ends with, so if their cursor is no use they need its finished items too.
+  const needsAll = (access.reset || (cursor && fresh.size > 0)) && access.shares.some(({ stopped }) => stopped);
   const held = needsAll ? { after: 0, openUntil: 0 } : (cursor?.backlog ?? { after: since, openUntil: since });
   const openUntil = Math.max(held.after, held.openUntil);
   let after = fresh.size > 0 ? 0 : held.after;

@@ -49,6 +49,17 @@ jest.setTimeout(25_000);
     await expectDelivery();
   });
 
+  test('a push that waits too long for a connection gets a 503, and the others go through', async () => {
+    const lock = backend.database.query('begin; lock table notebooks in exclusive mode; select pg_sleep(6.5); commit');
+    await sleep(300);
+    // One more than the pool has connections.
+    const pushes = await Promise.allSettled(Array.from({ length: 11 }, () => owner.push(add(newId(), 'rice'))));
+    await lock;
+    const refusals = pushes.flatMap(({ reason }) => reason?.message ?? []);
+    expect(refusals).toEqual([expect.stringMatching(/^503/)]);
+    expect((await member.pull()).items).toHaveLength(10);
+  });
+
   test('a wrong password gets one line that does not repeat it', async () => {
     const { href } = Object.assign(new URL(backend.database.url), { password: 'hunter2' });
     const { message } = await startServer({ env: { DATABASE_URL: href } }).catch((error) => error);

@@ -86,9 +86,9 @@ export class ItemsCheck {
       const covering = this.ticks
         .filter((tick) => this.asksNothingNew(add, tick))
         // After an untick, the ticked item stands for its repeats, but only if it came back.
-        .filter(({ item, by, at }) => {
+        .filter(({ item, by, at, isWithdrawn }) => {
           const isBack = shownKeys.has(keyOf(item)) || this.addOf(item).finishedAt > at;
-          return isBack || !this.withdrawals.has(`${item.id}/${by.memberId}`);
+          return isBack || !isWithdrawn || !this.withdrawals.has(`${item.id}/${by.memberId}`);
         });
       if (covering.some(({ at }) => add.at <= at + STAMP_SLACK_MS)) continue;
       const isCutOff = losses > 0 && [...add.shareIds].some((id) => shares.hasShutOut(id));
