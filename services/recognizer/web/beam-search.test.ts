@@ -105,3 +105,54 @@ test('a model that rambles is stopped', async () => {
 test('gives up when the model does', async () => {
   expect(await beamSearch({ predict: async () => null, bias: () => 0, width: 4, mostTokens: 9 })).toBeNull();
 });
+
+describe('in a long sentence', () => {
+  const STEPS = [
+    { jam: 0.6, ham: 0.4 },
+    ' and',
+    ' rice',
+    ' and',
+    { ' beans': 0.6, ' beets': 0.4 },
+    ' and',
+    ' tea',
+    ' and',
+  ];
+  const model = (text) => {
+    const step = [...STEPS, { ' cod': 0.5, ' corn': 0.3, ' cola': 0.2 }][text.split(' ').filter(Boolean).length];
+    return typeof step === 'string' ? { [step]: 1 } : step;
+  };
+
+  test('every close call is marked, though the search is too narrow for all their combinations', async () => {
+    const chips = await chipsFor(model);
+    expect(
+      chips.map(({ name, isDoubted, otherReadings }) => [name, isDoubted, otherReadings.map((other) => other.name)]),
+    ).toEqual([
+      ['jam', true, ['ham']],
+      ['rice', false, []],
+      ['beans', true, ['beets']],
+      ['tea', false, []],
+      ['cod', true, ['corn', 'cola']],
+    ]);
+  });
+
+  test('guesses that have come to the same words are followed once', async () => {
+    const asked = [];
+    await listen((text) => (asked.push(text), model(text)));
+    expect(asked.filter((text) => text.endsWith('tea'))).toEqual(['jam and rice and beans and tea']);
+  });
+
+  test('words that are said twice are both kept', async () => {
+    const said = 'get milk milk milk from Costco and milk from Costco'.split(' ');
+    const next = (text) => said[text.split(' ').length - 1];
+    expect(await hear((text) => next(text) && { [` ${next(text)}`]: 1 })).toBe(said.join(' '));
+  });
+});
+
+test('a thing that is seldom bought comes through if it was clearly said', async () => {
+  const chips = await chipsFor({ '': { poster: 0.97, toaster: 0.03 } });
+  expect(chips).toMatchObject([{ name: 'poster', otherReadings: [{ name: 'toaster' }] }]);
+});
+
+test('one long product beats two short ones that sound a little likelier', async () => {
+  expect(await hear({ '': { 'olive water': 0.75, cauliflower: 0.25 } })).toBe('cauliflower');
+});

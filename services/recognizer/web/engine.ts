@@ -12,7 +12,7 @@ export type EngineFiles = Record<'runtime' | 'encoder' | 'decoder' | 'detector',
 /** Starts to transcribe one capture. */
 export type Engine = (hints: readonly string[], listener: TranscriptionListener) => Transcription;
 
-/** How many guesses the search follows in clear speech. A draft is only on show for a moment. */
+/** How many guesses the search follows. A draft is only on show for a moment. */
 const WIDTH = { draft: 2, settled: 8 };
 
 async function load(files: EngineFiles, threadScript: string) {
@@ -55,9 +55,11 @@ export function startEngine(
       const goOn = (): Promise<boolean> => readMessages().then(isWanted);
       const lean = leanAt(clarity);
       const leaning: Bias = (text, isComplete) => lean * bias(text, isComplete);
+      // In noise the right word often starts far down. Only a short piece has time for more guesses.
+      const width = Math.round(WIDTH.settled * (takes.length > 1 ? lean : 1));
       const readings = await (isDraft
         ? moonshine(takes.slice(0, 1), { bias: leaning, width: WIDTH.draft, goOn })
-        : moonshine(takes, { bias: leaning, width: Math.round(lean * WIDTH.settled), goOn }));
+        : moonshine(takes, { bias: leaning, width, goOn }));
       if (!readings) return null;
       const { text, logProbability } = readings[0]!;
       return { transcript: transcriptOf(readings), score: logProbability + bias(text, true) };

@@ -3,6 +3,7 @@ import { plainTranscript } from '../../../core/speech/transcript';
 import { SAMPLE_RATE } from './audio';
 import { inRoom, quiet, word, wordsIn } from './testing/sound';
 import { Transcription } from './transcription';
+import { leanAt } from './vocabulary';
 
 const heard = (text, score = 0) => ({ transcript: plainTranscript(text), score });
 const sentence = (clip) =>
@@ -15,13 +16,14 @@ const numbersIn = (text) => (text.match(/\d+/g) ?? []).map(Number);
 const idle = () => new Promise((resolve) => setImmediate(resolve));
 
 function start(model = sentence, voice = 1) {
-  const run = { clips: [], leadIns: [], abandoned: 0, partials: [], finals: [], busy: null };
+  const run = { clips: [], leadIns: [], abandoned: 0, partials: [], finals: [], busy: null, clarity: 0 };
   const transcription = new Transcription(
     async () => voice,
-    async ({ clip, before }, isWanted) => {
+    async ({ clip, clarity, before }, isWanted) => {
       await run.busy;
       if (!(await isWanted())) return (run.abandoned++, null);
       run.clips.push(clip);
+      run.clarity = clarity;
       run.leadIns.push(before?.leadIn);
       return model(clip);
     },
@@ -155,6 +157,24 @@ test.each([
   await run.speak([quiet(0.2), word(1, 0.3), quiet(0.2), word(2, 0.3), quiet(0.3)]);
   await run.stop();
   expect(run.finals[0]).toMatchObject(expected);
+});
+
+test('a doubtful word is not dropped for being left out when its neighbour is heard with it', async () => {
+  const readings = { 1: heard('gherkins', -8), 2: heard('peppers', -1), '1,2': heard('Peppers', -3) };
+  const run = start((clip) => readings[wordsIn(clip)]);
+  await run.speak([quiet(0.2), word(1, 0.5), quiet(0.2), word(2, 0.5), quiet(0.3)]);
+  await run.stop();
+  expect(run.finals[0].text).toBe('gherkins peppers');
+});
+
+test('the model is told to lean harder in a loud room than in a quiet one', async () => {
+  const leans = [];
+  for (const hiss of [0.001, 0.08]) {
+    const run = start();
+    await run.speak([quiet(0.5), word(1), quiet(0.4)], hiss);
+    leans.push(leanAt(run.clarity));
+  }
+  expect(leans).toEqual([1, 2]);
 });
 
 test('only a piece that was surely heard leads into the next', async () => {

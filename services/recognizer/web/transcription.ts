@@ -35,6 +35,8 @@ const SHORTEST = framesIn(2);
 /** In noise, a soft sound inside a word can pass for a pause of up to this. */
 const FALSE_PAUSE = framesIn(0.25);
 const LONGEST_JOINED = framesIn(3);
+/** Longer than a stray syllable. */
+const WORD = framesIn(0.35);
 /** About one item's worth. */
 const SHORT = framesIn(2);
 /** A piece with a lower score may be misheard. */
@@ -181,8 +183,10 @@ function mayBeOne(first: Piece, second: Piece): boolean {
   return isNear && Math.min(first.score, second.score) < SURE;
 }
 
-/** Joining loses a pause, so it must either mend a word or be clearly likelier. */
+/** Joining loses a pause, so it must either mend a word or be clearly likelier. It may not just leave words out. */
 function isBetter(both: Piece, first: Piece, second: Piece): boolean {
+  const [joined, ...apart] = [both, first, second].map(({ transcript }) => transcript.text.toLowerCase());
+  if (apart.includes(joined!) && Math.min(lengthOf(first), lengthOf(second)) >= WORD) return false;
   const count = ({ transcript }: Piece): number => wordsIn(transcript.text).length;
   const isMended = count(both) < count(first) + count(second);
   return both.score - (isMended ? 0 : LOST_PAUSE) > first.score + second.score;
