@@ -1,14 +1,15 @@
 import { parseSpeech } from '../../../core/speech';
 import { beamSearch } from './beam-search';
+import { biasForClip } from './lean';
 import { transcriptOf } from './readings';
 import { biasTowards } from './vocabulary';
 
 /** Searches a model given as the chances of each next piece after each text. '$' ends. */
-async function listen(model, hints = [], mostTokens = 40) {
+async function listen(model, hints = [], mostTokens = 40, seconds = 1) {
   const pieces = ['', '', '$'];
   const idOf = (piece) => (pieces.includes(piece) ? pieces.indexOf(piece) : pieces.push(piece) - 1);
   const textOf = (tokens) => tokens.map((token) => pieces[token]).join('');
-  const bias = biasTowards(hints);
+  const bias = biasForClip(biasTowards(hints), 1, seconds);
   const found = await beamSearch({
     predict: async (guesses) =>
       guesses.map(({ tokens }) => {
@@ -89,6 +90,21 @@ test('a plural takes a number and not an article', async () => {
 test('a loop is cut back to its first turn', async () => {
   const model = (text) => (text === '' ? { 'eggs,': 1 } : text.endsWith(',') ? { ' milk': 1 } : { ',': 1 });
   expect(await hear(model)).toBe('eggs, milk');
+});
+
+test('a guess that gets stuck does not end the search', async () => {
+  const said = 'three limes, four figs, five eggs, six leeks and jam'.split(' ');
+  const model = (text) => {
+    const next = said[text.split(' ').length - 1];
+    if (text === '') return { ' three': 0.9, 3: 0.1 };
+    return text.startsWith('3') ? { ',3': 0.99, $: 0.01 } : next && { [` ${next}`]: 1 };
+  };
+  expect(await hear(model, [], 40, 4)).toBe(said.join(' '));
+});
+
+test('a long clip is not read as one short word to save the cost of the rest', async () => {
+  const sentence = 'three cans of black beans, tortillas and sour cream';
+  expect(await hear({ '': { [sentence]: 0.9, tea: 0.1 } }, [], 40, 4)).toBe(sentence);
 });
 
 test('a repeated digit or word is no loop', async () => {

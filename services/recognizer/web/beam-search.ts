@@ -99,14 +99,16 @@ export async function beamSearch({ predict, textOf, bias, width, mostTokens }: S
     return { tokens: [...guess.tokens, token], parent, text, logProbability, score, before: guess };
   }
 
-  while (growing.length > 0) {
-    const best = growing[0]!;
-    const beforeLoop = withoutLoop(best.tokens.slice(1));
-    if (beforeLoop || best.tokens.length > mostTokens) {
-      const text = (beforeLoop ?? best.tokens.slice(1)).map(textOf).join('');
-      return complete.length > 0 ? complete : [{ ...best, text }];
-    }
+  /** Ends a guess in which the model is stuck or rambles. The others go on. */
+  function endIfStuck(guess: Reading): Reading {
+    const said = guess.tokens.slice(1);
+    const kept = withoutLoop(said) ?? (said.length >= mostTokens ? said : null);
+    if (!kept || isComplete(guess)) return guess;
+    const text = kept.map(textOf).join('');
+    return { ...guess, tokens: [START, ...kept, END], text, score: guess.logProbability + bias(text, true) };
+  }
 
+  while (growing.length > 0) {
     const scores = await predict(growing);
     if (!scores) return null;
     const tried = growing.flatMap(({ text, score }, parent) => {
@@ -126,7 +128,7 @@ export async function beamSearch({ predict, textOf, bias, width, mostTokens }: S
       grown.push(grow(parent, token, logProbability));
       leading = Math.max(leading, grown.at(-1)!.score);
     }
-    const ranked = merge([...complete, ...grown]);
+    const ranked = merge([...complete, ...grown.map(endIfStuck)]);
     complete = ranked.filter(isComplete);
     const open = ranked.filter((guess) => !isComplete(guess));
     for (const guess of open) rivals.meet(guess, wordsOf(guess.text));

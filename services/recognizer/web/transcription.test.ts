@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { plainTranscript } from '../../../core/speech/transcript';
 import { SAMPLE_RATE } from './audio';
+import { leanAt } from './lean';
 import { inRoom, quiet, word, wordsIn } from './testing/sound';
 import { Transcription } from './transcription';
-import { leanAt } from './vocabulary';
 
 const heard = (text, score = 0) => ({ transcript: plainTranscript(text), score });
 const sentence = (clip) =>

@@ -99,8 +99,8 @@ interface Cost {
 /** What to add to the log probability of a transcript. Until it is complete, its last phrase may still grow. */
 export type Bias = (text: string, isComplete: boolean) => number;
 
-/** Marks with which the model spells its way round a word that it is not allowed. */
-const ODD_MARKS = /(?<=\p{L})[-\d](?=\p{L})|[^\p{sc=Latin}\p{M}\d\s.,?!'’%&/-]/gu;
+/** Marks with which the model spells its way round a word that it is not allowed, and the end of a long number. */
+const ODD_MARKS = /(?<=\d{4})\d|(?<=\p{L})[-\d](?=\p{L})|[^\p{sc=Latin}\p{M}\d\s.,?!'’%&/-]/gu;
 
 /** "A bananas" was "eight bananas". */
 const isAmiss = ([article, noun = '']: string[]): boolean =>
@@ -140,11 +140,5 @@ export function biasTowards(hints: readonly string[]): Bias {
     return -Math.max(cost, isComplete && !hasItem ? UNKNOWN : -Infinity) - oddMarks * ODDITY;
   };
 }
-
-/** Decibels above the room from which speech is clear, and up to which it is noisy. */
-const [CLEAR, NOISY] = [22, 16];
-
-/** How many times the bias counts. In noise the sound says less, so an unusual word is likelier a mishearing. */
-export const leanAt = (clarity: number): number => 1 + Math.min(1, Math.max(0, (CLEAR - clarity) / (CLEAR - NOISY)));
 
 export const isProduct = (text: string): boolean => PRODUCT_TIER.has(wordsOf(text).map(wordKey).join(' '));
