@@ -50,12 +50,18 @@ export function ticksForRepeats(
   return [...coveringTicks(mine.ticked, unseen, now), ...coveringTicks(unseen, mine.added, now)];
 }
 
-/** Withdraws, in the name of `me`, the ticks that `rows` got as repeats of rows that have since been unticked. */
+/**
+ * Withdraws the ticks that `me` gave to `rows` as repeats of rows that have since been unticked, unless another tick of
+ * those came after the repeat. They are known by their time, since either row may have been renamed or moved.
+ */
 export function unticksForRepeats(unticked: readonly ItemRow[], rows: readonly ItemRow[], me: string): ItemChange[] {
-  const withdrawn = new Set(unticked.flatMap((row) => row.ticks.map(([, at]) => `${at}/${lineOf(row)}`)));
-  return rows.flatMap((row) =>
-    row.ticks
-      .filter(([by, at, isWithdrawn]) => by === me && !isWithdrawn && withdrawn.has(`${at}/${lineOf(row)}`))
-      .map(([, at]) => ({ op: 'untick', id: row.id, at })),
-  );
+  return rows.flatMap(({ id, ticks, stamps, createdAt }) => {
+    const [, time] = ticks.find(([by, , withdrawn]) => by === me && !withdrawn) ?? [];
+    // A phone extends another member's tick only to its own adds.
+    const isItsTick = ([by, at, withdrawn]: Tick): boolean =>
+      withdrawn && at === time && (by === me || stamps.name[1] === me);
+    const source = unticked.find((row) => row.ticks.some(isItsTick));
+    const isStillCovered = source?.ticks.some(([, at, withdrawn]) => !withdrawn && at > createdAt);
+    return time && source && !isStillCovered ? [{ op: 'untick', id, at: time }] : [];
+  });
 }

@@ -24,10 +24,10 @@ async function sharedTwice(...names) {
 }
 
 describe('repeats', () => {
-  test('an untick brings back the repeat that its tick covered, if the ticked row was deleted', async () => {
+  test.each(['deleteItems', 'tick'])("an untick brings back a covered repeat after a partner's %s", async (finish) => {
     const { home, ann, bob } = await sharedGrocer('milk');
     const ids = bob.ids('milk');
-    await ann.replica.deleteItems(ids);
+    await ann.replica[finish](ids);
     await home.time.advance(5000);
     await say(ann, 'milk');
     await home.time.advance(1000);

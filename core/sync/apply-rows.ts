@@ -20,17 +20,7 @@ import {
   type StoreChange,
 } from '../model/reducer';
 import { ticksForRepeats, unticksForRepeats } from '../model/repeats';
-import {
-  ERASED,
-  isLive,
-  isOpen,
-  isStub,
-  standingTick,
-  stubOf,
-  wasErased,
-  type ItemRow,
-  type StoreRow,
-} from '../model/rows';
+import { ERASED, isLive, isOpen, isStub, stubOf, wasErased, type ItemRow, type StoreRow } from '../model/rows';
 import { storeKey } from '../model/store-key';
 import type { Changes } from '../wire/types';
 
@@ -113,11 +103,16 @@ async function tickRepeats(tx: Transaction, unseen: readonly ItemRow[], queued: 
   for (const change of ticksForRepeats(mine, unseen, tx.now())) changeRow(tx, change);
 }
 
-/** An untick cannot bring back a row that was deleted meanwhile, so the repeats that its tick covered come back. */
-async function untickRepeats(tx: Transaction, notebookId: string, deleted: readonly ItemRow[]): Promise<void> {
-  if (deleted.length === 0) return;
+function hasNewUntick(before: ItemRow, { ticks }: ItemRow): boolean {
+  const stood = before.ticks.filter(([, , withdrawn]) => !withdrawn);
+  return ticks.some(([by, at, withdrawn]) => withdrawn && stood.some((tick) => tick[0] === by && tick[1] === at));
+}
+
+/** An untick cannot bring back a row that someone else has finished, so the repeats that its tick covered come back. */
+async function untickRepeats(tx: Transaction, notebookId: string, finished: readonly ItemRow[]): Promise<void> {
+  if (finished.length === 0) return;
   const rows = await tx.loadSharedItems(notebookId);
-  for (const change of unticksForRepeats(deleted, rows, tx.device.memberId)) changeRow(tx, change);
+  for (const change of unticksForRepeats(finished, rows, tx.device.memberId)) changeRow(tx, change);
 }
 
 async function applyItems(
@@ -133,7 +128,7 @@ async function applyItems(
   const unticked = new Set(targetsOf(pushed, 'untick'));
   const { memberId } = tx.device;
   const news: ItemRow[] = [];
-  const untickedTooLate: ItemRow[] = [];
+  const untickedInVain: ItemRow[] = [];
 
   for (const incoming of items) {
     const held = tx.items.get(incoming.id);
@@ -151,15 +146,15 @@ async function applyItems(
     const row = held ? mergeMarks(replayed, passedOnBy(memberId, held.row)) : replayed;
     tx.items.set(row.id, { notebookId, isShared: true, row });
     if (!held || isOpen(held.row)) news.push(row);
-    const wasTicked = unticked.has(row.id) || (held?.row.deleted && standingTick(held.row));
-    if (wasTicked && row.deleted && !standingTick(row)) untickedTooLate.push(row);
+    const isUnticked = unticked.has(row.id) || (held && hasNewUntick(held.row, row));
+    if (isUnticked && !isOpen(row)) untickedInVain.push(row);
     for (const [, at] of row.ticks) tx.stampAfter(at);
     if (row !== replayed && !justRestored.has(row.id)) {
       tx.enqueue(notebookId, { op: 'restore-item', item: stubOf(row) });
     }
   }
   await tickRepeats(tx, news, [...queued.values()].flat());
-  await untickRepeats(tx, notebookId, untickedTooLate);
+  await untickRepeats(tx, notebookId, untickedInVain);
 }
 
 export async function applyRows(
