@@ -150,11 +150,13 @@ export class ItemsCheck {
       const add = this.addOf(item);
       const own = this.ticks.filter((tick) => tick.item.id === id);
       const made = own.filter((tick) => !by || tick.by === by);
-      const ticks = made.length > 0 ? made : this.ticks.filter((tick) => this.mayCover(add, tick));
-      if ((made.length > 0 || id === item.id) && ticks.some(({ isWithdrawn }) => isWithdrawn)) {
+      const covering = this.ticks.filter((tick) => this.mayCover(add, tick));
+      const wasCovered = made.length === 0 || this.withdrawals.has(`${id}/${by?.memberId}`);
+      if ([...made, ...(wasCovered && id === item.id ? covering : [])].some(({ isWithdrawn }) => isWithdrawn)) {
         person.seenTicked.delete(id);
         continue;
       }
+      const ticks = made.length > 0 ? made : covering;
       const exception = add.wasCopied ? 'moved' : ticks.map((tick) => this.whyLost(tick)).find(Boolean);
       this.world.verdict.failUnless(id !== item.id && exception, 'promise 3', `${key} is back on ${name}`);
     }

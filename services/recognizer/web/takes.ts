@@ -4,12 +4,13 @@ import type { Take } from './moonshine';
 /** The WAV files in lead-ins/, which a synthesizer spoke. */
 export type LeadInFiles = Record<'sentence' | 'list', Uint8Array>;
 
-/** Longer speech is its own context. */
-const LONGEST_LED = 1.6 * SAMPLE_RATE;
+/** Longer speech is mostly its own context, and is heard once. */
+const LONGEST_TWICE = 1.6 * SAMPLE_RATE;
 const WAV_HEADER = 44;
 const FULL_SCALE = 2 ** 15;
 /** The model loses the edges of words with no quiet around them. */
 const EDGE = new Float32Array(0.1 * SAMPLE_RATE);
+const NO_LEAD_IN: Take = { sound: new Float32Array(), leadIn: '' };
 
 function samplesOf(file: Uint8Array): Float32Array {
   const { buffer } = new Uint8Array(file.subarray(WAV_HEADER));
@@ -31,6 +32,6 @@ export function readLeadIns(files: LeadInFiles): LeadIns {
  * mistakes, so a word is heard after two. The best second one is what the same voice has just said.
  */
 export function takesOf(clip: Float32Array, { sentence, list }: LeadIns, before: Take | null): Take[] {
-  if (clip.length >= LONGEST_LED) return [{ sound: join([EDGE, clip, EDGE]), leadIn: '' }];
-  return [sentence, before ?? list].map(({ sound, leadIn }) => ({ sound: join([EDGE, sound, clip, EDGE]), leadIn }));
+  const leadIns = clip.length < LONGEST_TWICE ? [sentence, before ?? list] : [before ?? NO_LEAD_IN];
+  return leadIns.map(({ sound, leadIn }) => ({ sound: join([EDGE, sound, clip, EDGE]), leadIn }));
 }

@@ -7,16 +7,23 @@ import { QUALITIES, SORTS } from '../../../core/parser/vocabulary/modifiers';
 import { CHAINS, KINDS_OF_SHOP, SHOP_WORDS } from '../../../core/parser/vocabulary/stores';
 import { RARE_THINGS } from '../../../core/parser/vocabulary/things';
 
+const NUMBERS = singleWords(`
+0 one two three four five six seven eight nine ten eleven twelve fifteen sixteen eighteen twenty thirty forty fifty
+hundred dozen half`);
+const UNITS = singleWords(`
+pound ounce gallon quart pint liter litre kilo kilogram gram cup can tin jar bag box bottle pack packet package carton
+bunch head loaf loaves roll tub tube case slice piece bar stick block container`);
+const UNIT_KEYS = UNITS.map(wordKey);
+/** What may come before "bags of". */
+const COUNTS = [...NUMBERS, ...singleWords('some more few of big large small for to')];
+
 /** What people say around the products. */
 const TALK = entries(`
 and, and then, then, also, plus, or, a, an, the, some, more, another, from, at, from the, at the, for, please, um, uh
 (i|we) (also|) (need|want) (to get|to buy|), (we're|we are|i'm|we ran) out of, (we're|) (running|) low on
 (can you|could you|) (get|buy|add|put|pick up|grab), don't forget, remember, (i|we) (got|bought), take, remove
 (to|on|off|from) (the|my|our) (shopping|grocery|) list, (to|on) (the|my|our), list, no, wait, actually, i mean, make that
-0, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, fifteen, sixteen, eighteen, twenty, thirty
-forty, fifty, hundred, (a|) dozen, half, half a, a couple of, a few, percent
-(a|) (pound|ounce|gallon|quart|pint|liter|litre|kilo|kilogram|gram|cup|can|tin|jar|bag|box|bottle|pack|packet) of
-(a|) (package|carton|bunch|head|loaf|loaves|roll|tub|tube|case|slice|piece|bar|stick|block|container) of`);
+${NUMBERS.join()}, a dozen, half a, a couple of, a few, percent, (a|) (${UNITS.join('|')}) of`);
 const SMALL_WORDS = singleWords(`
 but of to on in with without my our we we've we'll i i'm i'll i'd it it's is are have has can could you that this those
 these all both about like just need want got up out ran running low don't forget shopping grocery oh okay hey yeah not
@@ -102,9 +109,14 @@ export type Bias = (text: string, isComplete: boolean) => number;
 /** Marks with which the model spells its way round a word that it is not allowed, and the end of a long number. */
 const ODD_MARKS = /(?<=\d{4})\d|(?<=\p{L})[-\d](?=\p{L})|[^\p{sc=Latin}\p{M}\d\s.,?!'’%&/-]/gu;
 
-/** "A bananas" was "eight bananas". */
-const isAmiss = ([article, noun = '']: string[]): boolean =>
-  article === 'a' && noun.endsWith('s') && wordKey(noun) !== noun;
+const isPlural = (word = ''): boolean => word.endsWith('s') && wordKey(word) !== word;
+
+/** "A bananas" was "eight bananas", and "and date packs of" was "and eight packs of". */
+function isAmiss(words: readonly string[]): boolean {
+  const [before, unit, of] = words.slice(-3);
+  const isUncounted = of === 'of' && isPlural(unit) && UNIT_KEYS.includes(wordKey(unit!)) && !COUNTS.includes(before!);
+  return isUncounted || (words.at(-2) === 'a' && isPlural(words.at(-1)));
+}
 
 /** Leans towards the words of a shopping list. The model knows general speech, where "Brett" is likelier than "bread". */
 export function biasTowards(hints: readonly string[]): Bias {
@@ -128,7 +140,7 @@ export function biasTowards(hints: readonly string[]): Bias {
       least.cost = Math.min(least.cost, costOf(words.slice(0, -length)).cost + tier.cost);
       least.hasItem ||= tier.namesItems;
     }
-    least.cost += FURTHER_PHRASE + (isAmiss(words.slice(-2)) ? ODDITY : 0);
+    least.cost += FURTHER_PHRASE + (isAmiss(words) ? ODDITY : 0);
     known.set(text, least);
     return least;
   }
