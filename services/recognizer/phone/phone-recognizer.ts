@@ -38,6 +38,7 @@ export function createPhoneRecognizer(): Recognizer {
   function listen(hints: readonly string[], listener: RecognizerListener): Listening {
     latest?.stop();
     const results = new Results();
+    let shownText = '';
     let state: 'opening' | 'listening' | 'stopping' | 'over' = 'opening';
     let session: Session | null = null;
     const isWanted = (): boolean => state === 'opening' || state === 'listening';
@@ -59,10 +60,10 @@ export function createPhoneRecognizer(): Recognizer {
           if (state === 'listening') listener.onLevel(level);
         },
         onResult(result, isFinal) {
-          const before = results.transcript.text;
           results.hear(result, isFinal);
           const { transcript } = results;
-          if (state !== 'over' && transcript.text !== before) listener.onPartial(transcript);
+          if (state !== 'over' && transcript.text !== shownText) listener.onPartial(transcript);
+          shownText = transcript.text;
         },
       });
 
