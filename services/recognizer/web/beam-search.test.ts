@@ -1,15 +1,15 @@
 import { parseSpeech } from '../../../core/speech';
 import { beamSearch } from './beam-search';
-import { biasForClip } from './lean';
+import { forSentence } from './lean';
 import { transcriptOf } from './readings';
 import { biasTowards } from './vocabulary';
 
 /** Searches a model given as the chances of each next piece after each text. '$' ends. */
-async function listen(model, hints = [], mostTokens = 40, seconds = 1) {
+async function listen(model, hints = [], mostTokens = 40, adapt = (bias) => bias) {
   const pieces = ['', '', '$'];
   const idOf = (piece) => (pieces.includes(piece) ? pieces.indexOf(piece) : pieces.push(piece) - 1);
   const textOf = (tokens) => tokens.map((token) => pieces[token]).join('');
-  const bias = biasForClip(biasTowards(hints), 1, seconds);
+  const bias = adapt(biasTowards(hints));
   const found = await beamSearch({
     predict: async (guesses) =>
       guesses.map(({ tokens }) => {
@@ -99,12 +99,12 @@ test('a guess that gets stuck does not end the search', async () => {
     if (text === '') return { ' three': 0.9, 3: 0.1 };
     return text.startsWith('3') ? { ',3': 0.99, $: 0.01 } : next && { [` ${next}`]: 1 };
   };
-  expect(await hear(model, [], 40, 4)).toBe(said.join(' '));
+  expect(await hear(model, [], 40, forSentence)).toBe(said.join(' '));
 });
 
 test('a long clip is not read as one short word to save the cost of the rest', async () => {
   const sentence = 'three cans of black beans, tortillas and sour cream';
-  expect(await hear({ '': { [sentence]: 0.9, tea: 0.1 } }, [], 40, 4)).toBe(sentence);
+  expect(await hear({ '': { [sentence]: 0.9, tea: 0.1 } }, [], 40, forSentence)).toBe(sentence);
 });
 
 test('a repeated digit or word is no loop', async () => {

@@ -1,11 +1,11 @@
 import { env } from 'onnxruntime-web/wasm';
 import { SAMPLE_RATE } from './audio';
-import { biasForClip, leanAt } from './lean';
+import { forSentence, leanAt } from './lean';
 import { loadMoonshine } from './moonshine';
 import { transcriptOf } from './readings';
 import { readLeadIns, takesOf, type LeadInFiles } from './takes';
 import { Transcription, type Transcribe, type TranscriptionListener } from './transcription';
-import { biasTowards } from './vocabulary';
+import { biasTowards, type Bias } from './vocabulary';
 import { loadVoiceDetector, type VoiceDetector } from './voice-detector';
 
 export type EngineFiles = Record<'runtime' | 'encoder' | 'decoder' | 'detector', Uint8Array> & LeadInFiles;
@@ -55,9 +55,11 @@ export function startEngine(
       const takes = takesOf(clip, leadIns, before);
       const goOn = (): Promise<boolean> => readMessages().then(isWanted);
       const lean = leanAt(clarity);
-      const leaning = biasForClip(bias, lean, clip.length / SAMPLE_RATE);
+      const isShort = takes.length > 1;
+      const fitting = isShort ? bias : forSentence(bias);
+      const leaning: Bias = (text, isComplete) => lean * fitting(text, isComplete);
       // In noise the right word often starts far down. Only a short piece has time for more guesses.
-      const width = Math.round(WIDTH.settled * (takes.length > 1 ? lean : 1));
+      const width = Math.round(WIDTH.settled * (isShort ? lean : 1));
       const readings = await (isDraft
         ? moonshine(takes.slice(0, 1), { bias: leaning, width: WIDTH.draft, goOn })
         : moonshine(takes, { bias: leaning, width, goOn }));

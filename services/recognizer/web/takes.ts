@@ -9,7 +9,8 @@ const LONGEST_TWICE = 1.6 * SAMPLE_RATE;
 const WAV_HEADER = 44;
 const FULL_SCALE = 2 ** 15;
 /** The model loses the edges of words with no quiet around them. */
-const EDGE = new Float32Array(0.1 * SAMPLE_RATE);
+const QUIET_BEFORE = new Float32Array(0.1 * SAMPLE_RATE);
+const QUIET_AFTER = new Float32Array(0.35 * SAMPLE_RATE);
 const NO_LEAD_IN: Take = { sound: new Float32Array(), leadIn: '' };
 
 function samplesOf(file: Uint8Array): Float32Array {
@@ -33,5 +34,5 @@ export function readLeadIns(files: LeadInFiles): LeadIns {
  */
 export function takesOf(clip: Float32Array, { sentence, list }: LeadIns, before: Take | null): Take[] {
   const leadIns = clip.length < LONGEST_TWICE ? [sentence, before ?? list] : [before ?? NO_LEAD_IN];
-  return leadIns.map(({ sound, leadIn }) => ({ sound: join([EDGE, sound, clip, EDGE]), leadIn }));
+  return leadIns.map(({ sound, leadIn }) => ({ sound: join([QUIET_BEFORE, sound, clip, QUIET_AFTER]), leadIn }));
 }
