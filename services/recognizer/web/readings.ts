@@ -3,6 +3,8 @@ import type { Reading } from './beam-search';
 import { isProduct } from './vocabulary';
 
 const MOST_DOUBTS = 8;
+/** The runner-up is right more often than its score says. */
+const OVERCONFIDENCE = 1.25;
 /** The chance of a reading that the sound alone is sure of, so that a rare word which lost to a product is offered. */
 const BY_SOUND = 0.25;
 
@@ -16,9 +18,10 @@ const tidy = (text: string): string =>
 export function transcriptOf([best, ...others]: readonly Reading[]): Transcript {
   const text = tidy(best!.text);
   const rivals = others.flatMap((other) => {
-    const [odds, oddsBySound] = [other.score - best!.score, other.logProbability - best!.logProbability].map(Math.exp);
+    const odds = Math.exp((other.score - best!.score) / OVERCONFIDENCE);
+    const oddsBySound = Math.exp(other.logProbability - best!.logProbability);
     const doubts = doubtsFrom(text, [{ text: tidy(other.text), chance: 0 }]);
-    return doubts.map((doubt) => ({ doubt, odds: odds!, oddsBySound: oddsBySound! }));
+    return doubts.map((doubt) => ({ doubt, odds, oddsBySound }));
   });
   const doubts = rivals.map((rival) => {
     const near = rivals.filter(({ doubt }) => overlap(doubt, rival.doubt));
