@@ -50,18 +50,24 @@ export function ticksForRepeats(
   return [...coveringTicks(mine.ticked, unseen, now), ...coveringTicks(unseen, mine.added, now)];
 }
 
+/** Whether a tick of `ticked` may have covered `row`. Someone else may have renamed or moved the ticked row since. */
+function mayHaveCovered([ticker]: Tick, ticked: ItemRow, row: ItemRow): boolean {
+  const [namedAt, namedBy] = ticked.stamps.name;
+  const wasRenamed = namedAt > ticked.createdAt && namedBy !== ticker;
+  return row.stamps.name[1] !== ticker && (wasRenamed || nameKey(ticked.fields.name) === nameKey(row.fields.name));
+}
+
 /**
  * Withdraws the ticks that `me` gave to `rows` as repeats of rows that have since been unticked, unless another tick of
- * those came after the repeat. They are known by their time, since either row may have been renamed or moved.
+ * those came after the repeat.
  */
 export function unticksForRepeats(unticked: readonly ItemRow[], rows: readonly ItemRow[], me: string): ItemChange[] {
-  return rows.flatMap(({ id, ticks, stamps, createdAt }) => {
-    const [, time] = ticks.find(([by, , withdrawn]) => by === me && !withdrawn) ?? [];
-    // A phone extends another member's tick only to its own adds.
-    const isItsTick = ([by, at, withdrawn]: Tick): boolean =>
-      withdrawn && at === time && (by === me || stamps.name[1] === me);
-    const source = unticked.find((row) => row.ticks.some(isItsTick));
-    const isStillCovered = source?.ticks.some(([, at, withdrawn]) => !withdrawn && at > createdAt);
-    return time && source && !isStillCovered ? [{ op: 'untick', id, at: time }] : [];
+  return rows.flatMap((row) => {
+    const [, time] = row.ticks.find(([by, , withdrawn]) => by === me && !withdrawn) ?? [];
+    const source = unticked.find((ticked) =>
+      ticked.ticks.some((tick) => tick[2] && tick[1] === time && mayHaveCovered(tick, ticked, row)),
+    );
+    const isStillCovered = source?.ticks.some(([, at, withdrawn]) => !withdrawn && at > row.createdAt);
+    return time && source && !isStillCovered ? [{ op: 'untick', id: row.id, at: time }] : [];
   });
 }

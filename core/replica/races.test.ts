@@ -39,6 +39,17 @@ describe('repeats', () => {
     expect([ann.list, bob.list]).toEqual([['grocer: milk'], ['grocer: milk']]);
   });
 
+  test('an untick leaves alone another line that was ticked at the same time', async () => {
+    const { home, ann, bob } = await sharedGrocer('milk', 'eggs');
+    await ann.replica.deleteItems(ann.ids('milk'));
+    await home.time.advance(5000);
+    const milk = bob.ids('milk');
+    await bob.tick('milk', 'eggs');
+    await bob.replica.untick(milk);
+    await home.sync();
+    expect([ann.list, bob.list]).toEqual([[], []]);
+  });
+
   test('a line that is ticked, unticked and ticked again covers no larger amount', async () => {
     const { home, ann, bob } = await sharedGrocer();
     await say(ann, 'limes', '3');
