@@ -50,11 +50,15 @@ export function ticksForRepeats(
   return [...coveringTicks(mine.ticked, unseen, now), ...coveringTicks(unseen, mine.added, now)];
 }
 
-/** Whether a tick of `ticked` may have covered `row`. Someone else may have renamed or moved the ticked row since. */
-function mayHaveCovered([ticker]: Tick, ticked: ItemRow, row: ItemRow): boolean {
+/**
+ * Whether `me` may have extended a tick of `ticked` to `row`: their own to another's add, or another's to their own.
+ * Two ticks can have the same time, so the names must agree too, unless someone else has renamed the ticked row.
+ */
+function mayHaveCovered([ticker]: Tick, ticked: ItemRow, row: ItemRow, me: string): boolean {
   const [namedAt, namedBy] = ticked.stamps.name;
   const wasRenamed = namedAt > ticked.createdAt && namedBy !== ticker;
-  return row.stamps.name[1] !== ticker && (wasRenamed || nameKey(ticked.fields.name) === nameKey(row.fields.name));
+  const isAlike = wasRenamed || nameKey(ticked.fields.name) === nameKey(row.fields.name);
+  return isAlike && (ticker === me) !== (row.stamps.name[1] === me);
 }
 
 /**
@@ -65,7 +69,7 @@ export function unticksForRepeats(unticked: readonly ItemRow[], rows: readonly I
   return rows.flatMap((row) => {
     const [, time] = row.ticks.find(([by, , withdrawn]) => by === me && !withdrawn) ?? [];
     const source = unticked.find((ticked) =>
-      ticked.ticks.some((tick) => tick[2] && tick[1] === time && mayHaveCovered(tick, ticked, row)),
+      ticked.ticks.some((tick) => tick[2] && tick[1] === time && mayHaveCovered(tick, ticked, row, me)),
     );
     const isStillCovered = source?.ticks.some(([, at, withdrawn]) => !withdrawn && at > row.createdAt);
     return time && source && !isStillCovered ? [{ op: 'untick', id: row.id, at: time }] : [];
