@@ -50,17 +50,22 @@ export const wordsIn = (text: string): Word[] =>
     end: index + word.length,
   }));
 
-/** Where each of the other readings of some speech departs from the text. */
+/** Where another reading of some speech departs from the text, or null if it has the same words. */
+export function departure(text: string, other: string): Omit<Doubt, 'chance'> | null {
+  const [ours, theirs] = [wordsIn(text), wordsIn(other)];
+  // One word stays on each side, so that a word that is added or left out belongs to its neighbour.
+  const agreeAt = (at: number): boolean =>
+    ours.length > 1 && theirs.length > 1 && ours.at(at)!.lower === theirs.at(at)!.lower;
+  while (agreeAt(0)) for (const words of [ours, theirs]) words.shift();
+  while (agreeAt(-1)) for (const words of [ours, theirs]) words.pop();
+  if (!ours[0] || !theirs[0] || (ours.length === theirs.length && ours[0].lower === theirs[0].lower)) return null;
+  return { start: ours[0].start, end: ours.at(-1)!.end, instead: other.slice(theirs[0].start, theirs.at(-1)!.end) };
+}
+
+/** For readings whose chances are known already. */
 export function doubtsFrom(text: string, others: readonly { text: string; chance: number }[]): Doubt[] {
   return others.flatMap((other) => {
-    const [ours, theirs] = [wordsIn(text), wordsIn(other.text)];
-    // One word stays on each side, so that a word that is added or left out belongs to its neighbour.
-    const agreeAt = (at: number): boolean =>
-      ours.length > 1 && theirs.length > 1 && ours.at(at)!.lower === theirs.at(at)!.lower;
-    while (agreeAt(0)) for (const words of [ours, theirs]) words.shift();
-    while (agreeAt(-1)) for (const words of [ours, theirs]) words.pop();
-    if (!ours[0] || !theirs[0] || (ours.length === theirs.length && ours[0].lower === theirs[0].lower)) return [];
-    const instead = other.text.slice(theirs[0].start, theirs.at(-1)!.end);
-    return { start: ours[0].start, end: ours.at(-1)!.end, instead, chance: other.chance };
+    const doubt = departure(text, other.text);
+    return doubt ? { ...doubt, chance: other.chance } : [];
   });
 }

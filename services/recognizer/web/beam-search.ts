@@ -101,9 +101,10 @@ export async function beamSearch({ predict, textOf, bias, width, mostTokens }: S
 
   /** Ends a guess in which the model is stuck or rambles. The others go on. */
   function endIfStuck(guess: Reading): Reading {
+    if (isComplete(guess)) return guess;
     const said = guess.tokens.slice(1);
     const kept = withoutLoop(said) ?? (said.length >= mostTokens ? said : null);
-    if (!kept || isComplete(guess)) return guess;
+    if (!kept) return guess;
     const text = kept.map(textOf).join('');
     return { ...guess, tokens: [START, ...kept, END], text, score: guess.logProbability + bias(text, true) };
   }

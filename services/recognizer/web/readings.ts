@@ -1,4 +1,4 @@
-import { doubtsFrom, overlap, type Transcript } from '../../../core/speech/transcript';
+import { departure, overlap, type Transcript } from '../../../core/speech/transcript';
 import type { Reading } from './beam-search';
 import { isProduct } from './vocabulary';
 
@@ -20,8 +20,8 @@ export function transcriptOf([best, ...others]: readonly Reading[]): Transcript 
   const rivals = others.flatMap((other) => {
     const odds = Math.exp((other.score - best!.score) / OVERCONFIDENCE);
     const oddsBySound = Math.exp(other.logProbability - best!.logProbability);
-    const doubts = doubtsFrom(text, [{ text: tidy(other.text), chance: 0 }]);
-    return doubts.map((doubt) => ({ doubt, odds, oddsBySound }));
+    const doubt = departure(text, tidy(other.text));
+    return doubt ? { doubt, odds, oddsBySound } : [];
   });
   const doubts = rivals.map((rival) => {
     const near = rivals.filter(({ doubt }) => overlap(doubt, rival.doubt));
