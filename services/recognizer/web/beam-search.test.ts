@@ -87,6 +87,13 @@ test('a plural takes a number and not an article', async () => {
   expect([await hear(model(' limes')), await hear(model(' lime'))]).toEqual(['eight limes', 'a lime']);
 });
 
+test('packs take a number, and a rare number will do', async () => {
+  const packs = (counts) =>
+    hear((text) => (text === '' ? counts : text in counts ? { ' packs of tea': 1 } : undefined));
+  expect(await packs({ date: 0.7, eight: 0.3 })).toBe('eight packs of tea');
+  expect(await packs({ fourteen: 0.9, forty: 0.1 })).toBe('fourteen packs of tea');
+});
+
 test('a loop is cut back to its first turn', async () => {
   const model = (text) => (text === '' ? { 'eggs,': 1 } : text.endsWith(',') ? { ' milk': 1 } : { ',': 1 });
   expect(await hear(model)).toBe('eggs, milk');

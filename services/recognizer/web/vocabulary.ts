@@ -10,12 +10,13 @@ import { RARE_THINGS } from '../../../core/parser/vocabulary/things';
 const NUMBERS = singleWords(`
 0 one two three four five six seven eight nine ten eleven twelve fifteen sixteen eighteen twenty thirty forty fifty
 hundred dozen half`);
+const RARER_NUMBERS = singleWords('thirteen fourteen seventeen nineteen sixty seventy eighty ninety');
 const UNITS = singleWords(`
 pound ounce gallon quart pint liter litre kilo kilogram gram cup can tin jar bag box bottle pack packet package carton
 bunch head loaf loaves roll tub tube case slice piece bar stick block container`);
 const UNIT_KEYS = UNITS.map(wordKey);
 /** What may come before "bags of". */
-const COUNTS = [...NUMBERS, ...singleWords('some more few of big large small for to')];
+const COUNTS = [...NUMBERS, ...RARER_NUMBERS, ...singleWords('some more few of big large small for to')];
 
 /** What people say around the products. */
 const TALK = entries(`
@@ -27,8 +28,8 @@ ${NUMBERS.join()}, a dozen, half a, a couple of, a few, percent, (a|) (${UNITS.j
 const SMALL_WORDS = singleWords(`
 but of to on in with without my our we we've we'll i i'm i'll i'd it it's is are have has can could you that this those
 these all both about like just need want got up out ran running low don't forget shopping grocery oh okay hey yeah not
-sorry mean make maybe something kind least each today tomorrow tonight what what's thirteen fourteen seventeen nineteen
-sixty seventy eighty ninety third quarter pound lb ounce oz gallon quart pint liter litre milliliter ml kilo kilogram kg
+sorry mean make maybe something kind least each today tomorrow tonight what what's ${RARER_NUMBERS.join()}
+third quarter pound lb ounce oz gallon quart pint liter litre milliliter ml kilo kilogram kg
 gram teaspoon tablespoon inch pack bag box bottle`);
 const PRODUCTS = readGroups(ENTRIES).flatMap(({ phrases }) => phrases);
 
